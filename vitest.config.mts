@@ -1,0 +1,34 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{src,dev,scripts}/**/*.test.ts', 'modules/*/src/**/*.test.ts'],
+          testTimeout: 30_000,
+        },
+      },
+      {
+        // Runs the compiled core against libsrt, ffmpeg and MediaMTX.
+        test: {
+          name: 'integration',
+          include: ['test/integration/**/*.test.ts'],
+          globalSetup: 'test/integration/global-setup.ts',
+          testTimeout: 90_000,
+          hookTimeout: 90_000,
+        },
+      },
+      {
+        // Checks the Android and iOS projects as far as Linux can.
+        test: {
+          name: 'phone',
+          include: ['test/phone/**/*.test.ts'],
+          testTimeout: 600_000,
+          hookTimeout: 600_000,
+        },
+      },
+    ],
+  },
+});
