@@ -1,0 +1,10 @@
+export type Permission = 'camera' | 'microphone' | 'localNetwork';
+
+/** `undetermined` means that a request will show the system's prompt. */
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
+
+export interface PermissionService {
+  getStatus(permission: Permission): Promise<PermissionStatus>;
+  request(permission: Permission): Promise<PermissionStatus>;
+  openSettings(): void;
+}

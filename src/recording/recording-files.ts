@@ -1,0 +1,13 @@
+export interface RecordingFile {
+  fileName: string;
+  sizeBytes: number;
+}
+
+/** The app's recordings directory. The core writes the files. */
+export interface RecordingFiles {
+  /** Creates the directory if needed, and returns the file's absolute path for the core. */
+  resolvePath(fileName: string): Promise<string>;
+  listFiles(): Promise<RecordingFile[]>;
+  shareFile(fileName: string): Promise<void>;
+  deleteFile(fileName: string): Promise<void>;
+}

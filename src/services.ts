@@ -1,0 +1,57 @@
+import type { Unsubscribe } from 'nanoevents';
+import type { ComponentType } from 'react';
+import type { CoreChannel, DeviceLayer, WebLayerConfig } from 'stream-engine';
+import type { CameraService } from './cameras/camera-service';
+import type { PermissionService } from './permissions/permission-service';
+import type { RecordingFiles } from './recording/recording-files';
+import type { SecretStore } from './storage/secret-store';
+
+export interface BatteryStatus {
+  /** Absent if the device reports no level. */
+  levelPct?: number;
+  isCharging: boolean;
+}
+
+/** Each `watch` method reports the current value first, then every change. */
+export interface SystemService {
+  watchBattery(listener: (status: BatteryStatus) => void): Unsubscribe;
+  /** 0 in portrait, 90 with the phone turned counterclockwise, 180, or 270. */
+  watchDisplayRotation(listener: (rotationDegrees: number) => void): Unsubscribe;
+  /** False while the app is in the background or the screen is locked. */
+  watchVisibility(listener: (isVisible: boolean) => void): Unsubscribe;
+  /** Calls the handler instead of leaving the screen when the system's Back button is pressed. */
+  interceptBackButton(handler: () => void): Unsubscribe;
+  setKeepAwake(isEnabled: boolean): void;
+  setScreenDimmed(isDimmed: boolean): void;
+  /** Keeps capture, sockets and JavaScript running while the app is not visible. */
+  setBackgroundStreaming(isEnabled: boolean): void;
+  vibrate(pulseCount: number): void;
+  shareText(text: string): Promise<void>;
+}
+
+/** The chat clients and emote look-ups make every request through this, with the services' real URLs. */
+export interface NetworkService {
+  fetch(url: string, init?: RequestInit): Promise<Response>;
+  openWebSocket(url: string): WebSocket;
+}
+
+/** Each view fills its parent and takes no touches. */
+export interface Views {
+  /** The painted frame. At most one is mounted, in a parent of the scene's aspect ratio. With none, no preview is drawn. */
+  Preview: ComponentType;
+  /** A page laid out at `widthPx` by `heightPx`, scaled down, silent and transparent. */
+  WebTile: ComponentType<{ page: WebLayerConfig }>;
+}
+
+/** Everything that differs between a phone and a computer. The entry hands it to `<App>`. */
+export interface Services {
+  core: CoreChannel;
+  device: DeviceLayer;
+  cameras: CameraService;
+  permissions: PermissionService;
+  secrets: SecretStore;
+  recordingFiles: RecordingFiles;
+  system: SystemService;
+  network: NetworkService;
+  views: Views;
+}

@@ -1,0 +1,86 @@
+import type { DisconnectCause } from 'stream-engine';
+import { assign, emit, setup } from 'xstate';
+
+export const RECONNECT_TIMEOUT_MS = 30_000;
+export const LONG_OUTAGE_MS = 10 * 60_000;
+
+export type SessionState = 'idle' | 'connecting' | 'live' | 'reconnecting' | 'error';
+export type FailureCause = DisconnectCause | 'encoderFailed';
+
+interface SessionContext {
+  startedAtMs: number | undefined;
+  offlineSinceMs: number;
+  cause: FailureCause | undefined;
+}
+
+/** Time comes with the core's events, because Android pauses JavaScript timers in the background. */
+type SessionEvent = { nowMs: number } & (
+  | { type: 'start' | 'stop' | 'connected' | 'tick' }
+  | { type: 'disconnected'; cause: FailureCause }
+  | { type: 'failed'; cause: FailureCause }
+);
+
+const INITIAL_CONTEXT: SessionContext = { startedAtMs: undefined, offlineSinceMs: 0, cause: undefined };
+
+/** `retrying` and `failed` both show as Error. Only `retrying` can return to Live by itself. */
+export const sessionMachine = setup({
+  types: {} as { context: SessionContext; events: SessionEvent; emitted: { type: 'longOutage' } },
+  guards: {
+    isPastReconnectTimeout: ({ context, event }) =>
+      event.nowMs - context.offlineSinceMs >= RECONNECT_TIMEOUT_MS,
+    isLongOutage: ({ context, event }) => event.nowMs - context.offlineSinceMs >= LONG_OUTAGE_MS,
+  },
+  actions: {
+    resetContext: assign(INITIAL_CONTEXT),
+    recordStartTime: assign({ startedAtMs: ({ event }) => event.nowMs }),
+    recordOutageTime: assign({ offlineSinceMs: ({ event }) => event.nowMs }),
+    recordCause: assign({ cause: ({ event }) => ('cause' in event ? event.cause : undefined) }),
+    emitLongOutage: emit({ type: 'longOutage' }),
+  },
+}).createMachine({
+  id: 'session',
+  context: INITIAL_CONTEXT,
+  initial: 'idle',
+  on: { stop: '.idle' },
+  states: {
+    idle: {
+      entry: 'resetContext',
+      on: { start: 'connecting' },
+    },
+    connecting: {
+      entry: 'resetContext',
+      on: {
+        connected: { target: 'live', actions: 'recordStartTime' },
+        disconnected: 'failed',
+        failed: 'failed',
+      },
+    },
+    live: {
+      entry: 'recordCause',
+      on: { disconnected: 'reconnecting', failed: 'failed' },
+    },
+    reconnecting: {
+      entry: ['recordOutageTime', 'recordCause'],
+      on: {
+        // A suspended app gets no ticks, so a long outage can end in this state too.
+        connected: [{ guard: 'isLongOutage', target: 'live', actions: 'emitLongOutage' }, { target: 'live' }],
+        tick: { guard: 'isPastReconnectTimeout', target: 'retrying' },
+        disconnected: { actions: 'recordCause' },
+        failed: 'failed',
+      },
+    },
+    retrying: {
+      on: {
+        connected: [{ guard: 'isLongOutage', target: 'live', actions: 'emitLongOutage' }, { target: 'live' }],
+        // Repeats on every tick, so the privacy card is up before the first frame goes out again.
+        tick: { guard: 'isLongOutage', actions: 'emitLongOutage' },
+        disconnected: { actions: 'recordCause' },
+        failed: 'failed',
+      },
+    },
+    failed: {
+      entry: ['resetContext', 'recordCause'],
+      on: { start: 'connecting' },
+    },
+  },
+});

@@ -1,0 +1,130 @@
+import { createNanoEvents, type Emitter } from 'nanoevents';
+import type { LinkStat, StreamConfig, StreamEngine } from 'stream-engine';
+import { createActor } from 'xstate';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import {
+  type BitrateDecision,
+  type BitratePolicy,
+  type BitrateSettings,
+  createBitratePolicy,
+  POLICY_EVENT_TYPES,
+} from './bitrate-policy';
+import { type FailureCause, type SessionState, sessionMachine } from './session-machine';
+
+export interface SessionStatus {
+  state: SessionState;
+  /** Whether the encoders and the transport run. True in the Error state while it is still retrying. */
+  isActive: boolean;
+  /** When the stream first went live, in Unix time. */
+  startedAtMs?: number;
+  cause?: FailureCause;
+}
+
+export interface SessionStats {
+  bitrateKbps: number;
+  links: LinkStat[];
+}
+
+export type SessionConfig = Pick<StreamConfig, 'server' | 'videoCodec' | 'audio'> & {
+  bitrate: BitrateSettings;
+};
+
+interface SessionEvents {
+  bitrateChanged: (decision: BitrateDecision) => void;
+  /** Repeats from ten minutes offline until the stream returns. */
+  longOutage: () => void;
+}
+
+export interface Session {
+  status: StoreApi<SessionStatus>;
+  stats: StoreApi<SessionStats>;
+  events: Emitter<SessionEvents>;
+  /** Does nothing while a stream is active. */
+  start(config: SessionConfig): void;
+  stop(): void;
+  /** Ends the stream in the Error state. */
+  abort(cause: FailureCause): void;
+  setBitrateSettings(settings: BitrateSettings): void;
+}
+
+const EMPTY_STATS: SessionStats = { bitrateKbps: 0, links: [] };
+
+/** Runs the session machine and the bitrate policy on the engine's events. */
+export function createSession(engine: StreamEngine): Session {
+  const actor = createActor(sessionMachine).start();
+  const status = createStore<SessionStatus>(() => ({ state: 'idle', isActive: false }));
+  const stats = createStore(() => EMPTY_STATS);
+  const events = createNanoEvents<SessionEvents>();
+  /** Set exactly while the engine runs. */
+  let policy: BitratePolicy | undefined;
+
+  function start({ bitrate, ...config }: SessionConfig): void {
+    if (policy) return;
+    const startedPolicy = createBitratePolicy(bitrate, config.audio?.bitrateKbps ?? 0);
+    policy = startedPolicy;
+    actor.send({ type: 'start', nowMs: Date.now() });
+    engine
+      .start({
+        ...config,
+        bitrateKbps: startedPolicy.getBitrateKbps(),
+        minBitrateKbps: bitrate.minKbps,
+        maxBitrateKbps: bitrate.maxKbps,
+      })
+      .catch(() => {
+        if (policy === startedPolicy) abort('encoderFailed');
+      });
+  }
+
+  function abort(cause: FailureCause): void {
+    actor.send({ type: 'failed', cause, nowMs: Date.now() });
+  }
+
+  function stopEngine(): void {
+    policy = undefined;
+    engine.stop();
+    stats.setState(EMPTY_STATS);
+  }
+
+  function applyDecision(decision: BitrateDecision | undefined): void {
+    if (!decision) return;
+    engine.setBitrate(decision.bitrateKbps);
+    events.emit('bitrateChanged', decision);
+  }
+
+  actor.subscribe(({ value, context: { startedAtMs, cause } }) => {
+    const isActive = value !== 'idle' && value !== 'failed';
+    const state = value === 'retrying' || value === 'failed' ? 'error' : value;
+    if (policy && !isActive) stopEngine();
+    const previous = status.getState();
+    if (state === previous.state && isActive === previous.isActive && cause === previous.cause) return;
+    status.setState({ state, isActive, startedAtMs, cause });
+  });
+  actor.on('longOutage', () => events.emit('longOutage'));
+
+  engine.on('connected', () => actor.send({ type: 'connected', nowMs: Date.now() }));
+  engine.on('disconnected', ({ cause, isRetrying }) =>
+    actor.send({ type: isRetrying ? 'disconnected' : 'failed', cause, nowMs: Date.now() }),
+  );
+  engine.on('stats', ({ bitrateKbps, links }) => {
+    if (!policy) return;
+    stats.setState({ bitrateKbps, links });
+    actor.send({ type: 'tick', nowMs: Date.now() });
+  });
+  for (const type of POLICY_EVENT_TYPES) {
+    engine.on(type, (event) => applyDecision(policy?.handleEvent(event)));
+  }
+
+  return {
+    status,
+    stats,
+    events,
+    start,
+    abort,
+    stop: () => actor.send({ type: 'stop', nowMs: Date.now() }),
+    setBitrateSettings: (settings) => {
+      if (!policy) return;
+      engine.setBitrateRange(settings.minKbps, settings.maxKbps);
+      applyDecision(policy.updateSettings(settings));
+    },
+  };
+}
