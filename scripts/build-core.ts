@@ -1,0 +1,4 @@
+import { buildCore } from '../dev/core/build';
+import { runMain } from '../dev/run-main';
+
+runMain(buildCore);
