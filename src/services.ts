@@ -29,18 +29,24 @@ export interface SystemService {
   shareText(text: string): Promise<void>;
 }
 
-/** The chat clients and emote look-ups make every request through this, with the services' real URLs. */
+/** TypeScript makes every request through this, with the services' real URLs. */
 export interface NetworkService {
   fetch(url: string, init?: RequestInit): Promise<Response>;
   openWebSocket(url: string): WebSocket;
+}
+
+export interface WebTileProps {
+  page: WebLayerConfig;
+  /** Called after each load. Only the app's bundled pages are sent scripts. */
+  onLoad?: (runScript: (script: string) => void) => void;
 }
 
 /** Each view fills its parent and takes no touches. */
 export interface Views {
   /** The painted frame. At most one is mounted, in a parent of the scene's aspect ratio. With none, no preview is drawn. */
   Preview: ComponentType;
-  /** A page laid out at `widthPx` by `heightPx`, scaled down, silent and transparent. */
-  WebTile: ComponentType<{ page: WebLayerConfig }>;
+  /** A page laid out at `widthPx` by `heightPx`, scaled to fit, silent and transparent. */
+  WebTile: ComponentType<WebTileProps>;
 }
 
 /** Everything that differs between a phone and a computer. The entry hands it to `<App>`. */
