@@ -30,7 +30,7 @@ export type SessionConfig = Pick<StreamConfig, 'server' | 'videoCodec' | 'audio'
 };
 
 interface SessionEvents {
-  bitrateChanged: (decision: BitrateDecision) => void;
+  bitrateChanged: (decision: BitrateDecision, previousKbps: number) => void;
   /** Repeats from ten minutes offline until the stream returns. */
   longOutage: () => void;
 }
@@ -42,8 +42,6 @@ export interface Session {
   /** Does nothing while a stream is active. */
   start(config: SessionConfig): void;
   stop(): void;
-  /** Ends the stream in the Error state. */
-  abort(cause: FailureCause): void;
   setBitrateSettings(settings: BitrateSettings): void;
 }
 
@@ -71,12 +69,9 @@ export function createSession(engine: StreamEngine): Session {
         maxBitrateKbps: bitrate.maxKbps,
       })
       .catch(() => {
-        if (policy === startedPolicy) abort('encoderFailed');
+        if (policy === startedPolicy)
+          actor.send({ type: 'failed', cause: 'encoderFailed', nowMs: Date.now() });
       });
-  }
-
-  function abort(cause: FailureCause): void {
-    actor.send({ type: 'failed', cause, nowMs: Date.now() });
   }
 
   function stopEngine(): void {
@@ -85,10 +80,13 @@ export function createSession(engine: StreamEngine): Session {
     stats.setState(EMPTY_STATS);
   }
 
-  function applyDecision(decision: BitrateDecision | undefined): void {
+  function applyDecision(getDecision: (policy: BitratePolicy) => BitrateDecision | undefined): void {
+    if (!policy) return;
+    const previousKbps = policy.getBitrateKbps();
+    const decision = getDecision(policy);
     if (!decision) return;
     engine.setBitrate(decision.bitrateKbps);
-    events.emit('bitrateChanged', decision);
+    events.emit('bitrateChanged', decision, previousKbps);
   }
 
   actor.subscribe(({ value, context: { startedAtMs, cause } }) => {
@@ -111,7 +109,7 @@ export function createSession(engine: StreamEngine): Session {
     actor.send({ type: 'tick', nowMs: Date.now() });
   });
   for (const type of POLICY_EVENT_TYPES) {
-    engine.on(type, (event) => applyDecision(policy?.handleEvent(event)));
+    engine.on(type, (event) => applyDecision((current) => current.handleEvent(event)));
   }
 
   return {
@@ -119,12 +117,11 @@ export function createSession(engine: StreamEngine): Session {
     stats,
     events,
     start,
-    abort,
     stop: () => actor.send({ type: 'stop', nowMs: Date.now() }),
     setBitrateSettings: (settings) => {
       if (!policy) return;
       engine.setBitrateRange(settings.minKbps, settings.maxKbps);
-      applyDecision(policy.updateSettings(settings));
+      applyDecision((current) => current.updateSettings(settings));
     },
   };
 }

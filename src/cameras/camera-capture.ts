@@ -1,0 +1,88 @@
+import { attemptAsync, delay } from 'es-toolkit';
+import type { CameraFacing, DeviceLayer } from 'stream-engine';
+import { createStore } from 'zustand/vanilla';
+import { getBackoffDelayMs } from '../state/backoff';
+import { createSerialQueue } from '../state/serial-queue';
+import type { ReadonlyStore } from '../state/store';
+import type { CameraRequest, CameraService } from './camera-service';
+
+const FIRST_FRAME_POLL_MS = 25;
+const FIRST_FRAME_TIMEOUT_MS = 3000;
+const STALL_CHECK_INTERVAL_MS = 1500;
+/** With no picture at all, a restart interrupts nothing, so it is retried often. */
+const MAX_TOTAL_STALL_RETRY_MS = 2000;
+
+export interface CaptureState {
+  /** The cameras whose pictures the scene shows. Unchanged while closed or stalled, which holds the still frame. */
+  facings: CameraFacing[];
+  isStalled: boolean;
+  /** Increases each time the cameras are opened. */
+  generation: number;
+}
+
+export interface CameraCapture extends ReadonlyStore<CaptureState> {
+  /** Undefined closes the cameras. */
+  setRequest(request: CameraRequest | undefined): void;
+}
+
+/** Keeps the requested cameras delivering. Platforms do not report every stall, so it counts frames. */
+export function createCameraCapture(service: CameraService, device: DeviceLayer): CameraCapture {
+  const store = createStore<CaptureState>(() => ({ facings: [], isStalled: false, generation: 0 }));
+  const runSerially = createSerialQueue();
+  let currentRequest: CameraRequest | undefined;
+
+  /** Returns a function that lists the cameras that have delivered a frame since this call. */
+  function trackDelivery(facings: CameraFacing[]): () => CameraFacing[] {
+    const frameCounts = facings.map((facing) => device.getCameraFrameCount(facing));
+    return () => facings.filter((facing, index) => device.getCameraFrameCount(facing) !== frameCounts[index]);
+  }
+
+  /** Opens the cameras and returns when one stalls or the request is replaced. True if all delivered. */
+  async function runCameras(request: CameraRequest): Promise<boolean> {
+    const isCurrent = (): boolean => request === currentRequest;
+    const facings = request.cameras.map(({ facing }) => facing);
+    // A failed open delivers no frames, and is retried like a stall.
+    await attemptAsync(() => runSerially(async () => isCurrent() && service.open(request)));
+
+    let listDelivering = trackDelivery(facings);
+    const isDelivering = (): boolean => listDelivering().length === facings.length;
+    for (let waitedMs = 0; waitedMs < FIRST_FRAME_TIMEOUT_MS; waitedMs += FIRST_FRAME_POLL_MS) {
+      if (!isCurrent() || isDelivering()) break;
+      await delay(FIRST_FRAME_POLL_MS);
+    }
+    if (!isCurrent() || listDelivering().length === 0) return false;
+    store.setState(({ generation }) => ({ facings: listDelivering(), generation: generation + 1 }));
+    if (!isDelivering()) return false;
+
+    store.setState({ isStalled: false });
+    while (isCurrent() && isDelivering()) {
+      listDelivering = trackDelivery(facings);
+      await delay(STALL_CHECK_INTERVAL_MS);
+    }
+    return true;
+  }
+
+  async function superviseCameras(request: CameraRequest): Promise<void> {
+    for (let retryCount = 0; request === currentRequest; retryCount++) {
+      if (await runCameras(request)) retryCount = 0;
+      if (request !== currentRequest) return;
+      store.setState({ isStalled: true });
+
+      const listDelivering = trackDelivery(request.cameras.map(({ facing }) => facing));
+      const retryDelayMs = getBackoffDelayMs(retryCount);
+      await delay(Math.min(retryDelayMs, MAX_TOTAL_STALL_RETRY_MS));
+      if (listDelivering().length > 0) await delay(retryDelayMs);
+    }
+  }
+
+  return {
+    ...store,
+    setRequest: (request) => {
+      // A copy gives each call an identity of its own, which ends the previous call's loop.
+      currentRequest = request && { ...request };
+      store.setState({ isStalled: false });
+      if (currentRequest) void superviseCameras(currentRequest);
+      else void attemptAsync(() => runSerially(() => service.close()));
+    },
+  };
+}

@@ -1,0 +1,124 @@
+import type { ServerConfig } from 'stream-engine';
+import { createStore } from 'zustand/vanilla';
+import type { AppContext } from '../runtime/app-context';
+import { createSerialQueue } from '../state/serial-queue';
+import { createDerivedStore, type ReadonlyStore } from '../state/store';
+import { createSecretVault } from '../storage/secret-vault';
+
+export interface Destination {
+  id: string;
+  name: string;
+  /** Only the scheme, host and port. */
+  url: string;
+  latencyMs: number;
+  bonding: boolean;
+  keyLengthBytes: 16 | 24 | 32 | null;
+  /** The key of its `Credentials` in secure storage. */
+  credentialsRef: string;
+  createdAt: string;
+  updatedAt: string;
+}
+
+/** On most relays the stream id is the key, so it is kept with the passphrase. Empty means none. */
+export interface Credentials {
+  passphrase: string;
+  streamId: string;
+}
+
+export type DestinationInput = Pick<
+  Destination,
+  'name' | 'url' | 'latencyMs' | 'bonding' | 'keyLengthBytes'
+> &
+  Credentials;
+
+export interface Destinations extends ReadonlyStore<Destination[]> {
+  active: ReadonlyStore<Destination | undefined>;
+  /** Adds a destination, or replaces the one with `id`. It becomes active if none is. Returns its id. */
+  saveDestination(input: DestinationInput, id?: string): Promise<string>;
+  deleteDestination(id: string): Promise<void>;
+  activateDestination(id: string): Promise<unknown>;
+  /** Rejects if secure storage no longer has them, so a stream never goes out unencrypted by accident. */
+  readCredentials(destination: Destination): Promise<Credentials>;
+}
+
+export function createServerConfig(input: DestinationInput): ServerConfig {
+  const authority = input.url.slice(input.url.indexOf('://') + '://'.length);
+  const portIndex = authority.lastIndexOf(':');
+  return {
+    host: authority.slice(0, portIndex).replace(/^\[|\]$/g, ''),
+    port: Number(authority.slice(portIndex + 1)),
+    bonding: input.bonding,
+    latencyMs: input.latencyMs,
+    passphrase: input.passphrase || undefined,
+    keyLengthBytes: input.keyLengthBytes ?? undefined,
+    streamId: input.streamId || undefined,
+  };
+}
+
+type DestinationRow = Omit<Destination, 'bonding'> & { bonding: number };
+
+export async function loadDestinations({
+  sql,
+  secrets,
+  settings,
+  createUuid,
+}: AppContext): Promise<Destinations> {
+  const vault = createSecretVault(secrets, 'destination', createUuid);
+  const store = createStore<Destination[]>(() => []);
+  const runSerially = createSerialQueue();
+  const findDestination = (id: string | null): Destination | undefined =>
+    store.getState().find((destination) => destination.id === id);
+  const active = createDerivedStore([store, settings], () =>
+    findDestination(settings.getState().activeDestinationId),
+  );
+
+  async function reloadRows(): Promise<void> {
+    const rows = await sql.executeQuery<DestinationRow>('SELECT * FROM destinations ORDER BY rowid');
+    store.setState(
+      rows.map((row) => ({ ...row, bonding: row.bonding === 1 })),
+      true,
+    );
+  }
+
+  async function saveDestination(input: DestinationInput, id: string): Promise<string> {
+    const { name, url, latencyMs, bonding, keyLengthBytes, passphrase, streamId } = input;
+    await vault.replaceSecret(
+      findDestination(id)?.credentialsRef,
+      JSON.stringify({ passphrase, streamId }),
+      (reference) =>
+        sql.executeQuery(
+          `INSERT INTO destinations VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?8) ON CONFLICT (id) DO UPDATE
+         SET name = ?2, url = ?3, latencyMs = ?4, bonding = ?5, keyLengthBytes = ?6, credentialsRef = ?7, updatedAt = ?8`,
+          [id, name, url, latencyMs, Number(bonding), keyLengthBytes, reference, new Date().toISOString()],
+        ),
+    );
+    await reloadRows();
+    if (!active.getState()) await settings.update({ activeDestinationId: id });
+    return id;
+  }
+
+  async function deleteDestination(id: string): Promise<void> {
+    const destination = findDestination(id);
+    if (!destination) return;
+    await sql.executeQuery('DELETE FROM destinations WHERE id = ?', [id]);
+    await vault.discardSecret(destination.credentialsRef);
+    if (settings.getState().activeDestinationId === id) await settings.update({ activeDestinationId: null });
+    await reloadRows();
+  }
+
+  await reloadRows();
+  await vault.deleteUnreferenced(store.getState().map(({ credentialsRef }) => credentialsRef));
+
+  return {
+    ...store,
+    active,
+    saveDestination: (input, id = createUuid()) => runSerially(() => saveDestination(input, id)),
+    deleteDestination: (id) => runSerially(() => deleteDestination(id)),
+    activateDestination: (id) => settings.update({ activeDestinationId: id }),
+    readCredentials: async ({ credentialsRef }) => {
+      const json = await vault.readSecret(credentialsRef);
+      if (json === undefined) throw new Error(`Secure storage has no entry for ${credentialsRef}`);
+      return JSON.parse(json);
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import type { MicrophoneConfig, Microphone as MicrophoneInput } from 'stream-engine';
+import { createStore } from 'zustand/vanilla';
+import type { PrivacyState } from '../privacy/privacy';
+import type { AppContext } from '../runtime/app-context';
+import { createDerivedStore, type ReadonlyStore, watchDerived } from '../state/store';
+import type { CaptureStatus } from '../stream/capture-status';
+
+export const SILENCE_DBFS = -96;
+/** Below the noise of any working microphone in a quiet room. */
+const SILENCE_THRESHOLD_DBFS = -70;
+const SILENCE_WARNING_AFTER_MS = 8000;
+const START_RETRY_MS = 2000;
+
+export interface MicrophoneState {
+  inputs: MicrophoneInput[];
+  /** The user's own mute. Privacy mutes the output without changing it. */
+  isMuted: boolean;
+  isSilent: boolean;
+}
+
+export interface Microphone extends ReadonlyStore<MicrophoneState> {
+  peakDbfs: ReadonlyStore<number>;
+  warning: ReadonlyStore<string | undefined>;
+  setMuted(isMuted: boolean): void;
+}
+
+interface Dependencies extends AppContext {
+  captureStatus: ReadonlyStore<CaptureStatus>;
+  privacy: ReadonlyStore<PrivacyState>;
+}
+
+export function createMicrophone(dependencies: Dependencies): Microphone {
+  const { core, device, deviceEvents, settings, captureStatus, privacy } = dependencies;
+  const store = createStore<MicrophoneState>(() => ({ inputs: [], isMuted: false, isSilent: false }));
+  const peakDbfs = createStore(() => SILENCE_DBFS);
+  let runningConfig: MicrophoneConfig | undefined;
+  let silenceTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const isOutputMuted = (): boolean => store.getState().isMuted || privacy.getState().isEnabled;
+  const findChosenInput = (): MicrophoneInput | undefined =>
+    store.getState().inputs.find(({ id }) => id === settings.getState().microphone?.id);
+
+  /** Falls back to the default input while the chosen one is missing. */
+  function createConfig(): MicrophoneConfig | undefined {
+    if (!captureStatus.getState().isEnabled) return undefined;
+    const { sampleRateHz, stereo } = settings.getState();
+    return { microphoneId: findChosenInput()?.id, sampleRateHz, channelCount: stereo ? 2 : 1 };
+  }
+
+  function startCapture(config: MicrophoneConfig): void {
+    if (config !== runningConfig) return;
+    device.startMicrophone(config).catch(() => setTimeout(() => startCapture(config), START_RETRY_MS));
+  }
+
+  /** A timer, because an input that has stopped delivering sends no level events. */
+  function restartSilenceTimer(): void {
+    clearTimeout(silenceTimer);
+    if (store.getState().isSilent) store.setState({ isSilent: false });
+    if (!runningConfig || captureStatus.getState().isInterrupted) return;
+    silenceTimer = setTimeout(() => store.setState({ isSilent: true }), SILENCE_WARNING_AFTER_MS);
+  }
+
+  function getWarning(): string | undefined {
+    const chosen = settings.getState().microphone;
+    if (!captureStatus.getState().isEnabled) return undefined;
+    if (chosen && !findChosenInput()) return `${chosen.name} is disconnected. Using the default microphone.`;
+    if (store.getState().isSilent && !isOutputMuted())
+      return 'The microphone is silent. Check its battery and cable.';
+    return undefined;
+  }
+
+  deviceEvents.on('onMicrophones', (inputs) => store.setState({ inputs }));
+  core.on('audioLevel', (level) => {
+    peakDbfs.setState(level.peakDbfs);
+    if (level.peakDbfs > SILENCE_THRESHOLD_DBFS) restartSilenceTimer();
+  });
+  watchDerived([store, privacy], isOutputMuted, (isMuted) => device.setMuted(isMuted));
+  watchDerived([store, settings, captureStatus], createConfig, (config) => {
+    runningConfig = config;
+    if (config) startCapture(config);
+    else device.stopMicrophone();
+    restartSilenceTimer();
+  });
+  captureStatus.subscribe(restartSilenceTimer);
+
+  return {
+    ...store,
+    peakDbfs,
+    warning: createDerivedStore([store, settings, privacy, captureStatus], getWarning),
+    setMuted: (isMuted) => store.setState({ isMuted }),
+  };
+}

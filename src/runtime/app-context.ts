@@ -1,0 +1,47 @@
+import { type CoreClient, createCoreClient, createStreamEngine, type DeviceEvents } from 'stream-engine';
+import { loadPermissions, type Permissions } from '../permissions/permissions';
+import type { Services } from '../services';
+import { SETTINGS_DOCUMENT, type Settings } from '../settings/settings';
+import type { ReadonlyStore } from '../state/store';
+import { migrateDatabase } from '../storage/migrations';
+import type { Sql } from '../storage/sql';
+import { loadDocument, type StoredDocument } from '../storage/stored-document';
+import { createDeviceEncoders, type DeviceEncoders } from '../stream/device-encoders';
+import { createSession, type Session } from '../stream/session';
+import { createEnvironment, type Environment } from './environment';
+
+/** Libraries that run on every entry but cannot be imported under Node. */
+export interface CommonServices {
+  sql: Sql;
+  showToast(message: string): void;
+  /** Both come from the system's secure random source. */
+  createUuid(): string;
+  getRandomBytes(byteCount: number): Uint8Array;
+}
+
+/** What any feature may depend on. Each one picks the members that it uses. */
+export interface AppContext extends Omit<Services, 'core' | 'permissions'>, CommonServices {
+  core: CoreClient;
+  deviceEvents: DeviceEvents;
+  environment: ReadonlyStore<Environment>;
+  permissions: Permissions;
+  settings: StoredDocument<Settings>;
+  encoders: DeviceEncoders;
+  session: Session;
+}
+
+export async function loadAppContext(
+  services: Services & CommonServices,
+  deviceEvents: DeviceEvents,
+): Promise<AppContext> {
+  const core = createCoreClient(services.core);
+  const environment = createEnvironment(services.system, core);
+  await migrateDatabase(services.sql);
+  const [permissions, settings] = await Promise.all([
+    loadPermissions(services.permissions, environment),
+    loadDocument(services, SETTINGS_DOCUMENT),
+  ]);
+  const encoders = createDeviceEncoders(services.device, deviceEvents);
+  const session = createSession(createStreamEngine(core, encoders));
+  return { ...services, core, deviceEvents, environment, permissions, settings, encoders, session };
+}

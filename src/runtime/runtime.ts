@@ -1,0 +1,15 @@
+import { createDeviceEvents } from 'stream-engine';
+import type { Services } from '../services';
+import { type CommonServices, loadAppContext } from './app-context';
+import { loadStreamFeatures, type StreamFeatures } from './stream-features';
+
+/** The whole app without its screens. It lives as long as the process, so no screen can end a stream. */
+export type Runtime = StreamFeatures;
+
+export async function loadRuntime(services: Services & CommonServices): Promise<Runtime> {
+  const { events, listener } = createDeviceEvents();
+  const features = await loadStreamFeatures(await loadAppContext(services, events));
+  // The device layer reports its current state to a new listener, so the features subscribe first.
+  services.device.setListener(listener);
+  return features;
+}

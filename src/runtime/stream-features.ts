@@ -1,0 +1,92 @@
+import { startAlerts } from '../alerts/alerts';
+import { type BrowserSources, loadBrowserSources } from '../browser-sources/browser-sources';
+import { startServerProbes, startSourceLayers } from '../browser-sources/source-layers';
+import { type CameraControls, createCameraControls } from '../cameras/camera-controls';
+import { type CameraManager, createCameraManager } from '../cameras/camera-manager';
+import { CAMERA_CONFIG_DOCUMENT } from '../cameras/camera-plan';
+import { type DataBudget, loadDataBudget } from '../data-budget/data-budget';
+import { type Destinations, loadDestinations } from '../destinations/destinations';
+import { createStatsHistory } from '../health/stats-history';
+import { loadTimeline, type Timeline } from '../health/timeline';
+import { startTimelineRecorder } from '../health/timeline-recorder';
+import { createHeatMonitor, type HeatStatus } from '../heat/heat';
+import { createMicrophone, type Microphone } from '../microphone/microphone';
+import { PIP_LAYOUT_DOCUMENT, type PipLayout } from '../pip/pip-layout';
+import { createPocketMode, type PocketMode } from '../pocket/pocket-mode';
+import { createPrivacy, type Privacy } from '../privacy/privacy';
+import { createRecorder, type Recorder } from '../recording/recorder';
+import type { ReadonlyStore } from '../state/store';
+import { loadDocument, type StoredDocument } from '../storage/stored-document';
+import { type Broadcast, createBroadcast } from '../stream/broadcast';
+import { type CaptureStatus, createCaptureStatus } from '../stream/capture-status';
+import { type Compositor, createCompositor } from '../stream/compositor';
+import type { SessionStats } from '../stream/session';
+import { createWebLayers, type WebLayers } from '../web-layers/web-layers';
+import type { AppContext } from './app-context';
+import { startPowerPolicy } from './power-policy';
+
+/** Everything that makes, sends and monitors the stream. Chat and the remote panel build on it. */
+export interface StreamFeatures extends AppContext {
+  broadcast: Broadcast;
+  browserSources: BrowserSources;
+  cameraControls: CameraControls;
+  cameraManager: CameraManager;
+  captureStatus: ReadonlyStore<CaptureStatus>;
+  compositor: Compositor;
+  dataBudget: DataBudget;
+  destinations: Destinations;
+  heat: ReadonlyStore<HeatStatus>;
+  microphone: Microphone;
+  pipLayout: StoredDocument<PipLayout>;
+  pocketMode: PocketMode;
+  privacy: Privacy;
+  recorder: Recorder;
+  statsHistory: ReadonlyStore<SessionStats[]>;
+  timeline: Timeline;
+  webLayers: WebLayers;
+}
+
+export async function loadStreamFeatures(context: AppContext): Promise<StreamFeatures> {
+  const [destinations, browserSources, pipLayout, cameraConfig, dataBudget, timeline] = await Promise.all([
+    loadDestinations(context),
+    loadBrowserSources(context),
+    loadDocument(context, PIP_LAYOUT_DOCUMENT),
+    loadDocument(context, CAMERA_CONFIG_DOCUMENT),
+    loadDataBudget(context),
+    loadTimeline(context),
+  ]);
+
+  const captureStatus = createCaptureStatus(context);
+  const cameraManager = createCameraManager({ ...context, config: cameraConfig, pipLayout, captureStatus });
+  const webLayers = createWebLayers(context);
+  const privacy = createPrivacy(context, webLayers);
+  const compositor = createCompositor({ ...context, cameraManager, pipLayout, privacy, webLayers });
+  const heat = createHeatMonitor(context);
+
+  startSourceLayers(context, browserSources, webLayers);
+  startServerProbes(context, webLayers);
+  startTimelineRecorder({ ...context, timeline, captureStatus, cameraCapture: cameraManager.capture });
+  startAlerts(context, heat);
+  startPowerPolicy(context);
+
+  return {
+    ...context,
+    broadcast: createBroadcast({ ...context, destinations, scene: compositor.scene }),
+    browserSources,
+    cameraControls: createCameraControls(context.cameras, cameraManager, pipLayout),
+    cameraManager,
+    captureStatus,
+    compositor,
+    dataBudget,
+    destinations,
+    heat,
+    microphone: createMicrophone({ ...context, captureStatus, privacy }),
+    pipLayout,
+    pocketMode: createPocketMode(context.system),
+    privacy,
+    recorder: createRecorder(context),
+    statsHistory: createStatsHistory(context.session),
+    timeline,
+    webLayers,
+  };
+}

@@ -1,0 +1,86 @@
+import { attemptAsync } from 'es-toolkit';
+import type { DeviceLayer, Scene, StreamVideoCodec } from 'stream-engine';
+import { createStore } from 'zustand/vanilla';
+import { createServerConfig, type Destinations } from '../destinations/destinations';
+import { canCapture } from '../permissions/permissions';
+import type { AppContext } from '../runtime/app-context';
+import type { Settings } from '../settings/settings';
+import { createDerivedStore, type ReadonlyStore, watchDerived } from '../state/store';
+import type { BitrateSettings } from './bitrate-policy';
+
+export type StartRefusal = 'noDestination' | 'permissionsMissing' | 'appNotVisible' | 'credentialsUnreadable';
+
+/** Go Live and Stop, for the phone's buttons and the remote panel alike. */
+export interface Broadcast {
+  /** While streaming, the destination that the stream started with; otherwise the active one. */
+  destinationName: ReadonlyStore<string | undefined>;
+  /** Resolves once the session is connecting, or with the reason that it cannot. */
+  startStream(): Promise<StartRefusal | undefined>;
+  stopStream(): void;
+}
+
+interface Dependencies extends AppContext {
+  destinations: Destinations;
+  scene: ReadonlyStore<Scene>;
+}
+
+export function resolveCodec(codec: StreamVideoCodec, device: DeviceLayer): StreamVideoCodec {
+  return codec === 'hevc' && device.isHevcSupported() ? 'hevc' : 'h264';
+}
+
+function getBitrateSettings(settings: Settings): BitrateSettings {
+  return {
+    minKbps: settings.videoBitrateMinKbps,
+    maxKbps: settings.videoBitrateMaxKbps,
+    isAdaptive: settings.adaptive,
+  };
+}
+
+export function createBroadcast(dependencies: Dependencies): Broadcast {
+  const { session, settings, destinations, permissions, environment, encoders, device, scene } = dependencies;
+  const startedName = createStore<string | undefined>(() => undefined);
+  let stopCount = 0;
+
+  async function startStream(): Promise<StartRefusal | undefined> {
+    if (session.status.getState().isActive) return undefined;
+    const destination = destinations.active.getState();
+    if (!destination) return 'noDestination';
+    if (!canCapture(permissions.getState())) return 'permissionsMissing';
+    if (!environment.getState().isVisible) return 'appNotVisible';
+
+    const stopCountAtStart = stopCount;
+    const [, credentials] = await attemptAsync(() => destinations.readCredentials(destination));
+    if (!credentials) return 'credentialsUnreadable';
+    if (stopCount !== stopCountAtStart || session.status.getState().isActive) return undefined;
+
+    const current = settings.getState();
+    const { widthPx, heightPx, fps } = scene.getState();
+    startedName.setState(destination.name);
+    encoders.setVideoFormat({ widthPx, heightPx, fps });
+    // The session keeps this copy, so editing or deleting the destination cannot cut the stream.
+    session.start({
+      server: createServerConfig({ ...destination, ...credentials }),
+      videoCodec: resolveCodec(current.codec, device),
+      audio: {
+        sampleRateHz: current.sampleRateHz,
+        channelCount: current.stereo ? 2 : 1,
+        bitrateKbps: current.audioBitrateKbps,
+      },
+      bitrate: getBitrateSettings(current),
+    });
+    return undefined;
+  }
+
+  watchDerived([settings], () => getBitrateSettings(settings.getState()), session.setBitrateSettings);
+
+  return {
+    destinationName: createDerivedStore([session.status, destinations.active, startedName], () =>
+      session.status.getState().isActive ? startedName.getState() : destinations.active.getState()?.name,
+    ),
+    startStream,
+    stopStream: () => {
+      stopCount++;
+      session.stop();
+    },
+  };
+}

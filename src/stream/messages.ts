@@ -1,0 +1,48 @@
+import type { LinkType } from 'stream-engine';
+import type { StartRefusal } from './broadcast';
+import type { SessionStatus } from './session';
+import type { FailureCause, SessionState } from './session-machine';
+
+export const STATE_LABELS: Record<SessionState, string> = {
+  idle: 'Idle',
+  connecting: 'Connecting',
+  live: 'Live',
+  reconnecting: 'Reconnecting',
+  error: 'Error',
+};
+
+export const LINK_LABELS: Record<LinkType, string> = {
+  wifi: 'Wi-Fi',
+  cellular: 'Cellular',
+  ethernet: 'Ethernet',
+};
+
+export const FAILURE_MESSAGES: Record<FailureCause, string> = {
+  noNetwork: 'No network available. Turn on Wi-Fi or mobile data.',
+  unknownHost: 'The host name was not found. Check the address for typos.',
+  noResponse: 'The server did not answer. Check the port, and that the server is running.',
+  srtlaUnsupported: 'This port speaks plain SRT, not SRTLA. Turn bonding off, or use the SRTLA port.',
+  srtlaRequired: 'This port speaks SRTLA, not plain SRT. Turn bonding on, or use the SRT port.',
+  registrationRefused: 'The server refused the bonded connection. It may be full; wait a minute.',
+  wrongPassphrase: 'The passphrase is wrong. Check it against the server’s.',
+  encryptionMismatch: 'Only one side has a passphrase. Set the same one on both, or on neither.',
+  streamIdRefused: 'The server refused the stream ID. Check it, and that nobody else is using it.',
+  rejected: 'The server refused the connection. Check the stream ID and passphrase.',
+  closedByServer: 'The server closed the connection.',
+  closedAfterHandshake: 'The server keeps hanging up. Check the stream key, and try H.264.',
+  allLinksDown: 'No link can reach the server.',
+  encoderFailed: 'The video encoder did not start. Try a lower resolution or H.264.',
+};
+
+export const START_REFUSAL_MESSAGES: Record<StartRefusal, string> = {
+  noDestination: 'Choose a destination on the phone first.',
+  permissionsMissing: 'Allow camera and microphone access on the phone first.',
+  appNotVisible: 'Unlock the phone and open the app: the camera starts only while it is visible.',
+  credentialsUnreadable: 'The saved keys could not be read. Edit the destination and enter them again.',
+};
+
+/** What is wrong with the stream, if anything, and whether the app is still working on it. */
+export function getStatusMessage({ cause, isActive }: SessionStatus): string | undefined {
+  if (!cause) return undefined;
+  return isActive ? `${FAILURE_MESSAGES[cause]} Still trying.` : FAILURE_MESSAGES[cause];
+}

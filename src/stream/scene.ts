@@ -1,0 +1,110 @@
+import type { CameraFacing, CameraFormat, LayerRect, RgbColor, Scene, SceneLayer } from 'stream-engine';
+import type { Point } from '../cameras/camera-service';
+import type { InsetDesign } from '../pip/pip-layout';
+import type { FrameSize } from './frame-size';
+
+const REFERENCE_SHORT_EDGE_PX = 1080;
+const REFERENCE_BORDER_WIDTH_PX = 6;
+const BORDER_COLOR: RgbColor = { red: 1, green: 1, blue: 1 };
+const BACKGROUND_COLOR: RgbColor = { red: 0, green: 0, blue: 0 };
+
+export interface SceneCamera {
+  facing: CameraFacing;
+  format: CameraFormat;
+}
+
+export type SceneOverlay = Pick<SceneLayer, 'sourceId' | 'frame' | 'opacity'>;
+
+export interface SceneInputs {
+  size: FrameSize;
+  fps: number;
+  /** The main camera first, then the inset's. */
+  cameras: SceneCamera[];
+  inset: InsetDesign;
+  displayRotationDegrees: number;
+  mirrorFrontCamera: boolean;
+  /** Bottom first. */
+  overlays: SceneOverlay[];
+}
+
+const PLAIN_LAYER: Omit<SceneLayer, 'sourceId' | 'frame'> = {
+  crop: { x: 0, y: 0, width: 1, height: 1 },
+  rotationDegrees: 0,
+  isMirrored: false,
+  cornerRadiusPx: 0,
+  borderWidthPx: 0,
+  borderColor: BORDER_COLOR,
+  opacity: 1,
+};
+
+export function getFullFrame({ widthPx, heightPx }: FrameSize): LayerRect {
+  return { x: 0, y: 0, width: widthPx, height: heightPx };
+}
+
+export function createScene(inputs: SceneInputs): Scene {
+  const { size, fps, cameras, overlays } = inputs;
+  const [mainCamera, insetCamera] = cameras;
+  const layers: SceneLayer[] = [];
+  if (mainCamera) layers.push(createCameraLayer(mainCamera, getFullFrame(size), inputs));
+  if (insetCamera) layers.push(createInsetLayer(insetCamera, inputs));
+  layers.push(...overlays.map((overlay) => ({ ...PLAIN_LAYER, ...overlay })));
+  return { ...size, fps, backgroundColor: BACKGROUND_COLOR, layers };
+}
+
+function createInsetLayer(camera: SceneCamera, inputs: SceneInputs): SceneLayer {
+  const { inset, size } = inputs;
+  const x = Math.floor(inset.x * size.widthPx);
+  const y = Math.floor(inset.y * size.heightPx);
+  const frame = {
+    x,
+    y,
+    width: Math.round(inset.w * size.widthPx),
+    height: Math.round(inset.h * size.heightPx),
+  };
+  const scale = Math.min(size.widthPx, size.heightPx) / REFERENCE_SHORT_EDGE_PX;
+  return {
+    ...createCameraLayer(camera, frame, inputs),
+    cornerRadiusPx: Math.min(inset.cornerRadius * scale, frame.width / 2, frame.height / 2),
+    borderWidthPx: inset.border ? Math.round(REFERENCE_BORDER_WIDTH_PX * scale) : 0,
+  };
+}
+
+function createCameraLayer(
+  { facing, format }: SceneCamera,
+  frame: LayerRect,
+  inputs: SceneInputs,
+): SceneLayer {
+  // The front camera faces the other way, so turning the phone turns its picture the other way.
+  const displayDegrees =
+    facing === 'front' ? inputs.displayRotationDegrees : 360 - inputs.displayRotationDegrees;
+  const rotationDegrees = (format.rotationDegrees + displayDegrees) % 360;
+  const cropAspectRatio =
+    rotationDegrees % 180 === 0 ? frame.width / frame.height : frame.height / frame.width;
+  return {
+    ...PLAIN_LAYER,
+    sourceId: facing,
+    frame,
+    crop: getCenteredCrop(format.widthPx / format.heightPx, cropAspectRatio),
+    rotationDegrees,
+    isMirrored: facing === 'front' && inputs.mirrorFrontCamera,
+  };
+}
+
+/** The largest centred part of a source that has `cropAspectRatio`, so the picture is never stretched. */
+function getCenteredCrop(sourceAspectRatio: number, cropAspectRatio: number): LayerRect {
+  const width = Math.min(1, cropAspectRatio / sourceAspectRatio);
+  const height = Math.min(1, sourceAspectRatio / cropAspectRatio);
+  return { x: (1 - width) / 2, y: (1 - height) / 2, width, height };
+}
+
+/** Maps a point in fractions of the layer's frame to fractions of its source's buffer. */
+export function mapPointToSource({ crop, rotationDegrees, isMirrored }: SceneLayer, point: Point): Point {
+  let [x, y] = [isMirrored ? 1 - point.x : point.x, point.y];
+  for (let undoneDegrees = 0; undoneDegrees < rotationDegrees; undoneDegrees += 90) [x, y] = [y, 1 - x];
+  return { x: crop.x + x * crop.width, y: crop.y + y * crop.height };
+}
+
+/** The main camera's layer, then the inset's. */
+export function listCameraLayers({ layers }: Scene): SceneLayer[] {
+  return layers.filter(({ sourceId }) => sourceId === 'front' || sourceId === 'back');
+}

@@ -1,0 +1,106 @@
+import { isEqual, omit } from 'es-toolkit';
+import type { LayerRect, WebLayerConfig } from 'stream-engine';
+import { createStore } from 'zustand/vanilla';
+import type { AppContext } from '../runtime/app-context';
+import { getBackoffDelayMs } from '../state/backoff';
+import type { ReadonlyStore } from '../state/store';
+
+/** A page that crashes sooner than this after loading keeps its back-off, so a crash loop slows down. */
+const STABLE_AFTER_MS = 60_000;
+
+export interface WebLayer {
+  page: WebLayerConfig;
+  frame: LayerRect;
+  opacity: number;
+  /** Higher is drawn on top. Browser sources count up from 0. */
+  zIndex: number;
+}
+
+export interface WebLayerState extends WebLayer {
+  /** Only a loaded layer is in the scene. A failed one stays `failed` through its retries. */
+  status: 'loading' | 'loaded' | 'failed';
+}
+
+/** The off-screen pages of the scene, by id. A page that fails or crashes is reloaded with back-off. */
+export interface WebLayers extends ReadonlyStore<Record<string, WebLayerState>> {
+  /** Adds or updates a layer. The page loads again only if `page` changed. */
+  setLayer(layer: WebLayer): void;
+  removeLayer(id: string): void;
+  reloadLayer(id: string): void;
+  /** For a failure that the device layer cannot see. */
+  reportFailure(id: string): void;
+}
+
+interface RetryState {
+  retryCount: number;
+  loadedAtMs?: number;
+  timer?: ReturnType<typeof setTimeout>;
+}
+
+export function createWebLayers({
+  device,
+  deviceEvents,
+}: Pick<AppContext, 'device' | 'deviceEvents'>): WebLayers {
+  const store = createStore<Record<string, WebLayerState>>(() => ({}));
+  const retries = new Map<string, RetryState>();
+
+  function resetRetries(id: string): void {
+    clearTimeout(retries.get(id)?.timer);
+    retries.delete(id);
+  }
+
+  function openLayer(layer: WebLayer): void {
+    resetRetries(layer.page.id);
+    store.setState({ [layer.page.id]: { ...layer, status: 'loading' } });
+    device.openWebLayer(layer.page);
+  }
+
+  function reportFailure(id: string): void {
+    const layer = store.getState()[id];
+    const { retryCount = 0, loadedAtMs = Date.now(), timer } = retries.get(id) ?? {};
+    if (!layer || timer !== undefined) return;
+    const previousRetryCount = Date.now() - loadedAtMs >= STABLE_AFTER_MS ? 0 : retryCount;
+    retries.set(id, {
+      retryCount: previousRetryCount,
+      timer: setTimeout(() => {
+        retries.set(id, { retryCount: previousRetryCount + 1 });
+        device.openWebLayer(layer.page);
+      }, getBackoffDelayMs(previousRetryCount)),
+    });
+    store.setState({ [id]: { ...layer, status: 'failed' } });
+  }
+
+  function reportLoad(id: string): void {
+    const layer = store.getState()[id];
+    const { retryCount = 0, timer } = retries.get(id) ?? {};
+    // A web view may report its own error page as loaded, after the failure.
+    if (!layer || timer !== undefined) return;
+    retries.set(id, { retryCount, loadedAtMs: Date.now() });
+    store.setState({ [id]: { ...layer, status: 'loaded' } });
+  }
+
+  deviceEvents.on('onWebLayerStatus', (id, status) =>
+    status === 'loaded' ? reportLoad(id) : reportFailure(id),
+  );
+
+  return {
+    ...store,
+    reportFailure,
+    setLayer: (layer) => {
+      const current = store.getState()[layer.page.id];
+      if (current && isEqual(current.page, layer.page))
+        store.setState({ [layer.page.id]: { ...current, ...layer } });
+      else openLayer(layer);
+    },
+    removeLayer: (id) => {
+      if (!store.getState()[id]) return;
+      resetRetries(id);
+      store.setState(omit(store.getState(), [id]), true);
+      device.closeWebLayer(id);
+    },
+    reloadLayer: (id) => {
+      const layer = store.getState()[id];
+      if (layer) openLayer(layer);
+    },
+  };
+}
