@@ -1,0 +1,1 @@
+export { SourceEditScreen as default } from '../browser-sources/SourceEditScreen';

@@ -1,0 +1,1 @@
+export { DataBudgetScreen as default } from '../data-budget/DataBudgetScreen';

@@ -1,0 +1,1 @@
+export { OverlaysScreen as default } from '../overlays/OverlaysScreen';

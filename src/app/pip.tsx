@@ -1,0 +1,1 @@
+export { PipDesignerScreen as default } from '../pip/PipDesignerScreen';

@@ -1,0 +1,52 @@
+import { router, useFocusEffect } from 'expo-router';
+import Radio from 'lucide-react-native/icons/radio';
+import Square from 'lucide-react-native/icons/square';
+import { type ReactElement, useCallback, useState } from 'react';
+import { useStore } from 'zustand';
+import { useRuntime } from '../runtime/use-runtime';
+import { START_REFUSAL_MESSAGES } from '../stream/messages';
+import { Button } from '../ui/Button';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+
+export function GoLiveKey(): ReactElement {
+  const { session, broadcast, destinations, showToast } = useRuntime();
+  const isActive = useStore(session.status, (status) => status.isActive);
+
+  async function goLive(): Promise<void> {
+    const refusal = await broadcast.startStream();
+    if (refusal === 'noDestination') {
+      router.navigate(destinations.getState().length === 0 ? '/destinations/edit' : '/destinations');
+    } else if (refusal) {
+      showToast(START_REFUSAL_MESSAGES[refusal]);
+    }
+  }
+
+  return isActive ? (
+    <StopKey />
+  ) : (
+    <Button layout="key" label="Go Live" icon={Radio} variant="primary" onPress={goLive} />
+  );
+}
+
+function StopKey(): ReactElement {
+  const { broadcast, system } = useRuntime();
+  const [isConfirming, setConfirming] = useState(false);
+  // Back would destroy Android's activity, and the camera session with it.
+  useFocusEffect(useCallback(() => system.interceptBackButton(() => setConfirming(true)), [system]));
+
+  return (
+    <>
+      <Button layout="key" label="Stop" icon={Square} variant="danger" onPress={() => setConfirming(true)} />
+      {isConfirming && (
+        <ConfirmDialog
+          title="Stop the stream?"
+          message="Your viewers will lose the picture."
+          confirmLabel="Stop stream"
+          cancelLabel="Keep streaming"
+          onConfirm={broadcast.stopStream}
+          onClose={() => setConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import { router } from 'expo-router';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Layers from 'lucide-react-native/icons/layers';
+import Mic from 'lucide-react-native/icons/mic';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import PictureInPicture from 'lucide-react-native/icons/picture-in-picture-2';
+import Settings from 'lucide-react-native/icons/settings';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import SwitchCamera from 'lucide-react-native/icons/switch-camera';
+import { Children, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useRuntime } from '../runtime/use-runtime';
+import { Button } from '../ui/Button';
+import { spacing } from '../ui/theme';
+import { GoLiveKey } from './GoLiveKey';
+
+interface KeyGroupProps {
+  isVertical: boolean;
+}
+
+/** The keys used during a stream, nearest the thumb. */
+export function PrimaryKeys({ isVertical }: KeyGroupProps): ReactElement {
+  const { cameraManager, microphone, privacy } = useRuntime();
+  const isMuted = useStore(microphone, (state) => state.isMuted);
+  const isPrivate = useStore(privacy, (state) => state.isEnabled);
+  return (
+    <KeyGroup isVertical={isVertical}>
+      <Button
+        layout="key"
+        label="Swap"
+        accessibilityLabel="Swap cameras"
+        icon={SwitchCamera}
+        onPress={cameraManager.swapCameras}
+      />
+      <Button
+        layout="key"
+        label={isMuted ? 'Unmute' : 'Mute'}
+        icon={isMuted ? MicOff : Mic}
+        variant={isMuted ? 'latched' : 'neutral'}
+        onPress={() => microphone.setMuted(!isMuted)}
+      />
+      <Button
+        layout="key"
+        label="Privacy"
+        accessibilityLabel={isPrivate ? 'End privacy' : 'Privacy'}
+        icon={EyeOff}
+        variant={isPrivate ? 'latched' : 'neutral'}
+        onPress={() => privacy.setEnabled(!isPrivate)}
+      />
+      <GoLiveKey />
+    </KeyGroup>
+  );
+}
+
+export function SecondaryKeys({
+  isVertical,
+  onOpenTools,
+}: KeyGroupProps & { onOpenTools: () => void }): ReactElement {
+  const { cameraManager, showToast } = useRuntime();
+  const isPipActive = useStore(cameraManager.selection, (state) => state.isPipActive);
+
+  function togglePip(): void {
+    const refusal = cameraManager.setPipEnabled(!isPipActive);
+    if (refusal) showToast(refusal);
+  }
+
+  return (
+    <KeyGroup isVertical={isVertical}>
+      <Button layout="key" label="Settings" icon={Settings} onPress={() => router.navigate('/settings')} />
+      <Button layout="key" label="Overlays" icon={Layers} onPress={() => router.navigate('/overlays')} />
+      <Button
+        layout="key"
+        label={isPipActive ? 'PiP on' : 'PiP off'}
+        icon={PictureInPicture}
+        variant={isPipActive ? 'latched' : 'neutral'}
+        onPress={togglePip}
+      />
+      <Button layout="key" label="Tools" icon={SlidersHorizontal} onPress={onOpenTools} />
+    </KeyGroup>
+  );
+}
+
+function KeyGroup({ isVertical, children }: PropsWithChildren<KeyGroupProps>): ReactElement {
+  return (
+    <View style={isVertical ? styles.column : styles.row}>
+      {Children.map(children, (child) => (
+        <View style={!isVertical && styles.rowCell}>{child}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { justifyContent: 'center', gap: spacing.sm, pointerEvents: 'box-none' },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  rowCell: { flex: 1 },
+});

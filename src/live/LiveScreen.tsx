@@ -1,0 +1,58 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { PermissionsGate } from '../permissions/PermissionsGate';
+import { PocketScreen } from '../pocket/PocketScreen';
+import { useRuntime } from '../runtime/use-runtime';
+import { colors, spacing } from '../ui/theme';
+import { useIsLandscape } from '../ui/use-is-landscape';
+import { PrimaryKeys, SecondaryKeys } from './LiveKeys';
+import { LiveNotices } from './LiveNotices';
+import { PreviewFrame } from './PreviewFrame';
+import { PreviewGestures } from './PreviewGestures';
+import { ToolsSheet } from './ToolsSheet';
+import { TopBar } from './TopBar';
+
+export function LiveScreen(): ReactElement {
+  const isPocketMode = useStore(useRuntime().pocketMode, (state) => state.isEnabled);
+  const isFocused = useIsFocused();
+  return (
+    <PermissionsGate>
+      <StatusBar style="light" hidden={isFocused} />
+      {isPocketMode ? <PocketScreen /> : <Viewfinder />}
+    </PermissionsGate>
+  );
+}
+
+function Viewfinder(): ReactElement {
+  const isLandscape = useIsLandscape();
+  const insets = useSafeAreaInsets();
+  const [areToolsOpen, setToolsOpen] = useState(false);
+  const secondaryKeys = <SecondaryKeys isVertical={isLandscape} onOpenTools={() => setToolsOpen(true)} />;
+
+  return (
+    <View style={styles.screen}>
+      <PreviewFrame>{(size) => <PreviewGestures size={size} />}</PreviewFrame>
+      <View style={[styles.controls, insets, isLandscape && styles.landscapeControls]}>
+        {isLandscape && secondaryKeys}
+        <View style={styles.status}>
+          <TopBar />
+          <LiveNotices />
+        </View>
+        {!isLandscape && secondaryKeys}
+        <PrimaryKeys isVertical={isLandscape} />
+      </View>
+      {areToolsOpen && <ToolsSheet onClose={() => setToolsOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.black },
+  controls: { position: 'absolute', gap: spacing.sm, padding: spacing.sm, pointerEvents: 'box-none' },
+  landscapeControls: { flexDirection: 'row' },
+  status: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
+});

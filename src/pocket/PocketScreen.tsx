@@ -1,0 +1,81 @@
+import { noop } from 'es-toolkit';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+import { useRuntime } from '../runtime/use-runtime';
+import { STATE_LABELS } from '../stream/messages';
+import { AppText } from '../ui/AppText';
+import { colors, radii, sizes, spacing } from '../ui/theme';
+
+const TRACK_WIDTH = 280;
+const THUMB_SIZE = 56;
+const SLIDE_DISTANCE = TRACK_WIDTH - THUMB_SIZE;
+
+/** Cloth can press and hold, so unlocking takes a full slide. */
+export function PocketScreen(): ReactElement {
+  const { pocketMode, session, system } = useRuntime();
+  const state = useStore(session.status, (status) => status.state);
+  const [thumbOffset, setThumbOffset] = useState(0);
+  useEffect(() => system.interceptBackButton(noop), [system]);
+
+  const slide = Gesture.Pan()
+    .runOnJS(true)
+    .maxPointers(1)
+    .onUpdate(({ translationX }) => setThumbOffset(Math.max(0, Math.min(translationX, SLIDE_DISTANCE))))
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted && translationX >= SLIDE_DISTANCE) pocketMode.setEnabled(false);
+    })
+    .onFinalize(() => setThumbOffset(0));
+
+  return (
+    <View style={styles.screen}>
+      <AppText tone="textMuted">Pocket mode · {STATE_LABELS[state]}</AppText>
+      <View style={styles.track}>
+        <AppText variant="caption" tone="textMuted" style={styles.hint}>
+          Slide to unlock
+        </AppText>
+        <GestureDetector gesture={slide}>
+          <View
+            accessible
+            role="button"
+            aria-label="Unlock"
+            accessibilityActions={[{ name: 'activate' }]}
+            onAccessibilityAction={() => pocketMode.setEnabled(false)}
+            style={[styles.thumb, { left: thumbOffset }]}
+          >
+            <LockOpen color={colors.textMuted} size={sizes.icon} />
+          </View>
+        </GestureDetector>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    backgroundColor: colors.black,
+  },
+  track: {
+    width: TRACK_WIDTH,
+    height: THUMB_SIZE,
+    justifyContent: 'center',
+    borderRadius: radii.key,
+    backgroundColor: colors.background,
+  },
+  hint: { textAlign: 'center', userSelect: 'none' },
+  thumb: {
+    position: 'absolute',
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.key,
+    backgroundColor: colors.key,
+  },
+});

@@ -1,0 +1,66 @@
+import Film from 'lucide-react-native/icons/film';
+import Share from 'lucide-react-native/icons/share';
+import { type ReactElement, useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useRuntime } from '../runtime/use-runtime';
+import { SettingSwitch } from '../settings/SettingFields';
+import { Button } from '../ui/Button';
+import { DeleteButton } from '../ui/DeleteButton';
+import { EmptyState } from '../ui/EmptyState';
+import { formatBytes, formatDateTime } from '../ui/format';
+import { Row } from '../ui/Row';
+import { Screen } from '../ui/Screen';
+import { Section } from '../ui/Section';
+import { showShareError } from '../ui/toast';
+import { MIN_FREE_BYTES, parseRecordingDate } from './recorder';
+import type { RecordingFile } from './recording-files';
+
+export function RecordingsScreen(): ReactElement {
+  const { recorder } = useRuntime();
+  const { files, activeFileName } = useStore(recorder);
+  useEffect(() => void recorder.refreshFiles(), [recorder]);
+
+  return (
+    <Screen title="Recordings">
+      <Section
+        note={`The copy has the stream’s quality, and no gap when the network has one. It stops when ${MIN_FREE_BYTES / 1e6} MB of storage is left.`}
+      >
+        <SettingSwitch name="recordingEnabled" label="Record a local copy" />
+      </Section>
+      {files?.length === 0 && (
+        <EmptyState icon={Film} title="No recordings yet" message="Turn recording on, then go live." />
+      )}
+      {files && files.length > 0 && (
+        <Section title="On this phone">
+          {files.map((file) => (
+            <RecordingRow key={file.fileName} file={file} isActive={file.fileName === activeFileName} />
+          ))}
+        </Section>
+      )}
+    </Screen>
+  );
+}
+
+function RecordingRow({ file, isActive }: { file: RecordingFile; isActive: boolean }): ReactElement {
+  const { recorder, recordingFiles, showToast } = useRuntime();
+  const name = formatDateTime(parseRecordingDate(file.fileName));
+  return (
+    <Row label={name} hint={isActive ? 'Recording now' : formatBytes(file.sizeBytes)}>
+      <Button
+        label={`Share ${name}`}
+        icon={Share}
+        layout="icon"
+        disabled={isActive}
+        onPress={() => recordingFiles.shareFile(file.fileName).catch(showShareError)}
+      />
+      <DeleteButton
+        name={name}
+        message="This recording is removed from the phone for good."
+        disabled={isActive}
+        onDelete={() =>
+          recorder.deleteFile(file.fileName).catch(() => showToast('Could not delete. Try again.'))
+        }
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,82 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { AppText } from './AppText';
+import { colors, radii, sizes, spacing } from './theme';
+
+const VARIANTS = {
+  neutral: { face: colors.key, edge: colors.keyEdge, ink: colors.text },
+  primary: { face: colors.accent, edge: colors.accentEdge, ink: colors.textOnLight },
+  danger: { face: colors.onAir, edge: colors.onAirEdge, ink: colors.white },
+  latched: { face: colors.text, edge: colors.textEdge, ink: colors.textOnLight },
+};
+
+export interface ButtonProps {
+  label: string;
+  /** The accessible name, if the label alone is ambiguous. */
+  accessibilityLabel?: string;
+  onPress: () => void;
+  icon?: LucideIcon;
+  variant?: keyof typeof VARIANTS;
+  /** `key` puts the label under the icon. `icon` hides the label. */
+  layout?: 'row' | 'key' | 'icon';
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  accessibilityLabel = label,
+  onPress,
+  icon: Icon,
+  variant = 'neutral',
+  layout = 'row',
+  disabled,
+  style,
+}: ButtonProps): ReactElement {
+  const { face, edge, ink } = VARIANTS[variant];
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.base,
+        styles[layout],
+        { backgroundColor: face, borderBottomColor: edge },
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+        style,
+      ]}
+    >
+      {Icon && <Icon color={ink} size={sizes.icon} strokeWidth={2.25} />}
+      {layout !== 'icon' && (
+        <AppText
+          variant={layout === 'key' ? 'keyLabel' : 'strong'}
+          numberOfLines={layout === 'key' ? 1 : undefined}
+          style={[styles.label, { color: ink }]}
+        >
+          {label}
+        </AppText>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  base: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.key,
+    borderBottomWidth: sizes.keyEdge,
+  },
+  row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
+  key: { minWidth: 68, minHeight: 58, gap: 2 },
+  icon: { width: sizes.touchTarget },
+  label: { flexShrink: 1, textAlign: 'center' },
+  pressed: { borderBottomWidth: 0, paddingTop: sizes.keyEdge, opacity: 0.8 },
+  disabled: { opacity: 0.45 },
+});

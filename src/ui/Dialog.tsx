@@ -1,0 +1,68 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from './AppText';
+import { colors, radii, spacing } from './theme';
+
+interface DialogProps extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+  /** Beside the title. */
+  action?: ReactNode;
+  /** A sheet sits at the thumb's corner and leaves the picture undimmed. */
+  isSheet?: boolean;
+}
+
+/** Open for as long as it is mounted. */
+export function Dialog({ title, onClose, action, isSheet, children }: DialogProps): ReactElement {
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const insetStyle = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.backdrop, isSheet ? styles.sheetBackdrop : styles.dialogBackdrop, insetStyle]}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={styles.frame}>
+          <View style={styles.panel}>
+            <View style={styles.header}>
+              <AppText variant="title" role="heading" style={styles.title}>
+                {title}
+              </AppText>
+              {action}
+            </View>
+            <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+          </View>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1 },
+  dialogBackdrop: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
+  sheetBackdrop: { alignItems: 'flex-end', justifyContent: 'flex-end' },
+  frame: { width: '100%', maxWidth: 440, flexShrink: 1, padding: spacing.sm },
+  panel: {
+    flexShrink: 1,
+    borderRadius: radii.panel,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: 0 },
+});

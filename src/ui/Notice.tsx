@@ -1,0 +1,37 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { AppText } from './AppText';
+import { colors, sizes, spacing } from './theme';
+
+const ICONS = { textMuted: Info, good: CircleCheck, warning: TriangleAlert, danger: OctagonAlert };
+
+export interface NoticeProps {
+  tone: keyof typeof ICONS;
+  text: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A status line whose icon, not only its colour, gives the severity. */
+export function Notice({ tone, text, style }: NoticeProps): ReactElement {
+  const Icon = ICONS[tone];
+  const isProblem = tone === 'warning' || tone === 'danger';
+  return (
+    <View accessible role={isProblem ? 'alert' : 'status'} aria-live="polite" style={[styles.notice, style]}>
+      <View>
+        <Icon color={colors[tone]} size={sizes.icon} />
+      </View>
+      <AppText variant="caption" style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: spacing.sm },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,66 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { goBack } from './navigation';
+import { colors, sizes, spacing } from './theme';
+
+/** Keeps a field's error line visible above the keyboard. */
+const KEYBOARD_OFFSET = 64;
+
+interface ScreenProps extends PropsWithChildren {
+  title: string;
+  /** The main action. It sits in the header, where the keyboard cannot cover it. */
+  action?: ReactNode;
+  /** False if the child is a list that scrolls itself. Give it `contentStyle`. */
+  isScrollable?: boolean;
+}
+
+export function Screen({ title, action, isScrollable = true, children }: ScreenProps): ReactElement {
+  return (
+    <SafeAreaView style={styles.screen}>
+      <View style={styles.header}>
+        <Button label="Back" icon={ArrowLeft} layout="icon" onPress={goBack} />
+        <AppText variant="title" role="heading" numberOfLines={1} style={styles.title}>
+          {title}
+        </AppText>
+        {action}
+      </View>
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={KEYBOARD_OFFSET}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={contentStyle}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        children
+      )}
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  title: { flex: 1 },
+  content: {
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth,
+    alignSelf: 'center',
+    gap: spacing.xl,
+    padding: spacing.lg,
+  },
+});
+
+export const contentStyle = styles.content;

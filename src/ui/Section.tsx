@@ -1,0 +1,37 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { colors, radii, spacing } from './theme';
+
+interface SectionProps extends PropsWithChildren {
+  title?: string;
+  note?: string;
+}
+
+export function Section({ title, note, children }: SectionProps): ReactElement {
+  return (
+    <View role="group" aria-label={title} style={styles.section}>
+      {title !== undefined && (
+        <AppText variant="heading" tone="textMuted" role="heading">
+          {title}
+        </AppText>
+      )}
+      <View style={styles.panel}>{children}</View>
+      {note !== undefined && (
+        <AppText variant="caption" tone="textMuted">
+          {note}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+export function Divider(): ReactElement {
+  return <View style={styles.divider} />;
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  panel: { gap: spacing.lg, padding: spacing.lg, borderRadius: radii.panel, backgroundColor: colors.surface },
+  divider: { height: 1, backgroundColor: colors.divider },
+});

@@ -1,0 +1,82 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { type ReactElement, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Field, type FieldProps } from './Field';
+import { colors, fonts, radii, sizes, spacing } from './theme';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  unit?: string;
+  /** Masks the text, with a key to show it. */
+  isSecret?: boolean;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  unit,
+  isSecret,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const [isRevealed, setRevealed] = useState(false);
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <View style={styles.row}>
+        <TextInput
+          aria-label={label}
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoComplete="off"
+          disableFullscreenUI
+          keyboardAppearance="dark"
+          placeholderTextColor={colors.textEdge}
+          selectionColor={colors.accent}
+          secureTextEntry={isSecret && !isRevealed}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            error !== undefined && styles.invalid,
+          ]}
+          {...inputProps}
+        />
+        {unit !== undefined && (
+          <AppText tone="textMuted" style={styles.unit}>
+            {unit}
+          </AppText>
+        )}
+        {isSecret && (
+          <Button
+            label={`${isRevealed ? 'Hide' : 'Show'} ${label}`}
+            icon={isRevealed ? EyeOff : Eye}
+            layout="icon"
+            onPress={() => setRevealed(!isRevealed)}
+          />
+        )}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.key,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.background,
+    color: colors.text,
+    fontFamily: fonts.medium,
+    fontSize: 16,
+  },
+  multiline: { height: 132, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  invalid: { borderColor: colors.danger },
+  unit: { minWidth: 40 },
+});
