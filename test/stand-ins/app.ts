@@ -1,0 +1,121 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { onTestFinished, vi } from 'vitest';
+import { createStore } from 'zustand/vanilla';
+import type { CameraCapabilities } from '../../src/cameras/camera-service';
+import type { DestinationInput } from '../../src/destinations/destinations';
+import type { PermissionStatuses } from '../../src/permissions/permissions';
+import { loadRuntime } from '../../src/runtime/runtime';
+import type { BatteryStatus, NetworkService, SystemService } from '../../src/services';
+import { createTestCore } from './core';
+import { createTestDevice, DUAL_CAMERA_PHONE } from './device';
+import { createTestSecrets } from './secrets';
+import { createTestSql } from './sql';
+
+export const TEST_DESTINATION: DestinationInput = {
+  name: 'Relay',
+  url: 'srtla://relay.example.com:5000',
+  latencyMs: 2000,
+  bonding: true,
+  keyLengthBytes: null,
+  passphrase: 'secret-passphrase',
+  streamId: 'secret-stream-id',
+};
+
+export async function createTestStorage() {
+  return { sql: await createTestSql(), secrets: createTestSecrets() };
+}
+
+interface TestAppOptions {
+  /** Pass an earlier app's storage to restart it. */
+  storage?: Awaited<ReturnType<typeof createTestStorage>>;
+  capabilities?: CameraCapabilities;
+  permissions?: Partial<PermissionStatuses>;
+  network?: Partial<NetworkService>;
+}
+
+function createWatchedValue<Value>(initialValue: Value) {
+  const store = createStore(() => initialValue);
+  return {
+    setValue: (value: Value) => store.setState(value, true),
+    watchValue: (listener: (value: Value) => void) => {
+      listener(store.getState());
+      return store.subscribe((value) => listener(value));
+    },
+  };
+}
+
+/** The real runtime on stand-in services and a virtual clock. */
+export async function launchTestApp(options: TestAppOptions = {}) {
+  const storage = options.storage ?? (await createTestStorage());
+  if (!vi.isFakeTimers()) vi.useFakeTimers();
+  onTestFinished(() => void vi.useRealTimers());
+
+  const core = createTestCore();
+  const { device, cameras, deviceState } = createTestDevice(options.capabilities ?? DUAL_CAMERA_PHONE);
+  const battery = createWatchedValue<BatteryStatus>({ levelPct: 80, isCharging: false });
+  const visibility = createWatchedValue(true);
+  const system = {
+    watchBattery: battery.watchValue,
+    watchVisibility: visibility.watchValue,
+    watchDisplayRotation: createWatchedValue(0).watchValue,
+    interceptBackButton: () => () => {},
+    setKeepAwake: vi.fn(),
+    setScreenDimmed: vi.fn(),
+    setBackgroundStreaming: vi.fn(),
+    vibrate: vi.fn(),
+    shareText: vi.fn(async () => {}),
+  } satisfies SystemService;
+  const showToast = vi.fn();
+
+  const runtime = await loadRuntime({
+    ...storage,
+    core,
+    device,
+    cameras,
+    system,
+    showToast,
+    createUuid: randomUUID,
+    getRandomBytes: randomBytes,
+    permissions: {
+      getStatus: async (permission) => options.permissions?.[permission] ?? 'granted',
+      request: async () => 'granted',
+      openSettings: () => {},
+    },
+    recordingFiles: {
+      resolvePath: async (fileName) => `/recordings/${fileName}`,
+      listFiles: async () => [],
+      shareFile: async () => {},
+      deleteFile: async () => {},
+    },
+    network: {
+      fetch: async () => new Response(),
+      openWebSocket: (url) => {
+        throw new Error(`options.network.openWebSocket is needed for ${url}`);
+      },
+      ...options.network,
+    },
+    views: { Preview: () => null, WebTile: () => null },
+  });
+  await vi.advanceTimersByTimeAsync(100);
+
+  async function goLive() {
+    if (!runtime.destinations.active.getState()) await runtime.destinations.saveDestination(TEST_DESTINATION);
+    await runtime.broadcast.startStream();
+    core.emitEvent({ type: 'connected', latencyMs: TEST_DESTINATION.latencyMs });
+  }
+
+  return {
+    runtime,
+    storage,
+    core,
+    device,
+    deviceState,
+    cameras,
+    system,
+    showToast,
+    goLive,
+    setBattery: battery.setValue,
+    setVisible: visibility.setValue,
+    getLayerIds: () => deviceState.scene.layers.map(({ sourceId }) => sourceId),
+  };
+}
