@@ -1,0 +1,98 @@
+// Text-level checks of the Kotlin and Swift. They catch drift from the generated specs; they are not compilation.
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import swiftLanguage from '@ast-grep/lang-swift';
+import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
+import { describe, expect, test } from 'vitest';
+import nitroConfig from '../../modules/stream-engine/nitro.json';
+import { findFiles, MODULE_DIRECTORY, PACKAGES_DIRECTORY } from './support';
+
+const VISION_CAMERA_DIRECTORY = path.join(PACKAGES_DIRECTORY, 'react-native-vision-camera');
+
+const readText = (file: string) => readFileSync(file, 'utf8');
+
+/** Lists the first group of each match, without whitespace, trailing commas or package names. */
+function listSignatures(source: string, pattern: RegExp) {
+  return [...source.matchAll(pattern)].map(([, signature]) =>
+    signature.replace(/\s|,(?=\s*\))|\b[a-z]+\./g, ''),
+  );
+}
+
+describe.each([
+  {
+    platform: 'android',
+    extension: 'kt',
+    declaration: /abstract (fun \w+\([^)]*\)|va[lr] \w+)/g,
+    definition: /override (fun \w+\([^)]*\)|va[lr] \w+)/g,
+  },
+  {
+    platform: 'ios',
+    extension: 'swift',
+    declaration: /^ {2}(func \w+\([^)]*\)(?=.*throws)|var \w+(?=.*\{ get))/gm,
+    definition: /(func \w+\([^)]*\)|var \w+)/g,
+  },
+])('on $platform', ({ platform, extension, declaration, definition }) => {
+  const sources = findFiles(path.join(MODULE_DIRECTORY, platform), new RegExp(`\\.${extension}$`)).map(
+    readText,
+  );
+  const ownSpecs = Object.entries(nitroConfig.autolinking)
+    .filter(([, platforms]) => platform in platforms)
+    .map(([name]) => [name, MODULE_DIRECTORY]);
+  const specs = [
+    ...ownSpecs,
+    ['CameraOutput', VISION_CAMERA_DIRECTORY],
+    ['FrameRenderer', VISION_CAMERA_DIRECTORY],
+  ];
+
+  test.each(specs)('every member of %s is implemented', (name, packageDirectory) => {
+    const specName = `Hybrid${name}Spec`;
+    const [specFile] = findFiles(
+      path.join(packageDirectory, 'nitrogen'),
+      new RegExp(`/${specName}\\.${extension}$`),
+    );
+    const implementation = sources.find((source) =>
+      new RegExp(`class \\w+[^{]*:\\s+${specName}\\b`).test(source),
+    );
+    // In Swift, `let` satisfies a read-only property, and the generator wraps `any` types in parentheses.
+    const normalize = (source: string) => source.replace(/\blet /g, 'var ').replace(/\((any \w+)\)/g, '$1');
+
+    const expectedMembers = listSignatures(normalize(readText(specFile)), declaration);
+    expect(expectedMembers).not.toEqual([]);
+    expect(listSignatures(normalize(implementation), definition)).toEqual(
+      expect.arrayContaining(expectedMembers),
+    );
+  });
+});
+
+test("Painter.kt's external functions match their JNI definitions", () => {
+  const readSource = (pattern: RegExp) =>
+    readText(findFiles(path.join(MODULE_DIRECTORY, 'android/src'), pattern)[0]);
+  const declarations = listSignatures(readSource(/Painter\.kt$/), /external fun (\w+\([^)]*\))/g).map(
+    (signature) =>
+      signature
+        .replace(/(\w+):(\w)(\w+)/g, (_, name, initial, rest) => `j${initial.toLowerCase()}${rest}${name}`)
+        .replace('(', '(JNIEnv*env,jobject,'),
+  );
+  const definitions = listSignatures(
+    readSource(/painter_jni\.cpp$/),
+    /Java_com_margelo_nitro_streamengine_Painter_(\w+\([^)]*\))/g,
+  );
+  expect(declarations).not.toEqual([]);
+  expect(definitions.sort()).toEqual(declarations.sort());
+});
+
+test('the Swift sources parse', () => {
+  registerDynamicLanguage({ swift: swiftLanguage });
+  // The parser represents a missing bracket as an empty leaf, not as an ERROR node.
+  const findSyntaxErrors = (node: SgNode): SgNode[] =>
+    node.kind() === 'ERROR' || (node.isLeaf() && node.text() === '')
+      ? [node]
+      : node.children().flatMap(findSyntaxErrors);
+
+  const errorLocations = findFiles(path.join(MODULE_DIRECTORY, 'ios'), /\.swift$/).flatMap((file) =>
+    findSyntaxErrors(parse('swift', readText(file)).root()).map(
+      (node) => `${file}:${node.range().start.line + 1}`,
+    ),
+  );
+  expect(errorLocations).toEqual([]);
+});

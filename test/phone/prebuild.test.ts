@@ -1,0 +1,119 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import plist from '@expo/plist';
+import { AndroidConfig } from 'expo/config-plugins';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { copyProject, MODULE_DIRECTORY, PACKAGES_DIRECTORY, ROOT_DIRECTORY, runProgram } from './support';
+
+const projectDirectory = copyProject(ROOT_DIRECTORY, ['app.json', 'package.json', 'assets']);
+
+const readProjectFile = (file: string) => readFileSync(path.join(projectDirectory, file), 'utf8');
+
+async function readManifest(gradleDirectory: string) {
+  const manifestPath = path.join(gradleDirectory, 'src/main/AndroidManifest.xml');
+  return (await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath)).manifest;
+}
+
+beforeAll(async () => {
+  await runProgram('expo', ['prebuild', '--no-install'], { cwd: projectDirectory });
+});
+
+describe('the Android project', () => {
+  let manifest;
+  let application;
+
+  beforeAll(async () => {
+    manifest = await readManifest(path.join(projectDirectory, 'android/app'));
+    application = manifest.application[0];
+  });
+
+  test('requests only the permissions that the app uses', async () => {
+    const moduleManifest = await readManifest(path.join(MODULE_DIRECTORY, 'android'));
+    const permissions = [...manifest['uses-permission'], ...moduleManifest['uses-permission']]
+      .filter(({ $ }) => $['tools:node'] !== 'remove')
+      .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+    expect([...new Set(permissions)].sort()).toEqual([
+      'ACCESS_NETWORK_STATE',
+      'CAMERA',
+      'CHANGE_NETWORK_STATE',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_CAMERA',
+      'FOREGROUND_SERVICE_MICROPHONE',
+      'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'POST_NOTIFICATIONS',
+      'RECORD_AUDIO',
+      'VIBRATE',
+      'WAKE_LOCK',
+    ]);
+  });
+
+  test("gives the background library's service the camera and microphone types", async () => {
+    const library = await readManifest(
+      path.join(PACKAGES_DIRECTORY, 'react-native-background-actions/android'),
+    );
+    const serviceName = library.$.package + library.application[0].service[0].$['android:name'];
+    expect(application.service).toEqual([
+      { $: { 'android:name': serviceName, 'android:foregroundServiceType': 'camera|microphone' } },
+    ]);
+  });
+
+  test('disables cloud backup', () => {
+    expect(application.$['android:allowBackup']).toBe('false');
+  });
+
+  test("uses the module's data extraction rules", () => {
+    const resourcePath = `${application.$['android:dataExtractionRules'].replace('@', '')}.xml`;
+    expect(existsSync(path.join(MODULE_DIRECTORY, 'android/src/main/res', resourcePath))).toBe(true);
+  });
+
+  test('allows http browser sources', () => {
+    expect(application.$['android:usesCleartextTraffic']).toBe('true');
+  });
+
+  test('allows every orientation', () => {
+    expect(application.activity[0].$['android:screenOrientation']).toBe('unspecified');
+  });
+
+  test('requires Android 10 and a 64-bit processor', () => {
+    expect(readProjectFile('android/gradle.properties').split('\n')).toEqual(
+      expect.arrayContaining(['android.minSdkVersion=29', 'reactNativeArchitectures=arm64-v8a,x86_64']),
+    );
+  });
+});
+
+describe('the iOS project', () => {
+  let infoPlist;
+
+  beforeAll(() => {
+    infoPlist = plist.parse(readProjectFile('ios/IRLStreaming/Info.plist'));
+  });
+
+  test('explains only the permissions that the app uses', () => {
+    const descriptions = Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
+    expect(Object.fromEntries(descriptions)).toEqual({
+      NSCameraUsageDescription: expect.stringContaining('IRL Streaming'),
+      NSLocalNetworkUsageDescription: expect.stringContaining('IRL Streaming'),
+      NSMicrophoneUsageDescription: expect.stringContaining('IRL Streaming'),
+    });
+  });
+
+  test('runs audio in the background', () => {
+    expect(infoPlist.UIBackgroundModes).toEqual(['audio']);
+  });
+
+  test('allows http only in web content and on the local network', () => {
+    expect(infoPlist.NSAppTransportSecurity).toEqual({
+      NSAllowsArbitraryLoadsInWebContent: true,
+      NSAllowsLocalNetworking: true,
+    });
+  });
+
+  test('allows every orientation', () => {
+    expect(infoPlist.UISupportedInterfaceOrientations).toHaveLength(4);
+  });
+
+  test('is always dark', () => {
+    expect(infoPlist.UIUserInterfaceStyle).toBe('Dark');
+  });
+});
