@@ -1,0 +1,3 @@
+import { createNativeEngine } from 'stream-engine/native';
+
+export const engine = createNativeEngine();

@@ -1,0 +1,29 @@
+import { VisionCamera } from 'react-native-vision-camera';
+import { createIosPrivacy } from 'stream-engine/native';
+import type { Services } from '../services';
+import { createPhoneCameras } from './cameras/phone-cameras';
+import { engine } from './engine';
+import { keychain } from './keychain';
+import { createPermissions } from './permissions';
+import { platform } from './platform';
+import { recordingFiles } from './recording-files';
+import { createPhoneSystem } from './system/phone-system';
+import { Preview } from './views/Preview';
+import { WebTile } from './views/WebTile';
+
+export function createPhoneServices(): Services {
+  if (platform === 'ios') createIosPrivacy().excludeAppDataFromBackup();
+
+  const { core, device, cameraBridge } = engine;
+  return {
+    core,
+    device,
+    cameras: createPhoneCameras({ platform, visionCamera: VisionCamera, bridge: cameraBridge, device }),
+    permissions: createPermissions(),
+    secrets: keychain,
+    recordingFiles,
+    system: createPhoneSystem(),
+    network: { fetch: (url, init) => fetch(url, init), openWebSocket: (url) => new WebSocket(url) },
+    views: { Preview, WebTile },
+  };
+}

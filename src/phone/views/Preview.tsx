@@ -1,0 +1,14 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { NativeFrameRendererView } from 'react-native-vision-camera';
+import { engine } from '../engine';
+
+export function Preview(): ReactElement {
+  // One renderer per view, so that a view that unmounts late cannot disconnect its successor.
+  const [renderer] = useState(() => engine.cameraBridge.createPreviewRenderer());
+  return (
+    <View style={StyleSheet.absoluteFill} pointerEvents="none">
+      <NativeFrameRendererView renderer={renderer} style={StyleSheet.absoluteFill} />
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { WebView } from 'react-native-webview';
+import type { WebTileProps } from '../../services';
+import { platform } from '../platform';
+import { createTileSource, createViewportScript, isAllowedUrl } from './tile-page';
+
+/** Web views do not zoom out further, so a transform shrinks a smaller tile the rest of the way. */
+const MIN_PAGE_SCALE = 0.25;
+const RESTART_DELAY_MS = 2000;
+
+function ScaledPage({ page, onLoad, scale }: WebTileProps & { scale: number }): ReactElement {
+  const webView = useRef<WebView>(null);
+  const [restartCount, setRestartCount] = useState(0);
+  const scheduleRestart = (): void =>
+    void setTimeout(() => setRestartCount(restartCount + 1), RESTART_DELAY_MS);
+  const pageScale = Math.max(scale, MIN_PAGE_SCALE);
+
+  return (
+    <View
+      style={{
+        width: page.widthPx * pageScale,
+        height: page.heightPx * pageScale,
+        transform: [{ scale: scale / pageScale }],
+      }}
+    >
+      <WebView
+        key={`${page.widthPx} ${pageScale} ${restartCount}`}
+        ref={webView}
+        source={createTileSource(page, platform)}
+        style={styles.transparent}
+        injectedJavaScript={createViewportScript(page.widthPx, pageScale)}
+        // A URL outside this list would open in another app, so the callback does the filtering.
+        originWhitelist={['*']}
+        onShouldStartLoadWithRequest={({ url }) => isAllowedUrl(url)}
+        onLoad={() => onLoad?.((script) => webView.current?.injectJavaScript(`${script};true;`))}
+        onRenderProcessGone={scheduleRestart}
+        onContentProcessDidTerminate={scheduleRestart}
+        // The screen around the tile reports a failure, in the user's words.
+        renderError={() => <View />}
+        // On Android this option would delete the cookies of the stream's web layers too.
+        incognito={platform === 'ios'}
+        allowFileAccess={false}
+        mediaCapturePermissionGrantType="deny"
+        mediaPlaybackRequiresUserAction
+        allowsInlineMediaPlayback
+        scrollEnabled={false}
+        textZoom={100}
+      />
+    </View>
+  );
+}
+
+/** Without an `onMessage` handler, the page gets no bridge to the app. */
+export function WebTile(props: WebTileProps): ReactElement {
+  const [layout, setLayout] = useState<LayoutRectangle>();
+  const { widthPx, heightPx } = props.page;
+  const scale = layout ? Math.min(layout.width / widthPx, layout.height / heightPx) : 0;
+  return (
+    <View style={styles.tile} onLayout={(event) => setLayout(event.nativeEvent.layout)}>
+      {scale > 0 && <ScaledPage {...props} scale={scale} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  transparent: { backgroundColor: 'transparent' },
+});
