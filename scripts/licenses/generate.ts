@@ -1,0 +1,7 @@
+import { writeFileSync } from 'node:fs';
+import { collectNotices } from './notices';
+
+writeFileSync(
+  'src/licenses/generated/notices.json',
+  `${JSON.stringify(collectNotices(process.cwd()), null, 2)}\n`,
+);

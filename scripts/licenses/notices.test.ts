@@ -1,0 +1,17 @@
+import { expect, test } from 'vitest';
+import notices from '../../src/licenses/generated/notices.json';
+import { collectNotices } from './notices';
+
+const getText = (name) => notices.texts[notices.libraries.find((library) => library.name === name).textIndex];
+
+test('the notices equal the output of `npm run generate:licenses`', () => {
+  expect(notices).toEqual(collectNotices(process.cwd()));
+});
+
+test("libsrt's notice says where its source is", () => {
+  expect(getText('libsrt')).toMatch(/github\.com\/Haivision\/srt.*Mozilla Public License/s);
+});
+
+test("the font's notice includes the font licence", () => {
+  expect(getText('@expo-google-fonts/space-grotesk')).toContain('SIL Open Font License');
+});
