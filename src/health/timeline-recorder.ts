@@ -24,6 +24,7 @@ const LINK_CHANGE_TEXTS: Record<LinkChangeReason, string> = {
 const BITRATE_REASON_TEXTS: Record<BitrateReason, string> = {
   capacityRose: 'the links can carry more',
   capacityFell: 'the links could carry less',
+  backlog: 'video was queuing up for the links',
   stillScene: 'the scene was still',
   settingsChanged: 'the settings changed',
 };

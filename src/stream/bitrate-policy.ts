@@ -1,7 +1,8 @@
 import { clamp } from 'es-toolkit';
-import type { CoreEventOfType } from 'stream-engine';
+import type { CapacityEvent, CoreEventOfType } from 'stream-engine';
+import { createStillSceneDetector } from './bitrate-still-scene';
 
-export const POLICY_EVENT_TYPES = ['capacity', 'motion', 'connected', 'disconnected'] as const;
+export const POLICY_EVENT_TYPES = ['capacity', 'motion'] as const;
 export type PolicyEvent = CoreEventOfType<(typeof POLICY_EVENT_TYPES)[number]>;
 
 export interface BitrateSettings {
@@ -10,7 +11,13 @@ export interface BitrateSettings {
   isAdaptive: boolean;
 }
 
-export type BitrateReason = 'capacityRose' | 'capacityFell' | 'stillScene' | 'settingsChanged';
+export type BitrateReason =
+  | 'capacityRose'
+  | 'capacityFell'
+  /** Data is waiting for the links, and must drain before it is too late to play. */
+  | 'backlog'
+  | 'stillScene'
+  | 'settingsChanged';
 
 export interface BitrateDecision {
   bitrateKbps: number;
@@ -24,13 +31,28 @@ export interface BitratePolicy {
   updateSettings(settings: BitrateSettings): BitrateDecision | undefined;
 }
 
+/** The rest covers packet headers, repairs and the error of the estimate. */
 const CAPACITY_SHARE = 0.8;
-const MAX_RISE_PER_S = 1.1;
+const STILL_SCENE_SHARE_OF_MAX = 0.6;
+const MAX_RISE_FACTOR = 1.1;
+const RISE_INTERVAL_MS = 1000;
 
 export function createBitratePolicy(initialSettings: BitrateSettings, audioKbps: number): BitratePolicy {
+  const stillScene = createStillSceneDetector();
   let settings = initialSettings;
+  // The first measurement follows the handshake closely and a fall is immediate, whereas a climb is slow.
   let bitrateKbps = settings.maxKbps;
-  let previousTimeMs: number | undefined;
+  let capacity: CapacityEvent | undefined;
+  let nextRiseAtMs = Number.NEGATIVE_INFINITY;
+
+  function getTarget(): BitrateDecision {
+    const networkKbps = (capacity?.capacityKbps ?? Number.POSITIVE_INFINITY) * CAPACITY_SHARE - audioKbps;
+    const stillSceneKbps = settings.maxKbps * STILL_SCENE_SHARE_OF_MAX;
+    if (stillScene.isStill() && stillSceneKbps < networkKbps) {
+      return { bitrateKbps: stillSceneKbps, reason: 'stillScene' };
+    }
+    return { bitrateKbps: networkKbps, reason: capacity?.isBacklogged ? 'backlog' : 'capacityFell' };
+  }
 
   function setBitrate(targetKbps: number, reason: BitrateReason): BitrateDecision | undefined {
     const { minKbps, maxKbps, isAdaptive } = settings;
@@ -40,19 +62,25 @@ export function createBitratePolicy(initialSettings: BitrateSettings, audioKbps:
     return { bitrateKbps, reason };
   }
 
-  return {
-    getBitrateKbps: () => bitrateKbps,
-    handleEvent: (event) => {
-      if (event.type !== 'capacity') return undefined;
-      const elapsedS = Math.min(1, (event.timeMs - (previousTimeMs ?? event.timeMs)) / 1000);
-      previousTimeMs = event.timeMs;
-      const targetKbps = event.capacityKbps * CAPACITY_SHARE - audioKbps;
-      if (targetKbps < bitrateKbps) return setBitrate(targetKbps, 'capacityFell');
-      return setBitrate(Math.min(targetKbps, bitrateKbps * MAX_RISE_PER_S ** elapsedS), 'capacityRose');
-    },
-    updateSettings: (nextSettings) => {
-      settings = nextSettings;
-      return setBitrate(bitrateKbps, 'settingsChanged');
-    },
-  };
+  function handleEvent(event: PolicyEvent): BitrateDecision | undefined {
+    if (event.type === 'motion') stillScene.addScore(event.score, event.timeMs);
+    else capacity = event;
+
+    const target = getTarget();
+    if (target.bitrateKbps < bitrateKbps) return setBitrate(target.bitrateKbps, target.reason);
+    if (event.type === 'motion') return undefined;
+    if (!event.isAfterOutage && event.timeMs < nextRiseAtMs) return undefined;
+
+    const limitKbps = event.isAfterOutage ? settings.maxKbps : bitrateKbps * MAX_RISE_FACTOR;
+    const decision = setBitrate(Math.min(target.bitrateKbps, limitKbps), 'capacityRose');
+    if (decision) nextRiseAtMs = event.timeMs + RISE_INTERVAL_MS;
+    return decision;
+  }
+
+  function updateSettings(nextSettings: BitrateSettings): BitrateDecision | undefined {
+    settings = nextSettings;
+    return setBitrate(Math.min(getTarget().bitrateKbps, bitrateKbps), 'settingsChanged');
+  }
+
+  return { getBitrateKbps: () => bitrateKbps, handleEvent, updateSettings };
 }
