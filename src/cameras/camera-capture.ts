@@ -71,7 +71,9 @@ export function createCameraCapture(service: CameraService, device: DeviceLayer)
       const listDelivering = trackDelivery(request.cameras.map(({ facing }) => facing));
       const retryDelayMs = getBackoffDelayMs(retryCount);
       await delay(Math.min(retryDelayMs, MAX_TOTAL_STALL_RETRY_MS));
-      if (listDelivering().length > 0) await delay(retryDelayMs);
+      // A restart also interrupts the camera that still works, so it waits for the whole back-off.
+      const deliveringCount = listDelivering().length;
+      if (deliveringCount > 0 && deliveringCount < request.cameras.length) await delay(retryDelayMs);
     }
   }
 

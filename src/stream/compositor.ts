@@ -36,7 +36,8 @@ export function createCompositor(dependencies: Dependencies): Compositor {
       const format = formats.getState()[facing];
       return format ? [{ facing, format }] : [];
     });
-    return sortBy(cameras, [({ facing }) => Number(facing !== pipLayout.getState().mainCamera)]);
+    const { mainCamera, enabled } = pipLayout.getState();
+    return sortBy(cameras, [({ facing }) => Number(facing !== mainCamera)]).slice(0, enabled ? 2 : 1);
   }
 
   function isLayerShown(id: string): boolean {

@@ -1,5 +1,5 @@
 import type { DisconnectCause } from 'stream-engine';
-import { assign, emit, setup } from 'xstate';
+import { assign, enqueueActions, setup } from 'xstate';
 
 export const RECONNECT_TIMEOUT_MS = 30_000;
 export const LONG_OUTAGE_MS = 10 * 60_000;
@@ -22,20 +22,28 @@ type SessionEvent = { nowMs: number } & (
 
 const INITIAL_CONTEXT: SessionContext = { startedAtMs: undefined, offlineSinceMs: 0, cause: undefined };
 
+const OFFLINE_TRANSITIONS = {
+  connected: { target: 'live', actions: 'reportLongOutage' },
+  disconnected: { actions: 'recordCause' },
+  failed: 'failed',
+} as const;
+
 /** `retrying` and `failed` both show as Error. Only `retrying` can return to Live by itself. */
 export const sessionMachine = setup({
   types: {} as { context: SessionContext; events: SessionEvent; emitted: { type: 'longOutage' } },
   guards: {
     isPastReconnectTimeout: ({ context, event }) =>
       event.nowMs - context.offlineSinceMs >= RECONNECT_TIMEOUT_MS,
-    isLongOutage: ({ context, event }) => event.nowMs - context.offlineSinceMs >= LONG_OUTAGE_MS,
   },
   actions: {
     resetContext: assign(INITIAL_CONTEXT),
     recordStartTime: assign({ startedAtMs: ({ event }) => event.nowMs }),
     recordOutageTime: assign({ offlineSinceMs: ({ event }) => event.nowMs }),
     recordCause: assign({ cause: ({ event }) => ('cause' in event ? event.cause : undefined) }),
-    emitLongOutage: emit({ type: 'longOutage' }),
+    // Runs on every offline tick, so the privacy card is up before the first frame goes out again.
+    reportLongOutage: enqueueActions(({ context, event, enqueue }) => {
+      if (event.nowMs - context.offlineSinceMs >= LONG_OUTAGE_MS) enqueue.emit({ type: 'longOutage' });
+    }),
   },
 }).createMachine({
   id: 'session',
@@ -62,21 +70,12 @@ export const sessionMachine = setup({
     reconnecting: {
       entry: ['recordOutageTime', 'recordCause'],
       on: {
-        // A suspended app gets no ticks, so a long outage can end in this state too.
-        connected: [{ guard: 'isLongOutage', target: 'live', actions: 'emitLongOutage' }, { target: 'live' }],
-        tick: { guard: 'isPastReconnectTimeout', target: 'retrying' },
-        disconnected: { actions: 'recordCause' },
-        failed: 'failed',
+        ...OFFLINE_TRANSITIONS,
+        tick: { guard: 'isPastReconnectTimeout', target: 'retrying', actions: 'reportLongOutage' },
       },
     },
     retrying: {
-      on: {
-        connected: [{ guard: 'isLongOutage', target: 'live', actions: 'emitLongOutage' }, { target: 'live' }],
-        // Repeats on every tick, so the privacy card is up before the first frame goes out again.
-        tick: { guard: 'isLongOutage', actions: 'emitLongOutage' },
-        disconnected: { actions: 'recordCause' },
-        failed: 'failed',
-      },
+      on: { ...OFFLINE_TRANSITIONS, tick: { actions: 'reportLongOutage' } },
     },
     failed: {
       entry: ['resetContext', 'recordCause'],

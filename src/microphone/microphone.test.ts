@@ -1,0 +1,44 @@
+import { expect, test, vi } from 'vitest';
+import { launchTestApp } from '../../test/stand-ins/app';
+
+const BUILT_IN = { id: 'built-in', name: 'Built-in' };
+const WIRELESS = { id: 'usb', name: 'Wireless mic' };
+
+test('field report 15: a missing input is reported, and used again when it returns', async () => {
+  const { runtime, device, deviceState } = await launchTestApp();
+  const getStatus = () => [
+    device.startMicrophone.mock.lastCall[0].microphoneId,
+    runtime.microphone.warning.getState(),
+  ];
+  deviceState.listener.onMicrophones([BUILT_IN, WIRELESS]);
+  await runtime.settings.update({ microphone: WIRELESS });
+
+  deviceState.listener.onMicrophones([BUILT_IN]);
+  expect(getStatus()).toEqual([undefined, 'Wireless mic is disconnected. Using the default microphone.']);
+  deviceState.listener.onMicrophones([BUILT_IN, WIRELESS]);
+  expect(getStatus()).toEqual(['usb', undefined]);
+});
+
+test('eight seconds of silence give a warning that sound clears', async () => {
+  const { runtime, core } = await launchTestApp();
+  core.emitEvent({ type: 'audioLevel', timeMs: 0, peakDbfs: -96 });
+  await vi.advanceTimersByTimeAsync(8000);
+  expect(runtime.microphone.warning.getState()).toMatch(/silent/);
+  core.emitEvent({ type: 'audioLevel', timeMs: 8000, peakDbfs: -50 });
+  expect(runtime.microphone.warning.getState()).toBeUndefined();
+});
+
+test('silence while muted gives no warning', async () => {
+  const { runtime } = await launchTestApp();
+  runtime.microphone.setMuted(true);
+  await vi.advanceTimersByTimeAsync(20_000);
+  expect(runtime.microphone.warning.getState()).toBeUndefined();
+});
+
+test('a microphone that fails to start is retried', async () => {
+  const { runtime, device } = await launchTestApp();
+  device.startMicrophone.mockClear().mockRejectedValueOnce(new Error('busy'));
+  await runtime.settings.update({ stereo: true });
+  await vi.advanceTimersByTimeAsync(10_000);
+  expect(device.startMicrophone).toHaveBeenCalledTimes(2);
+});

@@ -1,0 +1,54 @@
+import { expect, test, vi } from 'vitest';
+import { launchTestApp } from '../../test/stand-ins/app';
+
+async function launchLiveApp() {
+  const app = await launchTestApp();
+  app.deviceState.listener.onWebLayerStatus('privacy-card', 'loaded');
+  await app.goLive();
+  return { ...app, getOutput: () => ({ layerIds: app.getLayerIds(), isMuted: app.deviceState.isMuted }) };
+}
+
+const PRIVATE_OUTPUT = { layerIds: ['privacy-card'], isMuted: true };
+
+test('privacy replaces the picture and mutes synchronously', async () => {
+  const { runtime, getOutput } = await launchLiveApp();
+  runtime.privacy.setEnabled(true);
+  expect(getOutput()).toEqual(PRIVATE_OUTPUT);
+});
+
+test('privacy survives a reconnect, a swap, a call, the lock screen and unmuting', async () => {
+  const { runtime, core, deviceState, setVisible, getOutput } = await launchLiveApp();
+  runtime.privacy.setEnabled(true);
+  core.emitEvent({ type: 'disconnected', cause: 'allLinksDown', isRetrying: true });
+  core.emitEvent({ type: 'connected', latencyMs: 2000 });
+  runtime.cameraManager.swapCameras();
+  deviceState.listener.onAudioInterruption(true);
+  deviceState.listener.onAudioInterruption(false);
+  runtime.microphone.setMuted(false);
+  setVisible(false);
+  await vi.advanceTimersByTimeAsync(10_000);
+  expect(getOutput()).toEqual(PRIVATE_OUTPUT);
+});
+
+test('a crashed card shows no camera', async () => {
+  const { runtime, deviceState, getLayerIds } = await launchLiveApp();
+  runtime.privacy.setEnabled(true);
+  deviceState.listener.onWebLayerStatus('privacy-card', 'crashed');
+  expect(getLayerIds()).toEqual([]);
+});
+
+test('ending privacy keeps the user’s own mute', async () => {
+  const { runtime, getOutput } = await launchLiveApp();
+  runtime.microphone.setMuted(true);
+  runtime.privacy.setEnabled(true);
+  runtime.privacy.setEnabled(false);
+  expect(getOutput()).toEqual({ layerIds: ['back', 'front'], isMuted: true });
+});
+
+test('after ten minutes offline, the card is up before the stream returns', async () => {
+  const { core, getOutput } = await launchLiveApp();
+  core.emitEvent({ type: 'disconnected', cause: 'noNetwork', isRetrying: true });
+  await vi.advanceTimersByTimeAsync(600_000);
+  core.emitEvent({ type: 'stats', links: [], bitrateKbps: 0 });
+  expect(getOutput()).toEqual(PRIVATE_OUTPUT);
+});
