@@ -10,6 +10,7 @@ function bundleFile(path: string): string {
     bundle: true,
     minify: true,
     write: false,
+    loader: { '.woff2': 'dataurl' },
     target: ['chrome100', 'safari16'],
   });
   return outputFiles.map(({ text }) => text.trim()).join('');

@@ -2,7 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRuntime } from '../runtime/use-runtime';
-import { getStatusMessage } from '../stream/messages';
+import {
+  CALL_PAUSE_MESSAGE,
+  CAMERA_STALLED_MESSAGE,
+  getStatusMessage,
+  PRIVACY_MESSAGE,
+} from '../stream/messages';
 import { Notice, type NoticeProps } from '../ui/Notice';
 import { colors, radii, spacing } from '../ui/theme';
 import { useIsLandscape } from '../ui/use-is-landscape';
@@ -22,13 +27,9 @@ export function LiveNotices(): ReactElement {
   return (
     <View style={styles.list}>
       <Plate tone="danger" text={statusMessage} />
-      {isPrivate && <Plate tone="textMuted" text="Privacy is on. Viewers see a card and hear nothing." />}
-      {isInterrupted && (
-        <Plate tone="warning" text="Paused for a call. Viewers see a still frame until it ends." />
-      )}
-      {isCameraStalled && (
-        <Plate tone="warning" text="The camera stopped. Viewers see a still frame while it restarts." />
-      )}
+      {isPrivate && <Plate tone="textMuted" text={PRIVACY_MESSAGE} />}
+      {isInterrupted && <Plate tone="warning" text={CALL_PAUSE_MESSAGE} />}
+      {isCameraStalled && <Plate tone="warning" text={CAMERA_STALLED_MESSAGE} />}
       <Plate tone="warning" text={microphoneWarning} />
       <Plate tone="warning" text={recorderWarning} />
       {isCropped && !isStreaming && (

@@ -41,6 +41,10 @@ export const START_REFUSAL_MESSAGES: Record<StartRefusal, string> = {
   credentialsUnreadable: 'The saved keys could not be read. Edit the destination and enter them again.',
 };
 
+export const PRIVACY_MESSAGE = 'Privacy is on. Viewers see a card and hear nothing.';
+export const CALL_PAUSE_MESSAGE = 'Paused for a call. Viewers see a still frame until it ends.';
+export const CAMERA_STALLED_MESSAGE = 'The camera stopped. Viewers see a still frame while it restarts.';
+
 /** What is wrong with the stream, if anything, and whether the app is still working on it. */
 export function getStatusMessage({ cause, isActive }: SessionStatus): string | undefined {
   if (!cause) return undefined;
