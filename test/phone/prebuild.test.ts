@@ -58,6 +58,11 @@ describe('the Android project', () => {
     ]);
   });
 
+  test("holds the icon of the service's notification", () => {
+    const iconPath = 'android/app/src/main/res/drawable-xxxhdpi/notification_icon.png';
+    expect(existsSync(path.join(projectDirectory, iconPath))).toBe(true);
+  });
+
   test('disables cloud backup', () => {
     expect(application.$['android:allowBackup']).toBe('false');
   });
