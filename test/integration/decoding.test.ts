@@ -1,0 +1,92 @@
+import { describe, expect } from 'vitest';
+import {
+  CLIP_FRAME_COUNT,
+  decodePixelHashes,
+  encodeClip,
+  measureSyncErrorMs,
+  splitBuffer,
+} from './support/clip';
+import { decodeVideo } from './support/ffmpeg';
+import { test } from './support/fixtures';
+
+const START_CODE = new RegExp(`${'\0'}{2,3}${'\x01'}`);
+
+function joinWithLengthPrefixes(nalUnits) {
+  return Buffer.concat(
+    nalUnits.flatMap((nalUnit) => {
+      const prefix = Buffer.alloc(4);
+      prefix.writeUInt32BE(nalUnit.length);
+      return [prefix, nalUnit];
+    }),
+  );
+}
+
+async function connectBonded(core, servers, overrides?) {
+  const listener = await servers.startListener();
+  const receiver = await servers.startReceiver(listener.port);
+  core.startStream({ port: receiver.port, bonding: true }, overrides);
+  await core.waitForEvent('connected');
+  return listener;
+}
+
+describe.concurrent('ffmpeg decodes what the listener receives', () => {
+  test.for(['h264', 'hevc'])(
+    '%s arrives pixel for pixel, with sound in sync',
+    async (videoCodec, { core, servers, loopClip }) => {
+      const clip = await encodeClip(videoCodec);
+      const listener = await connectBonded(core, servers, { videoCodec });
+      loopClip(clip);
+
+      const stream = await listener.waitForFrames(CLIP_FRAME_COUNT);
+      expect(await decodePixelHashes(stream)).toEqual(clip.pixelHashes);
+      expect(await measureSyncErrorMs(stream, clip)).toBeLessThan(40);
+    },
+  );
+
+  test('length-prefixed frames need their parameter sets only once', async ({ core, servers, loopClip }) => {
+    const clip = await encodeClip('h264');
+    const accessUnits = clip.videoFrames.map((frame) => splitBuffer(frame, START_CODE));
+    const isParameterSet = (nalUnit) => [7, 8].includes(nalUnit[0] & 0x1f);
+    const listener = await connectBonded(core, servers);
+    core.pushVideo(joinWithLengthPrefixes(accessUnits[0].filter(isParameterSet)), 0);
+    loopClip({
+      ...clip,
+      videoFrames: accessUnits.map((nalUnits) =>
+        joinWithLengthPrefixes(nalUnits.filter((unit) => !isParameterSet(unit))),
+      ),
+    });
+
+    expect(await decodePixelHashes(await listener.waitForFrames(CLIP_FRAME_COUNT))).toEqual(clip.pixelHashes);
+  });
+
+  test('field report 15: video that arrives 500 ms late stays in sync', async ({
+    core,
+    servers,
+    loopClip,
+  }) => {
+    const clip = await encodeClip('h264');
+    const listener = await connectBonded(core, servers);
+    loopClip(clip, { videoDelayUs: 500_000 });
+
+    expect(await measureSyncErrorMs(await listener.waitForFrames(CLIP_FRAME_COUNT), clip)).toBeLessThan(40);
+  });
+
+  test('playback is continuous across the 33-bit timestamp wrap', async ({ core, servers, loopClip }) => {
+    const clip = await encodeClip('h264');
+    const listener = await connectBonded(core, servers);
+    // Delta frames before the first keyframe advance the timeline by 26.5 hours and are then dropped.
+    const startTimeUs = Math.floor(2 ** 33 / 90_000 - 3) * 1e6;
+    core.pushVideo(Buffer.from('000000016701000000016801', 'hex'), 0);
+    for (let timeUs = 0; timeUs < startTimeUs; timeUs += 1.5e6)
+      core.pushVideo(Buffer.from('000000014101', 'hex'), timeUs);
+    loopClip(clip, { startTimeUs });
+
+    const stream = await listener.waitForFrames(CLIP_FRAME_COUNT);
+    const timesS = (await decodeVideo(stream)).map((frame) => frame.timeS);
+    // ffmpeg reports the times just before a wrap as negative.
+    expect(timesS[0]).toBeLessThan(0);
+    expect(timesS.at(-1)).toBeGreaterThan(0);
+    expect(timesS).toEqual(clip.pixelHashes.map((_, index) => expect.closeTo(timesS[0] + index / 30, 2)));
+    expect(await measureSyncErrorMs(stream, clip)).toBeLessThan(40);
+  });
+});

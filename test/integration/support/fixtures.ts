@@ -1,0 +1,88 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { test as baseTest } from 'vitest';
+import { startLinkEmulator } from '../../../dev/network/link-emulator';
+import { type SrtListenerOptions, startSrtListener } from '../../../dev/network/srt-listener';
+import { type SrtlaReceiverOptions, startSrtlaReceiver } from '../../../dev/network/srtla-receiver';
+import { type Clip, type PlayOptions, playClip } from './clip';
+import { startMediaMtx } from './mediamtx';
+import { takeVideoFrames } from './mpeg-ts';
+import { startPacketCapture } from './packet-capture';
+import { CELLULAR_ADDRESS, startTestCore, WIFI_ADDRESS } from './test-core';
+import { waitFor } from './wait-for';
+
+export const PASSPHRASE = 'madeUpPass12';
+
+/** Everything that these fixtures start is closed after the test. */
+export const test = baseTest.extend<{
+  directory: string;
+  core: ReturnType<typeof startTestCore>;
+  /** Plays a clip into `core` until the test ends. */
+  loopClip: (clip: Clip, options?: PlayOptions) => void;
+  servers: ReturnType<typeof createServerFactory>;
+}>({
+  directory: async ({ task }, use) => {
+    const directory = await mkdtemp(path.join(tmpdir(), `irl-test-${task.id}-`));
+    await use(directory);
+    await rm(directory, { recursive: true });
+  },
+  // biome-ignore lint/correctness/noEmptyPattern: Vitest reads a fixture's dependencies from this pattern.
+  core: async ({}, use) => {
+    const core = startTestCore();
+    await use(core);
+    await core.close();
+  },
+  loopClip: async ({ core }, use) => {
+    const controller = new AbortController();
+    await use((clip, options) => void playClip(core, clip, { ...options, signal: controller.signal }));
+    controller.abort();
+  },
+  servers: async ({ directory }, use) => {
+    const factory = createServerFactory(directory);
+    await use(factory);
+    await factory.closeAll();
+  },
+});
+
+function createServerFactory(directory: string) {
+  const servers: { close(): Promise<void> }[] = [];
+  const register = <Server extends { close(): Promise<void> }>(server: Server) => {
+    servers.push(server);
+    return server;
+  };
+
+  async function startListener(options?: Partial<SrtListenerOptions>) {
+    const chunks: Buffer[] = [];
+    const connectionChanges: boolean[] = [];
+    const listener = await startSrtListener({
+      onData: (data) => chunks.push(data),
+      onConnectionChange: (isConnected) => connectionChanges.push(isConnected),
+      ...options,
+    });
+    const waitForFrames = (frameCount: number) =>
+      waitFor(() => takeVideoFrames(Buffer.concat(chunks), frameCount));
+    return register({ ...listener, chunks, connectionChanges, waitForFrames });
+  }
+
+  return {
+    startListener,
+    startReceiver: async (srtPort: number, options?: Partial<SrtlaReceiverOptions>) =>
+      register(await startSrtlaReceiver({ srtPort, ...options })),
+    startEmulator: async (port: number) =>
+      register(
+        await startLinkEmulator({
+          upstream: { host: '127.0.0.1', port },
+          linkAddresses: [WIFI_ADDRESS, CELLULAR_ADDRESS],
+        }),
+      ),
+    startCapture: async (upstreamPort: number) => register(await startPacketCapture(upstreamPort)),
+    startSilentServer: async () => register(await startPacketCapture()),
+    startMediaMtx: async () => {
+      const server = register(await startMediaMtx(directory, PASSPHRASE));
+      await server.waitForLog('listener opened');
+      return server;
+    },
+    closeAll: () => Promise.all(servers.map((server) => server.close())),
+  };
+}

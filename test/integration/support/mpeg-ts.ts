@@ -1,0 +1,29 @@
+const PACKET_BYTES = 188;
+const VIDEO_PID = 0x100;
+
+export interface VideoPacket {
+  offset: number;
+  isFrameStart: boolean;
+  payload: Buffer;
+}
+
+export function* readVideoPackets(stream: Buffer): Generator<VideoPacket> {
+  for (let offset = 0; offset + PACKET_BYTES <= stream.length; offset += PACKET_BYTES) {
+    const header = stream.readUInt32BE(offset);
+    if (((header >> 8) & 0x1fff) !== VIDEO_PID) continue;
+    const headerBytes = header & 0x20 ? 5 + stream.readUInt8(offset + 4) : 4;
+    yield {
+      offset,
+      isFrameStart: (header & 0x400000) !== 0,
+      payload: stream.subarray(offset + headerBytes, offset + PACKET_BYTES),
+    };
+  }
+}
+
+/** The stream up to the end of its first `frameCount` video frames. Throws until the next frame has begun. */
+export function takeVideoFrames(stream: Buffer, frameCount: number): Buffer {
+  const frameStarts = [...readVideoPackets(stream)].filter((packet) => packet.isFrameStart);
+  const nextFrame = frameStarts[frameCount];
+  if (!nextFrame) throw new Error(`Expected over ${frameCount} video frames, found ${frameStarts.length}`);
+  return stream.subarray(0, nextFrame.offset);
+}
