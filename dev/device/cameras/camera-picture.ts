@@ -1,0 +1,64 @@
+import type { CameraFacing } from 'stream-engine';
+import type { Point } from '../../../src/cameras/camera-service';
+import type { World } from '../../world/world';
+import { drawNoise } from './noise';
+import { drawQrCode } from './qr-code';
+import { drawTestScene, SCENE_HEIGHT, SCENE_WIDTH } from './test-scene';
+import type { Webcam } from './webcam';
+
+export interface OpenCamera {
+  facing: CameraFacing;
+  context: CanvasRenderingContext2D;
+  lensMagnification: number;
+  zoomFactor: number;
+  isTorchOn: boolean;
+  focusPoint?: Point;
+  webcam?: Webcam;
+}
+
+/** Draws what the camera sees now into its canvas. */
+export function drawCameraPicture(camera: OpenCamera, { cameraSource, qrCodeText }: World): void {
+  const { context } = camera;
+  const { width, height } = context.canvas;
+  drawSubject(camera, cameraSource === 'still' ? 0 : performance.now());
+
+  if (cameraSource === 'still') drawNoise(context, 1, 0.1);
+  if (cameraSource === 'busy') {
+    // The coarse grain registers as motion in a thumbnail, and the fine grain costs bits.
+    drawNoise(context, Math.round(width / 24), 0.3);
+    drawNoise(context, 1, 0.1);
+  }
+  if (camera.isTorchOn) {
+    context.fillStyle = 'rgb(255 255 255 / 30%)';
+    context.fillRect(0, 0, width, height);
+  }
+  if (camera.focusPoint) {
+    const sizePx = height / 30;
+    context.fillStyle = '#00ff00';
+    context.fillRect(
+      camera.focusPoint.x * width - sizePx / 2,
+      camera.focusPoint.y * height - sizePx / 2,
+      sizePx,
+      sizePx,
+    );
+  }
+  if (qrCodeText) drawQrCode(context, qrCodeText);
+}
+
+function drawSubject(
+  { context, facing, lensMagnification, zoomFactor, webcam }: OpenCamera,
+  timeMs: number,
+): void {
+  const { width, height } = context.canvas;
+  const video = webcam?.getPicture();
+  const subjectWidth = video?.videoWidth ?? SCENE_WIDTH;
+  const subjectHeight = video?.videoHeight ?? SCENE_HEIGHT;
+  const scale = Math.max(width / subjectWidth, height / subjectHeight) * lensMagnification * zoomFactor;
+  if (video) context.clearRect(0, 0, width, height);
+  context.translate(width / 2, height / 2);
+  context.scale(scale, scale);
+  context.translate(-subjectWidth / 2, -subjectHeight / 2);
+  if (video) context.drawImage(video, 0, 0);
+  else drawTestScene(context, facing, timeMs);
+  context.resetTransform();
+}

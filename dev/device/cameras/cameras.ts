@@ -1,0 +1,109 @@
+import { isEqual, noop } from 'es-toolkit';
+import type { CameraFacing, CameraFormat, DeviceListener } from 'stream-engine';
+import type { CameraService } from '../../../src/cameras/camera-service';
+import { getDisplayRotationDegrees, type World } from '../../world/world';
+import { watchWorld, worldStore } from '../../world/world-store';
+import { createCanvasContext } from '../canvas';
+import type { SourceImage } from '../paint-scene';
+import { startTicker } from '../ticker';
+import { drawCameraPicture, type OpenCamera } from './camera-picture';
+import { getCapabilities, getLensMagnification } from './capabilities';
+import { readQrCode } from './qr-code';
+import { openWebcam } from './webcam';
+
+const QR_SCAN_INTERVAL_MS = 500;
+
+export interface Cameras {
+  service: CameraService;
+  /** Makes each open, working camera deliver one frame. */
+  captureFrames(): void;
+  getFrameCount(facing: CameraFacing): number;
+}
+
+/** A computer's camera does not turn with the phone's frame, so its rotation cancels the display's. */
+function getFormat({ facing, context }: OpenCamera, world: World): CameraFormat {
+  const displayDegrees = getDisplayRotationDegrees(world);
+  return {
+    widthPx: context.canvas.width,
+    heightPx: context.canvas.height,
+    rotationDegrees: facing === 'back' ? displayDegrees : (360 - displayDegrees) % 360,
+  };
+}
+
+/** Each camera puts its picture in `sources` under its facing. The picture stays after the camera closes. */
+export function createCameras(
+  sources: Map<string, SourceImage>,
+  onFormat: DeviceListener['onCameraFormat'],
+): Cameras {
+  const frameCounts = { front: 0, back: 0 };
+  const reportedFormats = new Map<CameraFacing, CameraFormat>();
+  let openCameras: OpenCamera[] = [];
+  let stopWatchingSource = noop;
+
+  function captureFrame(camera: OpenCamera, world: World): void {
+    drawCameraPicture(camera, world);
+    sources.set(camera.facing, camera.context.canvas);
+    frameCounts[camera.facing]++;
+    const format = getFormat(camera, world);
+    if (isEqual(format, reportedFormats.get(camera.facing))) return;
+    reportedFormats.set(camera.facing, format);
+    onFormat(camera.facing, format);
+  }
+
+  function closeCameras(): void {
+    stopWatchingSource();
+    for (const { webcam } of openCameras) webcam?.close();
+    openCameras = [];
+    reportedFormats.clear();
+  }
+
+  async function updateCamera(facing: CameraFacing, changes: Partial<OpenCamera>): Promise<void> {
+    const camera = openCameras.find((candidate) => candidate.facing === facing);
+    if (!camera) throw new Error(`The ${facing} camera is not open`);
+    Object.assign(camera, changes);
+  }
+
+  const service: CameraService = {
+    getCapabilities: async () => getCapabilities(worldStore.getState()),
+    open: async (request) => {
+      closeCameras();
+      openCameras = request.cameras.map(({ id, facing }) => ({
+        facing,
+        context: createCanvasContext(request, { alpha: false }),
+        lensMagnification: getLensMagnification(id),
+        zoomFactor: 1,
+        isTorchOn: false,
+      }));
+      stopWatchingSource = watchWorld(
+        ({ cameraSource }) => cameraSource === 'computer',
+        (usesWebcams) => {
+          for (const camera of openCameras) {
+            camera.webcam?.close();
+            camera.webcam = usesWebcams ? openWebcam(camera.facing, request) : undefined;
+          }
+        },
+      );
+    },
+    close: async () => closeCameras(),
+    setZoom: (facing, zoomFactor) => updateCamera(facing, { zoomFactor }),
+    focusAt: (facing, focusPoint) => updateCamera(facing, { focusPoint }),
+    setTorch: (facing, isTorchOn) => updateCamera(facing, { isTorchOn }),
+    watchQrCodes: (listener) =>
+      startTicker(QR_SCAN_INTERVAL_MS, () => {
+        const text = openCameras.map(({ context }) => readQrCode(context.canvas)).find(Boolean);
+        if (text) listener(text);
+      }),
+  };
+
+  return {
+    service,
+    getFrameCount: (facing) => frameCounts[facing],
+    captureFrames: () => {
+      const world = worldStore.getState();
+      if (world.permissions.camera !== 'granted') return;
+      for (const camera of openCameras) {
+        if (!world.stalledCameras.includes(camera.facing)) captureFrame(camera, world);
+      }
+    },
+  };
+}

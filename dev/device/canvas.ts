@@ -1,0 +1,33 @@
+export interface CanvasSize {
+  widthPx: number;
+  heightPx: number;
+}
+
+export function createCanvasContext(
+  size: CanvasSize,
+  settings?: CanvasRenderingContext2DSettings,
+): CanvasRenderingContext2D {
+  const canvas = document.createElement('canvas');
+  resizeCanvas(canvas, size);
+  const context = canvas.getContext('2d', settings);
+  if (!context) throw new Error('The browser gave no 2D canvas context');
+  return context;
+}
+
+/** Assigning a size clears the canvas, so an equal size is left alone. */
+export function resizeCanvas(canvas: HTMLCanvasElement, { widthPx, heightPx }: CanvasSize): void {
+  if (canvas.width !== widthPx) canvas.width = widthPx;
+  if (canvas.height !== heightPx) canvas.height = heightPx;
+}
+
+/** Returns a function that scales a picture to `size` and reads its pixels. */
+export function createPixelReader(size: CanvasSize): (picture: CanvasImageSource) => ImageData {
+  const context = createCanvasContext(size, { willReadFrequently: true });
+  context.globalCompositeOperation = 'copy';
+  // Averages the source's pixels when shrinking. The default samples only four of them.
+  context.imageSmoothingQuality = 'medium';
+  return (picture) => {
+    context.drawImage(picture, 0, 0, size.widthPx, size.heightPx);
+    return context.getImageData(0, 0, size.widthPx, size.heightPx);
+  };
+}

@@ -1,0 +1,68 @@
+import type { DeviceLayer, DeviceListener } from 'stream-engine';
+import type { CameraService } from '../../src/cameras/camera-service';
+import { createSerialQueue } from '../../src/state/serial-queue';
+import type { CoreConnection } from '../core/core-connection';
+import { watchWorld, worldStore } from '../world/world-store';
+import { createAudioPipeline } from './audio/audio-pipeline';
+import { listMicrophones } from './audio/inputs';
+import { createCameras } from './cameras/cameras';
+import type { SourceImage } from './paint-scene';
+import { createVideoPipeline } from './video-pipeline';
+import { openWebPage, type WebPage } from './web-page';
+
+export interface BrowserDevice {
+  device: DeviceLayer;
+  cameras: CameraService;
+}
+
+/** The phone's device layer, on a browser's canvas and codecs. */
+export function createDevice(core: CoreConnection): BrowserDevice {
+  let listener: DeviceListener | undefined;
+  const sources = new Map<string, SourceImage>();
+  const webPages = new Map<string, WebPage>();
+  const cameras = createCameras(sources, (facing, format) => listener?.onCameraFormat(facing, format));
+  const video = createVideoPipeline(core, sources, cameras.captureFrames);
+  const audio = createAudioPipeline(core);
+  const runSerially = createSerialQueue();
+  const reportEncoderError = (message: string): void => listener?.onEncoderError(message);
+
+  function closeWebLayer(id: string): void {
+    webPages.get(id)?.close();
+    webPages.delete(id);
+    sources.delete(id);
+  }
+
+  const device: DeviceLayer = {
+    ...audio.microphone,
+    setListener: (nextListener) => {
+      listener = nextListener;
+      watchWorld(listMicrophones, nextListener.onMicrophones);
+      watchWorld(({ heat }) => heat, nextListener.onHeat);
+      watchWorld(({ isCallActive }) => isCallActive, nextListener.onAudioInterruption);
+    },
+    setScene: video.setScene,
+    getCameraFrameCount: cameras.getFrameCount,
+    isHevcSupported: () => worldStore.getState().supportsHevc,
+    startEncoders: (config) =>
+      runSerially(async () => {
+        await video.startEncoder(config, reportEncoderError);
+        await audio.startEncoder(config, reportEncoderError);
+      }),
+    stopEncoders: () =>
+      void runSerially(async () => {
+        video.stopEncoder();
+        audio.stopEncoder();
+      }),
+    setVideoBitrate: video.setBitrate,
+    openWebLayer: (config) => {
+      closeWebLayer(config.id);
+      const webPage = openWebPage(config, (status) => listener?.onWebLayerStatus(config.id, status));
+      webPages.set(config.id, webPage);
+      sources.set(config.id, webPage.canvas);
+    },
+    closeWebLayer,
+    runWebLayerScript: (id, script) => webPages.get(id)?.runScript(script),
+  };
+
+  return { device, cameras: cameras.service };
+}

@@ -1,0 +1,71 @@
+import type { EncoderConfig } from 'stream-engine';
+
+const KEYFRAME_INTERVAL_US = 2_000_000;
+/** Beyond this, frames are skipped, so that a slow computer lowers the frame rate instead of adding delay. */
+const MAX_QUEUED_FRAMES = 3;
+
+/** Baseline level 4.2 and Main level 4.1, which both cover 1080p60. */
+const CODEC_OPTIONS = {
+  h264: { codec: 'avc1.42002a', avc: { format: 'annexb' } },
+  hevc: { codec: 'hvc1.1.6.L123.B0', hevc: { format: 'annexb' } },
+} as const;
+
+export interface EncoderCallbacks {
+  onFrame(data: Uint8Array, captureTimeUs: number): void;
+  onError(message: string): void;
+}
+
+export interface CanvasEncoder {
+  encodeFrame(canvas: HTMLCanvasElement, captureTimeUs: number): void;
+  setBitrate(bitrateKbps: number): void;
+  requestKeyframe(): void;
+  close(): void;
+}
+
+export async function startVideoEncoder(
+  config: EncoderConfig,
+  { onFrame, onError }: EncoderCallbacks,
+): Promise<CanvasEncoder> {
+  const createCodecConfig = (bitrateKbps: number): VideoEncoderConfig => ({
+    ...CODEC_OPTIONS[config.videoCodec],
+    width: config.widthPx,
+    height: config.heightPx,
+    framerate: config.fps,
+    bitrate: Math.round(bitrateKbps * 1000),
+    bitrateMode: 'constant',
+    latencyMode: 'realtime',
+  });
+  const { supported } = await VideoEncoder.isConfigSupported(createCodecConfig(config.videoBitrateKbps));
+  if (!supported) throw new Error(`This browser cannot encode ${config.videoCodec}`);
+
+  const encoder = new VideoEncoder({
+    output: (chunk) => {
+      const data = new Uint8Array(chunk.byteLength);
+      chunk.copyTo(data);
+      onFrame(data, chunk.timestamp);
+    },
+    error: ({ message }) => onError(message),
+  });
+  encoder.configure(createCodecConfig(config.videoBitrateKbps));
+  let nextKeyframeAtUs = 0;
+
+  return {
+    encodeFrame: (canvas, captureTimeUs) => {
+      if (encoder.state === 'closed' || encoder.encodeQueueSize >= MAX_QUEUED_FRAMES) return;
+      const keyFrame = captureTimeUs >= nextKeyframeAtUs;
+      if (keyFrame) nextKeyframeAtUs = captureTimeUs + KEYFRAME_INTERVAL_US;
+      const frame = new VideoFrame(canvas, { timestamp: captureTimeUs });
+      encoder.encode(frame, { keyFrame });
+      frame.close();
+    },
+    setBitrate: (bitrateKbps) => {
+      if (encoder.state !== 'closed') encoder.configure(createCodecConfig(bitrateKbps));
+    },
+    requestKeyframe: () => {
+      nextKeyframeAtUs = 0;
+    },
+    close: () => {
+      if (encoder.state !== 'closed') encoder.close();
+    },
+  };
+}

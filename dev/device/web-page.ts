@@ -1,0 +1,50 @@
+import type { WebLayerConfig, WebLayerStatus } from 'stream-engine';
+import { createSerialQueue } from '../../src/state/serial-queue';
+import { openBackendSocket } from '../backend-client';
+import { createCanvasContext } from './canvas';
+import { unpremultiplyAlpha } from './pixels';
+
+export interface WebPage {
+  /** The page's latest picture. */
+  canvas: HTMLCanvasElement;
+  runScript(script: string): void;
+  close(): void;
+}
+
+/** Opens a page in the backend's headless browser. */
+export function openWebPage(config: WebLayerConfig, onStatus: (status: WebLayerStatus) => void): WebPage {
+  const context = createCanvasContext(config, { willReadFrequently: true });
+  context.globalCompositeOperation = 'copy';
+  const socket = openBackendSocket('web-layer');
+  const runSerially = createSerialQueue();
+  let latestPng: ArrayBuffer | undefined;
+
+  async function drawFrame(png: ArrayBuffer): Promise<void> {
+    if (png !== latestPng) return;
+    const bitmap = await createImageBitmap(new Blob([png]));
+    context.drawImage(bitmap, 0, 0, config.widthPx, config.heightPx);
+    bitmap.close();
+    const pixels = context.getImageData(0, 0, config.widthPx, config.heightPx);
+    unpremultiplyAlpha(pixels.data);
+    context.putImageData(pixels, 0, 0);
+  }
+
+  socket.onopen = () => socket.send(JSON.stringify(config));
+  socket.onclose = () => onStatus('crashed');
+  socket.onmessage = ({ data }: MessageEvent<WebLayerStatus | ArrayBuffer>) => {
+    if (typeof data === 'string') return onStatus(data);
+    latestPng = data;
+    void runSerially(() => drawFrame(data));
+  };
+
+  return {
+    canvas: context.canvas,
+    runScript: (script) => {
+      if (socket.readyState === WebSocket.OPEN) socket.send(script);
+    },
+    close: () => {
+      socket.onclose = null;
+      socket.close();
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import { Fragment, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import type { PhoneHandle } from '../phone/phone-handle';
+
+const RECENT_VIBRATION_COUNT = 5;
+
+export function ActivityPanel({ activity }: Pick<PhoneHandle, 'activity'>): ReactElement {
+  const { vibrations, shares, settingsOpenCount, isKeptAwake, isDimmed, isBackgroundStreaming } =
+    useStore(activity);
+  const rows = {
+    'Kept awake': isKeptAwake ? 'Yes' : 'No',
+    'Screen dimmed': isDimmed ? 'Yes' : 'No',
+    'Runs in background': isBackgroundStreaming ? 'Yes' : 'No',
+    'Vibration pulses': vibrations.slice(-RECENT_VIBRATION_COUNT).join(', ') || 'None',
+    'Opened settings': `${settingsOpenCount}×`,
+    Shared: `${shares.length}×`,
+  };
+
+  return (
+    <section className="activity" aria-label="What the phone did">
+      <div className="pane-heading">
+        <h2>What the phone did</h2>
+      </div>
+      <dl>
+        {Object.entries(rows).map(([label, value]) => (
+          <Fragment key={label}>
+            <dt>{label}</dt>
+            <dd>{value}</dd>
+          </Fragment>
+        ))}
+      </dl>
+      {shares.length > 0 && <pre>{shares.at(-1)}</pre>}
+    </section>
+  );
+}

@@ -1,0 +1,52 @@
+import './page.css';
+import './controls/controls.css';
+import { SpaceGrotesk_500Medium } from '@expo-google-fonts/space-grotesk/500Medium';
+import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
+import { kebabCase, mapKeys } from 'es-toolkit';
+import { useFonts } from 'expo-font';
+import { type ReactElement, useState } from 'react';
+import { colors, fonts } from '../../src/ui/theme';
+import type { PhoneHandle } from '../phone/phone-handle';
+import { ActivityPanel } from './ActivityPanel';
+import { CaptureControls } from './controls/CaptureControls';
+import { NetworkControls } from './controls/NetworkControls';
+import { OverlayControls } from './controls/OverlayControls';
+import { PhoneControls } from './controls/PhoneControls';
+import { LocalReceiverKey } from './LocalReceiverKey';
+import { PhoneFrame } from './PhoneFrame';
+import { Viewer } from './Viewer';
+
+const THEME_VARIABLES = mapKeys({ ...colors, ...fonts }, (_value, name) => `--${kebabCase(name)}`);
+
+export default function DevPage(): ReactElement {
+  useFonts({ SpaceGrotesk_500Medium, SpaceGrotesk_700Bold });
+  const [phone, setPhone] = useState<PhoneHandle>();
+  const isPhoneOnly = new URLSearchParams(location.search).has('phone-only');
+
+  return (
+    <div className="dev-page" style={THEME_VARIABLES}>
+      <main>
+        <header>
+          <h1>Irl Streaming</h1>
+          {phone && !isPhoneOnly && <LocalReceiverKey phone={phone} />}
+        </header>
+        <PhoneFrame onPhoneChange={setPhone} />
+        {!isPhoneOnly && (
+          <div className="monitors">
+            <Viewer />
+            {phone && <ActivityPanel activity={phone.activity} />}
+          </div>
+        )}
+      </main>
+      {!isPhoneOnly && (
+        <aside aria-label="The outside world">
+          <h2>The outside world</h2>
+          <NetworkControls />
+          <OverlayControls phone={phone} />
+          <CaptureControls />
+          <PhoneControls />
+        </aside>
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,63 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useStore } from 'zustand';
+import { PHONE_FRAME_NAME, PHONE_READY_EVENT, type PhoneHandle } from '../phone/phone-handle';
+import { getScreenGeometry } from '../phone/screen-geometry';
+import { updateWorld, worldStore } from '../world/world-store';
+import { Key } from './controls/inputs';
+
+export function PhoneFrame({
+  onPhoneChange,
+}: {
+  onPhoneChange(phone: PhoneHandle | undefined): void;
+}): ReactElement {
+  const world = useStore(worldStore);
+  const { phoneSize, orientation } = world;
+  const { width, height, cornerRadius } = getScreenGeometry(world);
+  const iframe = useRef<HTMLIFrameElement>(null);
+  const [restartCount, setRestartCount] = useState(0);
+  // The app reads the phone's capabilities at launch, so a change of one restarts it.
+  const launchKey = [
+    restartCount,
+    world.supportsConcurrentCameras,
+    world.supportsStabilization,
+    world.supportsHevc,
+  ].join();
+
+  useEffect(() => {
+    const reportPhone = (): void => onPhoneChange(iframe.current?.contentWindow?.phone);
+    window.addEventListener(PHONE_READY_EVENT, reportPhone);
+    return () => window.removeEventListener(PHONE_READY_EVENT, reportPhone);
+  }, [onPhoneChange]);
+
+  return (
+    <section aria-label="The app">
+      <div className="pane-heading">
+        <h2>The app</h2>
+        <Key
+          label="Rotate"
+          onPress={() => updateWorld({ orientation: orientation === 'portrait' ? 'landscape' : 'portrait' })}
+        />
+        <Key
+          label={phoneSize === 'small' ? 'Larger' : 'Smaller'}
+          onPress={() => updateWorld({ phoneSize: phoneSize === 'small' ? 'large' : 'small' })}
+        />
+        <Key label="Back" onPress={() => iframe.current?.contentWindow?.phone?.pressBackButton()} />
+        <Key label="Restart" onPress={() => setRestartCount(restartCount + 1)} />
+      </div>
+      <div
+        className={`phone ${phoneSize} ${orientation}`}
+        style={{ borderRadius: cornerRadius + 12 }}
+        data-testid="phone"
+      >
+        <iframe
+          key={launchKey}
+          ref={iframe}
+          name={PHONE_FRAME_NAME}
+          title="The phone's screen"
+          src="/"
+          style={{ width, height, borderRadius: cornerRadius }}
+        />
+      </div>
+    </section>
+  );
+}

@@ -1,0 +1,53 @@
+import { capitalize, xor } from 'es-toolkit';
+import { type ReactElement, useState } from 'react';
+import { useStore } from 'zustand';
+import { LOCAL_DESTINATION } from '../../world/local-receiver';
+import { updateWorld, worldStore } from '../../world/world-store';
+import { ChoiceRow, ControlGroup, ControlRow, FlagKey, Key } from './inputs';
+
+/** Fits a QR code at three bytes a character. */
+const MAX_QR_CODE_LENGTH = 900;
+
+export function CaptureControls(): ReactElement {
+  const { cameraSource, stalledCameras, qrCodeText } = useStore(worldStore);
+  const [qrCodeDraft, setQrCodeDraft] = useState(qrCodeText || `${LOCAL_DESTINATION.url}?streamid=demo`);
+
+  return (
+    <ControlGroup title="Cameras and sound">
+      <ChoiceRow
+        label="Picture"
+        optionLabels={{ computer: 'Webcam', testScenes: 'Street', still: 'Still', busy: 'Busy' }}
+        value={cameraSource}
+        onChange={(source) => updateWorld({ cameraSource: source })}
+      />
+      <ControlRow label="Stop silently">
+        {(['back', 'front'] as const).map((facing) => (
+          <Key
+            key={facing}
+            label={`${capitalize(facing)} camera`}
+            isLatched={stalledCameras.includes(facing)}
+            onPress={() => updateWorld({ stalledCameras: xor(stalledCameras, [facing]) })}
+          />
+        ))}
+      </ControlRow>
+      <ControlRow label="QR code">
+        <input
+          type="text"
+          aria-label="QR code text"
+          maxLength={MAX_QR_CODE_LENGTH}
+          value={qrCodeDraft}
+          onChange={({ target }) => setQrCodeDraft(target.value)}
+        />
+        <Key
+          label="Show"
+          isLatched={qrCodeText !== ''}
+          onPress={() => updateWorld({ qrCodeText: qrCodeText ? '' : qrCodeDraft })}
+        />
+      </ControlRow>
+      <ControlRow label="Microphones">
+        <FlagKey label="Headset plugged in" flag="isHeadsetConnected" />
+        <FlagKey label="Silent" flag="isMicrophoneSilent" />
+      </ControlRow>
+    </ControlGroup>
+  );
+}

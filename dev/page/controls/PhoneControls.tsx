@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { PERMISSIONS } from '../../../src/permissions/permissions';
+import { PERMISSION_LABELS, setPermission } from '../../services/permissions';
+import { updateWorld, worldStore } from '../../world/world-store';
+import { HeatControls } from './HeatControls';
+import { ChoiceRow, ControlGroup, ControlRow, FlagKey, Key, SliderRow } from './inputs';
+
+export function PhoneControls(): ReactElement {
+  const { battery, permissions } = useStore(worldStore);
+  const { levelPct = 100, isCharging } = battery;
+  return (
+    <>
+      <ControlGroup title="Phone">
+        <ControlRow label="Interruptions">
+          <FlagKey label="Phone call" flag="isCallActive" />
+          <FlagKey label="Screen locked" flag="isScreenLocked" />
+        </ControlRow>
+        <HeatControls />
+        <SliderRow
+          label="Battery level"
+          min={1}
+          max={100}
+          defaultValue={levelPct}
+          valueText={`${levelPct} %`}
+          onChange={(value) => updateWorld({ battery: { isCharging, levelPct: value } })}
+        />
+        <ControlRow label="State">
+          <Key
+            label="Charging"
+            isLatched={isCharging}
+            onPress={() => updateWorld({ battery: { levelPct, isCharging: !isCharging } })}
+          />
+          <FlagKey label="Disk nearly full" flag="isDiskNearlyFull" />
+        </ControlRow>
+      </ControlGroup>
+      <ControlGroup title="Permissions">
+        {PERMISSIONS.map((permission) => (
+          <ChoiceRow
+            key={permission}
+            label={PERMISSION_LABELS[permission]}
+            optionLabels={{ granted: 'Granted', denied: 'Denied', undetermined: 'Not asked' }}
+            value={permissions[permission]}
+            onChange={(status) => setPermission(permission, status)}
+          />
+        ))}
+      </ControlGroup>
+      <ControlGroup title="Hardware (restarts the app)">
+        <ControlRow label="Cameras">
+          <FlagKey label="Two at once" flag="supportsConcurrentCameras" />
+          <FlagKey label="Stabilization" flag="supportsStabilization" />
+        </ControlRow>
+        <ControlRow label="Encoder">
+          <FlagKey label="Offers H.265" flag="supportsHevc" />
+        </ControlRow>
+      </ControlGroup>
+    </>
+  );
+}

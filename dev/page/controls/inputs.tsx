@@ -1,0 +1,95 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useStore } from 'zustand';
+import type { World } from '../../world/world';
+import { updateWorld, worldStore } from '../../world/world-store';
+
+type WorldFlag = { [Name in keyof World]: World[Name] extends boolean ? Name : never }[keyof World];
+
+export function ControlGroup({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <section className="control-group">
+      <h3>{title}</h3>
+      <div>{children}</div>
+    </section>
+  );
+}
+
+export function ControlRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  return (
+    <fieldset className="control-row">
+      <legend>{label}</legend>
+      {children}
+    </fieldset>
+  );
+}
+
+interface KeyProps {
+  label: string;
+  isLatched?: boolean;
+  onPress(): unknown;
+}
+
+export function Key({ label, isLatched, onPress }: KeyProps): ReactElement {
+  return (
+    <button type="button" className="key" aria-pressed={isLatched} onClick={onPress}>
+      {label}
+    </button>
+  );
+}
+
+export function FlagKey({ label, flag }: { label: string; flag: WorldFlag }): ReactElement {
+  const isSet = useStore(worldStore, (world) => world[flag]);
+  return <Key label={label} isLatched={isSet} onPress={() => updateWorld({ [flag]: !isSet })} />;
+}
+
+interface ChoiceRowProps<Value extends string> {
+  label: string;
+  optionLabels: Record<Value, string>;
+  value: Value;
+  onChange(value: Value): unknown;
+}
+
+export function ChoiceRow<Value extends string>({
+  label,
+  optionLabels,
+  value,
+  onChange,
+}: ChoiceRowProps<Value>): ReactElement {
+  return (
+    <ControlRow label={label}>
+      {(Object.keys(optionLabels) as Value[]).map((option) => (
+        <Key
+          key={option}
+          label={optionLabels[option]}
+          isLatched={option === value}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </ControlRow>
+  );
+}
+
+interface SliderRowProps {
+  label: string;
+  min: number;
+  max: number;
+  step?: number;
+  defaultValue: number;
+  valueText: string;
+  onChange(value: number): unknown;
+}
+
+/** Uncontrolled, because the world changes only after the backend has answered. */
+export function SliderRow({ label, valueText, onChange, ...range }: SliderRowProps): ReactElement {
+  return (
+    <ControlRow label={label}>
+      <input
+        type="range"
+        aria-label={label}
+        {...range}
+        onChange={({ target }) => onChange(target.valueAsNumber)}
+      />
+      <output>{valueText}</output>
+    </ControlRow>
+  );
+}

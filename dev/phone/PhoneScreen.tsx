@@ -1,0 +1,23 @@
+import './phone.css';
+import { Toaster } from 'burnt/web';
+import { type ReactElement, useEffect, useState } from 'react';
+import { App } from '../../src/App';
+import type { Services } from '../../src/services';
+import { loadServices } from '../services/load-services';
+import { publishPhoneHandle } from './publish-handle';
+import { SafeAreaStyle } from './SafeAreaStyle';
+import { SystemOverlay } from './SystemOverlay';
+
+export default function PhoneScreen(): ReactElement {
+  const [services, setServices] = useState<Services>();
+  useEffect(() => void loadServices().then(setServices), []);
+
+  return (
+    <>
+      <SafeAreaStyle />
+      {services && <App services={services} onReady={publishPhoneHandle} />}
+      <Toaster theme="dark" />
+      <SystemOverlay />
+    </>
+  );
+}

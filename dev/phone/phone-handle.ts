@@ -1,0 +1,25 @@
+import type { DestinationInput } from '../../src/destinations/destinations';
+import type { Runtime } from '../../src/runtime/runtime';
+import type { ReadonlyStore } from '../../src/state/store';
+import type { PhoneActivity } from '../services/phone-activity';
+import type { World } from '../world/world';
+
+export const PHONE_FRAME_NAME = 'phone';
+/** Dispatched on the page's window once the iframe has set `window.phone`. */
+export const PHONE_READY_EVENT = 'phoneready';
+
+/** How the page's controls and the tests reach into the phone's iframe. */
+export interface PhoneHandle {
+  runtime: Runtime;
+  activity: ReadonlyStore<PhoneActivity>;
+  updateWorld(changes: Partial<World>): Promise<void>;
+  /** Saves the local receiver as a destination, or replaces the one of the same name, and activates it. */
+  addLocalReceiver(overrides?: Partial<DestinationInput>): Promise<void>;
+  pressBackButton(): void;
+}
+
+declare global {
+  interface Window {
+    phone: PhoneHandle;
+  }
+}

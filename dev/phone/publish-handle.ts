@@ -1,0 +1,22 @@
+import type { Runtime } from '../../src/runtime/runtime';
+import { activityStore } from '../services/phone-activity';
+import { pressBackButton } from '../services/system';
+import { LOCAL_DESTINATION } from '../world/local-receiver';
+import { updateWorld } from '../world/world-store';
+import { PHONE_READY_EVENT } from './phone-handle';
+
+export function publishPhoneHandle(runtime: Runtime): void {
+  const { destinations } = runtime;
+  window.phone = {
+    runtime,
+    activity: activityStore,
+    updateWorld,
+    pressBackButton,
+    addLocalReceiver: async (overrides) => {
+      const input = { ...LOCAL_DESTINATION, ...overrides };
+      const existing = destinations.getState().find(({ name }) => name === input.name);
+      await destinations.activateDestination(await destinations.saveDestination(input, existing?.id));
+    },
+  };
+  window.parent.dispatchEvent(new Event(PHONE_READY_EVENT));
+}

@@ -1,0 +1,95 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { json } from 'node:stream/consumers';
+import type { Browser } from 'playwright-core';
+import { createStore } from 'zustand/vanilla';
+import { SAMPLE_SOURCE_PATH } from '../backend-protocol';
+import { findInternetLink } from '../world/networks';
+import { DEFAULT_WORLD, type World } from '../world/world';
+import { serveAacEncoder } from './aac-encoder';
+import { createCoreBridge } from './core-bridge';
+import { createEmulatedLinks } from './emulated-links';
+import { startHttpServer } from './http-server';
+import { proxyFetch, proxyWebSocket } from './internet-proxy';
+import { type Receiver, serveViewer, startReceiver } from './receiver';
+import { createRecordingRoutes } from './recordings';
+import { type Frontend, getParameter } from './routes';
+import { createWebLayerRenderer } from './web-layer-renderer';
+
+export interface BackendOptions {
+  frontend: Frontend;
+  /** The browser that renders web layers. The caller closes it. */
+  getBrowser(): Promise<Browser>;
+  recordingsDirectory: string;
+  /** When false, every host outside loopback is unreachable. */
+  allowsInternet: boolean;
+  /** Defaults to a free port. */
+  port?: number;
+  receiverPassphrase?: string;
+}
+
+export interface Backend {
+  url: string;
+  sampleSourceUrl: string;
+  recordingsDirectory: string;
+  receiver: Receiver;
+  crashWebLayers(): void;
+  close(): Promise<void>;
+}
+
+function isLoopbackHost(host: string): boolean {
+  return /^(localhost|127(\.\d+){3}|\[?::1\]?)$/.test(host);
+}
+
+/** Starts everything that the page needs outside the browser. */
+export async function startBackend(options: BackendOptions): Promise<Backend> {
+  const isHostAllowed = (host: string): boolean => options.allowsInternet || isLoopbackHost(host);
+  const world = createStore(() => DEFAULT_WORLD);
+  const receiver = await startReceiver(options.receiverPassphrase);
+  const links = createEmulatedLinks(world, receiver, isHostAllowed);
+  const coreBridge = createCoreBridge(world, links);
+  const webLayers = createWebLayerRenderer(options.getBrowser, routeUrl);
+
+  function routeUrl(url: string): string {
+    if (!findInternetLink(world.getState())) throw new Error('The phone has no network');
+    const routedUrl = url;
+    if (!isHostAllowed(new URL(routedUrl).hostname)) throw new Error('Only loopback hosts are allowed');
+    return routedUrl;
+  }
+
+  const server = await startHttpServer(options.port ?? 0, {
+    frontend: options.frontend,
+    requests: {
+      ...createRecordingRoutes(options.recordingsDirectory),
+      'PUT /backend/world': async (request) => world.setState((await json(request)) as World),
+      'POST /backend/fetch': (request, response) => proxyFetch(request, response, routeUrl),
+      'POST /backend/web-layers/crash': webLayers.crashPages,
+      [`GET ${SAMPLE_SOURCE_PATH}`]: async (_request, response) =>
+        response
+          .setHeader('content-type', 'text/html')
+          .write(await readFile(path.join(__dirname, 'sample-source.html'))),
+    },
+    sockets: {
+      '/backend/core': async (accept) => coreBridge.serveSocket(await accept()),
+      '/backend/aac': async (accept, query) => serveAacEncoder(await accept(), query),
+      '/backend/viewer': async (accept) => serveViewer(await accept(), receiver),
+      '/backend/web-layer': async (accept) => webLayers.serveSocket(await accept()),
+      '/backend/websocket': (accept, query) =>
+        proxyWebSocket(accept, routeUrl(getParameter(query, 'url')), world),
+    },
+  });
+
+  return {
+    url: server.url,
+    sampleSourceUrl: server.url + SAMPLE_SOURCE_PATH,
+    recordingsDirectory: options.recordingsDirectory,
+    receiver,
+    crashWebLayers: webLayers.crashPages,
+    close: async () => {
+      await server.close();
+      // The links stay open until the core has sent SRT's shutdown.
+      await coreBridge.waitForExit();
+      await Promise.all([links.close(), receiver.close()]);
+    },
+  };
+}

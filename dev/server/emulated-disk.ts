@@ -1,0 +1,36 @@
+import type { CoreCommand, CoreEvent } from 'stream-engine';
+import type { StoreApi } from 'zustand/vanilla';
+import type { World } from '../world/world';
+
+/** More than any disk holds. */
+const UNAVAILABLE_BYTES = 2 ** 50;
+
+export interface EmulatedDisk {
+  mapCommand(command: CoreCommand): CoreCommand;
+  mapEvent(event: CoreEvent): CoreEvent;
+  close(): void;
+}
+
+/**
+ * Emulates `isDiskNearlyFull` without filling a disk. A new recording fails the core's own free-space
+ * check. A running one is stopped from here, and its event gets the reason that the core would give.
+ */
+export function emulateDisk(
+  world: StoreApi<World>,
+  sendCommand: (command: CoreCommand) => void,
+): EmulatedDisk {
+  const isNearlyFull = (): boolean => world.getState().isDiskNearlyFull;
+  return {
+    mapCommand: (command) =>
+      command.type === 'startRecording' && isNearlyFull()
+        ? { ...command, minFreeBytes: UNAVAILABLE_BYTES }
+        : command,
+    mapEvent: (event) =>
+      event.type === 'recordingStopped' && event.reason === 'requested' && isNearlyFull()
+        ? { ...event, reason: 'lowDiskSpace' }
+        : event,
+    close: world.subscribe((state, previous) => {
+      if (state.isDiskNearlyFull && !previous.isDiskNearlyFull) sendCommand({ type: 'stopRecording' });
+    }),
+  };
+}

@@ -1,0 +1,68 @@
+import { lookup } from 'node:dns/promises';
+import { attemptAsync, withTimeout } from 'es-toolkit';
+import type { StoreApi } from 'zustand/vanilla';
+import { type LinkEmulator, startLinkEmulator } from '../network/link-emulator';
+import { type Endpoint, formatEndpoint, LOOPBACK_ADDRESS } from '../network/udp';
+import { LOCAL_RECEIVER } from '../world/local-receiver';
+import { isLinkUp, LINK_ADDRESSES, LINK_NAMES, type LinkName, listNetworks } from '../world/networks';
+import type { World } from '../world/world';
+import type { Receiver } from './receiver';
+
+const ONE_WAY_DELAYS_MS: Record<LinkName, number> = { wifi: 10, cellular: 25 };
+const LOOKUP_TIMEOUT_MS = 5000;
+/** The empty label makes the core's own look-up fail at once, without a DNS query. */
+const UNRESOLVABLE_HOST = 'unknown..invalid';
+
+export interface EmulatedLinks {
+  /** Returns the endpoint through which the core, bound to loopback addresses, reaches `server`. */
+  routeServer(server: Endpoint): Promise<Endpoint>;
+  close(): Promise<unknown>;
+}
+
+export function createEmulatedLinks(
+  world: StoreApi<World>,
+  receiver: Receiver,
+  isHostAllowed: (host: string) => boolean,
+): EmulatedLinks {
+  const emulatorsByUpstream = new Map<string, LinkEmulator>();
+  world.subscribe((state) => {
+    for (const emulator of emulatorsByUpstream.values()) applyWorld(emulator, state);
+  });
+
+  async function resolveServer({ host, port }: Endpoint): Promise<Endpoint | undefined> {
+    if (host === LOCAL_RECEIVER.host) return receiver.resolvePort(port);
+    if (!isHostAllowed(host)) return undefined;
+    const [, result] = await attemptAsync(() =>
+      withTimeout(() => lookup(host, { order: 'ipv4first' }), LOOKUP_TIMEOUT_MS),
+    );
+    return result ? { host: result.address, port } : undefined;
+  }
+
+  return {
+    routeServer: async (server) => {
+      const upstream = await resolveServer(server);
+      if (!upstream) return { host: UNRESOLVABLE_HOST, port: server.port };
+      const key = formatEndpoint(upstream);
+      const emulator =
+        emulatorsByUpstream.get(key) ??
+        (await startLinkEmulator({ upstream, linkAddresses: Object.values(LINK_ADDRESSES) }));
+      emulatorsByUpstream.set(key, emulator);
+      applyWorld(emulator, world.getState());
+      return { host: LOOPBACK_ADDRESS, port: emulator.port };
+    },
+    close: () => Promise.all([...emulatorsByUpstream.values()].map((emulator) => emulator.close())),
+  };
+}
+
+function applyWorld(emulator: LinkEmulator, world: World): void {
+  emulator.setDefaultLink(listNetworks(world)[0]?.localAddress);
+  for (const name of LINK_NAMES) {
+    const isCut = !isLinkUp(world, name);
+    emulator.setConditions(LINK_ADDRESSES[name], {
+      isUplinkCut: isCut,
+      isDownlinkCut: isCut,
+      rateKbps: world[`${name}RateKbps`] ?? Number.POSITIVE_INFINITY,
+      delayMs: ONE_WAY_DELAYS_MS[name],
+    });
+  }
+}

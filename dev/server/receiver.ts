@@ -1,0 +1,49 @@
+import { createNanoEvents, type Emitter } from 'nanoevents';
+import type { WebSocket } from 'ws';
+import { startSrtListener } from '../network/srt-listener';
+import { startSrtlaReceiver } from '../network/srtla-receiver';
+import { type Endpoint, LOOPBACK_ADDRESS, startUdpServer } from '../network/udp';
+import { LOCAL_RECEIVER } from '../world/local-receiver';
+
+interface ReceiverEvents {
+  /** Whole MPEG-TS packets, at their play time. */
+  data(data: Buffer): void;
+  connectionChange(isConnected: boolean): void;
+}
+
+/** An SRTLA receiver in front of a libsrt listener. */
+export interface Receiver {
+  events: Emitter<ReceiverEvents>;
+  /** The real endpoint behind a port of `LOCAL_RECEIVER.host`. Nothing answers on an unknown port. */
+  resolvePort(port: number): Endpoint;
+  close(): Promise<unknown>;
+}
+
+export async function startReceiver(passphrase: string | undefined): Promise<Receiver> {
+  const events = createNanoEvents<ReceiverEvents>();
+  const listener = await startSrtListener({
+    passphrase,
+    onData: (data) => events.emit('data', data),
+    onConnectionChange: (isConnected) => events.emit('connectionChange', isConnected),
+  });
+  const srtlaReceiver = await startSrtlaReceiver({ srtPort: listener.port });
+  const silentServer = await startUdpServer(0, () => {});
+  const realPorts: Record<number, number> = {
+    [LOCAL_RECEIVER.srtPort]: listener.port,
+    [LOCAL_RECEIVER.srtlaPort]: srtlaReceiver.port,
+  };
+  return {
+    events,
+    resolvePort: (port) => ({ host: LOOPBACK_ADDRESS, port: realPorts[port] ?? silentServer.port }),
+    close: () => Promise.all([srtlaReceiver.close(), listener.close(), silentServer.close()]),
+  };
+}
+
+/** Sends one SRT connection's stream, then closes: the next one has timestamps and a format of its own. */
+export function serveViewer(socket: WebSocket, { events }: Receiver): void {
+  const stopData = events.on('data', (data) => socket.send(data));
+  const stopConnectionChanges = events.on('connectionChange', (isConnected) => {
+    if (!isConnected) socket.close();
+  });
+  socket.on('close', stopData).on('close', stopConnectionChanges);
+}

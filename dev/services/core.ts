@@ -1,0 +1,41 @@
+import type { CoreCommand } from 'stream-engine';
+import { createStore } from 'zustand/vanilla';
+import { openBackendSocket } from '../backend-client';
+import { CORE_BUSY_MESSAGE, CORE_READY_MESSAGE } from '../backend-protocol';
+import { type CoreConnection, createCoreConnection } from '../core/core-connection';
+import { listNetworks } from '../world/networks';
+import { watchWorld } from '../world/world-store';
+
+/** `busy` means that another tab has the core. */
+export type CoreStatus = 'connecting' | 'busy' | 'ready' | 'closed';
+
+export const coreStatusStore = createStore<CoreStatus>(() => 'connecting');
+
+/** Resolves once the backend has started a core process for this page. */
+export function connectCore(): Promise<CoreConnection> {
+  const socket = openBackendSocket('core');
+  const sendMessage = (message: string | Uint8Array<ArrayBuffer>): void => {
+    if (socket.readyState === WebSocket.OPEN) socket.send(message);
+  };
+  const { connection, receiveLine } = createCoreConnection(sendMessage);
+  const core: CoreConnection = {
+    ...connection,
+    // Commands travel as text, because the backend rewrites some of them.
+    sendCommand: sendMessage,
+    setEventListener: (listener) => {
+      connection.setEventListener(listener);
+      watchWorld(listNetworks, (networks) =>
+        sendMessage(JSON.stringify({ type: 'setNetworks', networks } satisfies CoreCommand)),
+      );
+    },
+  };
+
+  return new Promise((resolve) => {
+    socket.onclose = () => coreStatusStore.setState('closed');
+    socket.onmessage = ({ data }) => {
+      if (data === CORE_BUSY_MESSAGE || data === CORE_READY_MESSAGE) coreStatusStore.setState(data);
+      else receiveLine(data);
+      if (data === CORE_READY_MESSAGE) resolve(core);
+    };
+  });
+}

@@ -1,0 +1,31 @@
+import { once } from 'es-toolkit';
+import type { Services } from '../../src/services';
+import { createDevice } from '../device/device';
+import { Preview } from '../device/Preview';
+import { WebTile } from '../device/WebTile';
+import { updateWorld } from '../world/world-store';
+import { connectCore } from './core';
+import { network } from './network';
+import { permissions } from './permissions';
+import { recordingFiles } from './recording-files';
+import { secrets } from './secrets';
+import { system } from './system';
+
+/** Runs once per launch, although Fast Refresh runs effects again. */
+export const loadServices = once(async (): Promise<Services> => {
+  const core = await connectCore();
+  // Gives the backend the stored world.
+  await updateWorld({});
+  const { device, cameras } = createDevice(core);
+  return {
+    core,
+    device,
+    cameras,
+    permissions,
+    secrets,
+    recordingFiles,
+    system,
+    network,
+    views: { Preview, WebTile },
+  };
+});

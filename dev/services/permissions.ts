@@ -1,0 +1,42 @@
+import { createStore } from 'zustand/vanilla';
+import type {
+  Permission,
+  PermissionService,
+  PermissionStatus,
+} from '../../src/permissions/permission-service';
+import { updateWorld, worldStore } from '../world/world-store';
+import { activityStore } from './phone-activity';
+
+export const PERMISSION_LABELS: Record<Permission, string> = {
+  camera: 'Camera',
+  microphone: 'Microphone',
+  localNetwork: 'Local network',
+};
+
+export interface PermissionPrompt {
+  permission: Permission;
+  answer(status: PermissionStatus): void;
+}
+
+/** The system's prompt, while it is shown. */
+export const promptStore = createStore<{ prompt?: PermissionPrompt }>(() => ({}));
+
+export function setPermission(permission: Permission, status: PermissionStatus): Promise<void> {
+  return updateWorld({ permissions: { ...worldStore.getState().permissions, [permission]: status } });
+}
+
+export const permissions: PermissionService = {
+  getStatus: async (permission) => worldStore.getState().permissions[permission],
+  request: async (permission) => {
+    if (worldStore.getState().permissions[permission] === 'undetermined') {
+      const status = await new Promise<PermissionStatus>((answer) =>
+        promptStore.setState({ prompt: { permission, answer } }),
+      );
+      promptStore.setState({ prompt: undefined });
+      await setPermission(permission, status);
+    }
+    return worldStore.getState().permissions[permission];
+  },
+  openSettings: () =>
+    activityStore.setState(({ settingsOpenCount }) => ({ settingsOpenCount: settingsOpenCount + 1 })),
+};

@@ -1,0 +1,26 @@
+import { createStore } from 'zustand/vanilla';
+
+/** What the app has asked of the phone's system since launch. */
+export interface PhoneActivity {
+  /** The pulse count of each vibration. */
+  vibrations: number[];
+  /** Each shared text or file name. */
+  shares: string[];
+  settingsOpenCount: number;
+  isKeptAwake: boolean;
+  isDimmed: boolean;
+  isBackgroundStreaming: boolean;
+}
+
+export const activityStore = createStore<PhoneActivity>(() => ({
+  vibrations: [],
+  shares: [],
+  settingsOpenCount: 0,
+  isKeptAwake: false,
+  isDimmed: false,
+  isBackgroundStreaming: false,
+}));
+
+export function recordShare(content: string): void {
+  activityStore.setState(({ shares }) => ({ shares: [...shares, content] }));
+}

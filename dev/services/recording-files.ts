@@ -1,0 +1,19 @@
+import type { RecordingFiles } from '../../src/recording/recording-files';
+import { getBackendUrl, requestBackend } from '../backend-client';
+import { recordShare } from './phone-activity';
+
+export const recordingFiles: RecordingFiles = {
+  resolvePath: async (fileName) =>
+    (await requestBackend('POST', 'recordings/path', { query: { fileName } })).json(),
+  listFiles: async () => (await requestBackend('GET', 'recordings')).json(),
+  shareFile: async (fileName) => {
+    recordShare(fileName);
+    const link = document.createElement('a');
+    link.href = getBackendUrl('recordings/file', { fileName });
+    link.download = fileName;
+    link.click();
+  },
+  deleteFile: async (fileName) => {
+    await requestBackend('DELETE', 'recordings/file', { query: { fileName } });
+  },
+};

@@ -1,0 +1,41 @@
+import { pick, pull } from 'es-toolkit';
+import { router } from 'expo-router';
+import type { SystemService } from '../../src/services';
+import { getDisplayRotationDegrees } from '../world/world';
+import { watchWorld } from '../world/world-store';
+import { activityStore, recordShare } from './phone-activity';
+
+const backHandlers: (() => void)[] = [];
+
+export function pressBackButton(): void {
+  const handler = backHandlers.at(-1);
+  if (handler) handler();
+  else if (router.canGoBack()) router.back();
+}
+
+export const system: SystemService = {
+  watchBattery: (listener) => watchWorld(({ battery }) => battery, listener),
+  watchDisplayRotation: (listener) => watchWorld(getDisplayRotationDegrees, listener),
+  watchVisibility: (listener) => {
+    let wasVisible = false;
+    return watchWorld(
+      (world) => pick(world, ['isScreenLocked', 'permissions']),
+      ({ isScreenLocked }) => {
+        // A permission changes in the system's own screens, so the app leaves the foreground and returns.
+        if (wasVisible && !isScreenLocked) listener(false);
+        wasVisible = !isScreenLocked;
+        listener(wasVisible);
+      },
+    );
+  },
+  interceptBackButton: (handler) => {
+    backHandlers.push(handler);
+    return () => void pull(backHandlers, [handler]);
+  },
+  setKeepAwake: (isKeptAwake) => activityStore.setState({ isKeptAwake }),
+  setScreenDimmed: (isDimmed) => activityStore.setState({ isDimmed }),
+  setBackgroundStreaming: (isBackgroundStreaming) => activityStore.setState({ isBackgroundStreaming }),
+  vibrate: (pulseCount) =>
+    activityStore.setState(({ vibrations }) => ({ vibrations: [...vibrations, pulseCount] })),
+  shareText: async (text) => recordShare(text),
+};

@@ -1,0 +1,14 @@
+import type { DestinationInput } from '../../src/destinations/destinations';
+
+/** The backend maps this reserved name to its ephemeral ports, so a saved destination stays valid. */
+export const LOCAL_RECEIVER = { host: 'receiver.test', srtlaPort: 5000, srtPort: 4000 } as const;
+
+export const LOCAL_DESTINATION: DestinationInput = {
+  name: 'Local receiver',
+  url: `srtla://${LOCAL_RECEIVER.host}:${LOCAL_RECEIVER.srtlaPort}`,
+  latencyMs: 2000,
+  bonding: true,
+  keyLengthBytes: null,
+  passphrase: '',
+  streamId: '',
+};

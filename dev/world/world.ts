@@ -1,0 +1,79 @@
+import type { CameraFacing, HeatReading } from 'stream-engine';
+import type { Permission, PermissionStatus } from '../../src/permissions/permission-service';
+import type { BatteryStatus } from '../../src/services';
+
+/** `cut` loses every packet while the system still lists the network. `off` removes the network. */
+export type LinkState = 'up' | 'cut' | 'off';
+
+/** `computer` shows a test scene in place of each camera that the computer lacks. */
+export type CameraSource = 'computer' | 'testScenes' | 'still' | 'busy';
+
+export type PhoneSize = 'small' | 'large';
+export type Orientation = 'portrait' | 'landscape';
+
+/** Everything outside the app that the page's controls and the tests can change. */
+export interface World {
+  wifi: LinkState;
+  cellular: LinkState;
+  /** The uplink's capacity. Null is unlimited. */
+  wifiRateKbps: number | null;
+  cellularRateKbps: number | null;
+  isAirplaneMode: boolean;
+  usesRealChatServices: boolean;
+  isChatReplayEnabled: boolean;
+
+  cameraSource: CameraSource;
+  /** These cameras deliver no frames and report nothing. */
+  stalledCameras: CameraFacing[];
+  /** Shown to both cameras as a QR code, unless empty. */
+  qrCodeText: string;
+  isHeadsetConnected: boolean;
+  isMicrophoneSilent: boolean;
+
+  /** The app reads these three capabilities at launch. */
+  supportsConcurrentCameras: boolean;
+  supportsStabilization: boolean;
+  /** Offers H.265. Starting the encoder still fails in a browser that cannot encode it. */
+  supportsHevc: boolean;
+
+  phoneSize: PhoneSize;
+  orientation: Orientation;
+  permissions: Record<Permission, PermissionStatus>;
+  isCallActive: boolean;
+  isScreenLocked: boolean;
+  isDiskNearlyFull: boolean;
+  heat: HeatReading;
+  battery: BatteryStatus;
+}
+
+export const DEFAULT_WORLD: World = {
+  wifi: 'up',
+  cellular: 'up',
+  wifiRateKbps: null,
+  cellularRateKbps: null,
+  isAirplaneMode: false,
+  usesRealChatServices: false,
+  isChatReplayEnabled: false,
+  cameraSource: 'computer',
+  stalledCameras: [],
+  qrCodeText: '',
+  isHeadsetConnected: true,
+  isMicrophoneSilent: false,
+  supportsConcurrentCameras: true,
+  supportsStabilization: true,
+  supportsHevc: false,
+  phoneSize: 'large',
+  orientation: 'landscape',
+  permissions: { camera: 'granted', microphone: 'granted', localNetwork: 'granted' },
+  isCallActive: false,
+  isScreenLocked: false,
+  isDiskNearlyFull: false,
+  heat: { batteryTemperatureC: 33 },
+  battery: { levelPct: 86, isCharging: false },
+};
+
+export const WORLD_STORAGE_KEY = 'world';
+
+export function getDisplayRotationDegrees({ orientation }: World): number {
+  return orientation === 'landscape' ? 90 : 0;
+}

@@ -1,0 +1,76 @@
+import { TEST_MICROPHONES } from '../../dev/device/audio/inputs';
+import { expect, test } from './support/fixtures';
+import { hasMoved, identifyCamera } from './support/picture';
+import { getLongestGapMs } from './support/received-stream';
+
+test('check 3: Go Live is live within 5 s, and the receiver decodes moving video with sound', async ({
+  app,
+  phone,
+  received,
+}) => {
+  await phone.addLocalReceiver();
+
+  await app.getByRole('button', { name: 'Go Live' }).click();
+
+  await expect(app.getByLabel('State: Live')).toBeVisible({ timeout: 5000 });
+  const firstFrame = await received.waitForFrame(
+    (frame) => identifyCamera(frame.getColor(0.5, 0.3)) === 'back',
+  );
+  expect([firstFrame.widthPx, firstFrame.heightPx]).toEqual([854, 480]);
+  await received.waitForFrame((frame) => hasMoved(firstFrame, frame));
+  await received.waitForAudio(({ peakDbfs }) => Math.abs(peakDbfs - TEST_MICROPHONES.builtIn.peakDbfs) < 1);
+  expect(received.decodeErrors).toEqual([]);
+});
+
+for (const [wifi, description] of [
+  ['off', 'switched off'],
+  ['cut', 'silently cut'],
+] as const) {
+  test(`check 4: the stream stays live and keeps playing with Wi-Fi ${description}`, async ({
+    app,
+    phone,
+    world,
+    received,
+  }) => {
+    await phone.goLive({ latencyMs: 2000 });
+    await received.waitForFrame();
+    await expect(app.getByLabel(/^Wi-Fi: \d/)).toBeVisible();
+    const getStates = await phone.recordStates();
+
+    await world.update({ wifi });
+
+    await expect(app.getByLabel('Wi-Fi: Down')).toBeVisible();
+    const frameAtCut = await received.waitForFrame();
+    // Twice the latency, so these frames were captured after the cut.
+    await received.waitForFrame(
+      (frame) => frame.timeMs > frameAtCut.timeMs + 4000 && hasMoved(frameAtCut, frame),
+    );
+    expect(await getStates()).toEqual(['live']);
+    expect(received.decodeErrors).toEqual([]);
+    // A slow machine skips video frames before encoding, but never an audio frame, which lasts 21.3 ms.
+    expect(getLongestGapMs(received.audioFrames.map(({ timeMs }) => timeMs))).toBeLessThan(25);
+  });
+}
+
+test('check 5: airplane mode leads to Reconnecting, then Error, and the stream returns by itself', async ({
+  app,
+  phone,
+  world,
+  received,
+}) => {
+  await phone.goLive();
+  await received.waitForFrame();
+
+  const outageStartMs = performance.now();
+  await world.update({ isAirplaneMode: true });
+
+  await expect(app.getByLabel('State: Reconnecting')).toBeVisible();
+  await expect(app.getByLabel('State: Error')).toBeVisible({ timeout: 40_000 });
+  expect(performance.now() - outageStartMs).toBeGreaterThanOrEqual(30_000);
+
+  await world.update({ isAirplaneMode: false });
+
+  await expect(app.getByLabel('State: Live')).toBeVisible();
+  const frameAfterOutage = await received.waitForFrame();
+  await received.waitForFrame((frame) => hasMoved(frameAfterOutage, frame));
+});

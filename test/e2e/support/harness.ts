@@ -1,0 +1,108 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { type Browser, chromium, type Locator, type Page } from '@playwright/test';
+import { PHONE_FRAME_NAME } from '../../../dev/phone/phone-handle';
+import { type Backend, startBackend } from '../../../dev/server/backend';
+import { getLaunchOptions } from '../../../dev/server/chromium';
+import { serveExportedBuild } from '../../../dev/server/exported-build';
+import { WORLD_STORAGE_KEY, type World } from '../../../dev/world/world';
+import type { Settings } from '../../../src/settings/settings';
+import prepareBuilds from './global-setup';
+import { createPhoneDriver, type PhoneDriver } from './phone-driver';
+import { decodeReceivedStream, type ReceivedStream } from './received-stream';
+
+export const VIEWPORT = { width: 1440, height: 1040 };
+/** Fails every request of the browser, to a name or an address, that would leave loopback. */
+export const LOOPBACK_ONLY_ARGUMENT =
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.*, EXCLUDE localhost';
+
+export interface LaunchOptions {
+  initialWorld: Partial<World>;
+  /** Saved right after the first launch. */
+  initialSettings: Partial<Settings>;
+  /** Shows the viewer and the controls too. The viewer decodes the stream a second time. */
+  showsWholePage: boolean;
+}
+
+export const DEFAULT_LAUNCH_OPTIONS: LaunchOptions = {
+  initialWorld: {},
+  initialSettings: { resolution: '480p' },
+  showsWholePage: false,
+};
+
+export interface LaunchedApp {
+  /** The body of the phone's iframe. */
+  app: Locator;
+  phone: PhoneDriver;
+  /** `update` resolves once the backend and the app have the changes. */
+  world: { update(changes: Partial<World>): Promise<void> };
+}
+
+/** A backend on free ports that reaches only loopback, and renders web layers in `browser`. */
+export async function startTestBackend(browser: Browser, receiverPassphrase?: string): Promise<Backend> {
+  const recordingsDirectory = await mkdtemp(path.join(tmpdir(), 'irl-recordings-'));
+  const backend = await startBackend({
+    frontend: serveExportedBuild(),
+    getBrowser: async () => browser,
+    allowsInternet: false,
+    recordingsDirectory,
+    receiverPassphrase,
+  });
+  return {
+    ...backend,
+    close: async () => {
+      await backend.close();
+      await rm(recordingsDirectory, { recursive: true });
+    },
+  };
+}
+
+export async function launchApp(page: Page, backend: Backend, options: LaunchOptions): Promise<LaunchedApp> {
+  const storedWorld = { state: { cameraSource: 'testScenes', ...options.initialWorld }, version: 0 };
+  await page.addInitScript(
+    ({ origin, key, json }) => {
+      if (location.origin === origin) localStorage[key] ??= json;
+    },
+    { origin: backend.url, key: WORLD_STORAGE_KEY, json: JSON.stringify(storedWorld) },
+  );
+  const phone = createPhoneDriver(page, options.showsWholePage ? backend.url : `${backend.url}/?phone-only`);
+  await phone.restart();
+  await phone.updateSettings(options.initialSettings);
+  return {
+    app: page.frameLocator(`iframe[name=${PHONE_FRAME_NAME}]`).locator('body'),
+    phone,
+    world: {
+      update: (changes) =>
+        phone.getFrame().evaluate((argument) => window.phone.updateWorld(argument), changes),
+    },
+  };
+}
+
+export interface Harness extends LaunchedApp {
+  browser: Browser;
+  page: Page;
+  backend: Backend;
+  received: ReceivedStream;
+  close(): Promise<void>;
+}
+
+/** The test fixtures, for a benchmark or a script. Builds what is stale first. */
+export async function launchHarness(options: Partial<LaunchOptions> = {}): Promise<Harness> {
+  await prepareBuilds();
+  const browser = await chromium.launch(getLaunchOptions([LOOPBACK_ONLY_ARGUMENT]));
+  const backend = await startTestBackend(browser);
+  const received = decodeReceivedStream(backend.receiver);
+  const page = await (await browser.newContext({ viewport: VIEWPORT })).newPage();
+  return {
+    ...(await launchApp(page, backend, { ...DEFAULT_LAUNCH_OPTIONS, ...options })),
+    browser,
+    page,
+    backend,
+    received,
+    close: async () => {
+      await browser.close();
+      await Promise.all([received.close(), backend.close()]);
+    },
+  };
+}

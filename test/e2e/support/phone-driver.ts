@@ -1,0 +1,103 @@
+import { expect, type Frame, type Page } from '@playwright/test';
+import { PHONE_FRAME_NAME } from '../../../dev/phone/phone-handle';
+import type { DestinationInput } from '../../../src/destinations/destinations';
+import type { Runtime } from '../../../src/runtime/runtime';
+import type { Settings } from '../../../src/settings/settings';
+import type { SessionState } from '../../../src/stream/session-machine';
+import { createPicture } from './picture';
+import { captureScreenshot, type ScreenshotOptions } from './screenshot';
+
+const LAUNCH_TIMEOUT_MS = 60_000;
+/** Half the app's default, to shorten tests. It still outlasts the stalls of a busy machine. */
+const TEST_LATENCY_MS = 1000;
+
+export type PhoneDriver = ReturnType<typeof createPhoneDriver>;
+
+/** Drives the app below its screens. */
+export function createPhoneDriver(page: Page, url: string) {
+  function getFrame(): Frame {
+    const frame = page.frame(PHONE_FRAME_NAME);
+    if (!frame) throw new Error('The app is not launched');
+    return frame;
+  }
+
+  /** Runs `callback` in the app's window. It is serialized, so it sees only its two parameters. */
+  async function evaluate<Result, Argument = undefined>(
+    callback: (runtime: Runtime, argument: Argument) => Result | Promise<Result>,
+    argument?: Argument,
+  ): Promise<Result> {
+    const runtime = await getFrame().evaluateHandle(() => window.phone.runtime);
+    return runtime.evaluate(callback as (runtime: Runtime, argument: unknown) => Result, argument);
+  }
+
+  async function updateSettings(changes: Partial<Settings>) {
+    await evaluate(({ settings }, argument) => settings.update(argument), changes);
+  }
+
+  function addLocalReceiver(overrides: Partial<DestinationInput> = {}) {
+    return getFrame().evaluate((input) => window.phone.addLocalReceiver(input), {
+      latencyMs: TEST_LATENCY_MS,
+      ...overrides,
+    });
+  }
+
+  function waitForState(state: SessionState, timeoutMs = 20_000) {
+    return expect
+      .poll(() => evaluate(({ session }) => session.status.getState()), {
+        timeout: timeoutMs,
+        intervals: [100],
+      })
+      .toMatchObject({ state });
+  }
+
+  return {
+    getFrame,
+    evaluate,
+    updateSettings,
+    addLocalReceiver,
+    waitForState,
+    /** Kills the app, if it runs, and launches it. Saved data and the world's state stay. */
+    restart: async () => {
+      await page.goto(url);
+      await page.waitForFunction(() => Boolean(window.frames[0]?.phone), undefined, {
+        timeout: LAUNCH_TIMEOUT_MS,
+      });
+    },
+    /** Streams to the local receiver, and resolves once the session is live. */
+    goLive: async (destinationOverrides?: Partial<DestinationInput>) => {
+      await addLocalReceiver(destinationOverrides);
+      expect(await evaluate(({ broadcast }) => broadcast.startStream())).toBeUndefined();
+      await waitForState('live');
+    },
+    /** Returns a function that lists the session's states from now on, so that a brief one is not missed. */
+    recordStates: async () => {
+      const recordedStates = await getFrame().evaluateHandle(() => {
+        const { status } = window.phone.runtime.session;
+        const states = [status.getState().state];
+        status.subscribe(({ state }) => state !== states.at(-1) && states.push(state));
+        return states;
+      });
+      return () => recordedStates.jsonValue();
+    },
+    getActivity: () => getFrame().evaluate(() => window.phone.activity.getState()),
+    pressBack: () => getFrame().evaluate(() => window.phone.pressBackButton()),
+    /** The picture in the mounted preview, without the controls over it. */
+    capturePreview: async () => {
+      const { rgbBase64, width, height } = await getFrame()
+        .getByTestId('preview')
+        .locator('canvas')
+        .evaluate((canvas: HTMLCanvasElement) => {
+          const { width, height } = canvas;
+          const rgba = canvas.getContext('2d')?.getImageData(0, 0, width, height).data ?? [];
+          return {
+            width,
+            height,
+            rgbBase64: new Uint8Array(rgba).filter((_, index) => index % 4 < 3).toBase64(),
+          };
+        });
+      return createPicture(Buffer.from(rgbBase64, 'base64'), width, height);
+    },
+    captureScreenshot: (name: string, options?: ScreenshotOptions) =>
+      captureScreenshot(getFrame(), name, options),
+  };
+}
