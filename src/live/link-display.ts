@@ -10,7 +10,7 @@ export interface LinkDisplay {
 
 interface LinkSituation {
   /** The stats of the links of one type. */
-  links: LinkStat[];
+  links: Pick<LinkStat, 'up' | 'sendKbps'>[];
   mode: LinkMode;
   isAvailable: boolean;
   isStreaming: boolean;
