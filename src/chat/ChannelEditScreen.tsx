@@ -1,0 +1,93 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { openURL } from 'expo-linking';
+import { useLocalSearchParams } from 'expo-router';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { type ReactElement, useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { Button } from '../ui/Button';
+import { ChoiceField } from '../ui/ChoiceField';
+import { FormTextField } from '../ui/FormTextField';
+import { Screen } from '../ui/Screen';
+import { Section } from '../ui/Section';
+import { showToast } from '../ui/toast';
+import { UnsavedChangesGuard } from '../ui/UnsavedChangesGuard';
+import { createChannelFormSchema, parseChannelText } from './channels/channel-form';
+import type { Chat } from './chat';
+import { PLATFORM_NAMES, PLATFORMS } from './chat-events';
+import { getLookupUrl } from './kick/channel-lookup';
+
+const PLATFORM_CHOICES = PLATFORMS.map((value) => ({ value, label: PLATFORM_NAMES[value] }));
+
+export function ChannelEditScreen({ chat }: { chat: Chat }): ReactElement {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { channels } = chat.channels.getState();
+  const channel = channels.find((candidate) => candidate.id === id);
+  const { control, handleSubmit, setValue, formState } = useForm({
+    resolver: zodResolver(createChannelFormSchema(channels.filter((other) => other !== channel))),
+    defaultValues: {
+      platform: channel?.platform ?? 'twitch',
+      name: channel?.name ?? '',
+      chatroomId: channel?.kickIds?.chatroomId ?? '',
+    },
+  });
+  const [platform, nameText] = useWatch({ control, name: ['platform', 'name'] });
+  const parsedText = parseChannelText(nameText, platform);
+  const address = 'error' in parsedText ? undefined : parsedText;
+  const saveChannel = handleSubmit((input) => chat.channels.saveChannel(input, channel?.id));
+
+  // A pasted link decides the platform.
+  const linkedPlatform = address?.platform ?? platform;
+  useEffect(() => {
+    if (linkedPlatform !== platform) setValue('platform', linkedPlatform);
+  }, [linkedPlatform, platform, setValue]);
+
+  function openLookupPage(): void {
+    if (address) openURL(getLookupUrl(address.name)).catch(() => showToast('Could not open the browser.'));
+  }
+
+  return (
+    <Screen
+      title={channel ? 'Edit channel' : 'New channel'}
+      action={
+        <Button label="Save" variant="primary" disabled={formState.isSubmitting} onPress={saveChannel} />
+      }
+    >
+      <Section>
+        <ChoiceField
+          label="Platform"
+          choices={PLATFORM_CHOICES}
+          value={platform}
+          onChange={(value) =>
+            setValue('platform', value, { shouldDirty: true, shouldValidate: formState.isSubmitted })
+          }
+        />
+        <FormTextField
+          control={control}
+          name="name"
+          label="Channel"
+          placeholder="Name or link"
+          returnKeyType="done"
+          onSubmitEditing={() => saveChannel()}
+        />
+      </Section>
+      {platform === 'kick' && (
+        <Section title="If Kick blocks the look-up">
+          <FormTextField
+            control={control}
+            name="chatroomId"
+            label="Chatroom ID"
+            hint="Open the look-up page, copy all of its text and paste it here."
+            placeholder="Found automatically"
+          />
+          <Button
+            label="Open the look-up page"
+            icon={ExternalLink}
+            disabled={!address}
+            onPress={openLookupPage}
+          />
+        </Section>
+      )}
+      <UnsavedChangesGuard hasChanges={formState.isDirty} isSaved={formState.isSubmitSuccessful} />
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+export const PLATFORMS = ['twitch', 'kick'] as const;
+export type Platform = (typeof PLATFORMS)[number];
+export const PLATFORM_NAMES: Record<Platform, string> = { twitch: 'Twitch', kick: 'Kick' };
+
+/** One occurrence of a platform's own emote. */
+export interface EmoteRange {
+  id: string;
+  name: string;
+  /** Where `name` starts in the text, in UTF-16 code units. */
+  offset: number;
+}
+
+export interface MessageContent {
+  text: string;
+  /** In reading order, without overlaps. */
+  emotes: EmoteRange[];
+}
+
+/** A ban names its user by either field. */
+export interface UserReference {
+  userId?: string;
+  login?: string;
+}
+
+/** What messages and notices have in common. */
+export interface Post extends MessageContent, UserReference {
+  id?: string;
+  author: string;
+  /** `#RRGGBB`, or null if the user has not chosen one. */
+  colour: string | null;
+  /** Set if the post came from another channel of a Twitch shared chat. */
+  sourceRoomId?: string;
+}
+
+export interface ChatMessage extends Post {
+  type: 'message';
+  badges: string[];
+  /** True for a `/me` message. */
+  action?: boolean;
+  bits?: number;
+  replyTo?: { id: string; author: string; text: string };
+}
+
+export interface ChatNotice extends Post {
+  type: 'notice';
+  kind: 'sub' | 'resub' | 'gift' | 'raid' | 'announcement';
+  /** The platform's own sentence for the notice. */
+  system?: string;
+  months?: number;
+  viewers?: number;
+  count?: number;
+}
+
+export type ModerationEvent =
+  | { type: 'delete'; id: string }
+  | ({ type: 'ban'; seconds: number | null } & UserReference)
+  | { type: 'clear' };
+
+/** What changes the overlay. */
+export type FeedEvent = ChatMessage | ChatNotice | ModerationEvent;
+
+/** What concerns only the socket. */
+export type ConnectionEvent =
+  | { type: 'joined'; roomId: string }
+  | { type: 'send'; data: string }
+  | { type: 'reconnect'; when: 'now' | 'renegotiate'; code?: number }
+  | { type: 'notice'; kind: 'channel-unavailable'; code: string };
+
+export type ChatEvent = FeedEvent | ConnectionEvent;

@@ -1,0 +1,34 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import type { EmoteRange, MessageContent } from './chat-events';
+
+export const MAX_TEXT_CODE_POINTS = 500;
+const MAX_AUTHOR_CODE_POINTS = 50;
+/** Chat clients append U+034F or U+E0000 to get a repeated message past the duplicate filter. */
+const TRAILING_BLANKS = /(?:\s|\u034f|\u{e0000})+$/u;
+const HEX_COLOUR = /^#[0-9a-f]{6}$/i;
+
+/** Cuts at a grapheme boundary, so no emoji or accented letter is split. */
+export function truncateText(text: string, maxCodePoints = MAX_TEXT_CODE_POINTS): string {
+  if (text.length <= maxCodePoints) return text;
+  let codePointCount = 0;
+  let endOffset = 0;
+  for (const grapheme of splitGraphemes(text)) {
+    codePointCount += Array.from(grapheme).length;
+    if (codePointCount > maxCodePoints) break;
+    endOffset += grapheme.length;
+  }
+  return text.slice(0, endOffset);
+}
+
+export function normalizeContent(fullText: string, emotes: EmoteRange[]): MessageContent {
+  const text = truncateText(fullText).replace(TRAILING_BLANKS, '');
+  return { text, emotes: emotes.filter(({ offset, name }) => offset + name.length <= text.length) };
+}
+
+export function normalizeAuthor(name: string): string {
+  return truncateText(name.trim(), MAX_AUTHOR_CODE_POINTS);
+}
+
+export function parseColour(value: string | undefined): string | null {
+  return value !== undefined && HEX_COLOUR.test(value) ? value : null;
+}

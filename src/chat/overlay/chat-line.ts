@@ -1,0 +1,63 @@
+import type { ChatMessage, ChatNotice, Platform } from '../chat-events';
+import type { FindEmote } from '../emotes/emote-catalog';
+import { type LinePart, splitIntoParts } from './line-parts';
+import { getNameColour } from './name-colour';
+
+/** Highest first. Both platforms use these badge names. */
+const ROLES = ['broadcaster', 'moderator', 'vip', 'subscriber'] as const;
+
+/** The connection that a line came from. Moderation applies only to lines of the same origin object. */
+export interface LineOrigin {
+  platform: Platform;
+  findEmote?: FindEmote;
+}
+
+/** A message or notice, ready to draw. */
+export interface ChatLine {
+  /** Unique in the feed. The page keeps the element of a key that it has already drawn. */
+  key: number;
+  platform: Platform;
+  /** The highlighted first row of a notice or a cheer. */
+  headline?: string;
+  role?: (typeof ROLES)[number];
+  author: string;
+  colour: string;
+  isAction?: boolean;
+  parts: LinePart[];
+}
+
+function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+function describeNotice({ kind, author, months, viewers, count = 1 }: ChatNotice): string {
+  switch (kind) {
+    case 'sub':
+      return `${author} subscribed`;
+    case 'resub':
+      return months ? `${author} subscribed for ${formatCount(months, 'month')}` : `${author} resubscribed`;
+    case 'gift':
+      return `${author} gifted ${formatCount(count, 'sub')}`;
+    case 'raid':
+      return viewers ? `${author} is raiding with ${formatCount(viewers, 'viewer')}` : `${author} is raiding`;
+    case 'announcement':
+      return 'Announcement';
+  }
+}
+
+export function createChatLine(key: number, post: ChatMessage | ChatNotice, origin: LineOrigin): ChatLine {
+  const { platform, findEmote } = origin;
+  const { author } = post;
+  const parts = splitIntoParts(post, platform, findEmote);
+  const line = { key, platform, author, colour: getNameColour(author, post.colour), parts };
+  if (post.type === 'notice') return { ...line, headline: describeNotice(post) };
+
+  // Twitch puts the mention in the text itself. The parent's text is not shown: it may have been deleted.
+  if (post.replyTo && platform === 'kick') parts.unshift(`@${post.replyTo.author} `);
+  return {
+    ...line,
+    headline: post.bits ? `Cheered ${formatCount(post.bits, 'bit')}` : undefined,
+    role: ROLES.find((role) => post.badges.includes(role)),
+    isAction: post.action,
+  };
+}

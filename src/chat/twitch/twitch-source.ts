@@ -1,0 +1,23 @@
+import { randomInt } from 'es-toolkit';
+import type { NetworkService } from '../../services';
+import { type ChatSource, type ChatSourceListener, createChatSource } from '../connection/chat-source';
+import { decodeTwitchFrame } from './decode-twitch-frame';
+
+/** Reads a channel over anonymous IRC. */
+export function createTwitchSource(network: NetworkService, listener: ChatSourceListener): ChatSource {
+  return createChatSource(network, listener, async (channelName) => ({
+    url: 'wss://irc-ws.chat.twitch.tv:443',
+    openingFrames: [
+      'CAP REQ :twitch.tv/tags twitch.tv/commands',
+      // Twitch takes any password for a `justinfan` nickname.
+      'PASS anonymous',
+      `NICK justinfan${randomInt(10_000, 100_000)}`,
+      `JOIN #${channelName}`,
+    ],
+    pingFrame: 'PING :keepalive',
+    decodeFrame: decodeTwitchFrame,
+    // Twitch may not answer a JOIN of a channel that does not exist.
+    unansweredJoinStatus: 'not-found',
+    getEmoteOwnerId: (roomId) => roomId,
+  }));
+}
