@@ -4,6 +4,7 @@ import type { AppContext } from '../runtime/app-context';
 import { createSerialQueue } from '../state/serial-queue';
 import { createDerivedStore, type ReadonlyStore } from '../state/store';
 import { createSecretVault } from '../storage/secret-vault';
+import { type KeyLengthBytes, MAX_DESTINATION_COUNT } from './limits';
 
 export interface Destination {
   id: string;
@@ -12,7 +13,7 @@ export interface Destination {
   url: string;
   latencyMs: number;
   bonding: boolean;
-  keyLengthBytes: 16 | 24 | 32 | null;
+  keyLengthBytes: KeyLengthBytes | null;
   /** The key of its `Credentials` in secure storage. */
   credentialsRef: string;
   createdAt: string;
@@ -55,6 +56,11 @@ export function createServerConfig(input: DestinationInput): ServerConfig {
   };
 }
 
+/** The form in which names are compared. Those that differ only in case or spacing look alike in the list. */
+export function normalizeName(name: string): string {
+  return name.normalize('NFKC').replace(/\s+/g, ' ').toLowerCase();
+}
+
 type DestinationRow = Omit<Destination, 'bonding'> & { bonding: number };
 
 export async function loadDestinations({
@@ -64,7 +70,8 @@ export async function loadDestinations({
   createUuid,
 }: AppContext): Promise<Destinations> {
   const vault = createSecretVault(secrets, 'destination', createUuid);
-  const store = createStore<Destination[]>(() => []);
+  const rows = await sql.executeQuery<DestinationRow>('SELECT * FROM destinations ORDER BY rowid');
+  const store = createStore<Destination[]>(() => rows.map((row) => ({ ...row, bonding: row.bonding === 1 })));
   const runSerially = createSerialQueue();
   const findDestination = (id: string | null): Destination | undefined =>
     store.getState().find((destination) => destination.id === id);
@@ -72,42 +79,60 @@ export async function loadDestinations({
     findDestination(settings.getState().activeDestinationId),
   );
 
-  async function reloadRows(): Promise<void> {
-    const rows = await sql.executeQuery<DestinationRow>('SELECT * FROM destinations ORDER BY rowid');
+  async function commitDestination(destination: Destination): Promise<void> {
+    const { id, name, url, latencyMs, bonding, keyLengthBytes, credentialsRef, createdAt, updatedAt } =
+      destination;
+    await sql.executeQuery(
+      `INSERT INTO destinations VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9) ON CONFLICT (id) DO UPDATE
+       SET name = ?2, url = ?3, latencyMs = ?4, bonding = ?5, keyLengthBytes = ?6, credentialsRef = ?7, updatedAt = ?9`,
+      [id, name, url, latencyMs, Number(bonding), keyLengthBytes, credentialsRef, createdAt, updatedAt],
+    );
+    const list = store.getState();
     store.setState(
-      rows.map((row) => ({ ...row, bonding: row.bonding === 1 })),
+      findDestination(id)
+        ? list.map((other) => (other.id === id ? destination : other))
+        : [...list, destination],
       true,
     );
   }
 
-  async function saveDestination(input: DestinationInput, id: string): Promise<string> {
-    const { name, url, latencyMs, bonding, keyLengthBytes, passphrase, streamId } = input;
+  async function saveDestination(
+    { passphrase, streamId, ...fields }: DestinationInput,
+    id: string,
+  ): Promise<string> {
+    const previous = findDestination(id);
+    if (!previous && store.getState().length >= MAX_DESTINATION_COUNT) {
+      throw new RangeError(`The destination count is limited to ${MAX_DESTINATION_COUNT}`);
+    }
+    const updatedAt = new Date().toISOString();
+    const createdAt = previous?.createdAt ?? updatedAt;
     await vault.replaceSecret(
-      findDestination(id)?.credentialsRef,
+      previous?.credentialsRef,
       JSON.stringify({ passphrase, streamId }),
-      (reference) =>
-        sql.executeQuery(
-          `INSERT INTO destinations VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?8) ON CONFLICT (id) DO UPDATE
-         SET name = ?2, url = ?3, latencyMs = ?4, bonding = ?5, keyLengthBytes = ?6, credentialsRef = ?7, updatedAt = ?8`,
-          [id, name, url, latencyMs, Number(bonding), keyLengthBytes, reference, new Date().toISOString()],
-        ),
+      (credentialsRef) => commitDestination({ ...fields, id, credentialsRef, createdAt, updatedAt }),
     );
-    await reloadRows();
     if (!active.getState()) await settings.update({ activeDestinationId: id });
     return id;
+  }
+
+  async function clearDanglingActiveId(): Promise<void> {
+    if (settings.getState().activeDestinationId !== null && !active.getState()) {
+      await settings.update({ activeDestinationId: null });
+    }
   }
 
   async function deleteDestination(id: string): Promise<void> {
     const destination = findDestination(id);
     if (!destination) return;
     await sql.executeQuery('DELETE FROM destinations WHERE id = ?', [id]);
+    store.setState((list) => list.filter((other) => other.id !== id), true);
     await vault.discardSecret(destination.credentialsRef);
-    if (settings.getState().activeDestinationId === id) await settings.update({ activeDestinationId: null });
-    await reloadRows();
+    await clearDanglingActiveId();
   }
 
-  await reloadRows();
-  await vault.deleteUnreferenced(store.getState().map(({ credentialsRef }) => credentialsRef));
+  // Both finish a save or a delete that a crash interrupted.
+  await vault.deleteUnreferenced(rows.map(({ credentialsRef }) => credentialsRef));
+  await clearDanglingActiveId();
 
   return {
     ...store,

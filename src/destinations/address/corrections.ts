@@ -20,10 +20,11 @@ export function findListenerHost(text: string): string | undefined {
   return 'error' in endpoint || isLoopbackHost(endpoint.host) ? '' : endpoint.host;
 }
 
-/** The URL that calls the listener at `hostText`, with the same port and options. */
-export function convertListenerToCaller(text: string, hostText: string): string {
+/** The URL that calls the listener at `hostText`, with the same port and options. Undefined for a bad host. */
+export function convertListenerToCaller(text: string, hostText: string): string | undefined {
   const host = trimPastedText(hostText);
   const urlHost = z.regexes.ipv6.test(host) ? `[${host}]` : host;
+  if ('error' in parseEndpoint(`${urlHost}:1`)) return undefined;
   return cleanAddressText(text)
     .replace(SCHEME_AND_HOST, (_match, scheme, _host, port) => `${scheme}${urlHost}${port}`)
     .replace(LISTENER_MODE, '$1caller');

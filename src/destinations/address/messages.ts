@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import {
   MAX_DESTINATION_COUNT,
   MAX_LATENCY_MS,
@@ -56,7 +57,10 @@ export const WARNING_MESSAGES: Record<AddressWarning, string> = {
 
 export const DESTINATION_LIMIT_MESSAGE = `The limit is ${MAX_DESTINATION_COUNT} destinations. Delete some to add more.`;
 
-export function describeSkippedEntry({ name, error }: SkippedEntry): string {
-  const subject = name ? `“${name.slice(0, MAX_NAME_LENGTH)}”` : 'One destination';
-  return `${subject} was skipped. ${ERROR_MESSAGES[error]}`;
+export function describeSkippedEntries(entries: SkippedEntry[]): string[] {
+  const texts = entries.map(({ name, error }) => {
+    const subject = name ? `“${name.slice(0, MAX_NAME_LENGTH)}”` : 'An unnamed destination';
+    return `${subject} was skipped. ${ERROR_MESSAGES[error]}`;
+  });
+  return uniq(texts);
 }

@@ -1,0 +1,1 @@
+export { DestinationEditScreen as default } from '../../destinations/edit/DestinationEditScreen';

@@ -1,0 +1,1 @@
+export { DestinationsScreen as default } from '../../destinations/DestinationsScreen';

@@ -1,0 +1,56 @@
+import type { Unsubscribe } from 'nanoevents';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import type { ServerConfig } from 'stream-engine';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../runtime/use-runtime';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { Dialog } from '../../ui/Dialog';
+import { Notice } from '../../ui/Notice';
+import { ConnectionTestTable } from './ConnectionTestTable';
+import { type ConnectionTestReport, startConnectionTest } from './connection-test';
+import { summarizeReport } from './report-summary';
+
+export const TEST_WHILE_LIVE_MESSAGE = 'The test is not available while you are live.';
+
+interface ConnectionTestDialogProps {
+  server: ServerConfig;
+  onClose: () => void;
+}
+
+export function ConnectionTestDialog({ server, onClose }: ConnectionTestDialogProps): ReactElement {
+  const runtime = useRuntime();
+  const isStreaming = useStore(runtime.session.status, (status) => status.isActive);
+  const [report, setReport] = useState<ConnectionTestReport>();
+  const cancelTest = useRef<Unsubscribe>(undefined);
+  useEffect(() => () => cancelTest.current?.(), []);
+
+  function startTest(): void {
+    cancelTest.current?.();
+    cancelTest.current = startConnectionTest(runtime, server, setReport);
+  }
+
+  return (
+    <Dialog title="Connection test" onClose={onClose}>
+      {!report && (
+        <AppText tone="textMuted">
+          The server at {server.host} will see a short connection. No video or sound is sent, but a service
+          that starts by itself may show you as live for a moment.
+        </AppText>
+      )}
+      {isStreaming && <Notice tone="warning" text={TEST_WHILE_LIVE_MESSAGE} />}
+      {report && !isStreaming && <Notice {...summarizeReport(report)} />}
+      {report && report.steps.length > 0 && <ConnectionTestTable report={report} />}
+      <ButtonRow>
+        <Button label="Close" onPress={onClose} />
+        <Button
+          label={report ? 'Test again' : 'Start test'}
+          variant="primary"
+          disabled={isStreaming || report?.status === 'running'}
+          onPress={startTest}
+        />
+      </ButtonRow>
+    </Dialog>
+  );
+}

@@ -1,0 +1,62 @@
+import { maxBy, uniqBy } from 'es-toolkit';
+import type { ConnectionTestStep, ConnectionTestStepEvent, LinkType } from 'stream-engine';
+import { FAILURE_MESSAGES, LINK_LABELS } from '../../stream/messages';
+import type { Tone } from '../../ui/theme';
+import type { ConnectionTestReport } from './connection-test';
+
+export const STEP_LABELS: Record<ConnectionTestStep, string> = {
+  lookup: 'Name look-up',
+  registration: 'SRTLA registration',
+  roundTrip: 'Round trip',
+  handshake: 'SRT handshake',
+  passphrase: 'Passphrase',
+  streamId: 'Stream ID',
+};
+
+export interface TestedLink {
+  id: string;
+  type: LinkType;
+  steps: ConnectionTestStepEvent[];
+}
+
+export interface TestSummary {
+  tone: Exclude<Tone, 'text'>;
+  text: string;
+}
+
+export const STEP_ORDER = Object.keys(STEP_LABELS) as ConnectionTestStep[];
+
+export function listTestedLinks({ steps }: ConnectionTestReport): TestedLink[] {
+  return uniqBy(steps, ({ linkId }) => linkId).map(({ linkId, linkType }) => ({
+    id: linkId,
+    type: linkType,
+    steps: steps.filter((step) => step.linkId === linkId),
+  }));
+}
+
+export function summarizeReport(report: ConnectionTestReport): TestSummary {
+  if (report.status === 'running') return { tone: 'textMuted', text: 'Testing…' };
+  if (report.status === 'interrupted')
+    return { tone: 'warning', text: 'The test did not finish. Run it again.' };
+  if (report.steps.length === 0) return { tone: 'danger', text: FAILURE_MESSAGES.noNetwork };
+
+  const failures = report.steps.filter(({ result }) => result === 'failed');
+  // The link that got furthest says most about the server. The others may only lack signal.
+  const failure = maxBy(failures, ({ step }) => STEP_ORDER.indexOf(step));
+  if (!failure) return { tone: 'good', text: 'Ready to stream. The server accepted the connection.' };
+
+  const stepLabel = STEP_LABELS[failure.step];
+  const hasPassingLink = listTestedLinks(report).some(
+    ({ id }) => !failures.some(({ linkId }) => linkId === id),
+  );
+  if (!hasPassingLink) {
+    return {
+      tone: 'danger',
+      text: `${stepLabel} failed. ${FAILURE_MESSAGES[failure.cause ?? 'noResponse']}`,
+    };
+  }
+  return {
+    tone: 'warning',
+    text: `${stepLabel} failed on ${LINK_LABELS[failure.linkType]}. You can stream without it. Check its signal, and that it has internet access.`,
+  };
+}

@@ -1,0 +1,91 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../runtime/use-runtime';
+import { SAVE_FAILED_MESSAGE } from '../../storage/stored-document';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { UnsavedChangesGuard } from '../../ui/UnsavedChangesGuard';
+import { DeleteDestinationDialog } from '../DeleteDestinationDialog';
+import type { Destination, DestinationInput } from '../destinations';
+import { NextStreamNotice } from '../NextStreamNotice';
+import { returnToList } from '../navigation';
+import { ConnectionSection } from './ConnectionSection';
+import type { DestinationForm } from './destination-form';
+import { KeysSection } from './KeysSection';
+import { ServerSection } from './ServerSection';
+import { useDestinationEditor } from './use-destination-editor';
+
+interface DestinationFormScreenProps {
+  /** Absent for a new destination. */
+  destination?: Destination;
+  defaultValues: DestinationForm;
+}
+
+export function DestinationFormScreen({
+  destination,
+  defaultValues,
+}: DestinationFormScreenProps): ReactElement {
+  const { destinations, session, showToast } = useRuntime();
+  const others = useStore(destinations).filter(({ id }) => id !== destination?.id);
+  const isStreaming = useStore(session.status, (status) => status.isActive);
+  const editor = useDestinationEditor(
+    defaultValues,
+    others.map(({ name }) => name),
+  );
+  const { errors, isDirty, isSubmitting } = editor.form.formState;
+  const [isDone, setDone] = useState(false);
+  const [isConfirmingDelete, setConfirmingDelete] = useState(false);
+
+  // In an effect, so that the guard has let go first. Its own exit would return to Live after Go Live.
+  useEffect(() => {
+    if (isDone) returnToList();
+  }, [isDone]);
+
+  async function saveDestination(input: DestinationInput): Promise<void> {
+    try {
+      await destinations.saveDestination(input, destination?.id);
+      setDone(true);
+    } catch {
+      editor.form.setError('root', { message: SAVE_FAILED_MESSAGE });
+      // The notice may be scrolled out of view.
+      showToast(SAVE_FAILED_MESSAGE);
+    }
+  }
+
+  return (
+    <Screen
+      title={destination ? 'Edit destination' : 'New destination'}
+      action={
+        <Button
+          label="Save"
+          variant="primary"
+          disabled={isSubmitting || isDone}
+          onPress={() => editor.submitForm(saveDestination)}
+        />
+      }
+    >
+      {errors.root?.message !== undefined && <Notice tone="danger" text={errors.root.message} />}
+      {isStreaming && <NextStreamNotice />}
+      <ServerSection
+        editor={editor}
+        canScan={!destination && !isStreaming}
+        onImported={() => setDone(true)}
+      />
+      <KeysSection editor={editor} />
+      <ConnectionSection editor={editor} isStreaming={isStreaming} />
+      {destination && (
+        <Button label="Delete destination" icon={Trash} onPress={() => setConfirmingDelete(true)} />
+      )}
+      {destination && isConfirmingDelete && (
+        <DeleteDestinationDialog
+          destination={destination}
+          onDeleted={() => setDone(true)}
+          onClose={() => setConfirmingDelete(false)}
+        />
+      )}
+      <UnsavedChangesGuard hasChanges={isDirty && !isDone} isSaved={false} />
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+const MIN_PASTE_LENGTH = 4;
+
+function getInsertedText(previous: string, next: string): string {
+  const sharedLimit = Math.min(previous.length, next.length);
+  let prefixLength = 0;
+  while (prefixLength < sharedLimit && previous[prefixLength] === next[prefixLength]) prefixLength++;
+  let suffixLength = 0;
+  while (
+    prefixLength + suffixLength < sharedLimit &&
+    previous.at(-1 - suffixLength) === next.at(-1 - suffixLength)
+  ) {
+    suffixLength++;
+  }
+  return next.slice(prefixLength, next.length - suffixLength);
+}
+
+/**
+ * Whether an edit of the URL field was a paste, for which React Native has no event. A keyboard
+ * inserts one character or one suggested word, never a run of text with a URL's delimiters.
+ */
+export function isPaste(previous: string, next: string): boolean {
+  const inserted = getInsertedText(previous, next);
+  return inserted.length >= MIN_PASTE_LENGTH && /[:=%]/.test(inserted);
+}
