@@ -15,9 +15,12 @@ function createStandardText(license: string, owner: string): string {
   return `Copyright (c) ${owner}\n\n${template.replace(/^Copyright \(c\) <year>.*$/m, '')}`;
 }
 
-/** Licence files are wrapped for a terminal, which reads badly on a phone. */
+/** Licence files are wrapped and underlined for a terminal, which reads badly on a phone. */
 function unwrapLines(text: string): string {
-  const paragraphs = text.trim().split(/\n\s*\n/);
+  const paragraphs = text
+    .replace(/^[-=]{3,}\s*$/gm, '')
+    .trim()
+    .split(/\n\s*\n/);
   return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' ').trim()).join('\n\n');
 }
 
