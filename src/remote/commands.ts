@@ -1,0 +1,42 @@
+import { createSerialQueue } from '../state/serial-queue';
+import { START_REFUSAL_MESSAGES } from '../stream/messages';
+import type { RemoteDependencies } from './dependencies';
+import { setOverlayEnabled } from './overlays';
+import type { RemoteCommand } from './requests';
+
+/** Resolves to a message for the operator if the command fails. */
+export type RunCommand = (command: RemoteCommand) => Promise<string | undefined>;
+
+/** Maps each command to the action of the phone's own button. */
+export function createCommandRunner(dependencies: RemoteDependencies): RunCommand {
+  const { broadcast, cameraManager, microphone, privacy } = dependencies;
+  // An overlay toggle must see the previous one's write. Privacy and Stop must never wait for storage.
+  const runSerially = createSerialQueue();
+
+  return async (command) => {
+    switch (command.cmd) {
+      case 'start': {
+        const refusal = await broadcast.startStream();
+        return refusal && START_REFUSAL_MESSAGES[refusal];
+      }
+      case 'stop':
+        broadcast.stopStream();
+        return undefined;
+      case 'swap':
+        cameraManager.swapCameras();
+        return undefined;
+      case 'mute':
+        microphone.setMuted(command.enabled ?? !microphone.getState().isMuted);
+        return undefined;
+      case 'privacy':
+        privacy.setEnabled(command.enabled ?? !privacy.getState().isEnabled);
+        return undefined;
+      case 'pip':
+        return cameraManager.setPipEnabled(
+          command.enabled ?? !cameraManager.selection.getState().isPipActive,
+        );
+      case 'overlay':
+        return runSerially(() => setOverlayEnabled(dependencies, command.overlay, command.enabled));
+    }
+  };
+}

@@ -1,0 +1,90 @@
+import { EyeOff, type IconNode, Mic, MicOff, PictureInPicture2, Radio, Square, SwitchCamera } from 'lucide';
+import type { Overlay, StateMessage } from '../protocol';
+import type { PanelConnection } from './connection';
+import { createIcon, getElement, setText } from './dom';
+
+interface KeyOptions {
+  label: string;
+  icon: IconNode;
+  isLatched?: boolean;
+  isHidden?: boolean;
+  onClick(): void;
+}
+
+function renderKey(
+  selector: string,
+  { label, icon, isLatched = false, isHidden = false, onClick }: KeyOptions,
+): void {
+  const key = getElement(selector);
+  if (key.textContent !== label) key.replaceChildren(createIcon(icon), label);
+  key.classList.toggle('latched', isLatched);
+  key.hidden = isHidden;
+  key.onclick = onClick;
+}
+
+/** Each switch sends the value that its operator chose, so two who click together do not cancel out. */
+export function mountControls({ events, status, sendCommand }: PanelConnection): void {
+  const stopDialog = getElement<HTMLDialogElement>('#stop-dialog');
+
+  function renderKeys({ isActive, isMuted, isPipActive, isPrivate, mainCamera }: StateMessage): void {
+    renderKey('#start', {
+      label: 'Start',
+      icon: Radio,
+      isHidden: isActive,
+      onClick: () => sendCommand({ cmd: 'start' }),
+    });
+    renderKey('#stop', {
+      label: 'Stop',
+      icon: Square,
+      isHidden: !isActive,
+      onClick: () => stopDialog.showModal(),
+    });
+    renderKey('#swap', { label: 'Swap', icon: SwitchCamera, onClick: () => sendCommand({ cmd: 'swap' }) });
+    renderKey('#pip', {
+      label: isPipActive ? 'PiP on' : 'PiP off',
+      icon: PictureInPicture2,
+      isLatched: isPipActive,
+      onClick: () => sendCommand({ cmd: 'pip', enabled: !isPipActive }),
+    });
+    renderKey('#mute', {
+      label: isMuted ? 'Unmute' : 'Mute',
+      icon: isMuted ? MicOff : Mic,
+      isLatched: isMuted,
+      onClick: () => sendCommand({ cmd: 'mute', enabled: !isMuted }),
+    });
+    renderKey('#privacy', {
+      label: isPrivate ? 'End privacy' : 'Privacy',
+      icon: EyeOff,
+      isLatched: isPrivate,
+      onClick: () => sendCommand({ cmd: 'privacy', enabled: !isPrivate }),
+    });
+    setText(getElement('#main-camera'), `Main camera: ${mainCamera}`);
+  }
+
+  /** Reuses the buttons, so an update keeps the keyboard focus. */
+  function renderOverlays(overlays: Overlay[]): void {
+    const list = getElement('#overlays');
+    const buttons = [...list.querySelectorAll('button')];
+    for (const button of buttons.slice(overlays.length)) button.remove();
+    for (const [index, { id, name, enabled }] of overlays.entries()) {
+      const button = buttons[index] ?? list.appendChild(document.createElement('button'));
+      button.className = 'switch';
+      button.setAttribute('role', 'switch');
+      button.setAttribute('aria-checked', String(enabled));
+      button.onclick = () => sendCommand({ cmd: 'overlay', overlay: id, enabled: !enabled });
+      setText(button, name);
+    }
+    getElement('#no-overlays').hidden = overlays.length > 0;
+  }
+
+  getElement('#confirm-stop').onclick = () => sendCommand({ cmd: 'stop' });
+  status.subscribe(() => stopDialog.close());
+  events.on('message', (message) => {
+    if (message.type === 'result') setText(getElement('#command-error'), message.error ?? '');
+    if (message.type !== 'state') return;
+    setText(getElement('#command-error'), '');
+    if (!message.isActive) stopDialog.close();
+    renderKeys(message);
+    renderOverlays(message.overlays);
+  });
+}

@@ -1,0 +1,73 @@
+import { EyeOff, type IconNode, OctagonAlert, TriangleAlert } from 'lucide';
+import type { HeatSeverity } from '../../heat/heat';
+import { PRIVACY_MESSAGE, STATE_LABELS } from '../../stream/messages';
+import { formatDuration, formatMbps } from '../../ui/format';
+import type { Tone } from '../../ui/theme';
+import type { StateMessage, StatsMessage } from '../protocol';
+import type { ConnectionStatus, PanelConnection } from './connection';
+import { createIcon, getElement, setText } from './dom';
+
+const HEAT_TONES: Record<HeatSeverity, Tone> = {
+  unknown: 'textMuted',
+  normal: 'good',
+  warning: 'warning',
+  critical: 'danger',
+};
+
+function createNotice(text: string, tone: Tone, icon: IconNode): HTMLElement {
+  const notice = document.createElement('p');
+  notice.className = 'notice';
+  notice.dataset.tone = tone;
+  notice.append(createIcon(icon), text);
+  return notice;
+}
+
+function renderState({ state, destination, error, warnings, isPrivate }: StateMessage): void {
+  document.title = `${STATE_LABELS[state]} · Remote panel`;
+  getElement('#state').dataset.state = state;
+  setText(getElement('#state'), STATE_LABELS[state]);
+  setText(getElement('#destination'), destination ?? 'No destination');
+  getElement('#notices').replaceChildren(
+    ...(error ? [createNotice(error, 'danger', OctagonAlert)] : []),
+    ...(isPrivate ? [createNotice(PRIVACY_MESSAGE, 'text', EyeOff)] : []),
+    ...warnings.map((warning) => createNotice(warning, 'warning', TriangleAlert)),
+  );
+}
+
+function formatBattery({ levelPct, isCharging, isLow }: StatsMessage['battery']): string {
+  if (levelPct === undefined) return '—';
+  const level = `${Math.round(levelPct)}%`;
+  if (isLow) return `${level} Low`;
+  return isCharging ? `${level} Charging` : level;
+}
+
+function renderStats({ elapsedMs, bitrateKbps, heat, battery }: StatsMessage): void {
+  setText(getElement('#elapsed'), formatDuration(elapsedMs));
+  setText(getElement('#bitrate'), `${formatMbps(bitrateKbps)} Mbps`);
+  setText(getElement('#temperature'), heat.label, HEAT_TONES[heat.severity]);
+  setText(getElement('#battery'), formatBattery(battery), battery.isLow ? 'danger' : 'text');
+}
+
+function renderConnection(status: ConnectionStatus): void {
+  const isStale = status.phase === 'stale';
+  getElement('#dashboard').hidden = !isStale && status.phase !== 'connected';
+  getElement('#stale-banner').hidden = !isStale;
+  const fieldset = getElement<HTMLFieldSetElement>('#console');
+  fieldset.disabled = isStale;
+  fieldset.hidden = isStale && status.lastMessageAtMs === undefined;
+  if (isStale && status.lastMessageAtMs !== undefined) {
+    setText(
+      getElement('#stale-age'),
+      `These figures are ${formatDuration(Date.now() - status.lastMessageAtMs)} old.`,
+    );
+  }
+}
+
+export function mountDashboard({ events, status }: PanelConnection): void {
+  events.on('message', (message) => {
+    if (message.type === 'state') renderState(message);
+    if (message.type === 'stats') renderStats(message);
+  });
+  status.subscribe(renderConnection);
+  setInterval(() => renderConnection(status.getState()), 1000);
+}

@@ -1,0 +1,123 @@
+import { compact, round, uniq } from 'es-toolkit';
+import { isBatteryLow } from '../alerts/alerts';
+import { watchDerived } from '../state/store';
+import {
+  CALL_PAUSE_MESSAGE,
+  CAMERA_STALLED_MESSAGE,
+  getStatusMessage,
+  START_REFUSAL_MESSAGES,
+} from '../stream/messages';
+import type { SessionStats } from '../stream/session';
+import type { RemoteDependencies } from './dependencies';
+import { listOverlays } from './overlays';
+import {
+  type PanelMessage,
+  STATS_INTERVAL_MS,
+  type StateMessage,
+  type StatsMessage,
+  type StatsSample,
+} from './protocol';
+
+// Each field is copied by name, so a secret added to a store cannot reach an operator.
+
+function createStateMessage(dependencies: RemoteDependencies): StateMessage {
+  const { session, environment, cameraManager, microphone } = dependencies;
+  const status = session.status.getState();
+  const { isVisible, networks } = environment.getState();
+  const { modes } = dependencies.dataBudget.plan.getState();
+  return {
+    type: 'state',
+    state: status.state,
+    isActive: status.isActive,
+    destination: dependencies.broadcast.destinationName.getState(),
+    error: getStatusMessage(status),
+    warnings: compact([
+      !isVisible && !status.isActive && START_REFUSAL_MESSAGES.appNotVisible,
+      dependencies.captureStatus.getState().isInterrupted && CALL_PAUSE_MESSAGE,
+      cameraManager.capture.getState().isStalled && CAMERA_STALLED_MESSAGE,
+      microphone.warning.getState(),
+      dependencies.recorder.getState().warning,
+    ]),
+    mainCamera: dependencies.pipLayout.getState().mainCamera,
+    isMuted: microphone.getState().isMuted,
+    isPipActive: cameraManager.selection.getState().isPipActive,
+    isPrivate: dependencies.privacy.getState().isEnabled,
+    overlays: listOverlays(dependencies),
+    networks: uniq(networks.map(({ type }) => type)).map((type) => ({ type, mode: modes[type] })),
+  };
+}
+
+function createSample({ bitrateKbps, links }: SessionStats): StatsSample {
+  return {
+    bitrateKbps: round(bitrateKbps),
+    links: links.map(({ type, up, rttMs, sendKbps, lossPct }) => ({
+      type,
+      up,
+      rttMs: round(rttMs),
+      sendKbps: round(sendKbps),
+      lossPct: round(lossPct, 1),
+    })),
+  };
+}
+
+function createStatsMessage({ session, heat, environment }: RemoteDependencies): StatsMessage {
+  const { startedAtMs } = session.status.getState();
+  const { battery } = environment.getState();
+  return {
+    type: 'stats',
+    ...createSample(session.stats.getState()),
+    elapsedMs: startedAtMs === undefined ? 0 : Date.now() - startedAtMs,
+    heat: heat.getState(),
+    battery: { ...battery, isLow: isBatteryLow(battery) },
+  };
+}
+
+/** Everything that an operator who has just signed in needs. */
+export function createSnapshot(dependencies: RemoteDependencies): PanelMessage[] {
+  return [
+    createStateMessage(dependencies),
+    createStatsMessage(dependencies),
+    // Last, because it ends with the sample above and replaces what the client has collected.
+    { type: 'history', samples: dependencies.statsHistory.getState().map(createSample) },
+  ];
+}
+
+/** Publishes the state on each change, and the stats of a running stream as they arrive. */
+export function startStatusFeed(
+  dependencies: RemoteDependencies,
+  publish: (message: PanelMessage) => void,
+): void {
+  const { session, cameraManager, microphone } = dependencies;
+  watchDerived(
+    [
+      session.status,
+      cameraManager.capture,
+      cameraManager.selection,
+      microphone,
+      microphone.warning,
+      dependencies.broadcast.destinationName,
+      dependencies.browserSources,
+      dependencies.captureStatus,
+      dependencies.chat.overlay,
+      dependencies.dataBudget.plan,
+      dependencies.environment,
+      dependencies.pipLayout,
+      dependencies.privacy,
+      dependencies.recorder,
+    ],
+    () => createStateMessage(dependencies),
+    publish,
+  );
+  session.stats.subscribe(() => publish(createStatsMessage(dependencies)));
+}
+
+/** Publishes stats between streams too, so that silence always means a stale connection. Returns a stop function. */
+export function startIdleStats(
+  dependencies: RemoteDependencies,
+  publish: (message: PanelMessage) => void,
+): () => void {
+  const timer = setInterval(() => {
+    if (!dependencies.session.status.getState().isActive) publish(createStatsMessage(dependencies));
+  }, STATS_INTERVAL_MS);
+  return () => clearInterval(timer);
+}
