@@ -80,6 +80,12 @@
   background: var(--black);
 }
 
+.phone > iframe {
+  border: 0;
+  /* A scheme other than its document's would give the iframe a white backdrop while it loads. */
+  color-scheme: normal;
+}
+
 /* The camera cutout. */
 .phone.large::after {
   content: "";

@@ -3,7 +3,9 @@ import path from 'node:path';
 import { json } from 'node:stream/consumers';
 import type { Browser } from 'playwright-core';
 import { createStore } from 'zustand/vanilla';
+import { CHAT_LAYER_ID } from '../../src/chat/overlay/stream-layer';
 import { SAMPLE_SOURCE_PATH } from '../backend-protocol';
+import { type ChatServers, startChatServers } from '../chat/servers';
 import { findInternetLink } from '../world/networks';
 import { DEFAULT_WORLD, type World } from '../world/world';
 import { serveAacEncoder } from './aac-encoder';
@@ -33,6 +35,7 @@ export interface Backend {
   sampleSourceUrl: string;
   recordingsDirectory: string;
   receiver: Receiver;
+  chat: ChatServers;
   crashWebLayers(): void;
   close(): Promise<void>;
 }
@@ -48,13 +51,23 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   const receiver = await startReceiver(options.receiverPassphrase);
   const links = createEmulatedLinks(world, receiver, isHostAllowed);
   const coreBridge = createCoreBridge(world, links);
-  const webLayers = createWebLayerRenderer(options.getBrowser, routeUrl);
+  const chat = await startChatServers();
+  // A browser source may use an emote service too, and needs the real one.
+  const webLayers = createWebLayerRenderer(options.getBrowser, (url, layerId) =>
+    layerId.startsWith(CHAT_LAYER_ID) ? routeUrl(url) : checkReachable(url),
+  );
+  world.subscribe(({ isChatReplayEnabled }, previous) => {
+    if (isChatReplayEnabled !== previous.isChatReplayEnabled) chat.setReplayEnabled(isChatReplayEnabled);
+  });
 
   function routeUrl(url: string): string {
+    return checkReachable(world.getState().usesRealChatServices ? url : (chat.resolveUrl(url) ?? url));
+  }
+
+  function checkReachable(url: string): string {
     if (!findInternetLink(world.getState())) throw new Error('The phone has no network');
-    const routedUrl = url;
-    if (!isHostAllowed(new URL(routedUrl).hostname)) throw new Error('Only loopback hosts are allowed');
-    return routedUrl;
+    if (!isHostAllowed(new URL(url).hostname)) throw new Error('Only loopback hosts are allowed');
+    return url;
   }
 
   const server = await startHttpServer(options.port ?? 0, {
@@ -63,6 +76,8 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
       ...createRecordingRoutes(options.recordingsDirectory),
       'PUT /backend/world': async (request) => world.setState((await json(request)) as World),
       'POST /backend/fetch': (request, response) => proxyFetch(request, response, routeUrl),
+      'POST /backend/chat/messages': async (request) =>
+        chat.postMessage((await json(request)) as Parameters<ChatServers['postMessage']>[0]),
       'POST /backend/web-layers/crash': webLayers.crashPages,
       [`GET ${SAMPLE_SOURCE_PATH}`]: async (_request, response) =>
         response
@@ -84,12 +99,13 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     sampleSourceUrl: server.url + SAMPLE_SOURCE_PATH,
     recordingsDirectory: options.recordingsDirectory,
     receiver,
+    chat,
     crashWebLayers: webLayers.crashPages,
     close: async () => {
       await server.close();
       // The links stay open until the core has sent SRT's shutdown.
       await coreBridge.waitForExit();
-      await Promise.all([links.close(), receiver.close()]);
+      await Promise.all([links.close(), receiver.close(), chat.close()]);
     },
   };
 }

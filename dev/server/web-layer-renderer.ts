@@ -19,12 +19,13 @@ export interface WebLayerRenderer {
 
 export function createWebLayerRenderer(
   getBrowser: () => Promise<Browser>,
-  routeUrl: RouteUrl,
+  routeLayerUrl: (url: string, layerId: string) => string,
 ): WebLayerRenderer {
   const sessions = new Set<CDPSession>();
 
   async function openPage(context: BrowserContext, config: WebLayerConfig, socket: WebSocket): Promise<Page> {
     const sendStatus = (status: WebLayerStatus): void => socket.send(status);
+    await routeRequests(context, (url) => routeLayerUrl(url, config.id));
     const page = await context.newPage();
     await page.setViewportSize({ width: config.widthPx, height: config.heightPx });
     const session = await context.newCDPSession(page);
@@ -42,7 +43,6 @@ export function createWebLayerRenderer(
       const messages = on(socket, 'message', { close: ['close'] });
       const context = await (await getBrowser()).newContext({ acceptDownloads: false, deviceScaleFactor: 1 });
       try {
-        await routeRequests(context, routeUrl);
         let page: Page | undefined;
         for await (const [message] of messages) {
           if (page) page.evaluate(String(message)).catch(noop);
