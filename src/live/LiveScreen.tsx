@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { PrivateChat } from '../chat/PrivateChat';
 import { PermissionsGate } from '../permissions/PermissionsGate';
 import { PocketScreen } from '../pocket/PocketScreen';
 import { useRuntime } from '../runtime/use-runtime';
@@ -28,6 +29,7 @@ export function LiveScreen(): ReactElement {
 }
 
 function Viewfinder(): ReactElement {
+  const { chat } = useRuntime();
   const isLandscape = useIsLandscape();
   const insets = useSafeAreaInsets();
   const [areToolsOpen, setToolsOpen] = useState(false);
@@ -39,6 +41,7 @@ function Viewfinder(): ReactElement {
       <View style={[styles.controls, insets, isLandscape && styles.landscapeControls]}>
         {isLandscape && secondaryKeys}
         <View style={styles.status}>
+          <PrivateChat chat={chat} />
           <TopBar />
           <LiveNotices />
         </View>

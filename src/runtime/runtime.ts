@@ -1,15 +1,22 @@
 import { createDeviceEvents } from 'stream-engine';
+import { type Chat, loadChat } from '../chat/chat';
+import { loadRemote, type Remote } from '../remote/remote';
 import type { Services } from '../services';
 import { type CommonServices, loadAppContext } from './app-context';
 import { loadStreamFeatures, type StreamFeatures } from './stream-features';
 
 /** The whole app without its screens. It lives as long as the process, so no screen can end a stream. */
-export type Runtime = StreamFeatures;
+export interface Runtime extends StreamFeatures {
+  chat: Chat;
+  remote: Remote;
+}
 
 export async function loadRuntime(services: Services & CommonServices): Promise<Runtime> {
   const { events, listener } = createDeviceEvents();
   const features = await loadStreamFeatures(await loadAppContext(services, events));
+  const chat = await loadChat(features);
+  const remote = await loadRemote({ ...features, chat });
   // The device layer reports its current state to a new listener, so the features subscribe first.
   services.device.setListener(listener);
-  return features;
+  return { ...features, chat, remote };
 }

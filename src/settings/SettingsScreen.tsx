@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { CameraSettingsSection } from '../cameras/CameraSettingsSection';
+import { ChatSettingsSection } from '../chat/ChatSettingsSection';
+import { RemoteSection } from '../remote/RemoteSection';
 import { useRuntime } from '../runtime/use-runtime';
 import { Notice } from '../ui/Notice';
 import { LinkRow } from '../ui/Row';
@@ -11,7 +13,8 @@ import { AudioSection, BitrateSection, VideoSection } from './EncodingSections';
 import { SettingNumber, SettingSwitch } from './SettingFields';
 
 export function SettingsScreen(): ReactElement {
-  const isStreaming = useStore(useRuntime().session.status, (status) => status.isActive);
+  const { session, chat, remote } = useRuntime();
+  const isStreaming = useStore(session.status, (status) => status.isActive);
   return (
     <Screen title="Settings">
       {isStreaming && (
@@ -47,6 +50,8 @@ export function SettingsScreen(): ReactElement {
           hint="Three pulses when the stream drops, one when it returns, two for heat or low battery"
         />
       </Section>
+      <RemoteSection remote={remote} />
+      <ChatSettingsSection chat={chat} />
       <Section>
         <LinkRow label="Open-source licences" onPress={() => router.navigate('/licenses')} />
       </Section>
