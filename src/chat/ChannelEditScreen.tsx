@@ -4,21 +4,21 @@ import { useLocalSearchParams } from 'expo-router';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { type ReactElement, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { useRuntime } from '../runtime/use-runtime';
 import { Button } from '../ui/Button';
 import { ChoiceField } from '../ui/ChoiceField';
 import { FormTextField } from '../ui/FormTextField';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
-import { showToast } from '../ui/toast';
 import { UnsavedChangesGuard } from '../ui/UnsavedChangesGuard';
 import { createChannelFormSchema, parseChannelText } from './channels/channel-form';
-import type { Chat } from './chat';
 import { PLATFORM_NAMES, PLATFORMS } from './chat-events';
 import { getLookupUrl } from './kick/channel-lookup';
 
 const PLATFORM_CHOICES = PLATFORMS.map((value) => ({ value, label: PLATFORM_NAMES[value] }));
 
-export function ChannelEditScreen({ chat }: { chat: Chat }): ReactElement {
+export function ChannelEditScreen(): ReactElement {
+  const { chat, showToast } = useRuntime();
   const { id } = useLocalSearchParams<{ id?: string }>();
   const { channels } = chat.channels.getState();
   const channel = channels.find((candidate) => candidate.id === id);

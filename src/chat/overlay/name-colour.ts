@@ -14,7 +14,9 @@ const HUE_STEP_DEGREES = 137.5;
 /** Lightens `chosenColour` until it is readable, keeping its hue. Without one, the name decides the hue. */
 export function getNameColour(author: string, chosenColour: string | null): string {
   const nameHash = sumBy([...author], (character) => character.charCodeAt(0));
-  let colour = colord(chosenColour ?? { h: (nameHash * HUE_STEP_DEGREES) % 360, s: 90, l: 65 });
-  while (colour.contrast(LIGHTEST_BACKGROUND) < MIN_CONTRAST_RATIO) colour = colour.lighten(LIGHTNESS_STEP);
-  return colour.toHex();
+  let colour = colord(chosenColour ?? { h: (nameHash * HUE_STEP_DEGREES) % 360, s: 90, l: 65 }).toHex();
+  while (colord(colour).contrast(LIGHTEST_BACKGROUND) < MIN_CONTRAST_RATIO) {
+    colour = colord(colour).lighten(LIGHTNESS_STEP).toHex();
+  }
+  return colour;
 }

@@ -1,0 +1,1 @@
+export { ChannelEditScreen as default } from '../chat/ChannelEditScreen';
