@@ -10,9 +10,7 @@ import { Dialog } from '../../ui/Dialog';
 import { Notice } from '../../ui/Notice';
 import { ConnectionTestTable } from './ConnectionTestTable';
 import { type ConnectionTestReport, startConnectionTest } from './connection-test';
-import { summarizeReport } from './report-summary';
-
-export const TEST_WHILE_LIVE_MESSAGE = 'The test is not available while you are live.';
+import { ABORT_MESSAGES, summarizeReport } from './report-summary';
 
 interface ConnectionTestDialogProps {
   server: ServerConfig;
@@ -39,7 +37,7 @@ export function ConnectionTestDialog({ server, onClose }: ConnectionTestDialogPr
           that starts by itself may show you as live for a moment.
         </AppText>
       )}
-      {isStreaming && <Notice tone="warning" text={TEST_WHILE_LIVE_MESSAGE} />}
+      {isStreaming && <Notice tone="warning" text={ABORT_MESSAGES.streamActive} />}
       {report && !isStreaming && <Notice {...summarizeReport(report)} />}
       {report && report.steps.length > 0 && <ConnectionTestTable report={report} />}
       <ButtonRow>

@@ -1,13 +1,14 @@
 import type { Unsubscribe } from 'nanoevents';
-import type { ConnectionTestStepEvent, ServerConfig } from 'stream-engine';
+import type { ConnectionTestAbortReason, ConnectionTestStepEvent, ServerConfig } from 'stream-engine';
 import type { AppContext } from '../../runtime/app-context';
 
 /** Above the core's own timeouts, so it ends only a test that the core never finishes. */
 export const CONNECTION_TEST_TIMEOUT_MS = 45_000;
 
+export type AbortReason = ConnectionTestAbortReason | 'cancelled';
+
 export interface ConnectionTestReport {
-  /** `interrupted` means that a stream started, or that the core did not finish. */
-  status: 'running' | 'finished' | 'interrupted';
+  status: 'running' | 'finished' | AbortReason;
   steps: ConnectionTestStepEvent[];
 }
 
@@ -19,19 +20,15 @@ export function startConnectionTest(
 ): Unsubscribe {
   // A second connection with the same stream id can make a server drop the live one.
   if (session.status.getState().isActive) {
-    listener({ status: 'interrupted', steps: [] });
+    listener({ status: 'streamActive', steps: [] });
     return () => {};
   }
 
   let report: ConnectionTestReport = { status: 'running', steps: [] };
-  const interruptTest = (): void => endTest('interrupted');
-  const timer = setTimeout(interruptTest, CONNECTION_TEST_TIMEOUT_MS);
+  const timer = setTimeout(cancelTest, CONNECTION_TEST_TIMEOUT_MS);
   const subscriptions = [
     core.on('connectionTestStep', (step) => updateReport({ steps: [...report.steps, step] })),
-    core.on('connectionTestFinished', () => endTest('finished')),
-    session.status.subscribe(({ isActive }) => {
-      if (isActive) interruptTest();
-    }),
+    core.on('connectionTestFinished', ({ abortReason }) => endTest(abortReason ?? 'finished')),
   ];
 
   function updateReport(changes: Partial<ConnectionTestReport>): void {
@@ -39,15 +36,19 @@ export function startConnectionTest(
     listener(report);
   }
 
-  function endTest(status: 'finished' | 'interrupted'): void {
-    if (report.status !== 'running') return;
+  function endTest(status: ConnectionTestReport['status']): void {
     clearTimeout(timer);
     for (const unsubscribe of subscriptions) unsubscribe();
-    if (status === 'interrupted') core.send({ type: 'cancelConnectionTest' });
     updateReport({ status });
+  }
+
+  function cancelTest(): void {
+    if (report.status !== 'running') return;
+    core.send({ type: 'cancelConnectionTest' });
+    endTest('cancelled');
   }
 
   listener(report);
   core.send({ type: 'startConnectionTest', server });
-  return interruptTest;
+  return cancelTest;
 }

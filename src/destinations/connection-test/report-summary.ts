@@ -2,7 +2,7 @@ import { maxBy, uniqBy } from 'es-toolkit';
 import type { ConnectionTestStep, ConnectionTestStepEvent, LinkType } from 'stream-engine';
 import { FAILURE_MESSAGES, LINK_LABELS } from '../../stream/messages';
 import type { Tone } from '../../ui/theme';
-import type { ConnectionTestReport } from './connection-test';
+import type { AbortReason, ConnectionTestReport } from './connection-test';
 
 export const STEP_LABELS: Record<ConnectionTestStep, string> = {
   lookup: 'Name look-up',
@@ -11,6 +11,16 @@ export const STEP_LABELS: Record<ConnectionTestStep, string> = {
   handshake: 'SRT handshake',
   passphrase: 'Passphrase',
   streamId: 'Stream ID',
+};
+
+export const STEP_ORDER = Object.keys(STEP_LABELS) as ConnectionTestStep[];
+
+export const ABORT_MESSAGES: Record<AbortReason, string> = {
+  noNetwork: FAILURE_MESSAGES.noNetwork,
+  streamActive: 'The test is not available while you are live.',
+  tooManyRefusals:
+    'Wait a minute before the next test. Some servers block a phone that they refuse too often.',
+  cancelled: 'The test did not finish. Run it again.',
 };
 
 export interface TestedLink {
@@ -24,8 +34,6 @@ export interface TestSummary {
   text: string;
 }
 
-export const STEP_ORDER = Object.keys(STEP_LABELS) as ConnectionTestStep[];
-
 export function listTestedLinks({ steps }: ConnectionTestReport): TestedLink[] {
   return uniqBy(steps, ({ linkId }) => linkId).map(({ linkId, linkType }) => ({
     id: linkId,
@@ -36,9 +44,7 @@ export function listTestedLinks({ steps }: ConnectionTestReport): TestedLink[] {
 
 export function summarizeReport(report: ConnectionTestReport): TestSummary {
   if (report.status === 'running') return { tone: 'textMuted', text: 'Testing…' };
-  if (report.status === 'interrupted')
-    return { tone: 'warning', text: 'The test did not finish. Run it again.' };
-  if (report.steps.length === 0) return { tone: 'danger', text: FAILURE_MESSAGES.noNetwork };
+  if (report.status !== 'finished') return { tone: 'warning', text: ABORT_MESSAGES[report.status] };
 
   const failures = report.steps.filter(({ result }) => result === 'failed');
   // The link that got furthest says most about the server. The others may only lack signal.

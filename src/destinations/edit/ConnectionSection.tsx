@@ -8,7 +8,8 @@ import { FormTextField } from '../../ui/FormTextField';
 import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { findLatencyWarning } from '../address/value-warnings';
-import { ConnectionTestDialog, TEST_WHILE_LIVE_MESSAGE } from '../connection-test/ConnectionTestDialog';
+import { ConnectionTestDialog } from '../connection-test/ConnectionTestDialog';
+import { ABORT_MESSAGES } from '../connection-test/report-summary';
 import { resolveBonding } from './destination-form';
 import type { DestinationEditor } from './use-destination-editor';
 import { ValueWarningNotice } from './ValueWarningNotice';
@@ -29,7 +30,7 @@ export function ConnectionSection({ editor, isStreaming }: ConnectionSectionProp
   }
 
   return (
-    <Section title="Connection" note={isStreaming ? TEST_WHILE_LIVE_MESSAGE : undefined}>
+    <Section title="Connection" note={isStreaming ? ABORT_MESSAGES.streamActive : undefined}>
       <FormTextField
         control={form.control}
         name="latencyMs"
