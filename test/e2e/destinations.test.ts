@@ -44,27 +44,27 @@ test('check 2: a latency of 10 shows an inline error, and nothing is saved until
 });
 
 test('tapping a destination activates it, also after a restart', async ({ app, phone }) => {
-  await phone.addLocalReceiver({ name: 'First' });
-  await phone.addLocalReceiver({ name: 'Second' });
+  await phone.addLocalReceiver({ name: 'Spare' });
+  await phone.addLocalReceiver({ name: 'Main' });
   await openList(app);
 
-  await app.getByRole('radio', { name: 'Second' }).click();
+  await app.getByRole('radio', { name: 'Spare' }).click();
 
-  await expect(app.getByRole('radio', { checked: true })).toContainText('Second');
+  await expect(app.getByRole('radio', { checked: true })).toContainText('Spare');
   // Queued behind the activation, so the restart cannot overtake its write.
   await phone.updateSettings({});
   await phone.restart();
-  await expect(app.getByLabel('Destination: Second')).toBeVisible();
+  await expect(app.getByLabel('Destination: Spare')).toBeVisible();
 });
 
 test('a swipe deletes a destination only after confirmation, and does not activate it', async ({
   app,
   phone,
 }) => {
-  await phone.addLocalReceiver({ name: 'First' });
-  await phone.addLocalReceiver({ name: 'Second' });
+  await phone.addLocalReceiver({ name: 'Spare' });
+  await phone.addLocalReceiver({ name: 'Main' });
   await openList(app);
-  const row = app.getByRole('radio', { name: 'Second' });
+  const row = app.getByRole('radio', { name: 'Spare' });
 
   await swipeLeft(row);
   await getButton(app, 'Cancel').click();
@@ -75,16 +75,15 @@ test('a swipe deletes a destination only after confirmation, and does not activa
   await swipeLeft(row);
   await getButton(app, 'Delete').click();
 
-  await expect(app.getByRole('radio')).toHaveText([/First/]);
-  expect(await readSavedDestinations(phone)).toMatchObject([{ name: 'First' }]);
+  await expect(app.getByRole('radio')).toHaveText([/Main/]);
+  expect(await readSavedDestinations(phone)).toMatchObject([{ name: 'Main' }]);
 });
 
 test('deleting the active destination from its form leaves none active', async ({ app, phone }) => {
-  await phone.addLocalReceiver({ name: 'First' });
-  await phone.addLocalReceiver({ name: 'Second' });
+  await phone.addLocalReceiver({ name: 'Spare' });
+  await phone.addLocalReceiver({ name: 'Main' });
   await openList(app);
-  await app.getByRole('radio', { name: 'First' }).click();
-  await getButton(app, 'Edit First').click();
+  await getButton(app, 'Edit Main').click();
 
   await getButton(app, 'Delete destination').click();
   await getButton(app, 'Delete').click();
