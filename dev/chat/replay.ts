@@ -9,7 +9,7 @@ export const REPLAY_STEPS: ((room: ChatRoom) => void)[] = [
     room.postMessage({ author: 'map_nerd', badge: 'moderator', text: 'old town, by the river irlSmile' }),
   (room) => room.postSubscription({ author: 'DumplingFan', months: 7 }),
   (room) =>
-    room.postMessage({ author: 'さんぽ', badge: 'vip', colour: '#FF69B4', text: 'いい景色ですね 🌇' }),
+    room.postMessage({ author: 'Περίπατος', badge: 'vip', colour: '#FF69B4', text: 'τι ωραία θέα 🌇' }),
   (room) => room.postMessage({ author: 'spam_bot', text: 'a moderator is about to ban me' }),
   (room) => room.postMessage({ author: 'Rahhal', colour: '#B22222', text: 'مساء الخير من عمّان!' }),
   (room) => room.banUser({ author: 'spam_bot' }),

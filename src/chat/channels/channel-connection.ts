@@ -28,7 +28,10 @@ export function openChannelConnection(
     onStatus,
     onEvent: (event) => feed.applyEvent(event, origin),
     onJoin: (emoteOwnerId) => {
-      origin.findEmote ??= createEmoteCatalog(network, platform, emoteOwnerId, emoteController.signal);
+      origin.findEmote ??= createEmoteCatalog(network, platform, emoteOwnerId, {
+        signal: emoteController.signal,
+        onSetLoaded: feed.refreshLines,
+      });
     },
   };
   const source =

@@ -68,7 +68,7 @@ export function createEmoteCatalog(
   network: NetworkService,
   platform: Platform,
   ownerId: string | undefined,
-  signal: AbortSignal,
+  { signal, onSetLoaded }: { signal: AbortSignal; onSetLoaded: () => void },
 ): FindEmote {
   const sets = listSetFetchers(network, platform, ownerId).map((fetchSet) => {
     const emotesByName = new Map<string, Emote>();
@@ -79,6 +79,7 @@ export function createEmoteCatalog(
     })
       .then((emotes) => {
         for (const emote of emotes ?? []) emotesByName.set(emote.name, emote);
+        onSetLoaded();
       })
       .catch(noop);
     return emotesByName;

@@ -11,10 +11,11 @@ export const MAX_COOLDOWN_MS = 500;
 export interface ChatFeed extends ReadonlyStore<ChatLine[]> {
   /** A post may wait for the cooldown to end. Moderation never waits. */
   applyEvent(event: FeedEvent, origin: LineOrigin): void;
+  /** Rebuilds the published lines, for when their words have become emotes. */
+  refreshLines(): void;
 }
 
 interface Entry {
-  key: number;
   post: ChatMessage | ChatNotice;
   origin: LineOrigin;
   /** Set once published. Most posts of a raid are replaced before that. */
@@ -40,7 +41,7 @@ export function createChatFeed(settings: ReadonlyStore<{ maxLines: number }>): C
   function publishEntries(nextEntries: Entry[]): void {
     publishedEntries = nextEntries;
     const lines = nextEntries.map((entry) => {
-      entry.line ??= createChatLine(entry.key, entry.post, entry.origin);
+      entry.line ??= createChatLine(nextKey++, entry.post, entry.origin);
       return entry.line;
     });
     store.setState(lines, true);
@@ -68,9 +69,13 @@ export function createChatFeed(settings: ReadonlyStore<{ maxLines: number }>): C
 
   return {
     ...store,
+    refreshLines: () => {
+      for (const entry of publishedEntries) entry.line = undefined;
+      publishEntries(publishedEntries);
+    },
     applyEvent: (event, origin) => {
       if (event.type === 'message' || event.type === 'notice') {
-        entries = keepNewest([...entries, { key: nextKey++, post: event, origin }]);
+        entries = keepNewest([...entries, { post: event, origin }]);
         newPostCount += 1;
         if (!isCoolingDown) publishNewPosts();
       } else {

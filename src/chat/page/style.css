@@ -51,6 +51,7 @@ main {
 
 .headline {
   color: #ffd873;
+  font-size: 0.9em;
   font-weight: 700;
 }
 
