@@ -15,14 +15,21 @@ export function createPhoneServices(): Services {
   if (platform === 'ios') createIosPrivacy().excludeAppDataFromBackup();
 
   const { core, device, cameraBridge } = engine;
+  const system = createPhoneSystem();
   return {
     core,
     device,
-    cameras: createPhoneCameras({ platform, visionCamera: VisionCamera, bridge: cameraBridge, device }),
+    cameras: createPhoneCameras({
+      platform,
+      visionCamera: VisionCamera,
+      bridge: cameraBridge,
+      device,
+      system,
+    }),
     permissions: createPermissions(),
     secrets: keychain,
     recordingFiles,
-    system: createPhoneSystem(),
+    system,
     network: { fetch: (url, init) => fetch(url, init), openWebSocket: (url) => new WebSocket(url) },
     views: { Preview, WebTile },
   };

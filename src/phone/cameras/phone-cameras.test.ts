@@ -12,7 +12,7 @@ const request = {
 };
 
 /** `getOutcome` maps an output's config to 'frames', 'noFrames', 'configureError' or 'sessionError'. */
-function createFixture(getOutcome = () => 'frames') {
+function createFixture(getOutcome = () => 'frames', overrides = {}) {
   const sessions = [];
   let frameCount = 0;
 
@@ -59,6 +59,7 @@ function createFixture(getOutcome = () => 'frames') {
     },
     bridge: { createCameraOutput: (config) => config },
     device: { getCameraFrameCount: () => frameCount },
+    ...overrides,
   });
   const openCameras = (cameraRequest = request) =>
     Promise.all([cameras.open(cameraRequest), vi.runAllTimersAsync()]);
@@ -103,6 +104,26 @@ test('an interrupted camera keeps its session and its format', async () => {
   const { sessions, openCameras } = createFixture(() => 'noFrames');
   await openCameras();
   expect(sessions).toMatchObject([{ isDisposed: false }]);
+});
+
+test('iOS opens no session until the app is visible', async () => {
+  let reportVisibility;
+  const watchVisibility = (listener) => {
+    reportVisibility = listener;
+    listener(false);
+    return () => {};
+  };
+  const { cameras, sessions } = createFixture(() => 'frames', {
+    platform: 'ios',
+    system: { watchVisibility },
+  });
+  const opening = cameras.open(request);
+  await vi.advanceTimersByTimeAsync(60_000);
+  expect(sessions).toHaveLength(0);
+
+  reportVisibility(true);
+  await Promise.all([opening, vi.runAllTimersAsync()]);
+  expect(sessions).toHaveLength(1);
 });
 
 test('open rejects when every format fails', async () => {

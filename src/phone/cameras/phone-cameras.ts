@@ -3,6 +3,7 @@ import type { CameraController, CameraFactory, CameraSessionConnection } from 'r
 import type { CameraFacing, DeviceLayer } from 'stream-engine';
 import type { CameraBridge } from 'stream-engine/native';
 import type { CameraCapabilities, CameraRequest, CameraService } from '../../cameras/camera-service';
+import type { SystemService } from '../../services';
 import type { PlatformName } from '../platform';
 import { type RunningSession, startSession } from './camera-session';
 import { describeCapabilities } from './capabilities';
@@ -14,6 +15,17 @@ interface Dependencies {
   visionCamera: CameraFactory;
   bridge: CameraBridge;
   device: Pick<DeviceLayer, 'getCameraFrameCount'>;
+  system: Pick<SystemService, 'watchVisibility'>;
+}
+
+async function waitUntilVisible({ system }: Dependencies): Promise<void> {
+  let unsubscribe = noop;
+  await new Promise<void>((resolve) => {
+    unsubscribe = system.watchVisibility((isVisible) => {
+      if (isVisible) resolve();
+    });
+  });
+  unsubscribe();
 }
 
 async function readCapabilities({
@@ -72,6 +84,8 @@ export function createPhoneCameras(dependencies: Dependencies): CameraService {
   return {
     getCapabilities: () => readCapabilities(dependencies),
     open: async (request) => {
+      // iOS gives no camera to an app in the background, where each retry would only build another session.
+      if (platform === 'ios') await waitUntilVisible(dependencies);
       await close();
       let lastError: unknown;
       for (const format of listCaptureFormats(request, platform)) {

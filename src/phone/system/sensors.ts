@@ -7,16 +7,19 @@ import {
 import { addOrientationChangeListener, getOrientationAsync, Orientation } from 'expo-screen-orientation';
 import type { Unsubscribe } from 'nanoevents';
 import { AppState } from 'react-native';
-import { VisionCamera } from 'react-native-vision-camera';
+import { type CameraOrientation, type OrientationManager, VisionCamera } from 'react-native-vision-camera';
 import type { BatteryStatus } from '../../services';
+import { platform } from '../platform';
 import { watchReading } from './readings';
 
-const ROTATION_DEGREES: Partial<Record<Orientation, number>> = {
+const ANDROID_ROTATION_DEGREES: Partial<Record<Orientation, number>> = {
   [Orientation.PORTRAIT_UP]: 0,
   [Orientation.LANDSCAPE_RIGHT]: 90,
   [Orientation.PORTRAIT_DOWN]: 180,
   [Orientation.LANDSCAPE_LEFT]: 270,
 };
+
+const IOS_ROTATION_DEGREES: Record<CameraOrientation, number> = { up: 0, left: 90, down: 180, right: 270 };
 
 async function readBattery(): Promise<BatteryStatus> {
   const { batteryLevel, batteryState } = await getPowerStateAsync();
@@ -35,15 +38,30 @@ export function watchBattery(listener: (status: BatteryStatus) => void): Unsubsc
   );
 }
 
+/**
+ * On Android, VisionCamera also reports the web layers' virtual displays. On iOS, Expo infers the
+ * orientation from the accelerometer, and reports none for a phone that lies flat.
+ */
+async function readRotation(displays: OrientationManager): Promise<number | undefined> {
+  if (platform === 'android') return ANDROID_ROTATION_DEGREES[await getOrientationAsync()];
+  const orientation = displays.currentOrientation;
+  return orientation && IOS_ROTATION_DEGREES[orientation];
+}
+
+/** Both libraries trigger a reading: Expo misses Android's half turns, and VisionCamera can be early on iOS. */
 export function watchDisplayRotation(listener: (rotationDegrees: number) => void): Unsubscribe {
-  // On Android, Expo misses a half turn, which changes no dimension. VisionCamera sees it, but also
-  // reports the web layers' virtual displays, so it serves only as a trigger.
   const displays = VisionCamera.createOrientationManager('interface');
   return watchReading(
-    async () => ROTATION_DEGREES[await getOrientationAsync()],
+    () => readRotation(displays),
     (trigger) => {
-      displays.startOrientationUpdates(trigger);
-      return [addOrientationChangeListener(trigger), { remove: () => displays.stopOrientationUpdates() }];
+      // Each start reads the orientation again, replaces the previous listener and calls `trigger`.
+      const restartUpdates = (): void => displays.startOrientationUpdates(trigger);
+      restartUpdates();
+      return [
+        addOrientationChangeListener(restartUpdates),
+        AppState.addEventListener('change', restartUpdates),
+        { remove: () => displays.stopOrientationUpdates() },
+      ];
     },
     listener,
   );

@@ -4,7 +4,7 @@ import { NativeFrameRendererView } from 'react-native-vision-camera';
 import { engine } from '../engine';
 
 export function Preview(): ReactElement {
-  // One renderer per view, so that a view that unmounts late cannot disconnect its successor.
+  // On Android each view has its own renderer, so a view that unmounts late cannot disconnect its successor.
   const [renderer] = useState(() => engine.cameraBridge.createPreviewRenderer());
   return (
     <View style={StyleSheet.absoluteFill} pointerEvents="none">
