@@ -1,0 +1,105 @@
+import type { Locator } from '@playwright/test';
+import { BLOCKED_CHANNEL, getKickIds } from '../../dev/chat/kick-api';
+import { PLATFORM_NAMES, PLATFORMS } from '../../src/chat/chat-events';
+import { expect, test } from './support/fixtures';
+import type { Picture } from './support/picture';
+
+/** The name is green and the emote is magenta. Neither colour is in the test scenes. */
+const MESSAGE = { channel: 'city_walks', author: '██████', colour: '#00FF00', text: 'hello irlHeart' };
+const CHAT_AREA = { x: 0, y: 0.8, width: 0.4, height: 0.2 };
+
+function showsMessage(picture: Picture) {
+  const namePixelCount = picture.countPixels(
+    ({ red, green, blue }) => green - Math.max(red, blue) > 180,
+    CHAT_AREA,
+  );
+  const emotePixelCount = picture.countPixels(
+    ({ red, green, blue }) => Math.min(red, blue) - green > 150,
+    CHAT_AREA,
+  );
+  return namePixelCount > 300 && emotePixelCount > 100;
+}
+
+async function addChannel(app: Locator, platformName: string, channelText: string) {
+  await app.getByRole('button', { name: 'Overlays' }).click();
+  await app.getByRole('button', { name: 'Add chat channel' }).click();
+  await app.getByRole('radio', { name: platformName }).click();
+  await app.getByRole('textbox', { name: 'Channel' }).fill(channelText);
+  await app.getByRole('button', { name: 'Save' }).click();
+}
+
+for (const platform of PLATFORMS) {
+  const platformName = PLATFORM_NAMES[platform];
+
+  test(`check 8: a ${platformName} message reaches the stream, also after a restart`, async ({
+    app,
+    phone,
+    backend,
+    received,
+  }) => {
+    await addChannel(app, platformName, '@City_Walks');
+    await expect(app.getByText('Connected', { exact: true })).toBeVisible();
+    await app.getByRole('button', { name: 'Back' }).click();
+    await phone.goLive();
+    expect(showsMessage(await received.waitForFrame())).toBe(false);
+
+    backend.chat.postMessage({ platform, ...MESSAGE });
+    await expect
+      .poll(async () => showsMessage(await phone.capturePreview()), { timeout: 3000, intervals: [100] })
+      .toBe(true);
+    await received.waitForFrame(showsMessage);
+
+    backend.chat[platform].banUser(MESSAGE);
+    await received.waitForFrame((frame) => !showsMessage(frame));
+
+    await phone.restart();
+    await expect
+      .poll(() => phone.evaluate(({ chat }) => Object.values(chat.channels.statuses.getState())))
+      .toEqual(['connected']);
+    backend.chat.postMessage({ platform, ...MESSAGE });
+    await expect.poll(async () => showsMessage(await phone.capturePreview())).toBe(true);
+  });
+}
+
+test('field report 20: a blocked Kick look-up says why, and a typed chatroom ID connects', async ({
+  app,
+}) => {
+  await addChannel(app, 'Twitch', `https://kick.com/${BLOCKED_CHANNEL}`);
+  await expect(app.getByText('Blocked by Kick')).toBeVisible();
+
+  await app.getByRole('button', { name: `Edit ${BLOCKED_CHANNEL} on Kick` }).click();
+  await app
+    .getByRole('textbox', { name: 'Chatroom ID' })
+    .fill(String(getKickIds(BLOCKED_CHANNEL).chatroomId));
+  await app.getByRole('button', { name: 'Save' }).click();
+  await expect(app.getByText('Connected', { exact: true })).toBeVisible();
+});
+
+test('field report 21: a channel shows "Chat offline" without a network, and returns by itself', async ({
+  app,
+  world,
+}) => {
+  await addChannel(app, 'Twitch', MESSAGE.channel);
+  await world.update({ isAirplaneMode: true });
+  await expect(app.getByText('Chat offline')).toBeVisible();
+  await world.update({ isAirplaneMode: false });
+  await expect(app.getByText('Connected', { exact: true })).toBeVisible();
+});
+
+test('private chat shows on the Live screen and not in the picture', async ({ app, phone, backend }) => {
+  await addChannel(app, 'Twitch', MESSAGE.channel);
+  await expect(app.getByText('Connected', { exact: true })).toBeVisible();
+  await app.getByRole('switch', { name: 'Show chat on the stream' }).click();
+  await app.getByRole('button', { name: 'Back' }).click();
+  backend.chat.postMessage({ platform: 'twitch', ...MESSAGE });
+
+  const isTilePainted = () =>
+    app
+      .getByRole('log', { name: 'Chat' })
+      .locator('canvas')
+      .evaluate((canvas: HTMLCanvasElement) =>
+        canvas.getContext('2d')?.getImageData(0, 0, canvas.width, canvas.height).data.some(Boolean),
+      );
+  await expect.poll(isTilePainted).toBe(true);
+  expect(showsMessage(await phone.capturePreview())).toBe(false);
+});
