@@ -14,7 +14,7 @@ const REQUIRED_PROGRAMS = {
 export const CORE_EXECUTABLE_PATH = path.join(ROOT_DIRECTORY, 'build/release/stream_core_host');
 
 export interface BuildConfig {
-  /** The subdirectory of `build/`. Its `variables` apply when it is first configured. */
+  /** The subdirectory of `build/`. */
   name: string;
   target: string;
   variables: Record<string, string>;
