@@ -1,43 +1,54 @@
 import type { HeatReading, ThermalLevel } from 'stream-engine';
-import { createStore } from 'zustand/vanilla';
-import type { AppContext } from '../runtime/app-context';
 import type { Settings } from '../settings/settings';
-import { createDerivedStore, type ReadonlyStore } from '../state/store';
+import type { Tone } from '../ui/theme';
 
 export type HeatSeverity = 'unknown' | 'normal' | 'warning' | 'critical';
 
-export interface HeatStatus {
-  severity: HeatSeverity;
-  /** Includes a word for each abnormal severity, so the state does not depend on colour. */
-  label: string;
-  temperatureC?: number;
-}
-
-const THERMAL_STATUSES: Record<ThermalLevel, HeatStatus> = {
-  nominal: { severity: 'normal', label: '— Cool' },
-  fair: { severity: 'normal', label: '— Fair' },
-  serious: { severity: 'warning', label: '— Warm' },
-  critical: { severity: 'critical', label: '— Hot' },
+export const HEAT_TONES: Record<HeatSeverity, Tone> = {
+  unknown: 'textMuted',
+  normal: 'good',
+  warning: 'warning',
+  critical: 'danger',
 };
 
-export function getHeatStatus(
-  { batteryTemperatureC: temperatureC, thermalLevel }: HeatReading,
-  { tempWarnC, tempCritC }: Pick<Settings, 'tempWarnC' | 'tempCritC'>,
-): HeatStatus {
-  if (temperatureC === undefined) {
-    return thermalLevel ? THERMAL_STATUSES[thermalLevel] : { severity: 'unknown', label: '—' };
-  }
-  // Rounding down keeps 39.6 from reading as a green 40.
-  const degrees = `${Math.floor(temperatureC)} °C`;
-  if (temperatureC >= tempCritC) return { severity: 'critical', label: `${degrees} Hot`, temperatureC };
-  if (temperatureC >= tempWarnC) return { severity: 'warning', label: `${degrees} Warm`, temperatureC };
-  return { severity: 'normal', label: degrees, temperatureC };
+interface HeatLevel {
+  severity: HeatSeverity;
+  /** Present for every abnormal severity, so the state does not depend on colour. */
+  levelText?: string;
 }
 
-export function createHeatMonitor({ deviceEvents, settings }: AppContext): ReadonlyStore<HeatStatus> {
-  const reading = createStore<HeatReading>(() => ({}));
-  deviceEvents.on('onHeat', (value) => reading.setState(value, true));
-  return createDerivedStore([reading, settings], () =>
-    getHeatStatus(reading.getState(), settings.getState()),
-  );
+export interface HeatStatus extends HeatLevel {
+  temperatureC?: number;
+  degreesText: string;
+  /** `degreesText` and `levelText` on one line. */
+  label: string;
+}
+
+type Thresholds = Pick<Settings, 'tempWarnC' | 'tempCritC'>;
+
+const LEVELS: Record<ThermalLevel, HeatLevel> = {
+  nominal: { severity: 'normal', levelText: 'Cool' },
+  fair: { severity: 'normal', levelText: 'Fair' },
+  serious: { severity: 'warning', levelText: 'Warm' },
+  critical: { severity: 'critical', levelText: 'Hot' },
+};
+
+function getHeatLevel({ batteryTemperatureC, thermalLevel }: HeatReading, thresholds: Thresholds): HeatLevel {
+  if (batteryTemperatureC === undefined) return thermalLevel ? LEVELS[thermalLevel] : { severity: 'unknown' };
+  if (batteryTemperatureC >= thresholds.tempCritC) return LEVELS.critical;
+  return batteryTemperatureC >= thresholds.tempWarnC ? LEVELS.serious : { severity: 'normal' };
+}
+
+export function getHeatStatus(reading: HeatReading, thresholds: Thresholds): HeatStatus {
+  const { severity, levelText } = getHeatLevel(reading, thresholds);
+  const temperatureC = reading.batteryTemperatureC;
+  // Rounding down keeps 39.6 from reading as a green 40.
+  const degreesText = temperatureC === undefined ? '—' : `${Math.floor(temperatureC)} °C`;
+  return {
+    severity,
+    temperatureC,
+    degreesText,
+    levelText,
+    label: levelText ? `${degreesText} ${levelText}` : degreesText,
+  };
 }

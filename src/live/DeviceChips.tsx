@@ -1,34 +1,27 @@
-import BatteryCharging from 'lucide-react-native/icons/battery-charging';
-import BatteryMedium from 'lucide-react-native/icons/battery-medium';
-import BatteryWarning from 'lucide-react-native/icons/battery-warning';
-import Thermometer from 'lucide-react-native/icons/thermometer';
+import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { isBatteryLow } from '../alerts/alerts';
-import type { HeatSeverity } from '../heat/heat';
+import { HEAT_TONES } from '../heat/heat';
 import { useRuntime } from '../runtime/use-runtime';
-import { Chip } from '../ui/Chip';
-import { colors } from '../ui/theme';
-
-const HEAT_COLORS: Record<HeatSeverity, string> = {
-  unknown: colors.textMuted,
-  normal: colors.good,
-  warning: colors.warning,
-  critical: colors.danger,
-};
+import { Chip } from './Chip';
 
 export function HeatChip(): ReactElement {
-  const { heat } = useRuntime();
-  const label = useStore(heat, (status) => status.label);
-  const severity = useStore(heat, (status) => status.severity);
-  return <Chip name="Temperature" text={label} icon={Thermometer} color={HEAT_COLORS[severity]} />;
+  const { severity, label, degreesText, levelText } = useStore(useRuntime().heat);
+  return (
+    <Chip
+      caption={levelText ?? 'Temp'}
+      text={degreesText}
+      tone={HEAT_TONES[severity]}
+      accessibilityLabel={`Temperature: ${label}`}
+    />
+  );
 }
 
 export function BatteryChip(): ReactNode {
   const battery = useStore(useRuntime().environment, (environment) => environment.battery);
   if (battery.levelPct === undefined) return null;
   const text = `${Math.round(battery.levelPct)}%`;
-  if (isBatteryLow(battery))
-    return <Chip name="Battery" text={text} icon={BatteryWarning} color={colors.danger} />;
-  return <Chip name="Battery" text={text} icon={battery.isCharging ? BatteryCharging : BatteryMedium} />;
+  if (isBatteryLow(battery)) return <Chip caption="Battery" text={`${text} Low`} tone="danger" />;
+  return <Chip caption="Battery" text={text} icon={battery.isCharging ? Zap : undefined} />;
 }

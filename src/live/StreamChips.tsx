@@ -1,14 +1,14 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRuntime } from '../runtime/use-runtime';
 import { STATE_LABELS } from '../stream/messages';
 import type { SessionState } from '../stream/session-machine';
-import { Chip } from '../ui/Chip';
+import { AppText } from '../ui/AppText';
 import { formatDuration, formatMbps } from '../ui/format';
-import { colors } from '../ui/theme';
+import { colors, radii, spacing } from '../ui/theme';
+import { Chip } from './Chip';
 
 const BADGE_COLORS: Record<SessionState, { color: string; backgroundColor: string }> = {
   idle: { color: colors.text, backgroundColor: colors.key },
@@ -19,15 +19,35 @@ const BADGE_COLORS: Record<SessionState, { color: string; backgroundColor: strin
 };
 
 export function StateBadge(): ReactElement {
-  const state = useStore(useRuntime().session.status, (status) => status.state);
+  const { session, recorder } = useRuntime();
+  const state = useStore(session.status, (status) => status.state);
+  const isRecording = useStore(recorder, ({ activeFileName }) => activeFileName !== undefined);
   const { color, backgroundColor } = BADGE_COLORS[state];
-  const borderColor = state === 'error' ? color : backgroundColor;
   return (
-    <Chip name="State" text={STATE_LABELS[state]} color={color} style={{ backgroundColor, borderColor }} />
+    <View
+      style={[styles.badge, { backgroundColor, borderColor: state === 'error' ? color : backgroundColor }]}
+    >
+      <View style={styles.badgeRow}>
+        <AppText
+          variant="chip"
+          aria-label={`State: ${STATE_LABELS[state]}`}
+          aria-live="polite"
+          style={{ color }}
+        >
+          {STATE_LABELS[state]}
+        </AppText>
+        {isRecording && (
+          <AppText variant="chipCaption" aria-label="Recording" style={{ color }}>
+            REC
+          </AppText>
+        )}
+      </View>
+      <ElapsedTime color={color} />
+    </View>
   );
 }
 
-export function ElapsedChip(): ReactElement {
+function ElapsedTime({ color }: { color: string }): ReactElement {
   const startedAtMs = useStore(useRuntime().session.status, (status) => status.startedAtMs);
   const [nowMs, setNowMs] = useState(Date.now);
   useEffect(() => {
@@ -35,24 +55,32 @@ export function ElapsedChip(): ReactElement {
     const timer = setInterval(() => setNowMs(Date.now()), 1000);
     return () => clearInterval(timer);
   }, [startedAtMs]);
-  return <Chip name="Elapsed time" text={formatDuration(nowMs - (startedAtMs ?? nowMs))} />;
+  const text = formatDuration(nowMs - (startedAtMs ?? nowMs));
+  return (
+    <AppText variant="keyLabel" aria-label={`Elapsed time: ${text}`} style={{ color }}>
+      {text}
+    </AppText>
+  );
 }
 
 export function DestinationChip(): ReactElement {
   const name = useStore(useRuntime().broadcast.destinationName);
-  return (
-    <Chip name="Destination" text={name ?? 'No destination'} icon={ChevronDown} style={styles.destination} />
-  );
+  return <Chip caption="Destination" text={name ?? 'None'} icon={ChevronDown} style={styles.destination} />;
 }
 
 export function BitrateChip(): ReactElement {
   const mbps = useStore(useRuntime().session.stats, (stats) => formatMbps(stats.bitrateKbps));
-  return <Chip name="Bitrate" text={`${mbps} Mbps`} />;
+  return <Chip caption="Mbps" text={mbps} accessibilityLabel={`Bitrate: ${mbps} Mbps`} />;
 }
 
-export function RecordingChip(): ReactNode {
-  const isRecording = useStore(useRuntime().recorder, (state) => state.activeFileName !== undefined);
-  return isRecording && <Chip name="Recording" text="REC" icon={CircleDot} color={colors.danger} />;
-}
-
-const styles = StyleSheet.create({ destination: { maxWidth: 150, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 68,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.key,
+    borderWidth: 2,
+  },
+  badgeRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  destination: { flexShrink: 1 },
+});

@@ -1,47 +1,51 @@
 import { type Href, router } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { getPressedStyle } from '../ui/Row';
-import { sizes, spacing } from '../ui/theme';
+import { colors, radii, sizes, spacing } from '../ui/theme';
+import { useIsLandscape } from '../ui/use-is-landscape';
 import { BatteryChip, HeatChip } from './DeviceChips';
 import { LinkChip } from './LinkChip';
-import { BitrateChip, DestinationChip, ElapsedChip, RecordingChip, StateBadge } from './StreamChips';
+import { BitrateChip, DestinationChip, StateBadge } from './StreamChips';
 
 /** Each chip subscribes to its own text, so a stats event renders only the chips that change. */
 export function TopBar(): ReactElement {
+  const isLandscape = useIsLandscape();
   return (
-    <View style={styles.bar}>
-      <View style={styles.group}>
+    <View style={[styles.bar, isLandscape && styles.landscapeBar]}>
+      <View style={[styles.plate, isLandscape && styles.shrinking]}>
         <StateBadge />
-        <ElapsedChip />
-        <RecordingChip />
-        <ChipLink href="/destinations" hint="Opens the destinations">
+        <ChipLink href="/destinations" hint="Opens the destinations" style={styles.shrinking}>
           <DestinationChip />
         </ChipLink>
       </View>
-      <View style={[styles.group, styles.wrappingGroup]}>
+      <View style={styles.plate}>
         <ChipLink href="/health" hint="Opens the stream health graphs">
           <BitrateChip />
           <LinkChip type="wifi" />
           <LinkChip type="cellular" />
           <LinkChip type="ethernet" />
         </ChipLink>
-        <View style={styles.group}>
-          <HeatChip />
-          <BatteryChip />
-        </View>
+        <HeatChip />
+        <BatteryChip />
       </View>
     </View>
   );
 }
 
-function ChipLink({ href, hint, children }: PropsWithChildren<{ href: Href; hint: string }>): ReactElement {
+interface ChipLinkProps extends PropsWithChildren {
+  href: Href;
+  hint: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+function ChipLink({ href, hint, style, children }: ChipLinkProps): ReactElement {
   return (
     <Pressable
       role="button"
       accessibilityHint={hint}
       onPress={() => router.navigate(href)}
-      style={(state) => [styles.link, getPressedStyle(state)]}
+      style={(state) => [styles.link, style, getPressedStyle(state)]}
     >
       {children}
     </Pressable>
@@ -49,21 +53,15 @@ function ChipLink({ href, hint, children }: PropsWithChildren<{ href: Href; hint
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.xs,
-    marginTop: -spacing.sm,
-    pointerEvents: 'box-none',
-  },
-  group: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', columnGap: spacing.xs },
-  wrappingGroup: { flexWrap: 'wrap' },
-  link: {
+  bar: { gap: spacing.xs, pointerEvents: 'box-none' },
+  landscapeBar: { flexDirection: 'row', justifyContent: 'space-between' },
+  plate: {
     minHeight: sizes.touchTarget,
-    flexShrink: 1,
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
+    paddingRight: spacing.sm,
+    borderRadius: radii.key,
+    backgroundColor: colors.scrim,
   },
+  link: { flexGrow: 3, flexDirection: 'row' },
+  shrinking: { flexShrink: 1 },
 });

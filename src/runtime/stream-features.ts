@@ -9,7 +9,8 @@ import { type Destinations, loadDestinations } from '../destinations/destination
 import { createStatsHistory } from '../health/stats-history';
 import { loadTimeline, type Timeline } from '../health/timeline';
 import { startTimelineRecorder } from '../health/timeline-recorder';
-import { createHeatMonitor, type HeatStatus } from '../heat/heat';
+import type { HeatStatus } from '../heat/heat';
+import { createHeatMonitor } from '../heat/heat-monitor';
 import { createMicrophone, type Microphone } from '../microphone/microphone';
 import { PIP_LAYOUT_DOCUMENT, type PipLayout } from '../pip/pip-layout';
 import { createPocketMode, type PocketMode } from '../pocket/pocket-mode';

@@ -11,7 +11,7 @@ interface AppTextProps extends TextProps {
 }
 
 export function AppText({ variant = 'body', tone = 'text', style, ...props }: AppTextProps): ReactElement {
-  const isCompact = variant === 'chip' || variant === 'keyLabel';
+  const isCompact = variant === 'chip' || variant === 'chipCaption' || variant === 'keyLabel';
   return (
     <Text
       maxFontSizeMultiplier={isCompact ? COMPACT_MAX_FONT_SCALE : undefined}
@@ -34,5 +34,6 @@ const variants = StyleSheet.create({
   body: { fontFamily: fonts.medium, fontSize: 16, lineHeight: 22 },
   caption: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 19 },
   chip: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 18 },
+  chipCaption: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 15 },
   keyLabel: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
 });

@@ -1,0 +1,61 @@
+import { mapValues } from 'es-toolkit';
+import { expect, test } from './support/fixtures';
+import { tapButtons } from './support/gestures';
+import { identifyCamera, isCloseColor } from './support/picture';
+
+const YELLOW = { red: 255, green: 221, blue: 0 };
+const GREEN = { red: 0, green: 255, blue: 0 };
+const GREEN_BOX_HTML = '<div style="position: fixed; inset: 20% 40% 60%; background: #0f0"></div>';
+
+async function addSource(app, content) {
+  await tapButtons(app, 'Overlays', 'Add browser source');
+  await app.getByRole('textbox', { name: 'URL or HTML' }).fill(content);
+  await tapButtons(app, 'Save');
+}
+
+test('check 11: a browser source is drawn on the output with its transparency', async ({
+  app,
+  phone,
+  backend,
+  received,
+}) => {
+  await addSource(app, backend.sampleSourceUrl);
+
+  await phone.goLive();
+
+  const frame = await received.waitForFrame((candidate) =>
+    isCloseColor(candidate.getColor(0.32, 0.24), YELLOW),
+  );
+  const skyColor = frame.getColor(0.8, 0.32);
+  expect(identifyCamera(skyColor)).toBe('back');
+  const halfWhiteOverSky = mapValues(skyColor, (channel) => (channel + 255) / 2);
+  expect(isCloseColor(frame.getColor(0.32, 0.32), halfWhiteOverSky)).toBe(true);
+});
+
+test('pasted HTML returns to the output after its page crashes', async ({
+  app,
+  phone,
+  backend,
+  received,
+}) => {
+  const hasGreenBox = (frame) => isCloseColor(frame.getColor(0.5, 0.3), GREEN);
+  await addSource(app, GREEN_BOX_HTML);
+  await phone.goLive();
+  await received.waitForFrame(hasGreenBox);
+  const getStates = await phone.recordStates();
+
+  backend.crashWebLayers();
+
+  await received.waitForFrame((frame) => !hasGreenBox(frame));
+  await received.waitForFrame(hasGreenBox);
+  expect(await getStates()).toEqual(['live']);
+});
+
+test('a page that fails to load shows a warning until it loads', async ({ app, backend, world }) => {
+  await world.update({ isAirplaneMode: true });
+  await addSource(app, backend.sampleSourceUrl);
+  await expect(app.getByText('This page did not load')).toBeVisible();
+
+  await world.update({ isAirplaneMode: false });
+  await expect(app.getByText('This page did not load')).toBeHidden();
+});

@@ -1,0 +1,64 @@
+import { execFileSync } from 'node:child_process';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { expect, test } from './support/fixtures';
+import { tapButtons } from './support/gestures';
+import { getLongestGapMs } from './support/received-stream';
+
+test.use({ initialSettings: { resolution: '480p', recordingEnabled: true } });
+
+function readAudioTimesMs(filePath) {
+  const flags = '-v error -select_streams a -show_entries frame=pts_time -of json'.split(' ');
+  const { frames } = JSON.parse(execFileSync('ffprobe', [...flags, filePath], { encoding: 'utf8' }));
+  return frames.map((frame) => frame.pts_time * 1000);
+}
+
+test('recording: the local copy has no gap where the stream has one', async ({
+  app,
+  phone,
+  world,
+  backend,
+}) => {
+  await phone.goLive();
+  await expect(app.getByLabel('Recording')).toBeVisible();
+  await world.update({ wifi: 'cut', cellular: 'cut' });
+  await phone.waitForState('reconnecting');
+  await world.update({ wifi: 'up', cellular: 'up' });
+  await phone.waitForState('live');
+  await expect(app.getByLabel(/Elapsed time: 0:00:(0[5-9]|[1-5])/)).toBeVisible();
+
+  await phone.restart();
+
+  const [fileName] = readdirSync(backend.recordingsDirectory);
+  const timesMs = readAudioTimesMs(path.join(backend.recordingsDirectory, fileName));
+  expect(timesMs.at(-1) - timesMs[0]).toBeGreaterThan(3000);
+  expect(getLongestGapMs(timesMs)).toBeLessThan(25);
+});
+
+test('recording: a finished copy can be shared and deleted', async ({ app, phone, backend, received }) => {
+  await phone.goLive();
+  await received.waitForFrame();
+  await tapButtons(app, 'Stop', 'Stop stream', 'Settings', 'Recordings');
+
+  await app.getByRole('button', { name: /^Share / }).click();
+  expect((await phone.getActivity()).shares).toEqual(readdirSync(backend.recordingsDirectory));
+
+  await app.getByRole('button', { name: /^Delete / }).click();
+  await tapButtons(app, 'Delete');
+  await expect(app.getByText('No recordings yet')).toBeVisible();
+  expect(readdirSync(backend.recordingsDirectory)).toEqual([]);
+});
+
+test('recording: a nearly full disk stops it with a warning, and the stream goes on', async ({
+  app,
+  phone,
+  world,
+  received,
+}) => {
+  await world.update({ isDiskNearlyFull: true });
+
+  await phone.goLive();
+
+  await expect(app.getByRole('alert')).toContainText('storage is almost full');
+  await received.waitForFrame();
+});

@@ -1,0 +1,71 @@
+import { colord } from 'colord';
+import { colors } from '../../src/ui/theme';
+import { expect, test } from './support/fixtures';
+import { tapButtons } from './support/gestures';
+
+async function enterNumber(app, name, text) {
+  const field = app.getByRole('textbox', { name });
+  await field.fill(text);
+  await field.blur();
+}
+
+test('check 9: a warning threshold of 25 turns the temperature chip amber', async ({ app }) => {
+  await expect(app.getByText('33 °C')).toHaveCSS('color', colord(colors.good).toRgbString());
+
+  await tapButtons(app, 'Settings');
+  await enterNumber(app, 'Warning temperature', '25');
+  await tapButtons(app, 'Back');
+
+  await expect(app.getByLabel('Temperature: 33 °C Warm')).toBeVisible();
+  await expect(app.getByText('33 °C')).toHaveCSS('color', colord(colors.warning).toRgbString());
+});
+
+test('check 12: H.265 is offered only if the encoder has it', async ({ app, phone, world }) => {
+  const codecs = app.getByRole('radiogroup', { name: 'Codec' }).getByRole('radio');
+  await tapButtons(app, 'Settings');
+  await expect(codecs).toHaveText(['H.264']);
+
+  await world.update({ supportsHevc: true });
+  await phone.restart();
+  await tapButtons(app, 'Settings');
+  await expect(codecs).toHaveText(['H.264', 'H.265']);
+});
+
+test('only detected stabilization modes are offered', async ({ app }) => {
+  await tapButtons(app, 'Settings');
+
+  await expect(app.getByRole('radiogroup', { name: 'Front stabilization' }).getByRole('radio')).toHaveText([
+    'Off',
+    'EIS',
+  ]);
+  await expect(app.getByText('Not supported')).toHaveCount(1);
+});
+
+test('a conflicting threshold shows an error, and is saved once the conflict is resolved', async ({
+  app,
+  phone,
+}) => {
+  const getThreshold = () => phone.evaluate(({ settings }) => settings.getState().tempWarnC);
+  await tapButtons(app, 'Settings');
+
+  await enterNumber(app, 'Warning temperature', '47,5');
+  await expect(app.getByRole('alert')).toHaveText('The warning temperature must be below the critical one');
+  expect(await getThreshold()).toBe(40);
+
+  await enterNumber(app, 'Critical temperature', ' 50 ');
+  await expect.poll(getThreshold).toBe(47.5);
+});
+
+test('the chosen formats reach the receiver, and are locked while live', async ({ app, phone, received }) => {
+  await tapButtons(app, 'Settings');
+  await app.getByRole('radio', { name: 'Portrait' }).click();
+  await app.getByRole('radio', { name: '44.1 kHz' }).click();
+  await app.getByRole('switch', { name: 'Stereo' }).click();
+
+  await phone.goLive();
+
+  expect(await received.waitForFrame()).toMatchObject({ widthPx: 480, heightPx: 854 });
+  expect(await received.waitForAudio()).toMatchObject({ sampleRateHz: 44_100, channelCount: 2 });
+  for (const name of ['720p', '24', 'H.264'])
+    await expect(app.getByRole('radio', { name, exact: true })).toBeDisabled();
+});

@@ -1,0 +1,39 @@
+import type { Locator } from '@playwright/test';
+
+const STEP_COUNT = 12;
+
+export async function getBox(locator: Locator) {
+  const box = await locator.boundingBox();
+  if (!box) throw new Error(`${locator} is not visible`);
+  return { ...box, centerX: box.x + box.width / 2, centerY: box.y + box.height / 2 };
+}
+
+/** Drags with the mouse from the element's centre. */
+export async function dragBy(locator: Locator, deltaX: number, deltaY: number) {
+  const { mouse } = locator.page();
+  const { centerX, centerY } = await getBox(locator);
+  await mouse.move(centerX, centerY);
+  await mouse.down();
+  await mouse.move(centerX + deltaX, centerY + deltaY, { steps: STEP_COUNT });
+  await mouse.up();
+}
+
+/** Moves two fingers about the element's centre, from one span to another. */
+export async function pinchElement(locator: Locator, startSpanPx: number, endSpanPx: number) {
+  const page = locator.page();
+  const { centerX, centerY } = await getBox(locator);
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= STEP_COUNT; step++) {
+    const spanPx = startSpanPx + ((endSpanPx - startSpanPx) * step) / STEP_COUNT;
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [-0.5, 0.5].map((side, id) => ({ id, x: centerX + side * spanPx, y: centerY })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.detach();
+}
+
+export async function tapButtons(app: Locator, ...names: string[]) {
+  for (const name of names) await app.getByRole('button', { name, exact: true }).click();
+}
