@@ -5,12 +5,15 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 export const unstable_settings = { anchor: 'index' };
 
+// The full-screen Back gesture of iOS 26 would take drags from sliders and the PiP inset.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export default function RootLayout(): ReactElement {
   return (
     <ThemeProvider value={DarkTheme}>
       <KeyboardProvider>
         <StatusBar style="light" />
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack screenOptions={SCREEN_OPTIONS} />
       </KeyboardProvider>
     </ThemeProvider>
   );

@@ -51,6 +51,7 @@ export function SourceEditScreen(): ReactElement {
             label="URL or HTML"
             hint="Paste a widget’s address, or a page of your own. Whatever it leaves transparent shows the camera."
             placeholder="https://"
+            keyboardType="ascii-capable"
             multiline
           />
         ) : (

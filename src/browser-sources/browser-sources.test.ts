@@ -88,7 +88,10 @@ test('field report 17: a page that keeps crashing is reloaded after 1, 2, 4 … 
 });
 
 test('field report 17: a loaded page is reloaded when its server goes away', async () => {
-  const fetch = vi.fn().mockRejectedValue(new TypeError('Network request failed'));
+  const fetch = vi
+    .fn()
+    .mockResolvedValueOnce(new Response())
+    .mockRejectedValue(new TypeError('Network request failed'));
   const app = await launchTestApp({ network: { fetch } });
   const id = await addSource(app);
   await vi.advanceTimersByTimeAsync(62_000);

@@ -1,4 +1,4 @@
-import { attemptAsync, delay } from 'es-toolkit';
+import { attemptAsync, delay, isSubset } from 'es-toolkit';
 import type { CameraFacing, DeviceLayer } from 'stream-engine';
 import { createStore } from 'zustand/vanilla';
 import { getBackoffDelayMs } from '../state/backoff';
@@ -23,6 +23,8 @@ export interface CaptureState {
 export interface CameraCapture extends ReadonlyStore<CaptureState> {
   /** Undefined closes the cameras. */
   setRequest(request: CameraRequest | undefined): void;
+  /** Resolves once every camera in `facings` has delivered a frame after this call. */
+  waitForNewFrames(): Promise<void>;
 }
 
 /** Keeps the requested cameras delivering. Platforms do not report every stall, so it counts frames. */
@@ -79,6 +81,10 @@ export function createCameraCapture(service: CameraService, device: DeviceLayer)
 
   return {
     ...store,
+    waitForNewFrames: async () => {
+      const listDelivering = trackDelivery(['front', 'back']);
+      while (!isSubset(listDelivering(), store.getState().facings)) await delay(FIRST_FRAME_POLL_MS);
+    },
     setRequest: (request) => {
       // A copy gives each call an identity of its own, which ends the previous call's loop.
       currentRequest = request && { ...request };

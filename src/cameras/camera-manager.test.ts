@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { launchTestApp } from '../../test/stand-ins/app';
+import { createTestStorage, launchTestApp } from '../../test/stand-ins/app';
 import { DUAL_CAMERA_PHONE } from '../../test/stand-ins/device';
 
 const SINGLE_CAMERA_PHONE = { ...DUAL_CAMERA_PHONE, concurrentPairs: [] };
@@ -106,4 +106,13 @@ test('when one of two cameras is lost, the other fills the frame and restarts be
   await vi.advanceTimersByTimeAsync(300_000);
   expect(getLayerIds()).toEqual(['front']);
   expect(cameras.open.mock.calls.length).toBeLessThan(16);
+});
+
+test('the first frame’s format is not missed while storage is slow', async () => {
+  const storage = await createTestStorage();
+  const { executeQuery } = storage.sql;
+  storage.sql.executeQuery = (...parameters) =>
+    vi.advanceTimersByTimeAsync(100).then(() => executeQuery(...parameters));
+  const { getLayerIds } = await launchTestApp({ storage });
+  expect(getLayerIds()).toEqual(['back', 'front']);
 });

@@ -10,7 +10,7 @@ import { createDerivedStore, type ReadonlyStore, watchDerived } from '../state/s
 import type { StoredDocument } from '../storage/stored-document';
 import type { CaptureStatus } from '../stream/capture-status';
 import { getFrameSize } from '../stream/frame-size';
-import { type CaptureState, createCameraCapture } from './camera-capture';
+import { type CameraCapture, createCameraCapture } from './camera-capture';
 import {
   type CameraConfig,
   getOppositeFacing,
@@ -33,7 +33,7 @@ export interface CameraManager {
   config: StoredDocument<CameraConfig>;
   capabilities: ReadonlyStore<CameraCapabilities>;
   selection: ReadonlyStore<CameraSelection>;
-  capture: ReadonlyStore<CaptureState>;
+  capture: CameraCapture;
   formats: ReadonlyStore<Partial<Record<CameraFacing, CameraFormat>>>;
   swapCameras(): void;
   /** Returns a message for the user if the phone cannot do it. */

@@ -61,7 +61,7 @@ function TimelineRow({ entry }: { entry: TimelineEntry }): ReactElement {
       <AppText variant="caption" tone="textMuted">
         {formatDuration(entry.offsetMs)}
       </AppText>
-      <Notice tone={entry.severity} text={entry.text} style={styles.notice} />
+      <Notice tone={entry.severity} text={entry.text} isCurrent={false} style={styles.notice} />
     </View>
   );
 }

@@ -92,7 +92,7 @@ function KeyGroup({ isVertical, children }: PropsWithChildren<KeyGroupProps>): R
 }
 
 const styles = StyleSheet.create({
-  column: { justifyContent: 'center', gap: spacing.sm, pointerEvents: 'box-none' },
+  column: { alignSelf: 'flex-start', gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
   rowCell: { flex: 1 },
 });

@@ -33,19 +33,17 @@ function Viewfinder(): ReactElement {
   const isLandscape = useIsLandscape();
   const insets = useSafeAreaInsets();
   const [areToolsOpen, setToolsOpen] = useState(false);
-  const secondaryKeys = <SecondaryKeys isVertical={isLandscape} onOpenTools={() => setToolsOpen(true)} />;
 
   return (
     <View style={styles.screen}>
       <PreviewFrame>{(size) => <PreviewGestures size={size} />}</PreviewFrame>
       <View style={[styles.controls, insets, isLandscape && styles.landscapeControls]}>
-        {isLandscape && secondaryKeys}
         <View style={styles.status}>
           <PrivateChat chat={chat} />
           <TopBar />
           <LiveNotices />
         </View>
-        {!isLandscape && secondaryKeys}
+        <SecondaryKeys isVertical={isLandscape} onOpenTools={() => setToolsOpen(true)} />
         <PrimaryKeys isVertical={isLandscape} />
       </View>
       {areToolsOpen && <ToolsSheet onClose={() => setToolsOpen(false)} />}

@@ -42,7 +42,21 @@ test('ending privacy keeps the user’s own mute', async () => {
   runtime.microphone.setMuted(true);
   runtime.privacy.setEnabled(true);
   runtime.privacy.setEnabled(false);
+  await vi.advanceTimersByTimeAsync(50);
   expect(getOutput()).toEqual({ layerIds: ['back', 'front'], isMuted: true });
+});
+
+test('a still frame taken behind the card is not shown when privacy ends during a call', async () => {
+  const { runtime, deviceState, getLayerIds } = await launchLiveApp();
+  runtime.privacy.setEnabled(true);
+  deviceState.listener.onAudioInterruption(true);
+  await vi.advanceTimersByTimeAsync(100);
+  runtime.privacy.setEnabled(false);
+  await vi.advanceTimersByTimeAsync(5000);
+  expect(getLayerIds()).toEqual(['privacy-card']);
+  deviceState.listener.onAudioInterruption(false);
+  await vi.advanceTimersByTimeAsync(100);
+  expect(getLayerIds()).toEqual(['back', 'front']);
 });
 
 test('after ten minutes offline, the card is up before the stream returns', async () => {

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import type { CameraCapture } from '../cameras/camera-capture';
 import type { AppContext } from '../runtime/app-context';
 import { type ReadonlyStore, watchDerived } from '../state/store';
 import { getFrameSize } from '../stream/frame-size';
@@ -10,6 +11,8 @@ export const PRIVACY_CARD_ID = 'privacy-card';
 
 export interface PrivacyState {
   isEnabled: boolean;
+  /** Outlasts `isEnabled` while a paused camera still holds a picture that it took behind the card. */
+  isCardShown: boolean;
 }
 
 /** While enabled, the scene holds only the card and the microphone is muted. */
@@ -17,8 +20,12 @@ export interface Privacy extends ReadonlyStore<PrivacyState> {
   setEnabled(isEnabled: boolean): void;
 }
 
-export function createPrivacy({ settings, session }: AppContext, webLayers: WebLayers): Privacy {
-  const store = createStore<PrivacyState>(() => ({ isEnabled: false }));
+export function createPrivacy(
+  { settings, session }: AppContext,
+  webLayers: WebLayers,
+  capture: CameraCapture,
+): Privacy {
+  const store = createStore<PrivacyState>(() => ({ isEnabled: false, isCardShown: false }));
 
   function createCardLayer(): WebLayer {
     const size = getFrameSize(settings.getState());
@@ -30,9 +37,18 @@ export function createPrivacy({ settings, session }: AppContext, webLayers: WebL
     };
   }
 
+  async function setEnabled(isEnabled: boolean): Promise<void> {
+    if (isEnabled === store.getState().isEnabled) return;
+    store.setState({ isEnabled, isCardShown: true });
+    if (isEnabled) return;
+    const stateAtEnd = store.getState();
+    await capture.waitForNewFrames();
+    if (store.getState() === stateAtEnd) store.setState({ isCardShown: false });
+  }
+
   // The card is rendered in advance, so it is ready for the frame after the tap.
   watchDerived([settings], createCardLayer, webLayers.setLayer);
-  session.events.on('longOutage', () => store.setState({ isEnabled: true }));
+  session.events.on('longOutage', () => setEnabled(true));
 
-  return { ...store, setEnabled: (isEnabled) => store.setState({ isEnabled }) };
+  return { ...store, setEnabled };
 }

@@ -14,9 +14,10 @@ export interface Runtime extends StreamFeatures {
 export async function loadRuntime(services: Services & CommonServices): Promise<Runtime> {
   const { events, listener } = createDeviceEvents();
   const features = await loadStreamFeatures(await loadAppContext(services, events));
+  // The device layer reports its current state to a new listener, so the features subscribe first.
+  // They also start the cameras and pages, so nothing slow may be awaited before the listener is set.
+  services.device.setListener(listener);
   const chat = await loadChat(features);
   const remote = await loadRemote({ ...features, chat });
-  // The device layer reports its current state to a new listener, so the features subscribe first.
-  services.device.setListener(listener);
   return { ...features, chat, remote };
 }

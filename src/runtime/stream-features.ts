@@ -1,6 +1,7 @@
 import { startAlerts } from '../alerts/alerts';
 import { type BrowserSources, loadBrowserSources } from '../browser-sources/browser-sources';
-import { startServerProbes, startSourceLayers } from '../browser-sources/source-layers';
+import { startServerProbes } from '../browser-sources/server-probes';
+import { startSourceLayers } from '../browser-sources/source-layers';
 import { type CameraControls, createCameraControls } from '../cameras/camera-controls';
 import { type CameraManager, createCameraManager } from '../cameras/camera-manager';
 import { CAMERA_CONFIG_DOCUMENT } from '../cameras/camera-plan';
@@ -60,7 +61,7 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
   const captureStatus = createCaptureStatus(context);
   const cameraManager = createCameraManager({ ...context, config: cameraConfig, pipLayout, captureStatus });
   const webLayers = createWebLayers(context);
-  const privacy = createPrivacy(context, webLayers);
+  const privacy = createPrivacy(context, webLayers, cameraManager.capture);
   const compositor = createCompositor({ ...context, cameraManager, pipLayout, privacy, webLayers });
   const heat = createHeatMonitor(context);
 

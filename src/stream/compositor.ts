@@ -31,7 +31,7 @@ export function createCompositor(dependencies: Dependencies): Compositor {
   const insetDraft = createStore<InsetDesign | undefined>(() => undefined);
 
   function listCameras(): SceneCamera[] {
-    if (privacy.getState().isEnabled) return [];
+    if (privacy.getState().isCardShown) return [];
     const cameras = capture.getState().facings.flatMap((facing) => {
       const format = formats.getState()[facing];
       return format ? [{ facing, format }] : [];
@@ -41,7 +41,7 @@ export function createCompositor(dependencies: Dependencies): Compositor {
   }
 
   function isLayerShown(id: string): boolean {
-    if (privacy.getState().isEnabled) return id === PRIVACY_CARD_ID;
+    if (privacy.getState().isCardShown) return id === PRIVACY_CARD_ID;
     // Pages stop rendering while the app is not visible, and a frozen alert must not stay on air.
     return id !== PRIVACY_CARD_ID && environment.getState().isVisible;
   }

@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: sizes.keyEdge,
   },
   row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
-  key: { minWidth: 68, minHeight: 58, gap: 2 },
+  key: { minWidth: 64, minHeight: 52, gap: 1 },
   icon: { width: sizes.touchTarget },
   label: { flexShrink: 1, textAlign: 'center' },
   pressed: { borderBottomWidth: 0, paddingTop: sizes.keyEdge, opacity: 0.8 },

@@ -9,12 +9,14 @@ interface DialogProps extends PropsWithChildren {
   onClose: () => void;
   /** Beside the title. */
   action?: ReactNode;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
   /** A sheet sits at the thumb's corner and leaves the picture undimmed. */
   isSheet?: boolean;
 }
 
 /** Open for as long as it is mounted. */
-export function Dialog({ title, onClose, action, isSheet, children }: DialogProps): ReactElement {
+export function Dialog({ title, onClose, action, footer, isSheet, children }: DialogProps): ReactElement {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const insetStyle = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
   return (
@@ -37,6 +39,7 @@ export function Dialog({ title, onClose, action, isSheet, children }: DialogProp
               {action}
             </View>
             <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+            {footer && <View style={styles.footer}>{footer}</View>}
           </View>
         </View>
       </View>
@@ -64,5 +67,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   title: { flex: 1 },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: 0 },
 });

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { spacing } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 export interface FieldProps {
   label: string;
@@ -18,6 +19,7 @@ export function Field({
   valueText,
   children,
 }: PropsWithChildren<FieldProps & { valueText?: string }>): ReactElement {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <View style={styles.header}>
@@ -26,7 +28,7 @@ export function Field({
       </View>
       {children}
       {error !== undefined && (
-        <AppText variant="caption" tone="danger" role="alert" aria-live="polite">
+        <AppText variant="caption" tone="danger" role="alert">
           {error}
         </AppText>
       )}

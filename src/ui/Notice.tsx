@@ -6,21 +6,25 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from './AppText';
 import { colors, sizes, spacing } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 const ICONS = { textMuted: Info, good: CircleCheck, warning: TriangleAlert, danger: OctagonAlert };
 
 export interface NoticeProps {
   tone: keyof typeof ICONS;
   text: string;
+  /** False for a past event, which a screen reader should not interrupt for. */
+  isCurrent?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A status line whose icon, not only its colour, gives the severity. */
-export function Notice({ tone, text, style }: NoticeProps): ReactElement {
+export function Notice({ tone, text, isCurrent = true, style }: NoticeProps): ReactElement {
   const Icon = ICONS[tone];
-  const isProblem = tone === 'warning' || tone === 'danger';
+  const isProblem = isCurrent && (tone === 'warning' || tone === 'danger');
+  useAnnouncement(isProblem ? text : undefined);
   return (
-    <View accessible role={isProblem ? 'alert' : 'status'} aria-live="polite" style={[styles.notice, style]}>
+    <View accessible role={isProblem ? 'alert' : 'status'} style={[styles.notice, style]}>
       <View>
         <Icon color={colors[tone]} size={sizes.icon} />
       </View>

@@ -32,6 +32,9 @@ export function TextField({
           autoCorrect={false}
           autoComplete="off"
           disableFullscreenUI
+          smartInsertDelete={false}
+          // The default iOS keyboard curls quotes and joins hyphens, which would change a key.
+          keyboardType={isSecret ? 'ascii-capable' : undefined}
           keyboardAppearance="dark"
           placeholderTextColor={colors.textEdge}
           selectionColor={colors.accent}

@@ -57,8 +57,8 @@ export function createTestDevice(capabilities: CameraCapabilities) {
     },
     getCameraFrameCount: (facing) => {
       const isOpen = state.cameraRequest?.cameras.some((camera) => camera.facing === facing);
-      if (isOpen && state.listener && !state.stalledFacings.includes(facing) && frameCounts[facing]++ === 0) {
-        state.listener.onCameraFormat(facing, { widthPx: 1920, heightPx: 1080, rotationDegrees: 0 });
+      if (isOpen && !state.stalledFacings.includes(facing) && frameCounts[facing]++ === 0) {
+        state.listener?.onCameraFormat(facing, { widthPx: 1920, heightPx: 1080, rotationDegrees: 0 });
       }
       return frameCounts[facing];
     },
