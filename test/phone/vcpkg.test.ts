@@ -1,7 +1,8 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import { createTemporaryDirectory, MODULE_DIRECTORY, runProgram } from './support';
+import manifest from '../../modules/stream-engine/vcpkg.json';
+import { createTemporaryDirectory, findFiles, MODULE_DIRECTORY, runProgram } from './support';
 
 const temporaryDirectory = createTemporaryDirectory();
 
@@ -19,6 +20,15 @@ function configureWithLibsrt(version: string) {
     `-DCMAKE_PROJECT_INCLUDE=${MODULE_DIRECTORY}/vcpkg/require-libsrt.cmake`,
   ]);
 }
+
+// A computer's Boost package holds every library, whereas vcpkg installs only the listed ones.
+test('the manifest lists the Boost libraries that the core includes', () => {
+  const includedPorts = findFiles(path.join(MODULE_DIRECTORY, 'cpp/src'), /\.(cpp|h)$/)
+    .flatMap((file) => [...readFileSync(file, 'utf8').matchAll(/#include <boost\/(\w+)/g)])
+    .map(([, library]) => `boost-${library.replaceAll('_', '-')}`);
+  expect(includedPorts).not.toEqual([]);
+  expect(manifest.dependencies).toEqual(expect.arrayContaining(includedPorts));
+});
 
 test.each(['1.4.9', '1.5.6', 'unknown'])('a phone build refuses libsrt %s', async (version) => {
   await expect(configureWithLibsrt(version)).rejects.toThrow('Phone builds need libsrt 1.5.7 or later');
