@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import swiftLanguage from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
+import { lowerFirst } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import nitroConfig from '../../modules/stream-engine/nitro.json';
 import { findFiles, MODULE_DIRECTORY, PACKAGES_DIRECTORY } from './support';
@@ -64,18 +65,22 @@ describe.each([
   });
 });
 
-test("Painter.kt's external functions match their JNI definitions", () => {
-  const readSource = (pattern: RegExp) =>
-    readText(findFiles(path.join(MODULE_DIRECTORY, 'android/src'), pattern)[0]);
-  const declarations = listSignatures(readSource(/Painter\.kt$/), /external fun (\w+\([^)]*\))/g).map(
+test.each([
+  ['EncodedFrames', 'encoded_frames_jni.cpp'],
+  ['Painter', 'painter_jni.cpp'],
+])('the external functions of %s match their definitions in %s', (objectName, jniFileName) => {
+  const readSource = (fileName: string) =>
+    readText(findFiles(path.join(MODULE_DIRECTORY, 'android/src'), new RegExp(`/${fileName}$`))[0]);
+  const getJniType = (type: string) => (type === 'ByteBuffer' ? 'jobject' : `j${lowerFirst(type)}`);
+  const declarations = listSignatures(readSource(`${objectName}.kt`), /external fun (\w+\([^)]*\))/g).map(
     (signature) =>
       signature
-        .replace(/(\w+):(\w)(\w+)/g, (_, name, initial, rest) => `j${initial.toLowerCase()}${rest}${name}`)
+        .replace(/(\w+):(\w+)/g, (_, name, type) => getJniType(type) + name)
         .replace('(', '(JNIEnv*env,jobject,'),
   );
   const definitions = listSignatures(
-    readSource(/painter_jni\.cpp$/),
-    /Java_com_margelo_nitro_streamengine_Painter_(\w+\([^)]*\))/g,
+    readSource(jniFileName),
+    new RegExp(`Java_com_margelo_nitro_streamengine_${objectName}_(\\w+\\([^)]*\\))`, 'g'),
   );
   expect(declarations).not.toEqual([]);
   expect(definitions.sort()).toEqual(declarations.sort());
