@@ -9,6 +9,7 @@ import { colors, fonts } from '../../src/ui/theme';
 import type { PhoneHandle } from '../phone/phone-handle';
 import { ActivityPanel } from './ActivityPanel';
 import { CaptureControls } from './controls/CaptureControls';
+import { ChatControls } from './controls/ChatControls';
 import { NetworkControls } from './controls/NetworkControls';
 import { OverlayControls } from './controls/OverlayControls';
 import { PhoneControls } from './controls/PhoneControls';
@@ -26,10 +27,6 @@ export default function DevPage(): ReactElement {
   return (
     <div className="dev-page" style={THEME_VARIABLES}>
       <main>
-        <header>
-          <h1>Irl Streaming</h1>
-          {phone && !isPhoneOnly && <LocalReceiverKey phone={phone} />}
-        </header>
         <PhoneFrame onPhoneChange={setPhone} />
         {!isPhoneOnly && (
           <div className="monitors">
@@ -39,9 +36,14 @@ export default function DevPage(): ReactElement {
         )}
       </main>
       {!isPhoneOnly && (
-        <aside aria-label="The outside world">
+        <aside>
+          <header>
+            <h1>Irl Streaming</h1>
+            {phone && <LocalReceiverKey phone={phone} />}
+          </header>
           <h2>The outside world</h2>
           <NetworkControls />
+          <ChatControls phone={phone} />
           <OverlayControls phone={phone} />
           <CaptureControls />
           <PhoneControls />

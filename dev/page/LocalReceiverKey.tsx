@@ -6,7 +6,7 @@ import { LOCAL_RECEIVER } from '../world/local-receiver';
 export function LocalReceiverKey({ phone }: { phone: PhoneHandle }): ReactElement {
   const destination = useStore(phone.runtime.destinations.active);
   if (destination?.url.includes(`//${LOCAL_RECEIVER.host}:`)) {
-    return <p>Go Live streams to the local receiver.</p>;
+    return <p>Using the local receiver</p>;
   }
   return (
     <button type="button" className="key primary" onClick={() => phone.addLocalReceiver()}>

@@ -1,9 +1,14 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { PHONE_FRAME_NAME, PHONE_READY_EVENT, type PhoneHandle } from '../phone/phone-handle';
 import { getScreenGeometry } from '../phone/screen-geometry';
 import { updateWorld, worldStore } from '../world/world-store';
 import { Key } from './controls/inputs';
+
+/** The heading, the bezel and the page's padding. */
+const RESERVED_HEIGHT_PX = 100;
+const BEZEL_WIDTH_PX = 12;
 
 export function PhoneFrame({
   onPhoneChange,
@@ -13,6 +18,7 @@ export function PhoneFrame({
   const world = useStore(worldStore);
   const { phoneSize, orientation } = world;
   const { width, height, cornerRadius } = getScreenGeometry(world);
+  const zoom = Math.min(1, (useWindowDimensions().height - RESERVED_HEIGHT_PX) / height);
   const iframe = useRef<HTMLIFrameElement>(null);
   const [restartCount, setRestartCount] = useState(0);
   // The app reads the phone's capabilities at launch, so a change of one restarts it.
@@ -46,7 +52,7 @@ export function PhoneFrame({
       </div>
       <div
         className={`phone ${phoneSize} ${orientation}`}
-        style={{ borderRadius: cornerRadius + 12 }}
+        style={{ borderRadius: cornerRadius + BEZEL_WIDTH_PX, zoom }}
         data-testid="phone"
       >
         <iframe

@@ -39,13 +39,12 @@
   flex-wrap: wrap;
   place-content: start safe center;
   gap: 12px 32px;
-  padding: 16px 32px 24px;
+  padding: 14px 24px;
   overflow: auto;
 }
 
 .dev-page header {
   display: flex;
-  flex-basis: 100%;
   align-items: center;
   justify-content: space-between;
   height: 44px;
@@ -55,8 +54,8 @@
   display: grid;
   flex: 0 0 380px;
   align-content: start;
-  gap: 18px;
-  padding: 28px 20px;
+  gap: 16px;
+  padding: 16px 20px 24px;
   overflow: auto;
   border-left: 1px solid var(--divider);
 }
@@ -120,10 +119,16 @@
 
 .viewer-screen {
   position: relative;
+  width: 100%;
   aspect-ratio: 16 / 9;
   overflow: hidden;
   border-radius: 12px;
   background: var(--black);
+}
+
+/* Under a landscape phone, it gets what is left of the window's height. */
+main:has(.landscape) .viewer-screen {
+  max-height: max(180px, 100vh - 556px);
 }
 
 .viewer-screen > * {

@@ -16,6 +16,8 @@ export interface PhoneHandle {
   /** Saves the local receiver as a destination, or replaces the one of the same name, and activates it. */
   addLocalReceiver(overrides?: Partial<DestinationInput>): Promise<void>;
   pressBackButton(): void;
+  /** Opens a screen, such as `/settings`. */
+  openRoute(route: string): void;
 }
 
 declare global {

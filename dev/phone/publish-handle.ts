@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { Runtime } from '../../src/runtime/runtime';
 import { activityStore } from '../services/phone-activity';
 import { pressBackButton } from '../services/system';
@@ -12,6 +13,7 @@ export function publishPhoneHandle(runtime: Runtime): void {
     activity: activityStore,
     updateWorld,
     pressBackButton,
+    openRoute: (route) => router.navigate(route),
     addLocalReceiver: async (overrides) => {
       const input = { ...LOCAL_DESTINATION, ...overrides };
       const existing = destinations.getState().find(({ name }) => name === input.name);

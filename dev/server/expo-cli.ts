@@ -12,6 +12,8 @@ const UNATTENDED_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_NO_TYPESCRIPT_SETUP: '1',
+  // Headless mode would skip the check for web dependencies, with a warning.
+  EXPO_NO_WEB_SETUP: '0',
   EXPO_UNSTABLE_HEADLESS: '1',
   BROWSER: 'none',
 };

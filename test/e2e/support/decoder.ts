@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { noop } from 'es-toolkit';
+import { once as callOnce, noop } from 'es-toolkit';
 
 /** ffmpeg writes raw frames to its output and describes each one in its log. */
 export interface TrackFormat {
@@ -12,10 +12,10 @@ export interface TrackFormat {
 
 export const VIDEO_TRACK: TrackFormat = {
   outputArguments:
-    '-map 0:v -vf showinfo=checksum=0 -vsync passthrough -enc_time_base 1/90000 -threads 1 -pix_fmt rgb24 -f rawvideo',
+    '-map 0:v -vf showinfo=checksum=0,scale=out_color_matrix=bt601:out_range=tv -vsync passthrough -enc_time_base 1/90000 -threads 1 -pix_fmt yuv420p -f rawvideo',
   // The timestamp in 90 kHz ticks, the width and the height.
   infoPattern: / pts: *(\d+) .* s:(\d+)x(\d+) /,
-  getFrameBytes: ([, widthPx = 0, heightPx = 0]) => widthPx * heightPx * 3,
+  getFrameBytes: ([, widthPx = 0, heightPx = 0]) => widthPx * heightPx * 1.5,
 };
 
 export const AUDIO_TRACK: TrackFormat = {
@@ -37,7 +37,7 @@ export interface Decoder {
 /** Decodes one track of a live MPEG-TS stream. `info` holds the groups of `infoPattern`. */
 export function startDecoder(
   track: TrackFormat,
-  onFrame: (data: Buffer, info: number[]) => void,
+  onFrame: (getData: () => Buffer, info: number[]) => void,
   onError: (line: string) => void,
 ): Decoder {
   const ffmpeg = spawn(
@@ -46,8 +46,16 @@ export function startDecoder(
   );
   const closed = once(ffmpeg, 'close');
   const pendingInfos: number[][] = [];
-  let chunks: Buffer[] = [];
+  const chunks: Buffer[] = [];
   let bufferedBytes = 0;
+
+  function takeChunks(byteCount: number): Buffer[] {
+    const chunk = byteCount > 0 ? chunks.shift() : undefined;
+    if (!chunk) return [];
+    if (chunk.length > byteCount) chunks.unshift(chunk.subarray(byteCount));
+    bufferedBytes -= Math.min(chunk.length, byteCount);
+    return [chunk.subarray(0, byteCount), ...takeChunks(byteCount - chunk.length)];
+  }
 
   function emitCompleteFrames(): void {
     for (
@@ -55,12 +63,13 @@ export function startDecoder(
       info && bufferedBytes >= track.getFrameBytes(info);
       info = pendingInfos[0]
     ) {
-      const frameBytes = track.getFrameBytes(info);
-      const buffered = Buffer.concat(chunks);
-      chunks = [buffered.subarray(frameBytes)];
-      bufferedBytes -= frameBytes;
+      const frameChunks = takeChunks(track.getFrameBytes(info));
       pendingInfos.shift();
-      onFrame(buffered.subarray(0, frameBytes), info);
+      // Most frames are never read, and copying each one would delay the emulated links in this process.
+      onFrame(
+        callOnce(() => Buffer.concat(frameChunks)),
+        info,
+      );
     }
   }
 

@@ -4,12 +4,27 @@ import type { DestinationInput } from '../../../src/destinations/destinations';
 import type { Runtime } from '../../../src/runtime/runtime';
 import type { Settings } from '../../../src/settings/settings';
 import type { SessionState } from '../../../src/stream/session-machine';
-import { createPicture } from './picture';
+import { createRgbaPicture } from './picture';
 import { captureScreenshot, type ScreenshotOptions } from './screenshot';
 
 const LAUNCH_TIMEOUT_MS = 60_000;
 /** Half the app's default, to shorten tests. It still outlasts the stalls of a busy machine. */
 const TEST_LATENCY_MS = 1000;
+
+/** Resolves once the mounted preview is no longer black. */
+export async function waitForPreview(page: Page, timeoutMs = LAUNCH_TIMEOUT_MS): Promise<void> {
+  await page.waitForFunction(
+    () => {
+      const canvas = window.frames[0]?.document.querySelector<HTMLCanvasElement>(
+        '[data-testid=preview] canvas',
+      );
+      const pixel = canvas?.getContext('2d')?.getImageData(canvas.width / 2, canvas.height / 2, 1, 1);
+      return pixel?.data.subarray(0, 3).some(Boolean);
+    },
+    undefined,
+    { timeout: timeoutMs },
+  );
+}
 
 export type PhoneDriver = ReturnType<typeof createPhoneDriver>;
 
@@ -56,6 +71,7 @@ export function createPhoneDriver(page: Page, url: string) {
     updateSettings,
     addLocalReceiver,
     waitForState,
+    waitForPreview: () => waitForPreview(page),
     /** Kills the app, if it runs, and launches it. Saved data and the world's state stay. */
     restart: async () => {
       await page.goto(url);
@@ -80,10 +96,11 @@ export function createPhoneDriver(page: Page, url: string) {
       return () => recordedStates.jsonValue();
     },
     getActivity: () => getFrame().evaluate(() => window.phone.activity.getState()),
+    openRoute: (route: string) => getFrame().evaluate((argument) => window.phone.openRoute(argument), route),
     pressBack: () => getFrame().evaluate(() => window.phone.pressBackButton()),
     /** The picture in the mounted preview, without the controls over it. */
     capturePreview: async () => {
-      const { rgbBase64, width, height } = await getFrame()
+      const { rgbaBase64, width, height } = await getFrame()
         .getByTestId('preview')
         .locator('canvas')
         .evaluate((canvas: HTMLCanvasElement) => {
@@ -92,10 +109,10 @@ export function createPhoneDriver(page: Page, url: string) {
           return {
             width,
             height,
-            rgbBase64: new Uint8Array(rgba).filter((_, index) => index % 4 < 3).toBase64(),
+            rgbaBase64: new Uint8Array(rgba).toBase64(),
           };
         });
-      return createPicture(Buffer.from(rgbBase64, 'base64'), width, height);
+      return createRgbaPicture(Buffer.from(rgbaBase64, 'base64'), width, height);
     },
     captureScreenshot: (name: string, options?: ScreenshotOptions) =>
       captureScreenshot(getFrame(), name, options),

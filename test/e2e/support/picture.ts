@@ -1,3 +1,4 @@
+import { clamp, range } from 'es-toolkit';
 import type { CameraFacing, LayerRect } from 'stream-engine';
 
 /** Each channel is from 0 to 255. */
@@ -11,8 +12,6 @@ export interface Color {
 export interface Picture {
   widthPx: number;
   heightPx: number;
-  /** Three bytes a pixel, row by row. */
-  rgb: Buffer;
   getColor(x: number, y: number): Color;
   countPixels(isMatch: (color: Color) => boolean, rect?: LayerRect): number;
 }
@@ -20,19 +19,42 @@ export interface Picture {
 const WHOLE_PICTURE = { x: 0, y: 0, width: 1, height: 1 };
 const DOMINANCE_MARGIN = 40;
 
-export function createPicture(rgb: Buffer, widthPx: number, heightPx: number): Picture {
+export function createRgbaPicture(rgba: Buffer, widthPx: number, heightPx: number): Picture {
+  return createPicture(widthPx, heightPx, (column, row) => {
+    const [red = 0, green = 0, blue = 0] = rgba.subarray((row * widthPx + column) * 4);
+    return { red, green, blue };
+  });
+}
+
+/** `getPlanes` returns planar YUV 4:2:0, in BT.601 with limited range. Only the pixels that are read are converted. */
+export function createYuvPicture(getPlanes: () => Buffer, widthPx: number, heightPx: number): Picture {
+  const lumaBytes = widthPx * heightPx;
+  const toChannel = (value: number) => clamp(Math.round(value), 0, 255);
+  return createPicture(widthPx, heightPx, (column, row) => {
+    const planes = getPlanes();
+    const chromaOffset = lumaBytes + (row >> 1) * (widthPx / 2) + (column >> 1);
+    const luma = 1.164 * (planes.readUInt8(row * widthPx + column) - 16);
+    const cb = planes.readUInt8(chromaOffset) - 128;
+    const cr = planes.readUInt8(chromaOffset + lumaBytes / 4) - 128;
+    return {
+      red: toChannel(luma + 1.596 * cr),
+      green: toChannel(luma - 0.392 * cb - 0.813 * cr),
+      blue: toChannel(luma + 2.017 * cb),
+    };
+  });
+}
+
+function createPicture(
+  widthPx: number,
+  heightPx: number,
+  readPixel: (column: number, row: number) => Color,
+): Picture {
   const toColumn = (x: number) => Math.round(x * (widthPx - 1));
   const toRow = (y: number) => Math.round(y * (heightPx - 1));
-
-  function readPixel(column: number, row: number): Color {
-    const value = rgb.readUIntBE((row * widthPx + column) * 3, 3);
-    return { red: value >> 16, green: (value >> 8) & 255, blue: value & 255 };
-  }
 
   return {
     widthPx,
     heightPx,
-    rgb,
     getColor: (x, y) => readPixel(toColumn(x), toRow(y)),
     countPixels: (isMatch, { x, y, width, height } = WHOLE_PICTURE) => {
       let pixelCount = 0;
@@ -60,11 +82,11 @@ export function isCloseColor(actual: Color, expected: Color, tolerance = 24): bo
   );
 }
 
-/** Whether more than 1 % of the samples differ by more than compression would explain. */
+/** Whether over 1 % of a grid of points differ by more than compression would explain. */
 export function hasMoved(first: Picture, second: Picture): boolean {
-  const changedCount = first.rgb.reduce(
-    (count, sample, index) => count + Number(Math.abs(sample - (second.rgb[index] ?? 0)) > 32),
-    0,
+  const steps = range(51).map((index) => index / 50);
+  const changes = steps.flatMap((x) =>
+    steps.map((y) => !isCloseColor(first.getColor(x, y), second.getColor(x, y))),
   );
-  return changedCount > first.rgb.length / 100;
+  return changes.filter(Boolean).length > changes.length / 100;
 }

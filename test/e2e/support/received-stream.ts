@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { createNanoEvents, type Unsubscribe } from 'nanoevents';
 import type { Receiver } from '../../../dev/server/receiver';
 import { AUDIO_TRACK, type Decoder, startDecoder, VIDEO_TRACK } from './decoder';
-import { createPicture, type Picture } from './picture';
+import { createYuvPicture, type Picture } from './picture';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 export const SILENCE_DBFS = -96;
@@ -80,18 +80,18 @@ export function decodeReceivedStream({ events }: Receiver): ReceivedStream {
   let decoders: Decoder[] = [];
   let isConnected = false;
 
-  function handleVideo(rgb: Buffer, [pts = 0, widthPx = 0, heightPx = 0]: number[]): void {
-    const frame = { ...createPicture(rgb, widthPx, heightPx), timeMs: pts / 90 };
+  function handleVideo(getPlanes: () => Buffer, [pts = 0, widthPx = 0, heightPx = 0]: number[]): void {
+    const frame = { ...createYuvPicture(getPlanes, widthPx, heightPx), timeMs: pts / 90 };
     videoTimesMs.push(frame.timeMs);
     emitter.emit('video', frame);
   }
 
-  function handleAudio(pcm: Buffer, [pts = 0, channelCount = 0, sampleRateHz = 0]: number[]): void {
+  function handleAudio(getPcm: () => Buffer, [pts = 0, channelCount = 0, sampleRateHz = 0]: number[]): void {
     const frame = {
       timeMs: (pts * 1000) / sampleRateHz,
       sampleRateHz,
       channelCount,
-      peakDbfs: getPeakDbfs(pcm),
+      peakDbfs: getPeakDbfs(getPcm()),
     };
     audioFrames.push(frame);
     emitter.emit('audio', frame);

@@ -1,0 +1,50 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from './support/fixtures';
+
+test.use({ showsWholePage: true });
+
+async function waitForViewerFrames(page: Page, frameCount: number) {
+  const getFrameCount = () =>
+    page
+      .locator('video')
+      .evaluate((video: HTMLVideoElement) => video.getVideoPlaybackQuality().totalVideoFrames);
+  await expect.poll(getFrameCount, { timeout: 40_000 }).toBeGreaterThan((await getFrameCount()) + frameCount);
+}
+
+test('dev page: two clicks play the received stream, and it plays on after Wi-Fi is cut', async ({
+  page,
+  app,
+}) => {
+  await page.getByRole('button', { name: 'Use the local receiver' }).click();
+  await expect(app.getByLabel('Destination: Local receiver')).toBeVisible();
+  await app.getByRole('button', { name: 'Go Live' }).click();
+  await waitForViewerFrames(page, 10);
+
+  await page
+    .getByRole('group', { name: 'Wi-Fi', exact: true })
+    .getByRole('button', { name: 'Cut silently' })
+    .click();
+
+  await expect(app.getByLabel('Wi-Fi: Down')).toBeVisible();
+  await waitForViewerFrames(page, 90);
+});
+
+test('dev page: a second tab waits, and gets the app when the first one closes and ends its stream', async ({
+  page,
+  context,
+  backend,
+  phone,
+  received,
+}) => {
+  await phone.goLive();
+  await expect.poll(received.isConnected).toBe(true);
+  const secondPage = await context.newPage();
+  const secondApp = secondPage.frameLocator('iframe');
+
+  await secondPage.goto(backend.url);
+  await expect(secondApp.getByText('The app is open in another tab')).toBeVisible();
+  await page.close();
+
+  await expect(secondApp.getByLabel('Destination: Local receiver')).toBeVisible();
+  await expect.poll(received.isConnected).toBe(false);
+});
