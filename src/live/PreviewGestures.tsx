@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import type { Point } from '../cameras/camera-service';
@@ -46,18 +46,23 @@ export function PreviewGestures({ size }: { size: PreviewSize }): ReactElement {
       </GestureDetector>
       {focusPoint && <View style={[styles.focusMarker, { left: focusPoint.x, top: focusPoint.y }]} />}
       {insetLayer && (
-        <Pressable
-          role="button"
-          aria-label="Make the inset the main camera"
-          onPress={cameraManager.swapCameras}
-          style={{
-            position: 'absolute',
-            left: insetLayer.frame.x * scale,
-            top: insetLayer.frame.y * scale,
-            width: insetLayer.frame.width * scale,
-            height: insetLayer.frame.height * scale,
-          }}
-        />
+        // On Android a Pressable with no background would lose the tap to the gesture below it.
+        <GestureDetector gesture={Gesture.Tap().runOnJS(true).onStart(cameraManager.swapCameras)}>
+          <View
+            accessible
+            role="button"
+            aria-label="Make the inset the main camera"
+            accessibilityActions={[{ name: 'activate' }]}
+            onAccessibilityAction={cameraManager.swapCameras}
+            style={{
+              position: 'absolute',
+              left: insetLayer.frame.x * scale,
+              top: insetLayer.frame.y * scale,
+              width: insetLayer.frame.width * scale,
+              height: insetLayer.frame.height * scale,
+            }}
+          />
+        </GestureDetector>
       )}
     </>
   );

@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { parseNumber } from '../settings/parse-number';
 import { TextField } from './TextField';
 
@@ -38,6 +39,12 @@ export function NumberField({
   }, [isReadyToCommit]);
   // Leaving the screen with the keyboard open sends no blur event.
   useEffect(() => () => commitDraft(), []);
+  // Nor does hiding the keyboard with Android's Back button.
+  useEffect(() => {
+    if (!draft?.isEditing) return undefined;
+    const subscription = Keyboard.addListener('keyboardDidHide', Keyboard.dismiss);
+    return () => subscription.remove();
+  }, [draft?.isEditing]);
 
   return (
     <TextField
