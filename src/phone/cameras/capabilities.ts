@@ -2,10 +2,9 @@ import { clamp, sortBy, uniqBy } from 'es-toolkit';
 import type { CameraDevice, DeviceType } from 'react-native-vision-camera';
 import type { CameraFacing, Stabilization } from 'stream-engine';
 import type { CameraCapabilities, CameraInfo, CameraPair } from '../../cameras/camera-service';
+import { FRAME_RATES } from '../../settings/settings';
 import type { PlatformName } from '../platform';
 
-const FRAME_RATES = [24, 25, 30, 60];
-const DEFAULT_FPS = 30;
 /** iOS offers digital zoom beyond 100, which only magnifies noise. */
 const MAX_ZOOM = 10;
 
@@ -34,10 +33,9 @@ export interface CameraInventory {
 function listFrameRates(device: CameraDevice, platform: PlatformName): number[] {
   const ranges = device.supportedFPSRanges;
   // Android holds a rate only through a fixed range, whereas iOS can hold any rate inside a range.
-  const frameRates = FRAME_RATES.filter((fps) =>
+  return FRAME_RATES.filter((fps) =>
     ranges.some(({ min, max }) => min <= fps && fps <= max && (platform === 'ios' || min === max)),
   );
-  return frameRates.length > 0 ? frameRates : [DEFAULT_FPS];
 }
 
 function listCameras(inventory: CameraInventory, facing: CameraFacing): CameraInfo[] {
