@@ -1,12 +1,13 @@
 import { Mutex } from 'es-toolkit';
 
-type Disable = () => Promise<void>;
+export type Disable = () => Promise<void>;
+export type Enable = () => Promise<Disable>;
 
 /**
  * Returns a setter that runs one transition at a time and ends in the latest requested state.
- * If `enable` rejects, the switch stays off and the next request tries again.
+ * After a transition rejects, the switch counts as off, so the next request enables it again.
  */
-export function createAsyncSwitch(enable: () => Promise<Disable>): (isEnabled: boolean) => Promise<void> {
+export function createAsyncSwitch(enable: Enable): (isEnabled: boolean) => Promise<void> {
   const mutex = new Mutex();
   let isRequested = false;
   let disable: Disable | undefined;
@@ -18,8 +19,9 @@ export function createAsyncSwitch(enable: () => Promise<Disable>): (isEnabled: b
       if (isRequested) {
         disable ??= await enable();
       } else {
-        await disable?.();
+        const pendingDisable = disable;
         disable = undefined;
+        await pendingDisable?.();
       }
     } finally {
       mutex.release();

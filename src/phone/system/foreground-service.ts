@@ -1,9 +1,8 @@
 import { noop, once, withTimeout } from 'es-toolkit';
-import { AppState, PermissionsAndroid, Platform } from 'react-native';
+import { PermissionsAndroid, Platform } from 'react-native';
 import BackgroundActions from 'react-native-background-actions';
 import { colors } from '../../ui/theme';
-import { createAsyncSwitch } from './async-switch';
-import { isAppVisible } from './sensors';
+import type { Disable } from './async-switch';
 
 /** Android's own limit for a started service to reach the foreground. */
 const START_TIMEOUT_MS = 10_000;
@@ -17,7 +16,7 @@ const requestNotificationPermission = once(async (): Promise<void> => {
 });
 
 /** Resolves once the task runs. Stopping the service before then would crash the app. */
-function startService(): Promise<void> {
+function startHeadlessTask(): Promise<void> {
   return new Promise((resolve, reject) => {
     // A pending headless task keeps JavaScript timers running while the activity is paused.
     const runTask = (): Promise<void> => {
@@ -36,21 +35,8 @@ function startService(): Promise<void> {
 }
 
 /** Android only. Keeps the cameras, the microphone and the links alive with the screen locked. */
-export function createForegroundService(): (isEnabled: boolean) => void {
-  let isRequested = false;
-  const setRunning = createAsyncSwitch(async () => {
-    await withTimeout(startService, START_TIMEOUT_MS);
-    void requestNotificationPermission();
-    return () => BackgroundActions.stop();
-  });
-  const updateService = (): void => {
-    // Starting a camera service from the background throws a SecurityException, so it waits for the app.
-    if (!isRequested || isAppVisible()) void setRunning(isRequested);
-  };
-  AppState.addEventListener('change', updateService);
-
-  return (isEnabled) => {
-    isRequested = isEnabled;
-    updateService();
-  };
+export async function startForegroundService(): Promise<Disable> {
+  await withTimeout(startHeadlessTask, START_TIMEOUT_MS);
+  void requestNotificationPermission();
+  return () => BackgroundActions.stop();
 }

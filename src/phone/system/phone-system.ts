@@ -1,20 +1,50 @@
 import { noop } from 'es-toolkit';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { BackHandler, Share, Vibration } from 'react-native';
+import { addOrientationChangeListener } from 'expo-screen-orientation';
+import { AppState, BackHandler, Share, Vibration } from 'react-native';
+import { VisionCamera } from 'react-native-vision-camera';
+import { createAndroidPower } from 'stream-engine/native';
 import type { SystemService } from '../../services';
 import { platform } from '../platform';
+import { createScreenSwitch } from './app-state';
 import { createAsyncSwitch } from './async-switch';
-import { createScreenDimmer } from './brightness';
-import { createForegroundService } from './foreground-service';
-import { watchBattery, watchDisplayRotation, watchVisibility } from './sensors';
+import { createBackgroundStreaming } from './background-streaming';
+import { watchDisplayRotation } from './display-rotation';
+import { startForegroundService } from './foreground-service';
+import { dimScreen, keepScreenAwake } from './screen';
+import { watchBattery, watchVisibility } from './sensors';
 import { createVibrationPattern } from './vibration-pattern';
 
-const KEEP_AWAKE_TAG = 'stream';
+type PlatformSystem = Pick<SystemService, 'setBackgroundStreaming' | 'vibrate'>;
+
+function createAndroidSystem(): PlatformSystem {
+  const power = createAndroidPower();
+  return {
+    setBackgroundStreaming: createBackgroundStreaming({
+      appState: AppState,
+      setServiceRunning: createAsyncSwitch(startForegroundService),
+      setNetworksRequested: (isRequested) => power.setNetworksRequested(isRequested),
+    }),
+    vibrate: (pulseCount) => power.vibrateAsAlarm(createVibrationPattern(pulseCount, 'android')),
+  };
+}
+
+function createIosSystem(): PlatformSystem {
+  return {
+    // The running microphone keeps the app alive, through the `audio` background mode.
+    setBackgroundStreaming: noop,
+    vibrate: (pulseCount) => Vibration.vibrate(createVibrationPattern(pulseCount, 'ios')),
+  };
+}
 
 export function createPhoneSystem(): SystemService {
   return {
+    ...(platform === 'android' ? createAndroidSystem() : createIosSystem()),
     watchBattery,
-    watchDisplayRotation,
+    watchDisplayRotation: (listener) =>
+      watchDisplayRotation(
+        { platform, appState: AppState, visionCamera: VisionCamera, addOrientationChangeListener },
+        listener,
+      ),
     watchVisibility,
     interceptBackButton: (handler) => {
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -23,14 +53,8 @@ export function createPhoneSystem(): SystemService {
       });
       return () => subscription.remove();
     },
-    setKeepAwake: createAsyncSwitch(async () => {
-      await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
-      return () => deactivateKeepAwake(KEEP_AWAKE_TAG);
-    }),
-    setScreenDimmed: createScreenDimmer(),
-    // On iOS the running microphone keeps the app alive, through the `audio` background mode.
-    setBackgroundStreaming: platform === 'android' ? createForegroundService() : noop,
-    vibrate: (pulseCount) => Vibration.vibrate(createVibrationPattern(pulseCount, platform)),
+    setKeepAwake: createScreenSwitch(AppState, keepScreenAwake),
+    setScreenDimmed: createScreenSwitch(AppState, dimScreen),
     shareText: async (message) => {
       await Share.share({ message });
     },

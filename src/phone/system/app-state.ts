@@ -1,0 +1,37 @@
+import { noop } from 'es-toolkit';
+import { createAsyncSwitch, type Enable } from './async-switch';
+
+/** The part of React Native's `AppState` that the app uses. */
+export interface AppStateSource {
+  readonly currentState: string | null | undefined;
+  addEventListener(type: 'change', listener: () => void): { remove(): void };
+}
+
+export type Setter = (isEnabled: boolean) => void;
+
+/** An inactive iOS app, such as one under Control Centre, is still on screen and keeps its cameras. */
+export function isAppVisible(appState: AppStateSource): boolean {
+  return appState.currentState !== 'background';
+}
+
+/** Returns a setter that calls `applyValue`, and repeats its latest value when the app's state changes. */
+export function reapplyOnAppStateChange(appState: AppStateSource, applyValue: Setter): Setter {
+  let latestValue = false;
+  appState.addEventListener('change', () => applyValue(latestValue));
+  return (isEnabled) => {
+    latestValue = isEnabled;
+    applyValue(isEnabled);
+  };
+}
+
+/**
+ * A screen setting that is undone when the app is not active and applied again on its return. Android
+ * may have replaced the window by then, and iOS would apply the brightness to other apps meanwhile.
+ */
+export function createScreenSwitch(appState: AppStateSource, enable: Enable): Setter {
+  const setEnabled = createAsyncSwitch(enable);
+  return reapplyOnAppStateChange(appState, (isRequested) => {
+    // Android rejects the call if the activity is already destroyed, which also discards the setting.
+    setEnabled(isRequested && appState.currentState === 'active').catch(noop);
+  });
+}
