@@ -10,6 +10,11 @@ const REQUIRED_PROGRAMS = {
   ninja: 'ninja-build (Homebrew: ninja)',
   'c++': 'g++',
 };
+const SANITIZER_FLAGS: Record<string, string> = {
+  address: '-O1 -g1 -fsanitize=address,undefined -fno-sanitize-recover=all -D_GLIBCXX_ASSERTIONS',
+  thread: '-O1 -g1 -fsanitize=thread',
+  none: '-O2',
+};
 
 export const CORE_EXECUTABLE_PATH = path.join(ROOT_DIRECTORY, 'build/release/stream_core_host');
 
@@ -52,6 +57,17 @@ export async function buildTarget({ name, target, variables }: BuildConfig): Pro
 /** Builds the executable at `CORE_EXECUTABLE_PATH`. */
 export async function buildCore(): Promise<void> {
   await buildTarget({ name: 'release', target: 'stream_core_host', variables: { CMAKE_CXX_FLAGS: '-O2' } });
+}
+
+/** Builds `target` with a sanitizer and returns the build directory. `address` includes undefined behavior. */
+export function buildForTests(target: string, sanitizer = 'address'): Promise<string> {
+  const compilerFlags = SANITIZER_FLAGS[sanitizer];
+  if (!compilerFlags) throw new Error(`sanitizer must be one of ${Object.keys(SANITIZER_FLAGS).join(', ')}`);
+  return buildTarget({
+    name: `tests-${sanitizer}`,
+    target,
+    variables: { STREAM_CORE_BUILD_TESTS: 'ON', CMAKE_CXX_FLAGS: compilerFlags },
+  });
 }
 
 function toDefinitions(variables: Record<string, string>): string[] {

@@ -15,10 +15,10 @@ export interface CoreProcess extends CoreConnection {
   close(): Promise<void>;
 }
 
-export function startCoreProcess(): CoreProcess {
-  if (!existsSync(CORE_EXECUTABLE_PATH)) throw new Error('The core is not built. Run `npm run build:core`.');
-  const child = spawn(CORE_EXECUTABLE_PATH, { stdio: ['pipe', 'pipe', 'inherit'] });
-  if (child.pid === undefined) throw new Error(`Cannot start ${CORE_EXECUTABLE_PATH}`);
+export function startCoreProcess(executablePath = CORE_EXECUTABLE_PATH): CoreProcess {
+  if (!existsSync(executablePath)) throw new Error('The core is not built. Run `npm run build:core`.');
+  const child = spawn(executablePath, { stdio: ['pipe', 'pipe', 'inherit'] });
+  if (child.pid === undefined) throw new Error(`Cannot start ${executablePath}`);
 
   const exited = once(child, 'close').then(([exitCode, signal]) => exitCode ?? signal);
   // A write fails only after the process has ended, which `exited` reports.

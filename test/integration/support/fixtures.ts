@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { test as baseTest } from 'vitest';
+import { test as baseTest, expect } from 'vitest';
 import { startLinkEmulator } from '../../../dev/network/link-emulator';
 import { type SrtListenerOptions, startSrtListener } from '../../../dev/network/srt-listener';
 import { type SrtlaReceiverOptions, startSrtlaReceiver } from '../../../dev/network/srtla-receiver';
@@ -32,6 +32,8 @@ export const test = baseTest.extend<{
     const core = startTestCore();
     await use(core);
     await core.close();
+    // A sanitizer report gives another exit code.
+    expect(await core.exited).toBeOneOf([0, 'SIGKILL']);
   },
   loopClip: async ({ core }, use) => {
     const controller = new AbortController();

@@ -6,6 +6,7 @@ import type {
   ServerConfig,
   StreamConfig,
 } from 'stream-engine';
+import { inject } from 'vitest';
 import { startCoreProcess } from '../../../dev/core/core-process';
 import { waitFor } from './wait-for';
 
@@ -22,7 +23,7 @@ export function createServerConfig(overrides: Partial<ServerConfig> & { port: nu
 
 /** The core's process with two networks and a log of its events. */
 export function startTestCore() {
-  const core = startCoreProcess();
+  const core = startCoreProcess(inject('coreExecutablePath'));
   const events: CoreEvent[] = [];
   core.setEventListener((json) => events.push(JSON.parse(json)));
   const send = (command: CoreCommand) => core.sendCommand(JSON.stringify(command));
