@@ -1,0 +1,16 @@
+import { expect } from '@playwright/test';
+import { findFreePort } from '../../../dev/server/metro';
+import { LINK_ADDRESSES } from '../../../dev/world/networks';
+import { PANEL_PIN } from '../../integration/support/panel';
+import type { PhoneDriver } from './phone-driver';
+
+/** Enables the remote panel with `PANEL_PIN` on a free port, and resolves with its address once it listens. */
+export async function enablePanel(phone: PhoneDriver): Promise<URL> {
+  const remotePort = await findFreePort();
+  await phone.evaluate(({ remote }, pin) => remote.pin.savePin(pin), PANEL_PIN);
+  await phone.updateSettings({ remoteEnabled: true, remotePort });
+  await expect
+    .poll(() => phone.evaluate(({ remote }) => remote.status.getState()))
+    .toMatchObject({ state: 'listening' });
+  return new URL(`http://${LINK_ADDRESSES.wifi}:${remotePort}`);
+}
