@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { TextField } from '../ui/TextField';
 import { showSaveError } from '../ui/toast';
@@ -12,16 +13,23 @@ export function PinField({ pin }: { pin: StoredPin }): ReactElement {
   const [isEditing, setEditing] = useState(false);
   const isInvalid = draft !== undefined && !parsePin(draft);
 
-  function saveDraft(): void {
+  function endEditing(): void {
+    setEditing(false);
     if (draft === undefined || isInvalid) return;
     pin
       .savePin(draft)
       .then(() => setDraft((current) => (current === draft ? undefined : current)), showSaveError);
   }
 
-  // Leaving the screen with the keyboard open sends no blur event.
-  const saveOnUnmount = useEffectEvent(saveDraft);
-  useEffect(() => () => saveOnUnmount(), []);
+  // Neither leaving the screen nor hiding Android's keyboard with Back sends a blur event.
+  const handleEditingEnd = useEffectEvent(endEditing);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () => handleEditingEnd());
+    return () => {
+      subscription.remove();
+      handleEditingEnd();
+    };
+  }, []);
 
   return (
     <TextField
@@ -32,12 +40,11 @@ export function PinField({ pin }: { pin: StoredPin }): ReactElement {
       inputMode="numeric"
       returnKeyType="done"
       value={draft ?? savedPin ?? ''}
-      onChangeText={setDraft}
-      onFocus={() => setEditing(true)}
-      onBlur={() => {
-        setEditing(false);
-        saveDraft();
+      onChangeText={(text) => {
+        setDraft(text);
+        setEditing(true);
       }}
+      onBlur={endEditing}
     />
   );
 }

@@ -90,6 +90,14 @@ test('overlay finds a source by name, and toggles in order', async () => {
   expect(client.getMessages('state').map(({ overlays }) => overlays[0].enabled)).toEqual([true, false, true]);
 });
 
+test('overlay takes chat off the stream', async () => {
+  const { client, runtime } = await launchWithOperator();
+  runtime.chat.channels.saveChannel({ platform: 'twitch', name: 'walks' });
+  await client.sendRequest({ cmd: 'overlay', overlay: 'chat', enabled: false });
+  expect(runtime.chat.overlay.getState().isShown).toBe(false);
+  expect(client.getLatest('state').overlays).toEqual([{ id: 'chat', name: 'Chat', enabled: false }]);
+});
+
 test('overlay refuses an ambiguous name', async () => {
   const { client, runtime } = await launchWithOperator();
   await runtime.browserSources.saveSource(ALERTS);

@@ -116,7 +116,7 @@ header {
 .graph {
   display: block;
   width: 100%;
-  height: 84px;
+  height: 96px;
   overflow: visible;
   border-block: 1px solid var(--divider);
 }
@@ -134,6 +134,11 @@ header {
   justify-content: space-between;
   color: var(--textMuted);
   font-size: 0.75rem;
+}
+
+.axis-max {
+  position: absolute;
+  padding-top: 2px;
 }
 
 @media (min-width: 760px) {

@@ -7,6 +7,8 @@ import type { StateMessage, StatsMessage } from '../protocol';
 import type { ConnectionStatus, PanelConnection } from './connection';
 import { createIcon, getElement, setText } from './dom';
 
+const PAGE_TITLE = document.title;
+
 const HEAT_TONES: Record<HeatSeverity, Tone> = {
   unknown: 'textMuted',
   normal: 'good',
@@ -23,7 +25,6 @@ function createNotice(text: string, tone: Tone, icon: IconNode): HTMLElement {
 }
 
 function renderState({ state, destination, error, warnings, isPrivate }: StateMessage): void {
-  document.title = `${STATE_LABELS[state]} · Remote panel`;
   getElement('#state').dataset.state = state;
   setText(getElement('#state'), STATE_LABELS[state]);
   setText(getElement('#destination'), destination ?? 'No destination');
@@ -48,7 +49,14 @@ function renderStats({ elapsedMs, bitrateKbps, heat, battery }: StatsMessage): v
   setText(getElement('#battery'), formatBattery(battery), battery.isLow ? 'danger' : 'text');
 }
 
+/** A background tab must not read Live once contact is lost. */
+function renderTitle({ phase }: ConnectionStatus): void {
+  if (phase === 'connected') document.title = `${getElement('#state').textContent} · ${PAGE_TITLE}`;
+  else document.title = phase === 'stale' ? `No contact · ${PAGE_TITLE}` : PAGE_TITLE;
+}
+
 function renderConnection(status: ConnectionStatus): void {
+  renderTitle(status);
   const isStale = status.phase === 'stale';
   getElement('#dashboard').hidden = !isStale && status.phase !== 'connected';
   getElement('#stale-banner').hidden = !isStale;
@@ -58,7 +66,7 @@ function renderConnection(status: ConnectionStatus): void {
   if (isStale && status.lastMessageAtMs !== undefined) {
     setText(
       getElement('#stale-age'),
-      `These figures are ${formatDuration(Date.now() - status.lastMessageAtMs)} old.`,
+      `Last update ${formatDuration(Date.now() - status.lastMessageAtMs)} ago.`,
     );
   }
 }
@@ -67,6 +75,7 @@ export function mountDashboard({ events, status }: PanelConnection): void {
   events.on('message', (message) => {
     if (message.type === 'state') renderState(message);
     if (message.type === 'stats') renderStats(message);
+    renderTitle(status.getState());
   });
   status.subscribe(renderConnection);
   setInterval(() => renderConnection(status.getState()), 1000);

@@ -1,16 +1,19 @@
+import { randomInt } from 'node:crypto';
 import { expect } from '@playwright/test';
-import { findFreePort } from '../../../dev/server/metro';
 import { LINK_ADDRESSES } from '../../../dev/world/networks';
 import { PANEL_PIN } from '../../integration/support/panel';
 import type { PhoneDriver } from './phone-driver';
 
 /** Enables the remote panel with `PANEL_PIN` on a free port, and resolves with its address once it listens. */
 export async function enablePanel(phone: PhoneDriver): Promise<URL> {
-  const remotePort = await findFreePort();
+  const remotePort = randomInt(20_000, 30_000);
+  const getStatus = () => phone.evaluate(({ remote }) => remote.status.getState());
   await phone.evaluate(({ remote }, pin) => remote.pin.savePin(pin), PANEL_PIN);
   await phone.updateSettings({ remoteEnabled: true, remotePort });
-  await expect
-    .poll(() => phone.evaluate(({ remote }) => remote.status.getState()))
-    .toMatchObject({ state: 'listening' });
+  await expect.poll(getStatus).not.toEqual({ state: 'starting' });
+
+  const status = await getStatus();
+  if (status.state === 'failed' && status.problem === 'portInUse') return enablePanel(phone);
+  expect(status).toMatchObject({ state: 'listening' });
   return new URL(`http://${LINK_ADDRESSES.wifi}:${remotePort}`);
 }
