@@ -48,7 +48,7 @@ export interface StatsMessage extends StatsSample {
   type: 'stats';
   /** Measured on the phone, so the operator's clock does not matter. */
   elapsedMs: number;
-  heat: HeatStatus;
+  heat: Pick<HeatStatus, 'severity' | 'label' | 'temperatureC'>;
   battery: BatteryStatus & { isLow: boolean };
 }
 

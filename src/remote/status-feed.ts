@@ -1,4 +1,4 @@
-import { compact, round, uniq } from 'es-toolkit';
+import { compact, pick, round, uniq } from 'es-toolkit';
 import { isBatteryLow } from '../alerts/alerts';
 import { watchDerived } from '../state/store';
 import {
@@ -67,8 +67,8 @@ function createStatsMessage({ session, heat, environment }: RemoteDependencies):
     type: 'stats',
     ...createSample(session.stats.getState()),
     elapsedMs: startedAtMs === undefined ? 0 : Date.now() - startedAtMs,
-    heat: heat.getState(),
-    battery: { ...battery, isLow: isBatteryLow(battery) },
+    heat: pick(heat.getState(), ['severity', 'label', 'temperatureC']),
+    battery: { ...pick(battery, ['levelPct', 'isCharging']), isLow: isBatteryLow(battery) },
   };
 }
 

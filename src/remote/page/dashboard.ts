@@ -1,5 +1,5 @@
 import { EyeOff, type IconNode, OctagonAlert, TriangleAlert } from 'lucide';
-import type { HeatSeverity } from '../../heat/heat';
+import { HEAT_TONES } from '../../heat/heat';
 import { PRIVACY_MESSAGE, STATE_LABELS } from '../../stream/messages';
 import { formatDuration, formatMbps } from '../../ui/format';
 import type { Tone } from '../../ui/theme';
@@ -8,13 +8,6 @@ import type { ConnectionStatus, PanelConnection } from './connection';
 import { createIcon, getElement, setText } from './dom';
 
 const PAGE_TITLE = document.title;
-
-const HEAT_TONES: Record<HeatSeverity, Tone> = {
-  unknown: 'textMuted',
-  normal: 'good',
-  warning: 'warning',
-  critical: 'danger',
-};
 
 function createNotice(text: string, tone: Tone, icon: IconNode): HTMLElement {
   const notice = document.createElement('p');
