@@ -49,7 +49,7 @@ export const WARNING_MESSAGES: Record<AddressWarning, string> = {
   'placeholder-stream-id': 'This stream ID seems to hold a placeholder. Replace it with your own key.',
   'stray-text-in-stream-id':
     'This stream ID has a space or ends in punctuation. Check that it belongs there.',
-  'high-latency': `Many relays refuse a latency above ${HIGH_LATENCY_MS} ms.`,
+  'high-latency': `Above ${HIGH_LATENCY_MS} ms, some relays refuse the connection.`,
   'latency-converted': 'The address gave the latency in microseconds, as OBS does. It was converted to ms.',
   'unknown-parameter': 'An unknown option was left out. If a key contains “&”, enter it in its own field.',
   'text-ignored': 'The address was taken from a longer text. Check that the keys are complete.',

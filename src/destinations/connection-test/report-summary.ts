@@ -1,4 +1,4 @@
-import { maxBy, uniqBy } from 'es-toolkit';
+import { maxBy, sortBy, uniqBy } from 'es-toolkit';
 import type { ConnectionTestStep, ConnectionTestStepEvent, LinkType } from 'stream-engine';
 import { FAILURE_MESSAGES, LINK_LABELS } from '../../stream/messages';
 import type { Tone } from '../../ui/theme';
@@ -34,12 +34,14 @@ export interface TestSummary {
   text: string;
 }
 
+/** In the order of the Live screen's chips, whichever link answered first. */
 export function listTestedLinks({ steps }: ConnectionTestReport): TestedLink[] {
-  return uniqBy(steps, ({ linkId }) => linkId).map(({ linkId, linkType }) => ({
+  const links = uniqBy(steps, ({ linkId }) => linkId).map(({ linkId, linkType }) => ({
     id: linkId,
     type: linkType,
     steps: steps.filter((step) => step.linkId === linkId),
   }));
+  return sortBy(links, [({ type }) => Object.keys(LINK_LABELS).indexOf(type)]);
 }
 
 export function summarizeReport(report: ConnectionTestReport): TestSummary {

@@ -22,7 +22,7 @@ const KEY_LENGTH_CHOICES: Choice<DestinationForm['keyLengthBytes']>[] = [
 export function KeysSection({ editor }: { editor: DestinationEditor }): ReactElement {
   const { form, values, confirmKey } = editor;
   return (
-    <Section title="Keys" note="Both are kept in the phone’s secure storage.">
+    <Section title="Keys" note="Keys are kept in the phone’s secure storage.">
       <StaleKeysQuestion editor={editor} />
       <FormTextField
         control={form.control}

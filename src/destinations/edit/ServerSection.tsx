@@ -58,7 +58,7 @@ export function ServerSection({ editor, canScan, onImported }: ServerSectionProp
         ref={field.ref}
         label="SRT URL"
         placeholder="srtla://relay.example.com:5000"
-        hint="Keys and latency in an address move to their own fields. Moblin and Larix links work too."
+        hint="A full address, or a Moblin or Larix link, fills in the other fields"
         inputMode="url"
         value={field.value}
         error={fieldState.error?.message}

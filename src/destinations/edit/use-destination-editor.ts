@@ -49,8 +49,10 @@ export function useDestinationEditor(
     if ('error' in address) return;
     if (text !== formatUrl(address)) setAppliedAddress(address);
     form.setValues(applyAddress(form.getValues(), address), { shouldDirty: true });
-    void form.trigger(OPTION_FIELDS);
-    if (address.name) void form.trigger('name');
+    // The new values may have fixed errors that are showing.
+    for (const name of ['name', ...OPTION_FIELDS] as const) {
+      if (form.getFieldState(name).invalid) void form.trigger(name);
+    }
   }
 
   return {
