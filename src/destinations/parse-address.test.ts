@@ -57,6 +57,7 @@ describe('a paste gives the same result as the clean address', () => {
     ['a full-width port', FULL_URL.replace(':4000', '：４０００')],
     ['keys on their own lines', `URL: ${BASE_URL}\nStream ID: live/walk\nPassphrase: madeUpPass12`],
     ['those lines joined by a text field', `${BASE_URL} Stream key: live/walk SRT passphrase: madeUpPass12`],
+    ['keys under their labels', `URL:\n${BASE_URL}\nStream ID:\nlive/walk\nPassphrase:\nmadeUpPass12`],
     ['keys as JSON fields', `{"url":"${BASE_URL}","streamId":"live/walk","passphrase":"madeUpPass12"}`],
   ])('with %s', (_kind, text) => {
     expect(parseAddress(text)).toMatchObject(FULL_ADDRESS);

@@ -1,16 +1,12 @@
 import type { Locator } from '@playwright/test';
 import { getButton, getField, openList, readSavedDestinations } from './destination-screens';
 import { expect, test } from './support/fixtures';
+import { dragBy } from './support/gestures';
 import { hasMoved } from './support/picture';
 import { getLongestGapMs } from './support/received-stream';
 
-async function swipeLeft(row: Locator) {
-  const { x, y, width, height } = await row.boundingBox();
-  const { mouse } = row.page();
-  await mouse.move(x + width * 0.8, y + height / 2);
-  await mouse.down();
-  await mouse.move(x + width * 0.3, y + height / 2, { steps: 10 });
-  await mouse.up();
+function swipeLeft(row: Locator) {
+  return dragBy(row, -200, 0);
 }
 
 test('check 1: a fresh install has no destinations, and Go Live opens Destination Edit', async ({ app }) => {

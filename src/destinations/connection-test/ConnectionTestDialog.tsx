@@ -29,8 +29,20 @@ export function ConnectionTestDialog({ server, onClose }: ConnectionTestDialogPr
     cancelTest.current = startConnectionTest(runtime, server, setReport);
   }
 
+  const footer = (
+    <ButtonRow>
+      <Button label="Close" onPress={onClose} />
+      <Button
+        label={report ? 'Test again' : 'Start test'}
+        variant="primary"
+        disabled={isStreaming || report?.status === 'running'}
+        onPress={startTest}
+      />
+    </ButtonRow>
+  );
+
   return (
-    <Dialog title="Connection test" onClose={onClose}>
+    <Dialog title="Connection test" footer={footer} onClose={onClose}>
       {!report && (
         <AppText tone="textMuted">
           The server at {server.host} will see a short connection. No video or sound is sent, but a service
@@ -40,15 +52,6 @@ export function ConnectionTestDialog({ server, onClose }: ConnectionTestDialogPr
       {isStreaming && <Notice tone="warning" text={ABORT_MESSAGES.streamActive} />}
       {report && !isStreaming && <Notice {...summarizeReport(report)} />}
       {report && report.steps.length > 0 && <ConnectionTestTable report={report} />}
-      <ButtonRow>
-        <Button label="Close" onPress={onClose} />
-        <Button
-          label={report ? 'Test again' : 'Start test'}
-          variant="primary"
-          disabled={isStreaming || report?.status === 'running'}
-          onPress={startTest}
-        />
-      </ButtonRow>
     </Dialog>
   );
 }

@@ -52,15 +52,31 @@ export function ImportDialog({ parsed, onImported, onClose }: ImportDialogProps)
     onImported();
   }
 
+  const footer = (
+    <>
+      {refusal && <Notice tone="danger" text={REFUSAL_MESSAGES[refusal]} />}
+      <ButtonRow>
+        <Button label="Cancel" disabled={isSaving} onPress={onClose} />
+        <Button
+          label="Import"
+          variant="primary"
+          disabled={isSaving || isStreaming || included.length === 0}
+          onPress={importIncluded}
+        />
+      </ButtonRow>
+    </>
+  );
+
   return (
     <Dialog
       title={addresses.length > 1 ? 'Add these destinations?' : 'Add this destination?'}
+      footer={footer}
       onClose={onClose}
     >
       <View style={styles.list}>
-        {[...addresses.entries()].map(([position, address]) => (
+        {[...addresses.entries()].map(([index, address]) => (
           <AddressCard
-            key={position}
+            key={index}
             address={address}
             isIncluded={!excluded.includes(address)}
             onToggle={addresses.length > 1 ? () => setExcluded(xor(excluded, [address])) : undefined}
@@ -75,16 +91,6 @@ export function ImportDialog({ parsed, onImported, onClose }: ImportDialogProps)
           Your next stream will go to {included[0].host}.
         </AppText>
       )}
-      {refusal && <Notice tone="danger" text={REFUSAL_MESSAGES[refusal]} />}
-      <ButtonRow>
-        <Button label="Cancel" disabled={isSaving} onPress={onClose} />
-        <Button
-          label="Import"
-          variant="primary"
-          disabled={isSaving || isStreaming || included.length === 0}
-          onPress={importIncluded}
-        />
-      </ButtonRow>
     </Dialog>
   );
 }
