@@ -1,0 +1,34 @@
+import { readFile } from 'node:fs/promises';
+import { expect } from 'vitest';
+import { encodeClip, measureSyncErrorMs, playClip } from './support/clip';
+import { decodeVideo } from './support/ffmpeg';
+import { test } from './support/fixtures';
+
+const WRAP_TIME_S = 2 ** 33 / 90_000;
+const PARAMETER_SETS = Buffer.from('000000016701000000016801', 'hex');
+const DELTA_FRAME = Buffer.from('000000014101', 'hex');
+
+/** Delta frames before the first keyframe advance the timeline and are then dropped. */
+function advanceTimeline(core, durationUs) {
+  core.pushVideo(PARAMETER_SETS, 0);
+  for (let timeUs = 0; timeUs < durationUs; timeUs += 1.5e6) core.pushVideo(DELTA_FRAME, timeUs);
+}
+
+test('playback is continuous across the 33-bit timestamp wrap', async ({ core, servers, directory }) => {
+  const clip = await encodeClip('h264');
+  const path = `${directory}/walk.ts`;
+  const startTimeUs = Math.floor(WRAP_TIME_S - 3) * 1e6;
+  core.startStream({ port: (await servers.startListener()).port });
+  core.send({ type: 'startRecording', path, minFreeBytes: 0 });
+  advanceTimeline(core, startTimeUs);
+  await playClip(core, clip, { startTimeUs, loopCount: 1 });
+  await core.close();
+
+  const stream = await readFile(path);
+  const timesS = (await decodeVideo(stream)).map((frame) => frame.timeS);
+  // ffmpeg reports the times just before a wrap as negative.
+  expect(timesS[0]).toBeLessThan(0);
+  expect(timesS.at(-1)).toBeGreaterThan(0);
+  expect(timesS).toEqual(clip.pixelHashes.map((_, index) => expect.closeTo(timesS[0] + index / 30, 2)));
+  expect(await measureSyncErrorMs(stream, clip)).toBeLessThan(40);
+});
