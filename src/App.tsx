@@ -35,6 +35,13 @@ export function App({ services, onReady }: AppProps): ReactElement {
   useEffect(() => {
     if (runtime) onReady?.(runtime);
   }, [runtime, onReady]);
+  // Swiping the app away on Android unmounts it while the stream goes on, which must not leave the user on air.
+  useEffect(
+    () => () => {
+      if (runtime?.session.status.getState().isActive) runtime.privacy.setEnabled(true);
+    },
+    [runtime],
+  );
 
   return (
     <GestureHandlerRootView style={styles.root}>
