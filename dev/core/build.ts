@@ -12,7 +12,7 @@ const REQUIRED_PROGRAMS = {
 };
 const SANITIZER_FLAGS: Record<string, string> = {
   address: '-O1 -g1 -fsanitize=address,undefined -fno-sanitize-recover=all -D_GLIBCXX_ASSERTIONS',
-  thread: '-O1 -g1 -fsanitize=thread',
+  thread: '-O1 -g1 -fsanitize=thread -Wno-tsan',
   none: '-O2',
 };
 

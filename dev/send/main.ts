@@ -38,6 +38,7 @@ runMain(async () => {
       if (state === 'error' && !isActive) reject(new Error(`The stream failed: ${cause}`));
     });
     core.on('commandRejected', ({ message }) => reject(new Error(`The core rejected a command: ${message}`)));
+    process.stdout.on('error', reject);
     coreProcess.exited.then((status) => reject(new Error(`The core exited with ${status}`)));
   });
 
