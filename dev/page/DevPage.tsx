@@ -39,7 +39,7 @@ export default function DevPage(): ReactElement {
         <aside>
           <header>
             <h1>Irl Streaming</h1>
-            {phone && <LocalReceiverKey phone={phone} />}
+            {phone ? <LocalReceiverKey phone={phone} /> : <p>Starting the app…</p>}
           </header>
           <h2>The outside world</h2>
           <NetworkControls />

@@ -20,7 +20,7 @@ export function Viewer(): ReactElement {
           onPlaying={() => setHasStream(true)}
           onEmptied={() => setHasStream(false)}
         />
-        {!hasStream && <p>Nothing is on air. Use the local receiver, then press Go Live.</p>}
+        {!hasStream && <p>The local receiver has no stream. Use it, then press Go Live.</p>}
       </div>
     </section>
   );

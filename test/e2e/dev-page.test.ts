@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
+import { identifyCamera } from './support/picture';
 
 test.use({ showsWholePage: true });
 
@@ -9,6 +10,15 @@ async function waitForViewerFrames(page: Page, frameCount: number) {
       .locator('video')
       .evaluate((video: HTMLVideoElement) => video.getVideoPlaybackQuality().totalVideoFrames);
   await expect.poll(getFrameCount, { timeout: 40_000 }).toBeGreaterThan((await getFrameCount()) + frameCount);
+}
+
+function getViewerSkyColor(page: Page) {
+  return page.locator('video').evaluate((video: HTMLVideoElement) => {
+    const context = new OffscreenCanvas(1, 1).getContext('2d');
+    context.drawImage(video, 0, 0);
+    const [red, green, blue] = context.getImageData(0, 0, 1, 1).data;
+    return { red, green, blue };
+  });
 }
 
 test('dev page: two clicks play the received stream, and it plays on after Wi-Fi is cut', async ({
@@ -27,6 +37,7 @@ test('dev page: two clicks play the received stream, and it plays on after Wi-Fi
 
   await expect(app.getByLabel('Wi-Fi: Down')).toBeVisible();
   await waitForViewerFrames(page, 90);
+  expect(identifyCamera(await getViewerSkyColor(page))).toBe('back');
 });
 
 test('dev page: a second tab waits, and gets the app when the first one closes and ends its stream', async ({
