@@ -1,0 +1,53 @@
+import { spawn } from 'node:child_process';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { meanBy, once, sortBy, sumBy } from 'es-toolkit';
+import type { CapacityEvent } from 'stream-engine';
+import { buildTarget } from '../../dev/core/build';
+import { createBitratePolicy } from '../../src/stream/bitrate-policy';
+import type { IntervalReport, Scenario, SimulationResult } from './types';
+
+const SIMULATOR_TARGET = 'stream_core_simulator';
+const MIN_BITRATE_KBPS = 500;
+
+/** Returns the path of the executable. */
+export const buildSimulator = once(async (): Promise<string> => {
+  const variables = { CMAKE_CXX_FLAGS: '-O2' };
+  return path.join(
+    await buildTarget({ name: 'release', target: SIMULATOR_TARGET, variables }),
+    SIMULATOR_TARGET,
+  );
+});
+
+/** Runs the core's sender and the app's bitrate policy in lockstep, on a virtual clock. */
+export async function simulate(scenario: Scenario): Promise<SimulationResult> {
+  const { videoKbps, audioKbps = 0 } = scenario.encoder;
+  const policy = createBitratePolicy(
+    { minKbps: MIN_BITRATE_KBPS, maxKbps: videoKbps, isAdaptive: true },
+    audioKbps,
+  );
+  const simulator = spawn(await buildSimulator(), { stdio: ['pipe', 'pipe', 'inherit'] });
+  const changes = sortBy(scenario.changes ?? [], ['atS']);
+  simulator.stdin.write(`${JSON.stringify({ ...scenario, changes, minBitrateKbps: MIN_BITRATE_KBPS })}\n`);
+
+  for await (const line of createInterface({ input: simulator.stdout })) {
+    const message: CapacityEvent | SimulationResult = JSON.parse(line);
+    if (message.type === 'result') return message;
+    policy.handleEvent(message);
+    simulator.stdin.write(`${policy.getBitrateKbps()}\n`);
+  }
+  throw new Error('The simulator exited without a result');
+}
+
+export function summarizeIntervals(intervals: IntervalReport[]): {
+  brokenS: number;
+  playedKbps: number;
+  sentPerPlayed: number;
+} {
+  const playedKbps = meanBy(intervals, (interval) => interval.playedKbps);
+  return {
+    brokenS: sumBy(intervals, (interval) => interval.brokenS),
+    playedKbps,
+    sentPerPlayed: meanBy(intervals, (interval) => interval.sentKbps) / playedKbps,
+  };
+}

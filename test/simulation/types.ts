@@ -1,0 +1,60 @@
+/** The simulator's `LinkConditions`, whose header documents the fields and their defaults. */
+export interface LinkConditions {
+  rateKbps?: number;
+  rttMs?: number;
+  jitterMs?: number;
+  lossPct?: number;
+  lossRunLength?: number;
+  queueBytes?: number;
+  policerKbps?: number;
+  isUplinkCut?: boolean;
+  isDownlinkCut?: boolean;
+  natGeneration?: number;
+}
+
+export interface LinkChange {
+  atS: number;
+  linkIndex: number;
+  /** The other conditions stay as they are. */
+  conditions: LinkConditions;
+}
+
+export interface Scenario {
+  durationS: number;
+  links: LinkConditions[];
+  changes?: LinkChange[];
+  latencyMs: number;
+  /** `videoKbps` is the maximum bitrate. */
+  encoder: { videoKbps: number; audioKbps?: number; audioSkewPpm?: number };
+  /** False for plain SRT over the first link. */
+  isBonding?: boolean;
+  receiver?: {
+    linkTimeoutMs?: number;
+    padsReplies?: boolean;
+    broadcastsNaks?: boolean;
+    ackThrottleFactor?: number;
+  };
+  listener?: { repeatsNaks?: boolean };
+  seed?: number;
+  /** 1 by default. */
+  reportIntervalS?: number;
+}
+
+export interface IntervalReport {
+  /** Video that was lost, or followed a lost frame before the next keyframe. */
+  brokenS: number;
+  playedKbps: number;
+  /** On all links, IP and UDP headers included. */
+  sentKbps: number;
+  lostAudioFrameCount: number;
+  /** From capture to play. */
+  maxDelayMs: number;
+  maxLipSyncErrorMs: number;
+  peakMemoryMB: number;
+}
+
+export interface SimulationResult {
+  type: 'result';
+  intervals: IntervalReport[];
+  keyframeCount: number;
+}
