@@ -127,6 +127,16 @@ describe('killing the app at any write loses no destination and strands no secre
       committed: [TEST_DESTINATION, EDITED_DESTINATION],
     },
     {
+      operation: 'importing',
+      runOperation: (destinations) =>
+        destinations.addDestinations(
+          [EDITED_DESTINATION, { ...TEST_DESTINATION, name: 'Spare' }],
+          () => false,
+        ),
+      commitWriteCount: 3,
+      committed: [TEST_DESTINATION, EDITED_DESTINATION, { name: 'Spare' }],
+    },
+    {
       operation: 'editing',
       runOperation: (destinations, id) => destinations.saveDestination(EDITED_DESTINATION, id),
       commitWriteCount: 2,

@@ -4,6 +4,7 @@ import type { AppContext } from '../runtime/app-context';
 import { createSerialQueue } from '../state/serial-queue';
 import { createDerivedStore, type ReadonlyStore } from '../state/store';
 import { createSecretVault } from '../storage/secret-vault';
+import { deleteDestinationRow, readDestinationRows, writeDestinationRows } from './destination-rows';
 import { type KeyLengthBytes, MAX_DESTINATION_COUNT } from './limits';
 
 export interface Destination {
@@ -36,6 +37,8 @@ export interface Destinations extends ReadonlyStore<Destination[]> {
   active: ReadonlyStore<Destination | undefined>;
   /** Adds a destination, or replaces the one with `id`. It becomes active if none is. Returns its id. */
   saveDestination(input: DestinationInput, id?: string): Promise<string>;
+  /** Adds all or none. Rejects if `isCancelled` returns true just before the commit. */
+  addDestinations(inputs: DestinationInput[], isCancelled: () => boolean): Promise<void>;
   deleteDestination(id: string): Promise<void>;
   activateDestination(id: string): Promise<unknown>;
   /** Rejects if secure storage no longer has them, so a stream never goes out unencrypted by accident. */
@@ -61,7 +64,7 @@ export function normalizeName(name: string): string {
   return name.normalize('NFKC').replace(/\s+/g, ' ').toLowerCase();
 }
 
-type DestinationRow = Omit<Destination, 'bonding'> & { bonding: number };
+type Entry = DestinationInput & { id: string };
 
 export async function loadDestinations({
   sql,
@@ -70,8 +73,8 @@ export async function loadDestinations({
   createUuid,
 }: AppContext): Promise<Destinations> {
   const vault = createSecretVault(secrets, 'destination', createUuid);
-  const rows = await sql.executeQuery<DestinationRow>('SELECT * FROM destinations ORDER BY rowid');
-  const store = createStore<Destination[]>(() => rows.map((row) => ({ ...row, bonding: row.bonding === 1 })));
+  const rows = await readDestinationRows(sql);
+  const store = createStore(() => rows);
   const runSerially = createSerialQueue();
   const findDestination = (id: string | null): Destination | undefined =>
     store.getState().find((destination) => destination.id === id);
@@ -79,40 +82,54 @@ export async function loadDestinations({
     findDestination(settings.getState().activeDestinationId),
   );
 
-  async function commitDestination(destination: Destination): Promise<void> {
-    const { id, name, url, latencyMs, bonding, keyLengthBytes, credentialsRef, createdAt, updatedAt } =
-      destination;
-    await sql.executeQuery(
-      `INSERT INTO destinations VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9) ON CONFLICT (id) DO UPDATE
-       SET name = ?2, url = ?3, latencyMs = ?4, bonding = ?5, keyLengthBytes = ?6, credentialsRef = ?7, updatedAt = ?9`,
-      [id, name, url, latencyMs, Number(bonding), keyLengthBytes, credentialsRef, createdAt, updatedAt],
+  async function commitDestinations(changed: Destination[]): Promise<void> {
+    await writeDestinationRows(sql, changed);
+    const byId = new Map(
+      [...store.getState(), ...changed].map((destination) => [destination.id, destination]),
     );
-    const list = store.getState();
-    store.setState(
-      findDestination(id)
-        ? list.map((other) => (other.id === id ? destination : other))
-        : [...list, destination],
-      true,
-    );
+    store.setState([...byId.values()], true);
   }
 
-  async function saveDestination(
-    { passphrase, streamId, ...fields }: DestinationInput,
-    id: string,
-  ): Promise<string> {
-    const previous = findDestination(id);
-    if (!previous && store.getState().length >= MAX_DESTINATION_COUNT) {
-      throw new RangeError(`The destination count is limited to ${MAX_DESTINATION_COUNT}`);
-    }
+  /** Each secret's commit step saves the remaining entries, so any failure discards every new secret. */
+  async function saveEntries(
+    [entry, ...remaining]: Entry[],
+    commit: typeof commitDestinations,
+  ): Promise<void> {
+    if (!entry) return commit([]);
+    const { passphrase, streamId, ...fields } = entry;
+    const previous = findDestination(entry.id);
     const updatedAt = new Date().toISOString();
     const createdAt = previous?.createdAt ?? updatedAt;
     await vault.replaceSecret(
       previous?.credentialsRef,
       JSON.stringify({ passphrase, streamId }),
-      (credentialsRef) => commitDestination({ ...fields, id, credentialsRef, createdAt, updatedAt }),
+      (credentialsRef) =>
+        saveEntries(remaining, (others) =>
+          commit([{ ...fields, credentialsRef, createdAt, updatedAt }, ...others]),
+        ),
     );
+  }
+
+  function assertCapacity(addedCount: number): void {
+    if (store.getState().length + addedCount > MAX_DESTINATION_COUNT) {
+      throw new RangeError(`The destination count is limited to ${MAX_DESTINATION_COUNT}`);
+    }
+  }
+
+  async function saveDestination(input: DestinationInput, id: string): Promise<string> {
+    if (!findDestination(id)) assertCapacity(1);
+    await saveEntries([{ ...input, id }], commitDestinations);
     if (!active.getState()) await settings.update({ activeDestinationId: id });
     return id;
+  }
+
+  async function addDestinations(inputs: DestinationInput[], isCancelled: () => boolean): Promise<void> {
+    assertCapacity(inputs.length);
+    const entries = inputs.map((input) => ({ ...input, id: createUuid() }));
+    await saveEntries(entries, async (added) => {
+      if (isCancelled()) throw new Error('addDestinations was cancelled before its commit');
+      await commitDestinations(added);
+    });
   }
 
   async function clearDanglingActiveId(): Promise<void> {
@@ -124,7 +141,7 @@ export async function loadDestinations({
   async function deleteDestination(id: string): Promise<void> {
     const destination = findDestination(id);
     if (!destination) return;
-    await sql.executeQuery('DELETE FROM destinations WHERE id = ?', [id]);
+    await deleteDestinationRow(sql, id);
     store.setState((list) => list.filter((other) => other.id !== id), true);
     await vault.discardSecret(destination.credentialsRef);
     await clearDanglingActiveId();
@@ -138,6 +155,7 @@ export async function loadDestinations({
     ...store,
     active,
     saveDestination: (input, id = createUuid()) => runSerially(() => saveDestination(input, id)),
+    addDestinations: (inputs, isCancelled) => runSerially(() => addDestinations(inputs, isCancelled)),
     deleteDestination: (id) => runSerially(() => deleteDestination(id)),
     activateDestination: (id) => settings.update({ activeDestinationId: id }),
     readCredentials: async ({ credentialsRef }) => {

@@ -54,6 +54,11 @@ export function ImportDialog({ parsed, onImported, onClose }: ImportDialogProps)
 
   const footer = (
     <>
+      {included[0] && (
+        <AppText variant="caption" tone="textMuted">
+          Your next stream will go to {included[0].host}.
+        </AppText>
+      )}
       {refusal && <Notice tone="danger" text={REFUSAL_MESSAGES[refusal]} />}
       <ButtonRow>
         <Button label="Cancel" disabled={isSaving} onPress={onClose} />
@@ -86,11 +91,6 @@ export function ImportDialog({ parsed, onImported, onClose }: ImportDialogProps)
       {describeSkippedEntries(parsed.skippedEntries).map((text) => (
         <Notice key={text} tone="warning" text={text} />
       ))}
-      {included[0] && (
-        <AppText variant="caption" tone="textMuted">
-          Your next stream will go to {included[0].host}.
-        </AppText>
-      )}
     </Dialog>
   );
 }

@@ -40,12 +40,22 @@ test('a long name is cut to the limit between characters', async () => {
   expect(listNames(runtime)).toEqual([`a${'🎥'.repeat(27)}`]);
 });
 
-test('a retry after a failed save adds only what is missing', async () => {
+test('a failure midway saves no destination and leaves no secret', async () => {
   const { runtime, storage } = await launchTestApp();
   const addresses = ['A', 'B'].map(createAddress);
   const { setSecret } = storage.secrets;
   vi.spyOn(storage.secrets, 'setSecret').mockImplementationOnce(setSecret).mockRejectedValueOnce(new Error());
+
   expect(await importAddresses(runtime, addresses)).toBe('saveFailed');
+
+  expect(listNames(runtime)).toEqual([]);
+  expect(storage.secrets.entries.size).toBe(0);
+});
+
+test('importing the same addresses twice adds them once', async () => {
+  const { runtime } = await launchTestApp();
+  const addresses = ['A', 'B'].map(createAddress);
+  await importAddresses(runtime, addresses);
 
   expect(await importAddresses(runtime, addresses)).toBeUndefined();
 
@@ -59,7 +69,7 @@ test('nothing is imported while live', async () => {
   expect(listNames(runtime)).toEqual(['Relay']);
 });
 
-test('a stream that starts during an import ends it, and the active destination stays', async () => {
+test('a stream that starts during an import cancels it, and the active destination stays', async () => {
   const { runtime, storage, goLive } = await launchTestApp();
   await runtime.destinations.saveDestination(TEST_DESTINATION);
   const { setSecret } = storage.secrets;
@@ -69,7 +79,7 @@ test('a stream that starts during an import ends it, and the active destination 
 
   expect(await importAddresses(runtime, ['A', 'B'].map(createAddress))).toBe('streaming');
 
-  expect(listNames(runtime)).toEqual(['Relay', 'A']);
+  expect(listNames(runtime)).toEqual(['Relay']);
   expect(runtime.destinations.active.getState().name).toBe('Relay');
 });
 
@@ -79,4 +89,11 @@ test('an import that would pass the limit saves nothing', async () => {
   const addresses = Array.from({ length: MAX_DESTINATION_COUNT }, () => createAddress('A'));
   expect(await importAddresses(runtime, addresses)).toBe('limitReached');
   expect(listNames(runtime)).toEqual(['Relay']);
+});
+
+test('an import at the limit survives a restart', async () => {
+  const { runtime, storage } = await launchTestApp();
+  const names = Array.from({ length: MAX_DESTINATION_COUNT }, (_, index) => `Relay ${index}`);
+  await importAddresses(runtime, names.map(createAddress));
+  expect(listNames((await launchTestApp({ storage })).runtime)).toEqual(names);
 });

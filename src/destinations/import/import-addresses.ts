@@ -42,38 +42,47 @@ async function hasSameServer(
   );
 }
 
-/** Never overwrites. An identical earlier import is reused, so a retry adds no duplicate. Returns the id. */
-async function addDestination(
-  destinations: Destinations,
-  input: DestinationInput,
-  earlier: Destination[],
-): Promise<string> {
-  const savedByName = new Map(destinations.getState().map((saved) => [normalizeName(saved.name), saved]));
-  for (let number = 1; ; number++) {
-    const name = number === 1 ? input.name : `${input.name} ${number}`;
-    const saved = savedByName.get(normalizeName(name));
-    if (!saved) return destinations.saveDestination({ ...input, name });
-    if (earlier.includes(saved) && (await hasSameServer(destinations, saved, input))) return saved.id;
-  }
+interface PlannedDestination {
+  input: DestinationInput;
+  /** An identical destination exists, as after scanning a code twice. */
+  isSaved: boolean;
 }
 
-/** Saves each address as a destination, and activates the first. */
+/** Gives each address a name that overwrites nothing. */
+async function planImport(destinations: Destinations, addresses: Address[]): Promise<PlannedDestination[]> {
+  const savedByName = new Map(destinations.getState().map((saved) => [normalizeName(saved.name), saved]));
+  const plannedByName = new Map<string, PlannedDestination>();
+  for (const input of addresses.map(createInput)) {
+    for (let number = 1; ; number++) {
+      const name = number === 1 ? input.name : `${input.name} ${number}`;
+      const key = normalizeName(name);
+      const saved = savedByName.get(key);
+      if (plannedByName.has(key) || (saved && !(await hasSameServer(destinations, saved, input)))) continue;
+      plannedByName.set(key, {
+        input: { ...input, name: saved?.name ?? name },
+        isSaved: saved !== undefined,
+      });
+      break;
+    }
+  }
+  return [...plannedByName.values()];
+}
+
+/** Saves every address as a destination, or none, and activates the first. */
 export async function importAddresses(
   { destinations, session }: { destinations: Destinations; session: Session },
   addresses: Address[],
 ): Promise<ImportRefusal | undefined> {
-  const isStreaming = (): boolean => session.status.getState().isActive;
-  const earlier = destinations.getState();
-  if (earlier.length + addresses.length > MAX_DESTINATION_COUNT) return 'limitReached';
+  const planned = await planImport(destinations, addresses);
+  const inputs = planned.filter(({ isSaved }) => !isSaved).map(({ input }) => input);
+  if (destinations.getState().length + inputs.length > MAX_DESTINATION_COUNT) return 'limitReached';
 
-  let firstId: string | undefined;
-  for (const address of addresses) {
-    // A remote operator can start the stream between two saves.
-    if (isStreaming()) return 'streaming';
-    const [, id] = await attemptAsync(() => addDestination(destinations, createInput(address), earlier));
-    if (!id) return 'saveFailed';
-    firstId ??= id;
-  }
-  if (firstId && !isStreaming()) await destinations.activateDestination(firstId);
+  // Checked at the commit, because a remote operator can start the stream while the keys are written.
+  const isStreaming = (): boolean => session.status.getState().isActive;
+  const [error] = await attemptAsync(() => destinations.addDestinations(inputs, isStreaming));
+  if (error) return isStreaming() ? 'streaming' : 'saveFailed';
+
+  const first = destinations.getState().find(({ name }) => name === planned[0]?.input.name);
+  if (first) await destinations.activateDestination(first.id);
   return undefined;
 }
