@@ -11,7 +11,6 @@ export const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
 const UNATTENDED_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
-  EXPO_NO_TYPESCRIPT_SETUP: '1',
   // Headless mode would skip the check for web dependencies, with a warning.
   EXPO_NO_WEB_SETUP: '0',
   EXPO_UNSTABLE_HEADLESS: '1',
