@@ -11,7 +11,7 @@ const REQUIRED_PROGRAMS = {
   'c++': 'g++',
 };
 const SANITIZER_FLAGS: Record<string, string> = {
-  address: '-O1 -g1 -fsanitize=address,undefined -fno-sanitize-recover=all -D_GLIBCXX_ASSERTIONS',
+  address: '-Og -g1 -fsanitize=address,undefined -fno-sanitize-recover=all -D_GLIBCXX_ASSERTIONS',
   thread: '-O1 -g1 -fsanitize=thread -Wno-tsan',
   none: '-O2',
 };
