@@ -37,6 +37,7 @@ export interface SrtlaReceiver {
 interface Group {
   upstream: UdpConnection;
   createdAtMs: number;
+  creatorEndpoint: string;
   /** The link that last delivered an SRT packet. */
   latestLink?: Link;
 }
@@ -44,7 +45,7 @@ interface Group {
 interface Link {
   endpoint: Endpoint;
   group: Group;
-  lastHeardAtMs: number;
+  lastReceivedAtMs: number;
   unacknowledgedSequenceNumbers: Buffer[];
 }
 
@@ -66,23 +67,28 @@ export async function startSrtlaReceiver(options: SrtlaReceiverOptions): Promise
     const type = getPacketType(packet);
     const body = packet.subarray(2);
     const link = linksByEndpoint.get(formatEndpoint(source));
-    if (link) link.lastHeardAtMs = performance.now();
+    if (link) link.lastReceivedAtMs = performance.now();
 
     if (type === PACKET_TYPES.reg1 && body.length === GROUP_ID_BYTES)
-      sendReply(createGroup(body, link), source);
+      sendReply(createGroup(body, source), source);
     else if (type === PACKET_TYPES.reg2) sendReply(joinGroup(body, source, link), source);
     else if (link && type === PACKET_TYPES.keepalive) sendReply(packet, source);
     else if (link && packet.length >= SRT_HEADER_BYTES) forwardToListener(packet, link);
   }
 
-  function createGroup(proposedId: Buffer, existingLink: Link | undefined): Buffer {
-    if (existingLink || groupsById.size >= maxGroupCount) return buildPacket(PACKET_TYPES.regError);
+  function createGroup(proposedId: Buffer, source: Endpoint): Buffer {
+    const creatorEndpoint = formatEndpoint(source);
+    const hasGroup =
+      linksByEndpoint.has(creatorEndpoint) ||
+      [...groupsById.values()].some((group) => group.creatorEndpoint === creatorEndpoint);
+    if (hasGroup || groupsById.size >= maxGroupCount) return buildPacket(PACKET_TYPES.regError);
     const id = Buffer.concat([proposedId.subarray(0, GROUP_ID_BYTES / 2), randomBytes(GROUP_ID_BYTES / 2)]);
     const group: Group = {
       upstream: connectUdp({ host: LOOPBACK_ADDRESS, port: srtPort }, (packet) =>
         forwardToSender(packet, group),
       ),
       createdAtMs: performance.now(),
+      creatorEndpoint,
     };
     groupsById.set(id.toString('hex'), group);
     return buildPacket(PACKET_TYPES.reg2, id);
@@ -97,7 +103,7 @@ export async function startSrtlaReceiver(options: SrtlaReceiverOptions): Promise
     linksByEndpoint.set(formatEndpoint(endpoint), {
       endpoint,
       group,
-      lastHeardAtMs: performance.now(),
+      lastReceivedAtMs: performance.now(),
       unacknowledgedSequenceNumbers: [],
     });
     return buildPacket(PACKET_TYPES.reg3);
@@ -134,7 +140,7 @@ export async function startSrtlaReceiver(options: SrtlaReceiverOptions): Promise
   function removeExpiredEntries(): void {
     const cutoffMs = performance.now() - linkTimeoutMs;
     for (const [endpoint, link] of linksByEndpoint) {
-      if (link.lastHeardAtMs < cutoffMs) linksByEndpoint.delete(endpoint);
+      if (link.lastReceivedAtMs < cutoffMs) linksByEndpoint.delete(endpoint);
     }
     for (const [id, group] of groupsById) {
       if (group.createdAtMs >= cutoffMs || getLinks(group).length > 0) continue;

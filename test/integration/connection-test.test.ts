@@ -48,6 +48,16 @@ describe.concurrent('the connection test', () => {
     expect(getSteps(core, 'cellular')[2].rttMs).toBeGreaterThanOrEqual(100);
   });
 
+  test('passes when the reply to a registration is lost', async ({ core, servers }) => {
+    const receiver = await servers.startReceiver((await servers.startListener()).port);
+    const capture = await servers.startCapture(receiver.port);
+    capture.dropReplies(1);
+    await runConnectionTest(core, { port: capture.port, bonding: true });
+
+    expect(formatSteps(core, 'wifi')).toContain('handshake passed');
+    expect(formatSteps(core, 'cellular')).toEqual(formatSteps(core, 'wifi'));
+  });
+
   test('checks only the default route when bonding is off', async ({ core, servers }) => {
     await runConnectionTest(core, { port: (await servers.startListener()).port });
 

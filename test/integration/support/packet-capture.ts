@@ -13,7 +13,7 @@ const MARKER = Buffer.from('marker');
 export async function startPacketCapture(upstreamPort?: number) {
   const packets: Buffer[] = [];
   const connections = new Map<string, UdpConnection>();
-  let forwardsReplies = true;
+  let remainingDropCount = 0;
 
   const server = await startUdpServer(0, (packet, source) => {
     packets.push(packet);
@@ -21,7 +21,8 @@ export async function startPacketCapture(upstreamPort?: number) {
     const connection =
       connections.get(formatEndpoint(source)) ??
       connectUdp({ host: LOOPBACK_ADDRESS, port: upstreamPort }, (reply) => {
-        if (forwardsReplies) server.send(reply, source);
+        if (remainingDropCount > 0) remainingDropCount--;
+        else server.send(reply, source);
       });
     connections.set(formatEndpoint(source), connection);
     connection.send(packet);
@@ -38,8 +39,8 @@ export async function startPacketCapture(upstreamPort?: number) {
         return packets.splice(0, markerIndex + 1).slice(0, -1);
       });
     },
-    dropReplies: () => {
-      forwardsReplies = false;
+    dropReplies: (count = Number.POSITIVE_INFINITY) => {
+      remainingDropCount = count;
     },
     close: () => {
       for (const connection of connections.values()) connection.close();
