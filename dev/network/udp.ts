@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { createSocket, type Socket } from 'node:dgram';
 import { once } from 'node:events';
 import { isIPv6 } from 'node:net';
@@ -5,6 +6,10 @@ import { isIPv6 } from 'node:net';
 export const LOOPBACK_ADDRESS = '127.0.0.1';
 /** Holds over a second of video, so that a stalled event loop delays datagrams instead of losing them. */
 const RECEIVE_BUFFER_BYTES = 4 * 1024 * 1024;
+/** Below the ephemeral ports of Linux and macOS. */
+const FREE_PORT_RANGE = { firstPort: 20_000, portCount: 12_000 };
+
+let nextPortIndex = randomInt(FREE_PORT_RANGE.portCount);
 
 export interface Endpoint {
   host: string;
@@ -59,10 +64,19 @@ export function connectUdp(remote: Endpoint, onDatagram: (datagram: Buffer) => v
   };
 }
 
+/** For a child process to bind. The system could give an ephemeral port to another socket in the meantime. */
 export async function findFreeUdpPort(): Promise<number> {
-  const server = await startUdpServer(0, () => {});
-  await server.close();
-  return server.port;
+  const port = FREE_PORT_RANGE.firstPort + (nextPortIndex++ % FREE_PORT_RANGE.portCount);
+  const socket = createSocket('udp4');
+  try {
+    await once(socket.bind(port, LOOPBACK_ADDRESS), 'listening');
+    return port;
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    return findFreeUdpPort();
+  } finally {
+    await once(socket.close(), 'close');
+  }
 }
 
 export function formatEndpoint({ host, port }: Endpoint): string {

@@ -35,6 +35,7 @@ export function startTestCore() {
   return {
     ...core,
     send,
+    events,
     getEvents,
     /** Resolves with the event of this type at `index`, also if it has already arrived. */
     waitForEvent: <Type extends CoreEvent['type']>(type: Type, index = 0) =>
