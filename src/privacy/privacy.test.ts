@@ -66,3 +66,16 @@ test('after ten minutes offline, the card is up before the stream returns', asyn
   core.emitEvent({ type: 'stats', links: [], bitrateKbps: 0 });
   expect(getOutput()).toEqual(PRIVATE_OUTPUT);
 });
+
+test.each([
+  { type: 'disconnected', cause: 'allLinksDown', isRetrying: true },
+  { type: 'stats', links: [], bitrateKbps: 0 },
+])(
+  'an app that was suspended while live for ten minutes raises the card on its first $type event',
+  async (event) => {
+    const { core, getOutput } = await launchLiveApp();
+    vi.setSystemTime(Date.now() + 600_000);
+    core.emitEvent(event);
+    expect(getOutput()).toEqual(PRIVATE_OUTPUT);
+  },
+);

@@ -1,8 +1,8 @@
 import type { DisconnectCause } from 'stream-engine';
 import { assign, enqueueActions, setup } from 'xstate';
 
-export const RECONNECT_TIMEOUT_MS = 30_000;
-export const LONG_OUTAGE_MS = 10 * 60_000;
+const RECONNECT_TIMEOUT_MS = 30_000;
+const LONG_OUTAGE_MS = 10 * 60_000;
 
 export type SessionState = 'idle' | 'connecting' | 'live' | 'reconnecting' | 'error';
 export type FailureCause = DisconnectCause | 'encoderFailed';
@@ -10,6 +10,8 @@ export type FailureCause = DisconnectCause | 'encoderFailed';
 interface SessionContext {
   startedAtMs: number | undefined;
   offlineSinceMs: number;
+  /** Earlier than `offlineSinceMs` if the system suspended the app, which learns of the outage only on resuming. */
+  lastLiveAtMs: number;
   cause: FailureCause | undefined;
 }
 
@@ -20,7 +22,12 @@ type SessionEvent = { nowMs: number } & (
   | { type: 'failed'; cause: FailureCause }
 );
 
-const INITIAL_CONTEXT: SessionContext = { startedAtMs: undefined, offlineSinceMs: 0, cause: undefined };
+const INITIAL_CONTEXT: SessionContext = {
+  startedAtMs: undefined,
+  offlineSinceMs: 0,
+  lastLiveAtMs: 0,
+  cause: undefined,
+};
 
 const OFFLINE_TRANSITIONS = {
   connected: { target: 'live', actions: 'reportLongOutage' },
@@ -39,10 +46,11 @@ export const sessionMachine = setup({
     resetContext: assign(INITIAL_CONTEXT),
     recordStartTime: assign({ startedAtMs: ({ event }) => event.nowMs }),
     recordOutageTime: assign({ offlineSinceMs: ({ event }) => event.nowMs }),
+    recordLiveTime: assign({ lastLiveAtMs: ({ event }) => event.nowMs }),
     recordCause: assign({ cause: ({ event }) => ('cause' in event ? event.cause : undefined) }),
-    // Runs on every offline tick, so the privacy card is up before the first frame goes out again.
+    // Runs on every tick, so the privacy card is up before the first frame goes out again.
     reportLongOutage: enqueueActions(({ context, event, enqueue }) => {
-      if (event.nowMs - context.offlineSinceMs >= LONG_OUTAGE_MS) enqueue.emit({ type: 'longOutage' });
+      if (event.nowMs - context.lastLiveAtMs >= LONG_OUTAGE_MS) enqueue.emit({ type: 'longOutage' });
     }),
   },
 }).createMachine({
@@ -64,8 +72,12 @@ export const sessionMachine = setup({
       },
     },
     live: {
-      entry: 'recordCause',
-      on: { disconnected: 'reconnecting', failed: 'failed' },
+      entry: ['recordLiveTime', 'recordCause'],
+      on: {
+        tick: { actions: ['reportLongOutage', 'recordLiveTime'] },
+        disconnected: { target: 'reconnecting', actions: 'reportLongOutage' },
+        failed: 'failed',
+      },
     },
     reconnecting: {
       entry: ['recordOutageTime', 'recordCause'],

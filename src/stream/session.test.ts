@@ -90,6 +90,12 @@ test('longOutage is emitted by the first tick after a suspension', () => {
   expect(onLongOutage).toHaveBeenCalled();
 });
 
+test('a short outage late in a stream is no longOutage', () => {
+  const { runSteps, onLongOutage } = createFixture();
+  runSteps('start', 'connect', 500, 500, 'drop', 500, 'connect', 500);
+  expect(onLongOutage).not.toHaveBeenCalled();
+});
+
 test('an encoder that cannot start ends the session with its cause', async () => {
   const { encoders, runSteps } = createFixture();
   encoders.start.mockRejectedValueOnce(new Error('unsupported size'));

@@ -31,7 +31,7 @@ export type SessionConfig = Pick<StreamConfig, 'server' | 'videoCodec' | 'audio'
 
 interface SessionEvents {
   bitrateChanged: (decision: BitrateDecision, previousKbps: number) => void;
-  /** Repeats from ten minutes offline until the stream returns. */
+  /** Repeats from ten minutes offline or suspended until the stream returns. */
   longOutage: () => void;
 }
 
