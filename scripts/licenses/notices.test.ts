@@ -15,3 +15,10 @@ test("libsrt's notice says where its source is", () => {
 test("the font's notice includes the font licence", () => {
   expect(getText('@expo-google-fonts/space-grotesk')).toContain('SIL Open Font License');
 });
+
+test.each(['lucide', '@fontsource/space-grotesk'])(
+  '%s, which the panel page embeds, has a notice',
+  (name) => {
+    expect(getText(name)).toContain('Copyright');
+  },
+);

@@ -11,6 +11,9 @@ const BUILD_TOOLS = [
   /^(expo-modules-autolinking|hermes-compiler|yargs)$/,
 ];
 
+/** Development dependencies that `generate-pages.ts` embeds in the panel page. */
+const EMBEDDED_PACKAGES = ['lucide', '@fontsource/space-grotesk'];
+
 interface Manifest {
   name: string;
   private?: boolean;
@@ -52,7 +55,10 @@ function readPackage(directory: string): NpmPackage {
 
 /** Lists the project's runtime dependencies, direct and transitive. */
 export function listNpmPackages(projectDirectory: string): NpmPackage[] {
-  const directories = new Set([projectDirectory]);
+  const directories = new Set([
+    projectDirectory,
+    ...EMBEDDED_PACKAGES.map((name) => findPackageDirectory(name, projectDirectory)),
+  ]);
   // Iterating a Set also visits the entries that are added meanwhile.
   for (const directory of directories) {
     for (const name of Object.keys(readManifest(directory).dependencies ?? {})) {
