@@ -3,15 +3,14 @@ import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { Runtime } from './runtime/runtime';
 import { startRuntime } from './runtime/start-runtime';
 import { RuntimeContext } from './runtime/use-runtime';
 import type { Services } from './services';
-import { EmptyState } from './ui/EmptyState';
+import { ErrorScreen } from './ui/ErrorScreen';
 import { colors } from './ui/theme';
 
 const routes = require.context('./app');
@@ -46,13 +45,10 @@ export function App({ services, onReady }: AppProps): ReactElement {
   return (
     <GestureHandlerRootView style={styles.root}>
       {startError && (
-        <View style={styles.error}>
-          <EmptyState
-            icon={TriangleAlert}
-            title="Your saved data could not be opened"
-            message={`Nothing was changed. Free some storage or update the app, then restart it. (${startError.message})`}
-          />
-        </View>
+        <ErrorScreen
+          title="Your saved data could not be opened"
+          message={`Nothing was changed. Free some storage or update the app, then restart it. (${startError.message})`}
+        />
       )}
       {runtime && (areFontsLoaded || fontError) && (
         <RuntimeContext value={runtime}>
@@ -65,5 +61,4 @@ export function App({ services, onReady }: AppProps): ReactElement {
 
 const styles = StyleSheet.create({
   root: { flex: 1, backgroundColor: colors.background },
-  error: { flex: 1, justifyContent: 'center' },
 });

@@ -7,7 +7,7 @@ const LOW_BATTERY_PCT = 15;
 const WARNING_INTERVAL_MS = 5 * 60_000;
 
 /** Distinct counts, so that each can be recognised in a pocket. */
-export const PULSE_COUNTS = { streamReturned: 1, deviceWarning: 2, streamDropped: 3 } as const;
+const PULSE_COUNTS = { streamReturned: 1, deviceWarning: 2, streamDropped: 3 } as const;
 
 export function isBatteryLow({ levelPct, isCharging }: BatteryStatus): boolean {
   return levelPct !== undefined && levelPct <= LOW_BATTERY_PCT && !isCharging;

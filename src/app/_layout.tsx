@@ -1,7 +1,9 @@
-import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import { DarkTheme, type ErrorBoundaryProps, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { Button } from '../ui/Button';
+import { ErrorScreen } from '../ui/ErrorScreen';
 
 export const unstable_settings = { anchor: 'index' };
 
@@ -16,5 +18,14 @@ export default function RootLayout(): ReactElement {
         <Stack screenOptions={SCREEN_OPTIONS} />
       </KeyboardProvider>
     </ThemeProvider>
+  );
+}
+
+/** An uncaught render error would end the process, and the stream with it. */
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+  return (
+    <ErrorScreen title="This screen stopped working" message="If you were live, you still are.">
+      <Button label="Try again" variant="primary" onPress={retry} />
+    </ErrorScreen>
   );
 }

@@ -11,16 +11,21 @@ import { Row } from '../ui/Row';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
 import { UnsavedChangesGuard } from '../ui/UnsavedChangesGuard';
-import { type SourceInput, sourceFormSchema } from './source-content';
+import { getDefaultName, type SourceInput, sourceFormSchema } from './source-content';
 
 export function SourceEditScreen(): ReactElement {
   const { browserSources } = useRuntime();
   const { id } = useLocalSearchParams<{ id?: string }>();
   const source = browserSources.getState().find((candidate) => candidate.id === id);
   const [isContentShown, setContentShown] = useState(!source?.content);
+  // A default name is left empty, so that it follows a changed address.
+  const hasDefaultName = source?.content && source.name === getDefaultName(source.content);
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(sourceFormSchema),
-    defaultValues: { name: source?.name ?? '', content: source?.content?.url ?? source?.content?.html ?? '' },
+    defaultValues: {
+      name: hasDefaultName ? '' : (source?.name ?? ''),
+      content: source?.content?.url ?? source?.content?.html ?? '',
+    },
   });
 
   async function saveSource(input: SourceInput): Promise<void> {

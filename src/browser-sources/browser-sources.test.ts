@@ -106,3 +106,20 @@ test('a web view’s error page never reaches the scene', async () => {
   app.deviceState.listener.onWebLayerStatus(id, 'loaded');
   expect(app.getLayerIds()).not.toContain(id);
 });
+
+test('one failed probe reloads neither of two sources that share a URL', async () => {
+  const fetch = vi.fn(async () => new Response());
+  const app = await launchTestApp({ network: { fetch } });
+  const ids = [await addSource(app), await addSource(app)];
+  fetch.mockRejectedValue(new TypeError('Network request failed'));
+  await vi.advanceTimersByTimeAsync(32_000);
+  expect(ids.map((id) => countOpens(app, id))).toEqual([1, 1]);
+});
+
+test('a damaged secret leaves its source without content, and the app launches', async () => {
+  const app = await launchTestApp();
+  await addSource(app);
+  app.storage.secrets.entries.set(app.runtime.browserSources.getState()[0].contentRef, '{"url":');
+  const { runtime } = await launchTestApp({ storage: app.storage });
+  expect(runtime.browserSources.getState()).toMatchObject([{ content: undefined }]);
+});

@@ -1,10 +1,11 @@
 import { attemptAsync, clamp } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
+import { parseJson } from '../parsing/parse-json';
 import type { AppContext } from '../runtime/app-context';
 import { createSerialQueue } from '../state/serial-queue';
 import type { ReadonlyStore } from '../state/store';
 import { createSecretVault } from '../storage/secret-vault';
-import { getUrlHost, type SourceContent, type SourceInput } from './source-content';
+import { getDefaultName, type SourceContent, type SourceInput, sourceContentSchema } from './source-content';
 
 export const MAX_SOURCE_COUNT = 20;
 
@@ -44,7 +45,7 @@ export async function loadBrowserSources({ sql, secrets, createUuid }: AppContex
     const loaded = findSource(id);
     if (loaded?.content && loaded.contentRef === contentRef) return loaded.content;
     const [, json] = await attemptAsync(() => vault.readSecret(contentRef));
-    return json ? JSON.parse(json) : undefined;
+    return sourceContentSchema.safeParse(parseJson(json ?? '')).data;
   }
 
   async function reloadRows(): Promise<void> {
@@ -72,7 +73,7 @@ export async function loadBrowserSources({ sql, secrets, createUuid }: AppContex
         `INSERT INTO browserSources
          VALUES (?1, ?2, ?3, 1, 1, (SELECT coalesce(max(sortOrder), 0) + 1 FROM browserSources))
          ON CONFLICT (id) DO UPDATE SET name = ?2, contentRef = ?3`,
-        [id, name || (content.url ? getUrlHost(content.url) : 'Custom HTML'), reference],
+        [id, name || getDefaultName(content), reference],
       ),
     );
   }

@@ -13,19 +13,18 @@ const PROBE_FAILURE_LIMIT = 2;
  * which holds no token, finds that out, and the layer then reloads until the server is back.
  */
 export function startServerProbes({ network }: AppContext, webLayers: WebLayers): void {
-  /** A URL is counted from its first answer: iOS lets a web view load http:// hosts that fetch cannot reach. */
+  /** A page is counted from its first answer: iOS lets a web view load http:// hosts that fetch cannot reach. */
   const failureCounts = new Map<string, number>();
 
   async function probeServer(id: string, url: string): Promise<void> {
-    const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), PROBE_TIMEOUT_MS);
+    const origin = getUrlOrigin(url);
     const [error] = await attemptAsync(() =>
-      network.fetch(getUrlOrigin(url), { method: 'HEAD', signal: controller.signal }),
+      network.fetch(origin, { method: 'HEAD', signal: AbortSignal.timeout(PROBE_TIMEOUT_MS) }),
     );
-    clearTimeout(timer);
-    if (error && !failureCounts.has(url)) return;
-    const failureCount = error ? (failureCounts.get(url) ?? 0) + 1 : 0;
-    failureCounts.set(url, failureCount % PROBE_FAILURE_LIMIT);
+    const key = `${id} ${origin}`;
+    if (error && !failureCounts.has(key)) return;
+    const failureCount = error ? (failureCounts.get(key) ?? 0) + 1 : 0;
+    failureCounts.set(key, failureCount % PROBE_FAILURE_LIMIT);
     if (failureCount === PROBE_FAILURE_LIMIT) webLayers.reportFailure(id);
   }
 

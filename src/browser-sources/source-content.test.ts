@@ -11,6 +11,7 @@ test.each([
   ['example.com/alerts', 'https://example.com/alerts'],
   ['example.com:8443/alerts', 'https://example.com:8443/alerts'],
   ['192.168.1.20:8080/overlay', 'http://192.168.1.20:8080/overlay'],
+  ['gaming-pc:8080/overlay', 'http://gaming-pc:8080/overlay'],
   ['http://[::1]:8080', 'http://[::1]:8080'],
 ])('%j is the URL %s', (text, url) => {
   expect(parseSourceContent(text)).toEqual({ url });

@@ -6,6 +6,8 @@ export const MAX_NAME_LENGTH = 60;
 
 export type SourceContent = { url: string; html?: undefined } | { html: string; url?: undefined };
 
+export const sourceContentSchema = z.union([z.object({ url: z.string() }), z.object({ html: z.string() })]);
+
 const HTML_TAG = /<(!doctype|!--|[a-z][a-z0-9-]*[\s/>])/i;
 /** What chat apps and mail put around a link, and the invisible characters that come with a copy. */
 const LINK_WRAPPING = /^[\s"'“‘<\u200b-\u200f]+|[\s"'”’>\u200b-\u200f]+$/g;
@@ -14,7 +16,7 @@ const SCHEME = /^([a-z][a-z0-9+.-]*):(?!\d+([/?#]|$))/i;
 const WEB_URL =
   /^https?:\/\/(?:[^\s/?#@\\]*@)?((?:\[[0-9a-f:.]+\]|[^\s/?#:@\\[\]]+)(?::\d{1,5})?)(?:[/?#].*)?$/i;
 /** Servers on the local network rarely have certificates. */
-const LOCAL_HOST = /^(localhost|[^/?#:]+\.local|\d+\.\d+\.\d+\.\d+)([:/?#]|$)/i;
+const LOCAL_HOST = /^(localhost|[a-z0-9-]+:\d+|[^/?#:]+\.local|\d+\.\d+\.\d+\.\d+)([:/?#]|$)/i;
 const DOTTED_HOST = /^[^\s/?#]+\.[^\s/?#]/;
 
 /** The host and port. They identify a source without the token in its path, query or login. */
@@ -24,6 +26,10 @@ export function getUrlHost(url: string): string {
 
 export function getUrlOrigin(url: string): string {
   return `${url.slice(0, url.indexOf(':'))}://${getUrlHost(url)}/`;
+}
+
+export function getDefaultName({ url }: SourceContent): string {
+  return url ? getUrlHost(url) : 'Custom HTML';
 }
 
 function parseUrl(text: string): SourceContent | { error: string } {
@@ -61,5 +67,4 @@ export const sourceFormSchema = z.object({
   }),
 });
 
-export type SourceForm = z.input<typeof sourceFormSchema>;
 export type SourceInput = z.output<typeof sourceFormSchema>;

@@ -6,7 +6,8 @@ import { useRuntime } from '../runtime/use-runtime';
 import { SettingSwitch } from '../settings/SettingFields';
 import { AppText } from '../ui/AppText';
 import { ChoiceField } from '../ui/ChoiceField';
-import { LinkRow, Row } from '../ui/Row';
+import { Field } from '../ui/Field';
+import { LinkRow } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { resolveStabilization } from './camera-plan';
 import type { CameraInfo } from './camera-service';
@@ -48,9 +49,9 @@ function StabilizationField({ camera, label }: { camera: CameraInfo; label: stri
   const config = useStore(cameraManager.config);
   if (camera.supportedModes.every((mode) => mode === 'off')) {
     return (
-      <Row label={label}>
+      <Field label={label}>
         <AppText tone="textMuted">Not supported</AppText>
-      </Row>
+      </Field>
     );
   }
   return (

@@ -1,13 +1,13 @@
-import { isEqual, mapValues, sumBy } from 'es-toolkit';
+import { isEqual, mapValues, sumBy, uniq } from 'es-toolkit';
 import type { LinkStat, LinkType } from 'stream-engine';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { AppContext } from '../runtime/app-context';
 import { createRangeSchema } from '../settings/settings';
-import { type ReadonlyStore, watchDerived } from '../state/store';
+import { createDerivedStore, type ReadonlyStore, watchDerived } from '../state/store';
 import { type DocumentDefinition, loadDocument, type StoredDocument } from '../storage/stored-document';
+import { LINK_LABELS, LINK_TYPES } from '../stream/messages';
 
-export const LINK_TYPES = ['wifi', 'cellular', 'ethernet'] as const satisfies LinkType[];
 /** Carriers count decimal gigabytes. */
 export const BYTES_PER_GB = 1e9;
 /** A crash loses at most this much of the count. */
@@ -26,7 +26,7 @@ const linkPlanSchema = z.object({
 });
 export type LinkPlan = z.infer<typeof linkPlanSchema>;
 
-export const LINK_PLAN_DOCUMENT: DocumentDefinition<LinkPlan> = {
+const LINK_PLAN_DOCUMENT: DocumentDefinition<LinkPlan> = {
   name: 'linkPlan',
   schema: linkPlanSchema,
   defaults: {
@@ -56,6 +56,7 @@ export interface DataUsage extends MonthUsage {
 export interface DataBudget {
   plan: StoredDocument<LinkPlan>;
   usage: ReadonlyStore<DataUsage>;
+  warnings: ReadonlyStore<string[]>;
 }
 
 /** Resets the count when the local calendar month has changed. */
@@ -89,6 +90,18 @@ export async function loadDataBudget(context: AppContext): Promise<DataBudget> {
     if (!isEqual(current, storedUsage.getState())) void storedUsage.update(current);
   }
 
+  function listWarnings(): string[] {
+    const { modes, allowancesGb } = plan.getState();
+    const availableTypes = uniq(environment.getState().networks.map(({ type }) => type));
+    const enabledTypes = availableTypes.filter((type) => modes[type] !== 'off');
+    if (availableTypes.length > 0 && enabledTypes.length === 0) {
+      return ['Every available link is off. Turn one on under Settings > Links and data.'];
+    }
+    return enabledTypes
+      .filter((type) => usage.getState().monthBytes[type] >= (allowancesGb[type] ?? Infinity) * BYTES_PER_GB)
+      .map((type) => `${LINK_LABELS[type]} has used up its monthly allowance.`);
+  }
+
   watchDerived(
     [plan],
     () => plan.getState().modes,
@@ -110,5 +123,5 @@ export async function loadDataBudget(context: AppContext): Promise<DataBudget> {
     if (!isActive && previous.isActive) saveUsage();
   });
 
-  return { plan, usage };
+  return { plan, usage, warnings: createDerivedStore([plan, usage, environment], listWarnings) };
 }

@@ -39,6 +39,7 @@ export function startTimelineRecorder(dependencies: Dependencies): void {
   recordSessionChanges(dependencies);
   recordLinkChanges(dependencies);
   recordInterruptions(dependencies);
+  recordEncoderFailures(dependencies);
   recordDroppedFrames(dependencies);
   recordBitrateCuts(dependencies);
 }
@@ -80,12 +81,20 @@ function recordInterruptions({ session, timeline, captureStatus, cameraCapture }
   );
 }
 
+function recordEncoderFailures({ encoders, timeline }: Dependencies): void {
+  encoders.isRestarting.subscribe((isRestarting) => {
+    if (isRestarting) timeline.addEntry('danger', 'The encoder failed and was restarted');
+  });
+}
+
 function recordDroppedFrames({ core, session, timeline }: Dependencies): void {
   let incident: { entry: TimelineEntry; frameCount: number; endMs: number } | undefined;
   session.status.subscribe(() => {
     incident = undefined;
   });
   core.on('framesDropped', (event) => {
+    // An outage has its own entry, and drops every frame.
+    if (session.status.getState().state !== 'live') return;
     const ongoing = incident && Date.now() < incident.endMs ? incident : undefined;
     const frameCount = (ongoing?.frameCount ?? 0) + event.frameCount;
     const text = `${frameCount} video ${frameCount === 1 ? 'frame' : 'frames'} dropped: the links were too slow`;

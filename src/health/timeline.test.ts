@@ -33,6 +33,14 @@ test('frames dropped close together share one entry', async () => {
   expect(getLines(runtime).slice(1)).toEqual(['0:00:00  15 video frames dropped: the links were too slow']);
 });
 
+test('frames dropped during an outage are not blamed on slow links', async () => {
+  const { runtime, core, goLive } = await launchTestApp();
+  await goLive();
+  core.emitEvent({ type: 'disconnected', cause: 'allLinksDown', isRetrying: true });
+  core.emitEvent({ type: 'framesDropped', frameCount: 10 });
+  expect(getLines(runtime).at(-1)).toContain('Stream dropped');
+});
+
 test('successive bitrate cuts share one entry with their reason', async () => {
   const { runtime, goLive } = await launchTestApp();
   await goLive();

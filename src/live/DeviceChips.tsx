@@ -1,3 +1,4 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -22,6 +23,16 @@ export function BatteryChip(): ReactNode {
   const battery = useStore(useRuntime().environment, (environment) => environment.battery);
   if (battery.levelPct === undefined) return null;
   const text = `${Math.round(battery.levelPct)}%`;
-  if (isBatteryLow(battery)) return <Chip caption="Battery" text={`${text} Low`} tone="danger" />;
+  if (isBatteryLow(battery)) {
+    return (
+      <Chip
+        caption="Battery"
+        text={text}
+        icon={TriangleAlert}
+        tone="danger"
+        accessibilityLabel={`Battery: ${text} Low`}
+      />
+    );
+  }
   return <Chip caption="Battery" text={text} icon={battery.isCharging ? Zap : undefined} />;
 }

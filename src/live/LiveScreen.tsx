@@ -8,14 +8,17 @@ import { PrivateChat } from '../chat/PrivateChat';
 import { PermissionsGate } from '../permissions/PermissionsGate';
 import { PocketScreen } from '../pocket/PocketScreen';
 import { useRuntime } from '../runtime/use-runtime';
-import { colors, spacing } from '../ui/theme';
+import { colors, sizes, spacing } from '../ui/theme';
 import { useIsLandscape } from '../ui/use-is-landscape';
-import { PrimaryKeys, SecondaryKeys } from './LiveKeys';
+import { PrimaryButtons, SecondaryButtons } from './LiveButtons';
 import { LiveNotices } from './LiveNotices';
 import { PreviewFrame } from './PreviewFrame';
 import { PreviewGestures } from './PreviewGestures';
 import { ToolsSheet } from './ToolsSheet';
 import { TopBar } from './TopBar';
+
+/** In portrait the preview ends above the two rows of buttons, which would hide the inset of a portrait stream. */
+const BUTTON_ROWS_HEIGHT = 2 * sizes.stackedButtonHeight + 3 * spacing.sm;
 
 export function LiveScreen(): ReactElement {
   const isPocketMode = useStore(useRuntime().pocketMode, (state) => state.isEnabled);
@@ -23,7 +26,13 @@ export function LiveScreen(): ReactElement {
   return (
     <PermissionsGate>
       <StatusBar style="light" hidden={isFocused} />
-      {isPocketMode ? <PocketScreen /> : <Viewfinder />}
+      {isPocketMode ? (
+        <PocketScreen>
+          <LiveNotices />
+        </PocketScreen>
+      ) : (
+        <Viewfinder />
+      )}
     </PermissionsGate>
   );
 }
@@ -36,15 +45,17 @@ function Viewfinder(): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <PreviewFrame>{(size) => <PreviewGestures size={size} />}</PreviewFrame>
+      <View style={[styles.preview, !isLandscape && { marginBottom: BUTTON_ROWS_HEIGHT + insets.bottom }]}>
+        <PreviewFrame>{(size) => <PreviewGestures size={size} />}</PreviewFrame>
+      </View>
       <View style={[styles.controls, insets, isLandscape && styles.landscapeControls]}>
         <View style={styles.status}>
           <PrivateChat chat={chat} />
           <TopBar />
           <LiveNotices />
         </View>
-        <SecondaryKeys isVertical={isLandscape} onOpenTools={() => setToolsOpen(true)} />
-        <PrimaryKeys isVertical={isLandscape} />
+        <SecondaryButtons isVertical={isLandscape} onOpenTools={() => setToolsOpen(true)} />
+        <PrimaryButtons isVertical={isLandscape} />
       </View>
       {areToolsOpen && <ToolsSheet onClose={() => setToolsOpen(false)} />}
     </View>
@@ -53,6 +64,7 @@ function Viewfinder(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.black },
+  preview: { flex: 1 },
   controls: { position: 'absolute', gap: spacing.sm, padding: spacing.sm, pointerEvents: 'box-none' },
   landscapeControls: { flexDirection: 'row' },
   status: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },

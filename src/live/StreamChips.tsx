@@ -27,22 +27,22 @@ export function StateBadge(): ReactElement {
     <View
       style={[styles.badge, { backgroundColor, borderColor: state === 'error' ? color : backgroundColor }]}
     >
+      <AppText
+        variant="chip"
+        aria-label={`State: ${STATE_LABELS[state]}`}
+        aria-live="polite"
+        style={{ color }}
+      >
+        {STATE_LABELS[state]}
+      </AppText>
       <View style={styles.badgeRow}>
-        <AppText
-          variant="chip"
-          aria-label={`State: ${STATE_LABELS[state]}`}
-          aria-live="polite"
-          style={{ color }}
-        >
-          {STATE_LABELS[state]}
-        </AppText>
+        <ElapsedTime color={color} />
         {isRecording && (
           <AppText variant="chipCaption" aria-label="Recording" style={{ color }}>
             REC
           </AppText>
         )}
       </View>
-      <ElapsedTime color={color} />
     </View>
   );
 }

@@ -13,13 +13,15 @@ export function TopBar(): ReactElement {
   const isLandscape = useIsLandscape();
   return (
     <View style={[styles.bar, isLandscape && styles.landscapeBar]}>
-      <View style={[styles.plate, isLandscape && styles.shrinking]}>
-        <StateBadge />
-        <ChipLink href="/destinations" hint="Opens the destinations" style={styles.shrinking}>
-          <DestinationChip />
-        </ChipLink>
+      <View style={isLandscape && styles.landscapeStateCell}>
+        <View style={[styles.panel, styles.shrinking]}>
+          <StateBadge />
+          <ChipLink href="/destinations" hint="Opens the destinations" style={styles.shrinking}>
+            <DestinationChip />
+          </ChipLink>
+        </View>
       </View>
-      <View style={styles.plate}>
+      <View style={[styles.panel, styles.wrapping]}>
         <ChipLink href="/health" hint="Opens the stream health graphs">
           <BitrateChip />
           <LinkChip type="wifi" />
@@ -54,14 +56,16 @@ function ChipLink({ href, hint, style, children }: ChipLinkProps): ReactElement 
 
 const styles = StyleSheet.create({
   bar: { gap: spacing.xs, pointerEvents: 'box-none' },
-  landscapeBar: { flexDirection: 'row', justifyContent: 'space-between' },
-  plate: {
-    minHeight: sizes.touchTarget,
+  landscapeBar: { flexDirection: 'row', flexWrap: 'wrap' },
+  // The readings wrap to a second row before the widest badge can squeeze out the destination.
+  landscapeStateCell: { flexBasis: 210, flexGrow: 1, flexDirection: 'row', pointerEvents: 'box-none' },
+  panel: {
     flexDirection: 'row',
     paddingRight: spacing.sm,
     borderRadius: radii.key,
     backgroundColor: colors.scrim,
   },
-  link: { flexGrow: 3, flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap' },
+  link: { minHeight: sizes.touchTarget, flexGrow: 3, flexDirection: 'row' },
   shrinking: { flexShrink: 1 },
 });

@@ -8,7 +8,7 @@ export interface LinkDisplay {
   tone: Tone;
 }
 
-interface LinkSituation {
+interface LinkDisplayInputs {
   /** The stats of the links of one type. */
   links: Pick<LinkStat, 'up' | 'sendKbps'>[];
   mode: LinkMode;
@@ -16,7 +16,7 @@ interface LinkSituation {
   isStreaming: boolean;
 }
 
-export function getLinkDisplay({ links, mode, isAvailable, isStreaming }: LinkSituation): LinkDisplay {
+export function getLinkDisplay({ links, mode, isAvailable, isStreaming }: LinkDisplayInputs): LinkDisplay {
   if (links.some(({ up }) => up))
     return { text: formatMbps(sumBy(links, (link) => link.sendKbps)), tone: 'good' };
   if (mode === 'off') return { text: 'Off', tone: 'textMuted' };

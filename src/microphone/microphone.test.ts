@@ -42,3 +42,10 @@ test('a microphone that fails to start is retried', async () => {
   await vi.advanceTimersByTimeAsync(10_000);
   expect(device.startMicrophone).toHaveBeenCalledTimes(2);
 });
+
+test('the level falls to silence when the input stops delivering', async () => {
+  const { runtime, core } = await launchTestApp();
+  core.emitEvent({ type: 'audioLevel', timeMs: 0, peakDbfs: -20 });
+  await vi.advanceTimersByTimeAsync(8000);
+  expect(runtime.microphone.peakDbfs.getState()).toBe(-96);
+});

@@ -5,7 +5,7 @@ import type { AppContext } from '../runtime/app-context';
 import { createDerivedStore, type ReadonlyStore, watchDerived } from '../state/store';
 import type { CaptureStatus } from '../stream/capture-status';
 
-export const SILENCE_DBFS = -96;
+const SILENCE_DBFS = -96;
 /** Below the noise of any working microphone in a quiet room. */
 const SILENCE_THRESHOLD_DBFS = -70;
 const SILENCE_WARNING_AFTER_MS = 8000;
@@ -57,7 +57,10 @@ export function createMicrophone(dependencies: Dependencies): Microphone {
     clearTimeout(silenceTimer);
     if (store.getState().isSilent) store.setState({ isSilent: false });
     if (!runningConfig || captureStatus.getState().isInterrupted) return;
-    silenceTimer = setTimeout(() => store.setState({ isSilent: true }), SILENCE_WARNING_AFTER_MS);
+    silenceTimer = setTimeout(() => {
+      store.setState({ isSilent: true });
+      peakDbfs.setState(SILENCE_DBFS);
+    }, SILENCE_WARNING_AFTER_MS);
   }
 
   function getWarning(): string | undefined {

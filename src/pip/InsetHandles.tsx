@@ -32,10 +32,10 @@ export function InsetHandles({ size, design, onChange }: InsetHandlesProps): Rea
   function chooseDragOperation({ x, y }: { x: number; y: number }): void {
     const fromRight = frame.left + frame.width - x;
     const fromBottom = frame.top + frame.height - y;
-    // On a small inset, the handle's reach must leave the middle free for moving.
-    const handleReach = Math.min(sizes.touchTarget * 0.75, Math.max(frame.width, frame.height) * 0.4);
+    // On a small inset, the handle's hit area must leave the middle free for moving.
+    const handleHitSize = Math.min(sizes.touchTarget * 0.75, Math.max(frame.width, frame.height) * 0.4);
     const isOnHandle =
-      Math.max(fromRight, fromBottom) <= handleReach &&
+      Math.max(fromRight, fromBottom) <= handleHitSize &&
       Math.min(fromRight, fromBottom) >= -sizes.touchTarget / 2;
     const isOnInset =
       fromRight >= 0 && fromRight <= frame.width && fromBottom >= 0 && fromBottom <= frame.height;

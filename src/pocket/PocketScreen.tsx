@@ -1,6 +1,6 @@
-import { noop } from 'es-toolkit';
+import { clamp, noop } from 'es-toolkit';
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
@@ -14,7 +14,7 @@ const THUMB_SIZE = 56;
 const SLIDE_DISTANCE = TRACK_WIDTH - THUMB_SIZE;
 
 /** Cloth can press and hold, so unlocking takes a full slide. */
-export function PocketScreen(): ReactElement {
+export function PocketScreen({ children }: PropsWithChildren): ReactElement {
   const { pocketMode, session, system } = useRuntime();
   const state = useStore(session.status, (status) => status.state);
   const [thumbOffset, setThumbOffset] = useState(0);
@@ -23,7 +23,7 @@ export function PocketScreen(): ReactElement {
   const slide = Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)
-    .onUpdate(({ translationX }) => setThumbOffset(Math.max(0, Math.min(translationX, SLIDE_DISTANCE))))
+    .onUpdate(({ translationX }) => setThumbOffset(clamp(translationX, 0, SLIDE_DISTANCE)))
     .onEnd(({ translationX }, isCompleted) => {
       if (isCompleted && translationX >= SLIDE_DISTANCE) pocketMode.setEnabled(false);
     })
@@ -31,6 +31,7 @@ export function PocketScreen(): ReactElement {
 
   return (
     <View style={styles.screen}>
+      {children}
       <AppText tone="textMuted">Pocket mode · {STATE_LABELS[state]}</AppText>
       <View style={styles.track}>
         <AppText variant="caption" tone="textMuted" style={styles.hint}>
@@ -59,6 +60,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
+    padding: spacing.lg,
     backgroundColor: colors.black,
   },
   track: {

@@ -1,3 +1,4 @@
+import { unionBy } from 'es-toolkit';
 import Film from 'lucide-react-native/icons/film';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useEffect } from 'react';
@@ -17,8 +18,11 @@ import type { RecordingFile } from './recording-files';
 
 export function RecordingsScreen(): ReactElement {
   const { recorder } = useRuntime();
-  const { files, activeFileName } = useStore(recorder);
+  const { files: listedFiles, activeFileName } = useStore(recorder);
   useEffect(() => void recorder.refreshFiles(), [recorder]);
+  // A recording that starts while this screen is open is not listed yet.
+  const activeFiles = activeFileName ? [{ fileName: activeFileName, sizeBytes: 0 }] : [];
+  const files = listedFiles && unionBy(activeFiles, listedFiles, ({ fileName }) => fileName);
 
   return (
     <Screen title="Recordings">

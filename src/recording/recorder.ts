@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { attemptAsync, orderBy } from 'es-toolkit';
 import type { RecordingStopReason } from 'stream-engine';
 import { createStore } from 'zustand/vanilla';
 import type { AppContext } from '../runtime/app-context';
@@ -37,7 +37,7 @@ export function parseRecordingDate(fileName: string): Date {
 }
 
 /** Records from the moment a stream is first live until it stops, through any outage. */
-export function createRecorder({ core, session, settings, recordingFiles }: AppContext): Recorder {
+export function createRecorder({ core, session, settings, recordingFiles, showToast }: AppContext): Recorder {
   const store = createStore<RecorderState>(() => ({
     activeFileName: undefined,
     warning: undefined,
@@ -45,7 +45,9 @@ export function createRecorder({ core, session, settings, recordingFiles }: AppC
   }));
 
   async function refreshFiles(): Promise<void> {
-    store.setState({ files: orderBy(await recordingFiles.listFiles(), ['fileName'], ['desc']) });
+    const [, files] = await attemptAsync(() => recordingFiles.listFiles());
+    if (files) store.setState({ files: orderBy(files, ['fileName'], ['desc']) });
+    else showToast('Could not list the recordings. Try again.');
   }
 
   async function startRecording(): Promise<void> {

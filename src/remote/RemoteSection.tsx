@@ -12,7 +12,6 @@ import { showSaveError } from '../ui/toast';
 import type { ListenerProblem } from './listener';
 import { PinField } from './PinField';
 import { QrCode } from './QrCode';
-import type { Remote } from './remote';
 
 const PROBLEM_MESSAGES: Record<ListenerProblem, string> = {
   noPin: 'The saved PIN could not be read. Enter a new one.',
@@ -21,8 +20,9 @@ const PROBLEM_MESSAGES: Record<ListenerProblem, string> = {
   socketError: 'The panel could not start on this network. Still trying.',
 };
 
-export function RemoteSection({ remote }: { remote: Remote }): ReactElement {
-  const isEnabled = useStore(useRuntime().settings, (settings) => settings.remoteEnabled);
+export function RemoteSection(): ReactElement {
+  const { remote, settings } = useRuntime();
+  const isEnabled = useStore(settings, (state) => state.remoteEnabled);
   return (
     <Section
       title="Remote panel"
@@ -40,8 +40,8 @@ export function RemoteSection({ remote }: { remote: Remote }): ReactElement {
       />
       {isEnabled && (
         <>
-          <PanelStatus remote={remote} />
-          <PinField pin={remote.pin} />
+          <PanelStatus />
+          <PinField />
           <SettingNumber name="remotePort" label="Port" />
         </>
       )}
@@ -49,7 +49,8 @@ export function RemoteSection({ remote }: { remote: Remote }): ReactElement {
   );
 }
 
-function PanelStatus({ remote }: { remote: Remote }): ReactNode {
+function PanelStatus(): ReactNode {
+  const { remote } = useRuntime();
   const status = useStore(remote.status);
   const operatorCount = useStore(remote.operatorCount);
   if (status.state === 'failed') return <Notice tone="warning" text={PROBLEM_MESSAGES[status.problem]} />;

@@ -2,7 +2,7 @@ import { parsePin } from './pin';
 import type { Refusal } from './protocol';
 import type { Credentials } from './requests';
 
-export const MAX_WRONG_PIN_COUNT = 5;
+const MAX_WRONG_PIN_COUNT = 5;
 export const LOCK_DURATION_MS = 60_000;
 
 /** One per PIN, shared by all connections. Replacing it invalidates the resume token. */

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { generatePin, parsePin } from './pin';
 
-test.each(['012345', ' 012 345\n', '012-345', '０１２３４５', '\u200b012345'])(
+test.each(['012345', ' 012 345\n', '012-345', '０１２３４５', '٠١٢٣٤٥', '\u200b012345'])(
   'parsePin reads %j',
   (text) => {
     expect(parsePin(text)).toBe('012345');

@@ -1,10 +1,12 @@
+import { normalizeDigits } from '../parsing/normalize-digits';
+
 export const PIN_FORMAT_MESSAGE = 'Enter 4 to 8 digits';
 
 const GENERATED_PIN_LENGTH = 6;
 
-/** Reads a PIN as people type or paste it: "123 456", "123-456" or full-width digits. */
+/** Reads a PIN as people type or paste it: "123 456", "123-456" or in another script's digits. */
 export function parsePin(text: string): string | undefined {
-  const digits = text.normalize('NFKC').replace(/[\s\u200b-\u200f-]/g, '');
+  const digits = normalizeDigits(text).replaceAll('-', '');
   return /^\d{4,8}$/.test(digits) ? digits : undefined;
 }
 

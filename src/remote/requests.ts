@@ -1,5 +1,5 @@
-import { attempt } from 'es-toolkit';
 import { z } from 'zod';
+import { parseJson } from '../parsing/parse-json';
 
 /** Without `enabled`, a switch toggles. */
 const enabledSchema = z.boolean().optional();
@@ -39,8 +39,7 @@ function formatError({ issues }: z.ZodError): string {
 }
 
 export function parseRequest(text: string): RemoteRequest {
-  const [, json] = attempt((): unknown => JSON.parse(text));
-  const envelope = envelopeSchema.safeParse(json);
+  const envelope = envelopeSchema.safeParse(parseJson(text));
   if (!envelope.success) return { error: formatError(envelope.error) };
 
   const { id, pin, token, ...fields } = envelope.data;

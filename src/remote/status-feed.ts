@@ -1,12 +1,7 @@
 import { compact, pick, round, uniq } from 'es-toolkit';
 import { isBatteryLow } from '../alerts/alerts';
 import { watchDerived } from '../state/store';
-import {
-  CALL_PAUSE_MESSAGE,
-  CAMERA_STALLED_MESSAGE,
-  getStatusMessage,
-  START_REFUSAL_MESSAGES,
-} from '../stream/messages';
+import { getStatusMessage, START_REFUSAL_MESSAGES } from '../stream/messages';
 import type { SessionStats } from '../stream/session';
 import type { RemoteDependencies } from './dependencies';
 import { listOverlays } from './overlays';
@@ -33,10 +28,7 @@ function createStateMessage(dependencies: RemoteDependencies): StateMessage {
     error: getStatusMessage(status),
     warnings: compact([
       !isVisible && !status.isActive && START_REFUSAL_MESSAGES.appNotVisible,
-      dependencies.captureStatus.getState().isInterrupted && CALL_PAUSE_MESSAGE,
-      cameraManager.capture.getState().isStalled && CAMERA_STALLED_MESSAGE,
-      microphone.warning.getState(),
-      dependencies.recorder.getState().warning,
+      ...dependencies.warnings.getState(),
     ]),
     mainCamera: dependencies.pipLayout.getState().mainCamera,
     isMuted: microphone.getState().isMuted,
@@ -91,19 +83,16 @@ export function startStatusFeed(
   watchDerived(
     [
       session.status,
-      cameraManager.capture,
       cameraManager.selection,
       microphone,
-      microphone.warning,
       dependencies.broadcast.destinationName,
       dependencies.browserSources,
-      dependencies.captureStatus,
       dependencies.chat.overlay,
       dependencies.dataBudget.plan,
       dependencies.environment,
       dependencies.pipLayout,
       dependencies.privacy,
-      dependencies.recorder,
+      dependencies.warnings,
     ],
     () => createStateMessage(dependencies),
     publish,

@@ -23,6 +23,7 @@ import { type Broadcast, createBroadcast } from '../stream/broadcast';
 import { type CaptureStatus, createCaptureStatus } from '../stream/capture-status';
 import { type Compositor, createCompositor } from '../stream/compositor';
 import type { SessionStats } from '../stream/session';
+import { createWarnings } from '../stream/warnings';
 import { createWebLayers, type WebLayers } from '../web-layers/web-layers';
 import type { AppContext } from './app-context';
 import { startPowerPolicy } from './power-policy';
@@ -45,6 +46,7 @@ export interface StreamFeatures extends AppContext {
   recorder: Recorder;
   statsHistory: ReadonlyStore<SessionStats[]>;
   timeline: Timeline;
+  warnings: ReadonlyStore<string[]>;
   webLayers: WebLayers;
 }
 
@@ -64,6 +66,8 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
   const privacy = createPrivacy(context, webLayers, cameraManager.capture);
   const compositor = createCompositor({ ...context, cameraManager, pipLayout, privacy, webLayers });
   const heat = createHeatMonitor(context);
+  const microphone = createMicrophone({ ...context, captureStatus, privacy });
+  const recorder = createRecorder(context);
 
   startSourceLayers(context, browserSources, webLayers);
   startServerProbes(context, webLayers);
@@ -82,13 +86,14 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
     dataBudget,
     destinations,
     heat,
-    microphone: createMicrophone({ ...context, captureStatus, privacy }),
+    microphone,
     pipLayout,
     pocketMode: createPocketMode(context.system),
     privacy,
-    recorder: createRecorder(context),
+    recorder,
     statsHistory: createStatsHistory(context.session),
     timeline,
+    warnings: createWarnings({ ...context, cameraManager, captureStatus, dataBudget, microphone, recorder }),
     webLayers,
   };
 }

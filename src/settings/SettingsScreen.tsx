@@ -13,7 +13,7 @@ import { AudioSection, BitrateSection, VideoSection } from './EncodingSections';
 import { SettingNumber, SettingSwitch } from './SettingFields';
 
 export function SettingsScreen(): ReactElement {
-  const { session, chat, remote } = useRuntime();
+  const { session, chat } = useRuntime();
   const isStreaming = useStore(session.status, (status) => status.isActive);
   return (
     <Screen title="Settings">
@@ -50,7 +50,7 @@ export function SettingsScreen(): ReactElement {
           hint="Three pulses when the stream drops, one when it returns, two for heat or low battery"
         />
       </Section>
-      <RemoteSection remote={remote} />
+      <RemoteSection />
       <ChatSettingsSection chat={chat} />
       <Section>
         <LinkRow label="Open-source licences" onPress={() => router.navigate('/licenses')} />

@@ -1,6 +1,7 @@
-import { attempt, isPlainObject } from 'es-toolkit';
+import { isPlainObject } from 'es-toolkit';
 import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { parseJson } from '../parsing/parse-json';
 import { createSerialQueue } from '../state/serial-queue';
 import type { ReadonlyStore } from '../state/store';
 import type { Sql } from './sql';
@@ -28,10 +29,10 @@ export interface DocumentDependencies {
 
 /** Keeps every stored field that is valid, and uses the default for the others. */
 export function parseDocument<Value>({ schema, defaults }: DocumentDefinition<Value>, json: string): Value {
-  const [, stored] = attempt((): unknown => JSON.parse(json));
+  const stored = parseJson(json);
   if (!isPlainObject(stored)) return defaults;
-  const whole = schema.safeParse({ ...defaults, ...stored });
-  if (whole.success) return whole.data;
+  const result = schema.safeParse({ ...defaults, ...stored });
+  if (result.success) return result.data;
 
   let value = defaults;
   // Two passes: a stored minimum may be valid only once the stored maximum has been applied.

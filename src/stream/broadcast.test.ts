@@ -102,3 +102,29 @@ test('the screen is kept awake and background streaming is on only during a stre
   expect(system.setKeepAwake.mock.calls.flat()).toEqual([false, true, false]);
   expect(system.setBackgroundStreaming.mock.calls.flat()).toEqual([false, true, false]);
 });
+
+async function launchFailedApp(cause) {
+  const app = await launchTestApp();
+  const destinationId = await app.runtime.destinations.saveDestination(TEST_DESTINATION);
+  await app.runtime.broadcast.startStream();
+  app.core.emitEvent({ type: 'disconnected', cause, isRetrying: false });
+  return { ...app, destinationId };
+}
+
+test('editing the destination clears the error of its failed connection', async () => {
+  const { runtime, destinationId } = await launchFailedApp('wrongPassphrase');
+  await runtime.destinations.saveDestination(
+    { ...TEST_DESTINATION, passphrase: 'another-passphrase' },
+    destinationId,
+  );
+  expect(runtime.session.status.getState().state).toBe('idle');
+});
+
+test.each([
+  ['noNetwork', 'idle'],
+  ['wrongPassphrase', 'error'],
+])('after a failure with %s, a network that appears leaves the state %s', async (cause, expectedState) => {
+  const { runtime, core } = await launchFailedApp(cause);
+  core.emitEvent({ type: 'networks', networks: [{ id: 'en0', type: 'wifi', isDefault: true }] });
+  expect(runtime.session.status.getState().state).toBe(expectedState);
+});

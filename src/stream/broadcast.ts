@@ -24,7 +24,7 @@ interface Dependencies extends AppContext {
   scene: ReadonlyStore<Scene>;
 }
 
-export function resolveCodec(codec: StreamVideoCodec, device: DeviceLayer): StreamVideoCodec {
+function resolveCodec(codec: StreamVideoCodec, device: DeviceLayer): StreamVideoCodec {
   return codec === 'hevc' && device.isHevcSupported() ? 'hevc' : 'h264';
 }
 
@@ -71,7 +71,16 @@ export function createBroadcast(dependencies: Dependencies): Broadcast {
     return undefined;
   }
 
+  function clearFinalError(): void {
+    if (!session.status.getState().isActive) session.stop();
+  }
+
   watchDerived([settings], () => getBitrateSettings(settings.getState()), session.setBitrateSettings);
+  destinations.active.subscribe(clearFinalError);
+  environment.subscribe(({ networks }, previous) => {
+    const hasNewNetwork = networks.length > previous.networks.length;
+    if (hasNewNetwork && session.status.getState().cause === 'noNetwork') clearFinalError();
+  });
 
   return {
     destinationName: createDerivedStore([session.status, destinations.active, startedName], () =>

@@ -11,6 +11,9 @@ export const STATE_LABELS: Record<SessionState, string> = {
   error: 'Error',
 };
 
+/** In the order of display. */
+export const LINK_TYPES = ['wifi', 'cellular', 'ethernet'] as const satisfies LinkType[];
+
 export const LINK_LABELS: Record<LinkType, string> = {
   wifi: 'Wi-Fi',
   cellular: 'Cellular',
@@ -42,8 +45,6 @@ export const START_REFUSAL_MESSAGES: Record<StartRefusal, string> = {
 };
 
 export const PRIVACY_MESSAGE = 'Privacy is on. Viewers see a card and hear nothing.';
-export const CALL_PAUSE_MESSAGE = 'Paused for a call. Viewers see a still frame until it ends.';
-export const CAMERA_STALLED_MESSAGE = 'The camera stopped. Viewers see a still frame while it restarts.';
 
 /** What is wrong with the stream, if anything, and whether the app is still working on it. */
 export function getStatusMessage({ cause, isActive }: SessionStatus): string | undefined {

@@ -5,13 +5,13 @@ import { AppText } from './AppText';
 import { colors, radii, sizes, spacing } from './theme';
 
 const VARIANTS = {
-  neutral: { face: colors.key, edge: colors.keyEdge, ink: colors.text },
-  primary: { face: colors.accent, edge: colors.accentEdge, ink: colors.textOnLight },
-  danger: { face: colors.onAir, edge: colors.onAirEdge, ink: colors.white },
-  latched: { face: colors.text, edge: colors.textEdge, ink: colors.textOnLight },
+  neutral: { background: colors.key, edge: colors.keyEdge, foreground: colors.text },
+  primary: { background: colors.accent, edge: colors.accentEdge, foreground: colors.textOnLight },
+  danger: { background: colors.onAir, edge: colors.onAirEdge, foreground: colors.white },
+  latched: { background: colors.text, edge: colors.textEdge, foreground: colors.textOnLight },
 };
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   /** The accessible name, if the label alone is ambiguous. */
   accessibilityLabel?: string;
@@ -34,7 +34,7 @@ export function Button({
   disabled,
   style,
 }: ButtonProps): ReactElement {
-  const { face, edge, ink } = VARIANTS[variant];
+  const { background, edge, foreground } = VARIANTS[variant];
   return (
     <Pressable
       role="button"
@@ -44,18 +44,18 @@ export function Button({
       style={({ pressed }) => [
         styles.base,
         styles[layout],
-        { backgroundColor: face, borderBottomColor: edge },
+        { backgroundColor: background, borderBottomColor: edge },
         pressed && styles.pressed,
         disabled && styles.disabled,
         style,
       ]}
     >
-      {Icon && <Icon color={ink} size={sizes.icon} strokeWidth={2.25} />}
+      {Icon && <Icon color={foreground} size={sizes.icon} strokeWidth={2.25} />}
       {layout !== 'icon' && (
         <AppText
           variant={layout === 'key' ? 'keyLabel' : 'strong'}
           numberOfLines={layout === 'key' ? 1 : undefined}
-          style={[styles.label, { color: ink }]}
+          style={[styles.label, { color: foreground }]}
         >
           {label}
         </AppText>
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: sizes.keyEdge,
   },
   row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
-  key: { minWidth: 64, minHeight: 52, gap: 1 },
+  key: { minWidth: 64, minHeight: sizes.stackedButtonHeight, gap: 1 },
   icon: { width: sizes.touchTarget },
   label: { flexShrink: 1, textAlign: 'center' },
   pressed: { borderBottomWidth: 0, paddingTop: sizes.keyEdge, opacity: 0.8 },

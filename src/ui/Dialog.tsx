@@ -3,6 +3,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { colors, radii, spacing } from './theme';
+import { useIsLandscape } from './use-is-landscape';
 
 interface DialogProps extends PropsWithChildren {
   title: string;
@@ -11,7 +12,7 @@ interface DialogProps extends PropsWithChildren {
   action?: ReactNode;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
-  /** A sheet sits at the thumb's corner and leaves the picture undimmed. */
+  /** A sheet sits at the thumb's corner and leaves part of the picture in view. */
   isSheet?: boolean;
 }
 
@@ -19,6 +20,7 @@ interface DialogProps extends PropsWithChildren {
 export function Dialog({ title, onClose, action, footer, isSheet, children }: DialogProps): ReactElement {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const insetStyle = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
+  const sheetStyle = useIsLandscape() ? styles.sideSheet : styles.bottomSheet;
   return (
     <Modal
       transparent
@@ -30,7 +32,7 @@ export function Dialog({ title, onClose, action, footer, isSheet, children }: Di
     >
       <View style={[styles.backdrop, isSheet ? styles.sheetBackdrop : styles.dialogBackdrop, insetStyle]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={styles.frame}>
+        <View style={[styles.frame, isSheet && sheetStyle]}>
           <View style={styles.panel}>
             <View style={styles.header}>
               <AppText variant="title" role="heading" style={styles.title}>
@@ -52,6 +54,8 @@ const styles = StyleSheet.create({
   dialogBackdrop: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
   sheetBackdrop: { alignItems: 'flex-end', justifyContent: 'flex-end' },
   frame: { width: '100%', maxWidth: 440, flexShrink: 1, padding: spacing.sm },
+  sideSheet: { maxWidth: 380 },
+  bottomSheet: { maxHeight: '54%' },
   panel: {
     flexShrink: 1,
     borderRadius: radii.panel,

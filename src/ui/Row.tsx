@@ -1,18 +1,21 @@
+import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { colors, sizes, spacing } from './theme';
 
-export interface RowProps extends PropsWithChildren {
+interface RowProps extends PropsWithChildren {
+  icon?: LucideIcon;
   label: string;
   hint?: string;
 }
 
 /** A label and hint, with a value or control at the end. */
-export function Row({ label, hint, children }: RowProps): ReactElement {
+export function Row({ icon: Icon, label, hint, children }: RowProps): ReactElement {
   return (
     <View style={styles.row}>
+      {Icon && <Icon color={colors.textMuted} size={sizes.icon} />}
       <View style={styles.texts}>
         <AppText>{label}</AppText>
         {hint !== undefined && (

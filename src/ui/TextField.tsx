@@ -42,6 +42,7 @@ export function TextField({
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,
+            inputProps.readOnly && styles.disabled,
             error !== undefined && styles.invalid,
           ]}
           {...inputProps}
@@ -81,5 +82,6 @@ const styles = StyleSheet.create({
   },
   multiline: { height: 132, paddingVertical: spacing.md, textAlignVertical: 'top' },
   invalid: { borderColor: colors.danger },
+  disabled: { opacity: 0.45 },
   unit: { minWidth: 40 },
 });

@@ -31,4 +31,10 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const radii = { chip: 8, key: 12, panel: 16 } as const;
 
-export const sizes = { touchTarget: 48, keyEdge: 3, icon: 20, contentMaxWidth: 640 } as const;
+export const sizes = {
+  touchTarget: 48,
+  stackedButtonHeight: 52,
+  keyEdge: 3,
+  icon: 20,
+  contentMaxWidth: 640,
+} as const;

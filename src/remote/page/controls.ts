@@ -3,7 +3,7 @@ import type { Overlay, StateMessage } from '../protocol';
 import type { PanelConnection } from './connection';
 import { createIcon, getElement, setText } from './dom';
 
-interface KeyOptions {
+interface ButtonOptions {
   label: string;
   icon: IconNode;
   isLatched?: boolean;
@@ -11,48 +11,48 @@ interface KeyOptions {
   onClick(): void;
 }
 
-function renderKey(
+function renderButton(
   selector: string,
-  { label, icon, isLatched = false, isHidden = false, onClick }: KeyOptions,
+  { label, icon, isLatched = false, isHidden = false, onClick }: ButtonOptions,
 ): void {
-  const key = getElement(selector);
-  if (key.textContent !== label) key.replaceChildren(createIcon(icon), label);
-  key.classList.toggle('latched', isLatched);
-  key.hidden = isHidden;
-  key.onclick = onClick;
+  const button = getElement(selector);
+  if (button.textContent !== label) button.replaceChildren(createIcon(icon), label);
+  button.classList.toggle('latched', isLatched);
+  button.hidden = isHidden;
+  button.onclick = onClick;
 }
 
 /** Each switch sends the value that its operator chose, so two who click together do not cancel out. */
 export function mountControls({ events, status, sendCommand }: PanelConnection): void {
   const stopDialog = getElement<HTMLDialogElement>('#stop-dialog');
 
-  function renderKeys({ isActive, isMuted, isPipActive, isPrivate, mainCamera }: StateMessage): void {
-    renderKey('#start', {
+  function renderButtons({ isActive, isMuted, isPipActive, isPrivate, mainCamera }: StateMessage): void {
+    renderButton('#start', {
       label: 'Start',
       icon: Radio,
       isHidden: isActive,
       onClick: () => sendCommand({ cmd: 'start' }),
     });
-    renderKey('#stop', {
+    renderButton('#stop', {
       label: 'Stop',
       icon: Square,
       isHidden: !isActive,
       onClick: () => stopDialog.showModal(),
     });
-    renderKey('#swap', { label: 'Swap', icon: SwitchCamera, onClick: () => sendCommand({ cmd: 'swap' }) });
-    renderKey('#pip', {
+    renderButton('#swap', { label: 'Swap', icon: SwitchCamera, onClick: () => sendCommand({ cmd: 'swap' }) });
+    renderButton('#pip', {
       label: isPipActive ? 'PiP on' : 'PiP off',
       icon: PictureInPicture2,
       isLatched: isPipActive,
       onClick: () => sendCommand({ cmd: 'pip', enabled: !isPipActive }),
     });
-    renderKey('#mute', {
+    renderButton('#mute', {
       label: isMuted ? 'Unmute' : 'Mute',
       icon: isMuted ? MicOff : Mic,
       isLatched: isMuted,
       onClick: () => sendCommand({ cmd: 'mute', enabled: !isMuted }),
     });
-    renderKey('#privacy', {
+    renderButton('#privacy', {
       label: isPrivate ? 'End privacy' : 'Privacy',
       icon: EyeOff,
       isLatched: isPrivate,
@@ -84,7 +84,7 @@ export function mountControls({ events, status, sendCommand }: PanelConnection):
     if (message.type !== 'state') return;
     setText(getElement('#command-error'), '');
     if (!message.isActive) stopDialog.close();
-    renderKeys(message);
+    renderButtons(message);
     renderOverlays(message.overlays);
   });
 }

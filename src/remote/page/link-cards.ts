@@ -4,14 +4,13 @@ import type { LinkType } from 'stream-engine';
 import { createGraphPath, GRAPH_HEIGHT, GRAPH_WIDTH, getAxisMax } from '../../health/graph-path';
 import { HISTORY_SAMPLE_COUNT } from '../../health/stats-history';
 import { getLinkDisplay } from '../../live/link-display';
-import { LINK_LABELS } from '../../stream/messages';
+import { LINK_LABELS, LINK_TYPES } from '../../stream/messages';
 import { formatMbps } from '../../ui/format';
 import { linkColors } from '../../ui/theme';
 import type { LinkSample, StateMessage, StatsSample } from '../protocol';
 import type { PanelConnection } from './connection';
 import { createIcon, getElement, setText } from './dom';
 
-const LINK_TYPES: LinkType[] = ['wifi', 'cellular', 'ethernet'];
 const LINK_ICONS: Record<LinkType, IconNode> = { wifi: Wifi, cellular: Signal, ethernet: EthernetPort };
 const MIN_AXIS_KBPS = 1000;
 
@@ -56,7 +55,7 @@ function renderCard(card: HTMLElement, type: LinkType, state: StateMessage, hist
   // One scale for all links, so their graphs can be compared.
   const axisMaxKbps = getAxisMax([
     MIN_AXIS_KBPS,
-    ...LINK_TYPES.flatMap((each) => getSendRatesKbps(history, each)),
+    ...LINK_TYPES.flatMap((linkType) => getSendRatesKbps(history, linkType)),
   ]);
   setText(getElement('.axis-max', card), `${formatMbps(axisMaxKbps)} Mbps`);
   getElement('.graph path', card).setAttribute('d', createGraphPath(ratesKbps, axisMaxKbps));

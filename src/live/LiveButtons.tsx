@@ -13,19 +13,19 @@ import { useStore } from 'zustand';
 import { useRuntime } from '../runtime/use-runtime';
 import { Button } from '../ui/Button';
 import { spacing } from '../ui/theme';
-import { GoLiveKey } from './GoLiveKey';
+import { GoLiveButton } from './GoLiveButton';
 
-interface KeyGroupProps {
+interface ButtonGroupProps {
   isVertical: boolean;
 }
 
-/** The keys used during a stream, nearest the thumb. */
-export function PrimaryKeys({ isVertical }: KeyGroupProps): ReactElement {
+/** The buttons used during a stream, nearest the thumb. */
+export function PrimaryButtons({ isVertical }: ButtonGroupProps): ReactElement {
   const { cameraManager, microphone, privacy } = useRuntime();
   const isMuted = useStore(microphone, (state) => state.isMuted);
   const isPrivate = useStore(privacy, (state) => state.isEnabled);
   return (
-    <KeyGroup isVertical={isVertical}>
+    <ButtonGroup isVertical={isVertical}>
       <Button
         layout="key"
         label="Swap"
@@ -48,15 +48,15 @@ export function PrimaryKeys({ isVertical }: KeyGroupProps): ReactElement {
         variant={isPrivate ? 'latched' : 'neutral'}
         onPress={() => privacy.setEnabled(!isPrivate)}
       />
-      <GoLiveKey />
-    </KeyGroup>
+      <GoLiveButton />
+    </ButtonGroup>
   );
 }
 
-export function SecondaryKeys({
+export function SecondaryButtons({
   isVertical,
   onOpenTools,
-}: KeyGroupProps & { onOpenTools: () => void }): ReactElement {
+}: ButtonGroupProps & { onOpenTools: () => void }): ReactElement {
   const { cameraManager, showToast } = useRuntime();
   const isPipActive = useStore(cameraManager.selection, (state) => state.isPipActive);
 
@@ -66,7 +66,7 @@ export function SecondaryKeys({
   }
 
   return (
-    <KeyGroup isVertical={isVertical}>
+    <ButtonGroup isVertical={isVertical}>
       <Button layout="key" label="Settings" icon={Settings} onPress={() => router.navigate('/settings')} />
       <Button layout="key" label="Overlays" icon={Layers} onPress={() => router.navigate('/overlays')} />
       <Button
@@ -77,11 +77,11 @@ export function SecondaryKeys({
         onPress={togglePip}
       />
       <Button layout="key" label="Tools" icon={SlidersHorizontal} onPress={onOpenTools} />
-    </KeyGroup>
+    </ButtonGroup>
   );
 }
 
-function KeyGroup({ isVertical, children }: PropsWithChildren<KeyGroupProps>): ReactElement {
+function ButtonGroup({ isVertical, children }: PropsWithChildren<ButtonGroupProps>): ReactElement {
   return (
     <View style={isVertical ? styles.column : styles.row}>
       {Children.map(children, (child) => (

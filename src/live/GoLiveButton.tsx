@@ -8,7 +8,7 @@ import { START_REFUSAL_MESSAGES } from '../stream/messages';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
-export function GoLiveKey(): ReactElement {
+export function GoLiveButton(): ReactElement {
   const { session, broadcast, destinations, showToast } = useRuntime();
   const isActive = useStore(session.status, (status) => status.isActive);
 
@@ -22,13 +22,13 @@ export function GoLiveKey(): ReactElement {
   }
 
   return isActive ? (
-    <StopKey />
+    <StopButton />
   ) : (
     <Button layout="key" label="Go Live" icon={Radio} variant="primary" onPress={goLive} />
   );
 }
 
-function StopKey(): ReactElement {
+function StopButton(): ReactElement {
   const { broadcast, system } = useRuntime();
   const [isConfirming, setConfirming] = useState(false);
   // Back would destroy Android's activity, and the camera session with it.
