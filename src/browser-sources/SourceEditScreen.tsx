@@ -5,12 +5,10 @@ import { useForm } from 'react-hook-form';
 import { useRuntime } from '../runtime/use-runtime';
 import { SAVE_FAILED_MESSAGE } from '../storage/stored-document';
 import { Button } from '../ui/Button';
+import { FormScreen } from '../ui/FormScreen';
 import { FormTextField } from '../ui/FormTextField';
-import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
-import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
-import { UnsavedChangesGuard } from '../ui/UnsavedChangesGuard';
 import { getDefaultName, type SourceInput, sourceFormSchema } from './source-content';
 
 export function SourceEditScreen(): ReactElement {
@@ -34,20 +32,15 @@ export function SourceEditScreen(): ReactElement {
       .catch(() => setError('root', { message: SAVE_FAILED_MESSAGE }));
   }
 
-  const saveError = formState.errors.root?.message;
   return (
-    <Screen
+    <FormScreen
       title={source ? 'Edit source' : 'New source'}
-      action={
-        <Button
-          label="Save"
-          variant="primary"
-          disabled={formState.isSubmitting}
-          onPress={handleSubmit(saveSource)}
-        />
-      }
+      hasChanges={formState.isDirty}
+      isSaving={formState.isSubmitting}
+      saveError={formState.errors.root?.message}
+      isDone={formState.isSubmitSuccessful}
+      onSave={handleSubmit(saveSource)}
     >
-      {saveError !== undefined && <Notice tone="danger" text={saveError} />}
       <Section>
         {isContentShown ? (
           <FormTextField
@@ -72,7 +65,6 @@ export function SourceEditScreen(): ReactElement {
           autoCapitalize="sentences"
         />
       </Section>
-      <UnsavedChangesGuard hasChanges={formState.isDirty} isSaved={formState.isSubmitSuccessful} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '../runtime/use-runtime';
+import { AddButton } from '../ui/AddButton';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Divider, Section } from '../ui/Section';
 import { MAX_SOURCE_COUNT } from './browser-sources';
@@ -14,7 +13,6 @@ const HEAT_WARNING_SOURCE_COUNT = 3;
 
 export function SourcesSection(): ReactElement {
   const sources = useStore(useRuntime().browserSources);
-  const isFull = sources.length >= MAX_SOURCE_COUNT;
   return (
     <Section
       title="Browser sources"
@@ -32,16 +30,10 @@ export function SourcesSection(): ReactElement {
       {sources.filter(({ enabled }) => enabled).length > HEAT_WARNING_SOURCE_COUNT && (
         <Notice tone="textMuted" text="Each source that is on adds heat and drains the battery." />
       )}
-      {isFull && (
-        <Notice
-          tone="textMuted"
-          text={`The limit is ${MAX_SOURCE_COUNT} sources. Delete one to add another.`}
-        />
-      )}
-      <Button
+      <AddButton
         label="Add browser source"
-        icon={Plus}
-        disabled={isFull}
+        itemCount={sources.length}
+        maxItemCount={MAX_SOURCE_COUNT}
         onPress={() => router.navigate('/browser-source')}
       />
     </Section>

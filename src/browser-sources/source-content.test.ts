@@ -7,6 +7,7 @@ test.each([
   ['<https://example.com/a>', 'https://example.com/a'],
   ['“https://example.com/a”\u200b', 'https://example.com/a'],
   ['https://example.com/a\r\nb', 'https://example.com/ab'],
+  ['\u202ahttps://example.com/a\u200bb\u202c', 'https://example.com/ab'],
   ['https://example.com/my overlay', 'https://example.com/my%20overlay'],
   ['example.com/alerts', 'https://example.com/alerts'],
   ['example.com:8443/alerts', 'https://example.com:8443/alerts'],

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { trimPastedText } from '../parsing/trim-pasted-text';
 
 export const MAX_URL_LENGTH = 8000;
 export const MAX_HTML_LENGTH = 500_000;
@@ -9,8 +10,8 @@ export type SourceContent = { url: string; html?: undefined } | { html: string; 
 export const sourceContentSchema = z.union([z.object({ url: z.string() }), z.object({ html: z.string() })]);
 
 const HTML_TAG = /<(!doctype|!--|[a-z][a-z0-9-]*[\s/>])/i;
-/** What chat apps and mail put around a link, and the invisible characters that come with a copy. */
-const LINK_WRAPPING = /^[\s"'“‘<\u200b-\u200f]+|[\s"'”’>\u200b-\u200f]+$/g;
+/** What chat apps and mail put around a link. */
+const LINK_WRAPPING = /^[\s"'“‘<]+|[\s"'”’>]+$/g;
 /** A colon followed by digits starts a port, not a path. */
 const SCHEME = /^([a-z][a-z0-9+.-]*):(?!\d+([/?#]|$))/i;
 const WEB_URL =
@@ -35,7 +36,9 @@ export function getDefaultName({ url }: SourceContent): string {
 function parseUrl(text: string): SourceContent | { error: string } {
   if (text.length > MAX_URL_LENGTH)
     return { error: `The address is longer than ${MAX_URL_LENGTH} characters` };
-  const link = text.replace(LINK_WRAPPING, '').replace(/[\r\n\t]/g, '');
+  const link = trimPastedText(text)
+    .replace(LINK_WRAPPING, '')
+    .replace(/[\r\n\t]/g, '');
   const scheme = SCHEME.exec(link)?.[1]?.toLowerCase();
   if (scheme && scheme !== 'http' && scheme !== 'https') {
     return { error: 'Only http:// and https:// addresses can be loaded' };

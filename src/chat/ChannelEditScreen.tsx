@@ -7,10 +7,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useRuntime } from '../runtime/use-runtime';
 import { Button } from '../ui/Button';
 import { ChoiceField } from '../ui/ChoiceField';
+import { FormScreen } from '../ui/FormScreen';
 import { FormTextField } from '../ui/FormTextField';
-import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
-import { UnsavedChangesGuard } from '../ui/UnsavedChangesGuard';
 import { createChannelFormSchema, parseChannelText } from './channels/channel-form';
 import { PLATFORM_NAMES, PLATFORMS } from './chat-events';
 import { getLookupUrl } from './kick/channel-lookup';
@@ -46,11 +45,12 @@ export function ChannelEditScreen(): ReactElement {
   }
 
   return (
-    <Screen
+    <FormScreen
       title={channel ? 'Edit channel' : 'New channel'}
-      action={
-        <Button label="Save" variant="primary" disabled={formState.isSubmitting} onPress={saveChannel} />
-      }
+      hasChanges={formState.isDirty}
+      isSaving={formState.isSubmitting}
+      isDone={formState.isSubmitSuccessful}
+      onSave={saveChannel}
     >
       <Section>
         <ChoiceField
@@ -87,7 +87,6 @@ export function ChannelEditScreen(): ReactElement {
           />
         </Section>
       )}
-      <UnsavedChangesGuard hasChanges={formState.isDirty} isSaved={formState.isSubmitSuccessful} />
-    </Screen>
+    </FormScreen>
   );
 }

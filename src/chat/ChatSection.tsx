@@ -1,21 +1,20 @@
 import { router } from 'expo-router';
 import Plug from 'lucide-react-native/icons/plug';
-import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { useRuntime } from '../runtime/use-runtime';
+import { AddButton } from '../ui/AddButton';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
 import { Divider, Section } from '../ui/Section';
 import { ChannelItem } from './channels/ChannelItem';
 import { MAX_CHANNEL_COUNT } from './channels/channel';
-import type { Chat } from './chat';
 import { StyleSection } from './overlay/StyleSection';
 
-export function ChatSection({ chat }: { chat: Chat }): ReactElement {
+export function ChatSection(): ReactElement {
+  const { chat } = useRuntime();
   const { channels } = useStore(chat.channels);
   const statuses = useStore(chat.channels.statuses);
-  const isFull = channels.length >= MAX_CHANNEL_COUNT;
   return (
     <>
       <Section title="Chat">
@@ -38,20 +37,14 @@ export function ChatSection({ chat }: { chat: Chat }): ReactElement {
             onPress={chat.channels.connectEnabledChannels}
           />
         )}
-        {isFull && (
-          <Notice
-            tone="textMuted"
-            text={`The limit is ${MAX_CHANNEL_COUNT} channels. Delete one to add another.`}
-          />
-        )}
-        <Button
+        <AddButton
           label="Add chat channel"
-          icon={Plus}
-          disabled={isFull}
+          itemCount={channels.length}
+          maxItemCount={MAX_CHANNEL_COUNT}
           onPress={() => router.navigate('/chat-channel')}
         />
       </Section>
-      {channels.length > 0 && <StyleSection chat={chat} />}
+      {channels.length > 0 && <StyleSection />}
     </>
   );
 }

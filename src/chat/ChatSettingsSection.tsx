@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { useRuntime } from '../runtime/use-runtime';
 import { Section } from '../ui/Section';
 import { SwitchRow } from '../ui/SwitchRow';
-import type { Chat } from './chat';
 
-export function ChatSettingsSection({ chat }: { chat: Chat }): ReactElement {
+export function ChatSettingsSection(): ReactElement {
+  const { chat } = useRuntime();
   const connectsAtLaunch = useStore(chat.settings, (settings) => settings.connectsAtLaunch);
   return (
     <Section title="Chat">

@@ -1,17 +1,20 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import type { Chat } from './chat';
+import { useRuntime } from '../runtime/use-runtime';
 import { ChatTile } from './overlay/ChatTile';
 import { getPrivateLayout } from './overlay/chat-layout';
 
 /** Chat for the streamer alone, while it is off the stream. It fills its parent and takes no touches. */
-export function PrivateChat({ chat }: { chat: Chat }): ReactNode {
+export function PrivateChat(): ReactNode {
+  const { chat, privacy } = useRuntime();
+  const isPrivacyEnabled = useStore(privacy, (state) => state.isEnabled);
   const { isAvailable, isShown } = useStore(chat.overlay);
-  return isAvailable && !isShown && <PrivateChatArea chat={chat} />;
+  return isAvailable && (!isShown || isPrivacyEnabled) && <PrivateChatArea />;
 }
 
-function PrivateChatArea({ chat }: { chat: Chat }): ReactElement {
+function PrivateChatArea(): ReactElement {
+  const { chat } = useRuntime();
   const style = useStore(chat.settings);
   const lines = useStore(chat.lines);
   const [area, setArea] = useState<LayoutRectangle>();

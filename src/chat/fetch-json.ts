@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { parseJson } from '../parsing/parse-json';
 import type { NetworkService } from '../services';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
@@ -11,23 +11,13 @@ export interface JsonResponse {
   json: unknown;
 }
 
-export function parseJson(text: string): unknown {
-  return attempt((): unknown => JSON.parse(text))[1] ?? undefined;
-}
-
 /** Sends a GET, or a POST if `body` is given. Rejects on a network error or timeout. */
 export async function fetchJson(network: NetworkService, url: string, body?: object): Promise<JsonResponse> {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-  try {
-    const response = await network.fetch(url, {
-      method: body ? 'POST' : 'GET',
-      headers: body ? { ...HEADERS, 'Content-Type': 'application/json' } : HEADERS,
-      body: body && JSON.stringify(body),
-      signal: controller.signal,
-    });
-    return { status: response.status, json: parseJson(await response.text()) };
-  } finally {
-    clearTimeout(timer);
-  }
+  const response = await network.fetch(url, {
+    method: body ? 'POST' : 'GET',
+    headers: body ? { ...HEADERS, 'Content-Type': 'application/json' } : HEADERS,
+    body: body && JSON.stringify(body),
+    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+  });
+  return { status: response.status, json: parseJson(await response.text()) };
 }

@@ -1,7 +1,7 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import type { EmoteRange, MessageContent } from './chat-events';
 
-export const MAX_TEXT_CODE_POINTS = 500;
+const MAX_TEXT_CODE_POINTS = 500;
 const MAX_AUTHOR_CODE_POINTS = 50;
 /** Chat clients append U+034F or U+E0000 to get a repeated message past the duplicate filter. */
 const TRAILING_BLANKS = /(?:\s|\u034f|\u{e0000})+$/u;

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import type { ServerConfig } from 'stream-engine';
 import { createStore } from 'zustand/vanilla';
 import type { AppContext } from '../runtime/app-context';
@@ -64,7 +65,9 @@ export function normalizeName(name: string): string {
   return name.normalize('NFKC').replace(/\s+/g, ' ').toLowerCase();
 }
 
-type Entry = DestinationInput & { id: string };
+function serializeCredentials({ passphrase, streamId }: Credentials): string {
+  return JSON.stringify({ passphrase, streamId });
+}
 
 export async function loadDestinations({
   sql,
@@ -90,24 +93,10 @@ export async function loadDestinations({
     store.setState([...byId.values()], true);
   }
 
-  /** Each secret's commit step saves the remaining entries, so any failure discards every new secret. */
-  async function saveEntries(
-    [entry, ...remaining]: Entry[],
-    commit: typeof commitDestinations,
-  ): Promise<void> {
-    if (!entry) return commit([]);
-    const { passphrase, streamId, ...fields } = entry;
-    const previous = findDestination(entry.id);
+  function createDestination(input: DestinationInput, id: string, credentialsRef: string): Destination {
     const updatedAt = new Date().toISOString();
-    const createdAt = previous?.createdAt ?? updatedAt;
-    await vault.replaceSecret(
-      previous?.credentialsRef,
-      JSON.stringify({ passphrase, streamId }),
-      (credentialsRef) =>
-        saveEntries(remaining, (others) =>
-          commit([{ ...fields, credentialsRef, createdAt, updatedAt }, ...others]),
-        ),
-    );
+    const createdAt = findDestination(id)?.createdAt ?? updatedAt;
+    return { ...omit(input, ['passphrase', 'streamId']), id, credentialsRef, createdAt, updatedAt };
   }
 
   function assertCapacity(addedCount: number): void {
@@ -118,15 +107,22 @@ export async function loadDestinations({
 
   async function saveDestination(input: DestinationInput, id: string): Promise<string> {
     if (!findDestination(id)) assertCapacity(1);
-    await saveEntries([{ ...input, id }], commitDestinations);
+    await vault.replaceSecret(
+      findDestination(id)?.credentialsRef,
+      serializeCredentials(input),
+      (credentialsRef) => commitDestinations([createDestination(input, id, credentialsRef)]),
+    );
     if (!active.getState()) await settings.update({ activeDestinationId: id });
     return id;
   }
 
   async function addDestinations(inputs: DestinationInput[], isCancelled: () => boolean): Promise<void> {
     assertCapacity(inputs.length);
-    const entries = inputs.map((input) => ({ ...input, id: createUuid() }));
-    await saveEntries(entries, async (added) => {
+    await vault.runTransaction(async (writeSecret) => {
+      const added: Destination[] = [];
+      for (const input of inputs) {
+        added.push(createDestination(input, createUuid(), await writeSecret(serializeCredentials(input))));
+      }
       if (isCancelled()) throw new Error('addDestinations was cancelled before its commit');
       await commitDestinations(added);
     });

@@ -38,7 +38,6 @@ export function LiveScreen(): ReactElement {
 }
 
 function Viewfinder(): ReactElement {
-  const { chat } = useRuntime();
   const isLandscape = useIsLandscape();
   const insets = useSafeAreaInsets();
   const [areToolsOpen, setToolsOpen] = useState(false);
@@ -50,7 +49,7 @@ function Viewfinder(): ReactElement {
       </View>
       <View style={[styles.controls, insets, isLandscape && styles.landscapeControls]}>
         <View style={styles.status}>
-          <PrivateChat chat={chat} />
+          <PrivateChat />
           <TopBar />
           <LiveNotices />
         </View>

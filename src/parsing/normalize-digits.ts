@@ -1,3 +1,5 @@
+import { trimPastedText } from './trim-pasted-text';
+
 /** Zero to nine in Arabic, Persian and Devanagari. A phone's number pad in those languages has no others. */
 const LOCAL_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९';
 const LOCAL_DIGIT = new RegExp(`[${LOCAL_DIGITS}]`, 'g');
@@ -5,9 +7,9 @@ const ARABIC_DECIMAL_SEPARATOR = '\u066b';
 
 /** Converts digits to ASCII, and removes spaces and the invisible characters that come with a paste. */
 export function normalizeDigits(text: string): string {
-  return text
+  return trimPastedText(text)
     .normalize('NFKC')
-    .replace(/[\s\u200b-\u200f]/g, '')
+    .replace(/\s/g, '')
     .replace(LOCAL_DIGIT, (digit) => String(LOCAL_DIGITS.indexOf(digit) % 10))
     .replace(ARABIC_DECIMAL_SEPARATOR, '.');
 }

@@ -11,11 +11,10 @@ import { PIP_UNSUPPORTED_MESSAGE } from '../cameras/camera-manager';
 import { PreviewFrame } from '../live/PreviewFrame';
 import { useRuntime } from '../runtime/use-runtime';
 import { Button } from '../ui/Button';
-import { Screen } from '../ui/Screen';
+import { FormScreen } from '../ui/FormScreen';
 import { SliderField } from '../ui/SliderField';
 import { SwitchRow } from '../ui/SwitchRow';
 import { spacing } from '../ui/theme';
-import { UnsavedChangesGuard } from '../ui/UnsavedChangesGuard';
 import { useIsLandscape } from '../ui/use-is-landscape';
 import { InsetHandles } from './InsetHandles';
 import {
@@ -46,12 +45,12 @@ export function PipDesignerScreen(): ReactElement {
   useEffect(() => () => compositor.setInsetDraft(undefined), [compositor]);
 
   return (
-    <Screen
+    <FormScreen
       title="PiP Designer"
       isScrollable={false}
-      action={
-        <Button label="Save" variant="primary" onPress={() => pipLayout.update(design).then(setSaved)} />
-      }
+      hasChanges={!isEqual(design, savedDesign)}
+      isDone={isSaved}
+      onSave={() => pipLayout.update(design).then(setSaved)}
     >
       <View style={[styles.body, isLandscape && styles.landscapeBody]}>
         <PreviewFrame>
@@ -70,8 +69,7 @@ export function PipDesignerScreen(): ReactElement {
           />
         </View>
       </View>
-      <UnsavedChangesGuard hasChanges={!isEqual(design, savedDesign)} isSaved={isSaved} />
-    </Screen>
+    </FormScreen>
   );
 }
 

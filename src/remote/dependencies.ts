@@ -1,9 +1,3 @@
-import type { StreamFeatures } from '../runtime/stream-features';
-import type { ReadonlyStore } from '../state/store';
+import type { Runtime } from '../runtime/runtime';
 
-export interface RemoteDependencies extends StreamFeatures {
-  chat: {
-    overlay: ReadonlyStore<{ isAvailable: boolean; isShown: boolean }>;
-    setOverlayShown(isShown: boolean): void;
-  };
-}
+export type RemoteDependencies = Omit<Runtime, 'remote'>;

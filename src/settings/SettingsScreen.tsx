@@ -13,7 +13,7 @@ import { AudioSection, BitrateSection, VideoSection } from './EncodingSections';
 import { SettingNumber, SettingSwitch } from './SettingFields';
 
 export function SettingsScreen(): ReactElement {
-  const { session, chat } = useRuntime();
+  const { session } = useRuntime();
   const isStreaming = useStore(session.status, (status) => status.isActive);
   return (
     <Screen title="Settings">
@@ -51,7 +51,7 @@ export function SettingsScreen(): ReactElement {
         />
       </Section>
       <RemoteSection />
-      <ChatSettingsSection chat={chat} />
+      <ChatSettingsSection />
       <Section>
         <LinkRow label="Open-source licences" onPress={() => router.navigate('/licenses')} />
       </Section>

@@ -1,18 +1,9 @@
 import { z } from 'zod';
+import { createIntegerRangeSchema, createRangeSchema } from '../parsing/range-schema';
 import type { DocumentDefinition } from '../storage/stored-document';
 
 export const RESOLUTIONS = ['1080p', '720p', '480p'] as const;
 export const FRAME_RATES = [24, 25, 30, 60] as const;
-
-/** A number from `min` to `max`, with one message for every way to miss it. */
-export function createRangeSchema(min: number, max: number, unit = ''): z.ZodNumber {
-  const message = `Enter a number from ${min} to ${max} ${unit}`.trimEnd();
-  return z.number(message).min(min, message).max(max, message);
-}
-
-export function createIntegerRangeSchema(min: number, max: number, unit = ''): z.ZodNumber {
-  return createRangeSchema(min, max, unit).int('Enter a whole number');
-}
 
 const videoBitrateSchema = createIntegerRangeSchema(500, 20_000, 'kbps');
 const temperatureSchema = createRangeSchema(20, 70, '°C');

@@ -1,9 +1,14 @@
 import { attemptAsync } from 'es-toolkit';
 import type { SecretStore } from './secret-store';
 
+/** Stores the value under a new reference, and resolves to that reference. */
+type WriteSecret = (value: string) => Promise<string>;
+
 /** One feature's secrets. Rows hold references, so the database never contains a secret. */
 export interface SecretVault {
   readSecret(reference: string): Promise<string | undefined>;
+  /** If `operation` rejects, every secret that it wrote is discarded. */
+  runTransaction(operation: (writeSecret: WriteSecret) => Promise<unknown>): Promise<void>;
   /**
    * Writes the value under a new reference, commits that reference, then deletes the previous one.
    * A crash at any point leaves the row pointing at a whole secret.
@@ -30,18 +35,27 @@ export function createSecretVault(
     await attemptAsync(() => store.deleteSecret(reference));
   }
 
+  async function runTransaction(operation: (writeSecret: WriteSecret) => Promise<unknown>): Promise<void> {
+    const references: string[] = [];
+    try {
+      await operation(async (value) => {
+        const reference = prefix + createUuid();
+        await store.setSecret(reference, value);
+        references.push(reference);
+        return reference;
+      });
+    } catch (error) {
+      await Promise.all(references.map(discardSecret));
+      throw error;
+    }
+  }
+
   return {
     readSecret: (reference) => store.getSecret(reference),
     discardSecret,
+    runTransaction,
     replaceSecret: async (previousReference, value, commitReference) => {
-      const reference = prefix + createUuid();
-      await store.setSecret(reference, value);
-      try {
-        await commitReference(reference);
-      } catch (error) {
-        await discardSecret(reference);
-        throw error;
-      }
+      await runTransaction(async (writeSecret) => commitReference(await writeSecret(value)));
       if (previousReference) await discardSecret(previousReference);
     },
     deleteUnreferenced: async (references) => {

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useRef } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
@@ -20,6 +20,7 @@ interface DialogProps extends PropsWithChildren {
 export function Dialog({ title, onClose, action, footer, isSheet, children }: DialogProps): ReactElement {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const insetStyle = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
+  const scrollView = useRef<ScrollView>(null);
   const sheetStyle = useIsLandscape() ? styles.sideSheet : styles.bottomSheet;
   return (
     <Modal
@@ -29,6 +30,7 @@ export function Dialog({ title, onClose, action, footer, isSheet, children }: Di
       aria-label={title}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
+      onShow={() => scrollView.current?.flashScrollIndicators()}
     >
       <View style={[styles.backdrop, isSheet ? styles.sheetBackdrop : styles.dialogBackdrop, insetStyle]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
@@ -40,7 +42,9 @@ export function Dialog({ title, onClose, action, footer, isSheet, children }: Di
               </AppText>
               {action}
             </View>
-            <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+            <ScrollView ref={scrollView} persistentScrollbar contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
             {footer && <View style={styles.footer}>{footer}</View>}
           </View>
         </View>

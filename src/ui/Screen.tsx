@@ -11,7 +11,7 @@ import { colors, sizes, spacing } from './theme';
 /** Keeps a field's error line visible above the keyboard. */
 const KEYBOARD_OFFSET = 64;
 
-interface ScreenProps extends PropsWithChildren {
+export interface ScreenProps extends PropsWithChildren {
   title: string;
   /** The main action. It sits in the header, where the keyboard cannot cover it. */
   action?: ReactNode;

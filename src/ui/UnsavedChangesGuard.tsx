@@ -1,23 +1,13 @@
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ConfirmDialog } from './ConfirmDialog';
-import { goBack } from './navigation';
-
-interface UnsavedChangesGuardProps {
-  hasChanges: boolean;
-  /** Set it once the save has succeeded. The guard then leaves the screen without asking. */
-  isSaved: boolean;
-}
 
 /** Asks before any kind of back navigation discards what the user entered. */
-export function UnsavedChangesGuard({ hasChanges, isSaved }: UnsavedChangesGuardProps): ReactNode {
+export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction>();
-  usePreventRemove(hasChanges && !isSaved, ({ data }) => setPendingAction(data.action));
-  useEffect(() => {
-    if (isSaved) goBack();
-  }, [isSaved]);
+  usePreventRemove(hasChanges, ({ data }) => setPendingAction(data.action));
 
   return (
     pendingAction && (

@@ -82,3 +82,16 @@ test('privacy: one tap sends the card and silence, through a swap and a reconnec
   await received.waitForFrame(showsCamera);
   await received.waitForAudio((frame) => !isSilent(frame));
 });
+
+test('a screen that fails to render leaves the stream running, and can be left', async ({ app, phone }) => {
+  await phone.goLive();
+  await phone.evaluate(({ device }) => {
+    device.isHevcSupported = () => {
+      throw new Error('Codec query failed');
+    };
+  });
+
+  await tapButtons(app, 'Settings', 'Try again');
+
+  await expect(app.getByLabel('State: Live')).toBeVisible();
+});

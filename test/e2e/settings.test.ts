@@ -56,6 +56,15 @@ test('a conflicting threshold shows an error, and is saved once the conflict is 
   await expect.poll(getThreshold).toBe(47.5);
 });
 
+test('leaving Settings with an invalid number says that it was not saved', async ({ app }) => {
+  await tapButtons(app, 'Settings');
+  await enterNumber(app, 'Maximum bitrate', '30000');
+
+  await tapButtons(app, 'Back');
+
+  await expect(app.getByText('Maximum bitrate was not changed')).toBeVisible();
+});
+
 test('the chosen formats reach the receiver, and are locked while live', async ({ app, phone, received }) => {
   await tapButtons(app, 'Settings');
   await app.getByRole('radio', { name: 'Portrait' }).click();

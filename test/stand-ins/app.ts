@@ -44,11 +44,19 @@ function createWatchedValue<Value>(initialValue: Value) {
   };
 }
 
+/** Node's `AbortSignal.timeout` ignores the virtual clock. */
+function createTimeoutSignal(timeoutMs: number) {
+  const controller = new AbortController();
+  setTimeout(() => controller.abort(), timeoutMs);
+  return controller.signal;
+}
+
 /** The real runtime on stand-in services and a virtual clock. */
 export async function launchTestApp(options: TestAppOptions = {}) {
   const storage = options.storage ?? (await createTestStorage());
   if (!vi.isFakeTimers()) vi.useFakeTimers();
   onTestFinished(() => void vi.useRealTimers());
+  vi.spyOn(AbortSignal, 'timeout').mockImplementation(createTimeoutSignal);
 
   const core = createTestCore();
   const { device, cameras, deviceState } = createTestDevice(options.capabilities ?? DUAL_CAMERA_PHONE);

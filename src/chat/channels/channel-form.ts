@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import { trimPastedText } from '../../parsing/trim-pasted-text';
 import { PLATFORM_NAMES, PLATFORMS, type Platform } from '../chat-events';
 import { CHANNEL_NAME_PATTERNS, type Channel, KICK_ID } from './channel';
 
 const MAX_INPUT_LENGTH = 2000;
-/** The invisible characters and quotes that come with copied text. */
-const COPY_ARTIFACTS = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069"'“”‘’<>()]/g;
+/** The quotes and brackets that come with copied text. */
+const COPY_ARTIFACTS = /["'“”‘’<>()]/g;
 /** Also matches inside a sentence, which is how the platforms' apps share a channel. */
 const PLATFORM_URL =
   /(?:^|\s)(?:https?:\/\/)?(?:([a-z]+)\.)?(twitch\.tv|kick\.com)(?=$|[\s/?#])([^\s?#]*)(\S*)/;
@@ -47,7 +48,7 @@ export function parseChannelText(
   selectedPlatform: Platform,
 ): ChannelAddress | { error: string } {
   if (text.length > MAX_INPUT_LENGTH) return { error: 'This is too long for a channel name or link' };
-  const cleanText = text.normalize('NFKC').replace(COPY_ARTIFACTS, '').trim().toLowerCase();
+  const cleanText = trimPastedText(text).normalize('NFKC').replace(COPY_ARTIFACTS, '').trim().toLowerCase();
   const linked = parsePlatformUrl(cleanText);
   if (linked?.name === '') return { error: 'This link names no channel. Enter the channel’s name.' };
   if (!linked && cleanText.includes('/')) return { error: 'Only twitch.tv and kick.com links can be used' };

@@ -1,7 +1,7 @@
 import { inRange } from 'es-toolkit';
 import { z } from 'zod';
+import { parseJson } from '../../parsing/parse-json';
 import type { ChatEvent } from '../chat-events';
-import { parseJson } from '../fetch-json';
 import { KICK_EVENT_SCHEMAS } from './kick-events';
 
 const frameSchema = z.object({

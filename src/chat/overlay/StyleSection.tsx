@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { useRuntime } from '../../runtime/use-runtime';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { Section } from '../../ui/Section';
 import { SliderField } from '../../ui/SliderField';
 import { SwitchRow } from '../../ui/SwitchRow';
-import type { Chat } from '../chat';
 import { STYLE_RANGES } from '../chat-settings';
 import { StylePreview } from './StylePreview';
 
@@ -14,7 +14,8 @@ const POSITION_CHOICES = [
   { value: 'right', label: 'Right' },
 ] as const;
 
-export function StyleSection({ chat }: { chat: Chat }): ReactElement {
+export function StyleSection(): ReactElement {
+  const { chat } = useRuntime();
   const settings = useStore(chat.settings);
   const geometry = useStore(chat.streamGeometry);
   return (

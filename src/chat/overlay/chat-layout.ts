@@ -7,8 +7,6 @@ const REFERENCE_SHORT_EDGE_PX = 480;
 const REFERENCE_MARGIN_PX = 12;
 /** In the middle of the picture, chat stays below the subject's face. */
 const BOTTOM_POSITION_HEIGHT_FRACTION = 0.5;
-/** Below this, a portrait frame lies under the keys of the Live screen. */
-const PORTRAIT_BOTTOM_FRACTION = 0.79;
 /** The share of the spare width that lies left of the box. */
 const LEFT_SPACE_FRACTIONS = { left: 0, bottom: 0.5, right: 1 };
 const PRIVATE_MIN_WIDTH_DP = 280;
@@ -35,11 +33,10 @@ function roundRect({ x, y, width, height }: LayerRect): LayerRect {
 /** The top and bottom of the tallest part of a column that the inset leaves free. */
 function findFreeSpan({ size, inset }: StreamGeometry, x: number, width: number): [number, number] {
   const { widthPx, heightPx } = size;
-  const bottom = heightPx > widthPx ? heightPx * PORTRAIT_BOTTOM_FRACTION : heightPx;
-  if (!inset || x >= (inset.x + inset.w) * widthPx || x + width <= inset.x * widthPx) return [0, bottom];
-  const insetTop = Math.min(bottom, inset.y * heightPx);
+  if (!inset || x >= (inset.x + inset.w) * widthPx || x + width <= inset.x * widthPx) return [0, heightPx];
+  const insetTop = inset.y * heightPx;
   const insetBottom = (inset.y + inset.h) * heightPx;
-  return insetTop > bottom - insetBottom ? [0, insetTop] : [insetBottom, bottom];
+  return insetTop > heightPx - insetBottom ? [0, insetTop] : [insetBottom, heightPx];
 }
 
 /** In pixels of the stream. The box never covers the inset. */

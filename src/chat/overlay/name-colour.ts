@@ -6,7 +6,7 @@ extend([a11yPlugin]);
 
 /** A line's translucent background in `page/style.css`, over white video: the lightest it can be. */
 export const LIGHTEST_BACKGROUND = '#424242';
-export const MIN_CONTRAST_RATIO = 4.5;
+const MIN_CONTRAST_RATIO = 4.5;
 const LIGHTNESS_STEP = 0.03;
 /** The golden angle, which puts similar names far apart on the colour wheel. */
 const HUE_STEP_DEGREES = 137.5;

@@ -1,7 +1,6 @@
+import { trimPastedText } from '../../parsing/trim-pasted-text';
 import { decodePercentEscapes } from './query';
 
-/** Soft hyphens, zero-width characters, direction marks and the byte order mark. */
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const PERCENT_ENCODED_LINK = /^[a-z]+%3a%2f%2f/i;
 /** In HTML source and in JSON. */
 const ESCAPED_AMPERSAND = /&amp;|\\u0026/gi;
@@ -11,11 +10,6 @@ const BACKSLASH_ESCAPE = /\\([/?&=#!])/g;
 const SPACE_AT_DELIMITER = /\s{1,20}(?=[?&]\s?\w{1,30}=)|([?&])\s{1,20}(?=\w{1,30}=)|(:\/\/) /g;
 /** Left by pasting an address after typing its first characters. */
 const REPEATED_SCHEME = /^srt(?:la)?:\/\/(?=[a-z]+:\/\/)/i;
-
-/** Removes what a copy adds without the user seeing it. */
-export function trimPastedText(text: string): string {
-  return text.replace(INVISIBLE_CHARACTERS, '').trim();
-}
 
 /** Undoes what a web page, a shell, a JSON response or a mail program did to a link. */
 export function cleanAddressText(text: string): string {

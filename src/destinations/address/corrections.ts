@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { cleanAddressText, trimPastedText } from './clean-text';
+import { trimPastedText } from '../../parsing/trim-pasted-text';
+import { cleanAddressText } from './clean-text';
 import { isLoopbackHost, parseEndpoint } from './endpoint';
 
 const SCHEME_AND_HOST = /(srt(?:la)?:\/\/)(\[[\da-f:.]{0,45}\]|[^\s:/?]{0,253})(:\d+)/i;

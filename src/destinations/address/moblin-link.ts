@@ -1,5 +1,5 @@
-import { attempt } from 'es-toolkit';
 import { z } from 'zod';
+import { parseJson } from '../../parsing/parse-json';
 import type { AddressFailure, LinkEntry } from './address';
 import { decodePercentEscapes, getQuery } from './query';
 
@@ -14,8 +14,7 @@ const settingsSchema = z.object({ streams: z.array(streamSchema).nullish() });
 
 /** Reads `moblin://?` followed by percent-encoded JSON. */
 export function parseMoblinLink(link: string): LinkEntry[] | AddressFailure {
-  const [, json] = attempt((): unknown => JSON.parse(decodePercentEscapes(getQuery(link))));
-  const settings = settingsSchema.safeParse(json);
+  const settings = settingsSchema.safeParse(parseJson(decodePercentEscapes(getQuery(link))));
   if (!settings.success) return { error: 'link-malformed' };
 
   return (settings.data.streams ?? []).map(({ name, url, selected, srt }) => ({

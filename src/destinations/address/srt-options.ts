@@ -1,4 +1,4 @@
-import { parseNumber } from '../../settings/parse-number';
+import { parseNumber } from '../../parsing/parse-number';
 import {
   isValidPassphrase,
   isValidStreamId,

@@ -1,6 +1,6 @@
 import { maxBy, sortBy, uniqBy } from 'es-toolkit';
 import type { ConnectionTestStep, ConnectionTestStepEvent, LinkType } from 'stream-engine';
-import { FAILURE_MESSAGES, LINK_LABELS } from '../../stream/messages';
+import { FAILURE_MESSAGES, LINK_LABELS, LINK_TYPES } from '../../stream/messages';
 import type { Tone } from '../../ui/theme';
 import type { AbortReason, ConnectionTestReport } from './connection-test';
 
@@ -41,7 +41,7 @@ export function listTestedLinks({ steps }: ConnectionTestReport): TestedLink[] {
     type: linkType,
     steps: steps.filter((step) => step.linkId === linkId),
   }));
-  return sortBy(links, [({ type }) => Object.keys(LINK_LABELS).indexOf(type)]);
+  return sortBy(links, [({ type }) => LINK_TYPES.indexOf(type)]);
 }
 
 export function summarizeReport(report: ConnectionTestReport): TestSummary {

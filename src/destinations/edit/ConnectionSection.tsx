@@ -2,7 +2,7 @@ import Activity from 'lucide-react-native/icons/activity';
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { ServerConfig } from 'stream-engine';
-import { parseNumber } from '../../settings/parse-number';
+import { parseNumber } from '../../parsing/parse-number';
 import { Button } from '../../ui/Button';
 import { FormTextField } from '../../ui/FormTextField';
 import { Section } from '../../ui/Section';

@@ -1,12 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../runtime/use-runtime';
 import { SAVE_FAILED_MESSAGE } from '../../storage/stored-document';
 import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
-import { Screen } from '../../ui/Screen';
-import { UnsavedChangesGuard } from '../../ui/UnsavedChangesGuard';
+import { FormScreen } from '../../ui/FormScreen';
 import { DeleteDestinationDialog } from '../DeleteDestinationDialog';
 import type { Destination, DestinationInput } from '../destinations';
 import { NextStreamNotice } from '../NextStreamNotice';
@@ -38,11 +36,6 @@ export function DestinationFormScreen({
   const [isDone, setDone] = useState(false);
   const [isConfirmingDelete, setConfirmingDelete] = useState(false);
 
-  // In an effect, so that the guard has let go first. Its own exit would return to Live after Go Live.
-  useEffect(() => {
-    if (isDone) returnToList();
-  }, [isDone]);
-
   async function saveDestination(input: DestinationInput): Promise<void> {
     try {
       await destinations.saveDestination(input, destination?.id);
@@ -55,18 +48,15 @@ export function DestinationFormScreen({
   }
 
   return (
-    <Screen
+    <FormScreen
       title={destination ? 'Edit destination' : 'New destination'}
-      action={
-        <Button
-          label="Save"
-          variant="primary"
-          disabled={isSubmitting || isDone}
-          onPress={() => editor.submitForm(saveDestination)}
-        />
-      }
+      hasChanges={isDirty}
+      isSaving={isSubmitting}
+      saveError={errors.root?.message}
+      isDone={isDone}
+      onSave={() => editor.submitForm(saveDestination)}
+      closeScreen={returnToList}
     >
-      {errors.root?.message !== undefined && <Notice tone="danger" text={errors.root.message} />}
       {isStreaming && <NextStreamNotice />}
       <ServerSection
         editor={editor}
@@ -85,7 +75,6 @@ export function DestinationFormScreen({
           onClose={() => setConfirmingDelete(false)}
         />
       )}
-      <UnsavedChangesGuard hasChanges={isDirty && !isDone} isSaved={false} />
-    </Screen>
+    </FormScreen>
   );
 }

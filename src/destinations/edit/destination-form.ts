@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { parseNumber } from '../../settings/parse-number';
-import { createIntegerRangeSchema } from '../../settings/settings';
+import { parseNumber } from '../../parsing/parse-number';
+import { createIntegerRangeSchema } from '../../parsing/range-schema';
+import { trimPastedText } from '../../parsing/trim-pasted-text';
 import { type Address, formatUrl } from '../address/address';
-import { trimPastedText } from '../address/clean-text';
 import { ERROR_MESSAGES } from '../address/messages';
 import { type Credentials, type DestinationInput, normalizeName } from '../destinations';
 import {

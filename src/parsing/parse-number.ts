@@ -1,4 +1,4 @@
-import { normalizeDigits } from '../parsing/normalize-digits';
+import { normalizeDigits } from './normalize-digits';
 
 /** A separator before exactly three digits groups thousands: no field of the app takes three decimals. */
 const GROUPED_INTEGER = /^[+-]?[1-9]\d{0,2}([.,'’]\d{3})+$/;
