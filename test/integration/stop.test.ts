@@ -18,8 +18,9 @@ async function stopAndKeepEncoding(core, capture) {
   };
 }
 
-describe.concurrent.for([{ bonding: true }, { bonding: false }])(
+describe.for([{ bonding: true }, { bonding: false }])(
   'Stop with bonding $bonding',
+  { concurrent: true },
   ({ bonding }) => {
     async function connectThroughCapture(core, servers) {
       const listener = await servers.startListener();
