@@ -7,6 +7,7 @@ import {
   splitBuffer,
 } from './support/clip';
 import { test } from './support/fixtures';
+import { waitFor } from './support/wait-for';
 
 const START_CODE = new RegExp(`${'\0'}{2,3}${'\x01'}`);
 
@@ -56,6 +57,25 @@ describe.concurrent('ffmpeg decodes what the listener receives', () => {
     });
 
     expect(await decodePixelHashes(await listener.waitForFrames(CLIP_FRAME_COUNT))).toEqual(clip.pixelHashes);
+  });
+
+  test('the stream resumes after a suspension that outlasts the connection', async ({
+    core,
+    servers,
+    loopClip,
+  }) => {
+    const clip = await encodeClip('h264');
+    const listener = await connectBonded(core, servers);
+    process.kill(core.pid, 'SIGSTOP');
+    try {
+      await waitFor(() => expect(listener.connectionChanges).toEqual([true, false]));
+    } finally {
+      process.kill(core.pid, 'SIGCONT');
+    }
+    await core.waitForEvent('connected', 1);
+    loopClip(clip);
+
+    expect(await decodePixelHashes(await listener.waitForFrames(32))).toEqual(clip.pixelHashes.slice(0, 32));
   });
 
   test('field report 15: video that arrives 500 ms late stays in sync', async ({
