@@ -32,6 +32,8 @@ export function createWebLayerRenderer(
     sessions.add(session);
     page.on('close', () => sessions.delete(session)).on('crash', () => sendStatus('crashed'));
 
+    // Before the load, or the screencast can start with a frame that was painted on white.
+    await session.send('Emulation.setDefaultBackgroundColorOverride', { color: { r: 0, g: 0, b: 0, a: 0 } });
     const [error] = await attemptAsync(() => loadPage(page, config));
     if (!error) await startScreencast(session, (png) => socket.send(png));
     sendStatus(error ? 'failed' : 'loaded');
@@ -86,6 +88,5 @@ async function startScreencast(session: CDPSession, onFrame: (png: Buffer) => vo
     acknowledgedAtMs = performance.now();
     session.send('Page.screencastFrameAck', { sessionId }).catch(noop);
   });
-  await session.send('Emulation.setDefaultBackgroundColorOverride', { color: { r: 0, g: 0, b: 0, a: 0 } });
   await session.send('Page.startScreencast', { format: 'png', maxFramesInFlight: 1, sendLastFrame: true });
 }
