@@ -13,7 +13,7 @@ import { ChatControls } from './controls/ChatControls';
 import { NetworkControls } from './controls/NetworkControls';
 import { OverlayControls } from './controls/OverlayControls';
 import { PhoneControls } from './controls/PhoneControls';
-import { LocalReceiverKey } from './LocalReceiverKey';
+import { LocalReceiverButton } from './LocalReceiverButton';
 import { PhoneFrame } from './PhoneFrame';
 import { Viewer } from './Viewer';
 
@@ -39,7 +39,7 @@ export default function DevPage(): ReactElement {
         <aside>
           <header>
             <h1>Irl Streaming</h1>
-            {phone ? <LocalReceiverKey phone={phone} /> : <p>Starting the app…</p>}
+            {phone ? <LocalReceiverButton phone={phone} /> : <p>Starting the app…</p>}
           </header>
           <h2>The outside world</h2>
           <NetworkControls />

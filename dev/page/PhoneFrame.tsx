@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { PHONE_FRAME_NAME, PHONE_READY_EVENT, type PhoneHandle } from '../phone/phone-handle';
 import { getScreenGeometry } from '../phone/screen-geometry';
 import { updateWorld, worldStore } from '../world/world-store';
-import { Key } from './controls/inputs';
+import { Button } from './controls/inputs';
 
 /** The heading, the bezel and the page's padding. */
 const RESERVED_HEIGHT_PX = 100;
@@ -39,16 +39,16 @@ export function PhoneFrame({
     <section aria-label="The app">
       <div className="pane-heading">
         <h2>The app</h2>
-        <Key
+        <Button
           label="Rotate"
           onPress={() => updateWorld({ orientation: orientation === 'portrait' ? 'landscape' : 'portrait' })}
         />
-        <Key
+        <Button
           label={phoneSize === 'small' ? 'Larger' : 'Smaller'}
           onPress={() => updateWorld({ phoneSize: phoneSize === 'small' ? 'large' : 'small' })}
         />
-        <Key label="Back" onPress={() => iframe.current?.contentWindow?.phone?.pressBackButton()} />
-        <Key label="Restart" onPress={() => setRestartCount(restartCount + 1)} />
+        <Button label="Back" onPress={() => iframe.current?.contentWindow?.phone?.pressBackButton()} />
+        <Button label="Restart" onPress={() => setRestartCount(restartCount + 1)} />
       </div>
       <div
         className={`phone ${phoneSize} ${orientation}`}

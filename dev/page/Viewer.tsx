@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Key } from './controls/inputs';
+import { Button } from './controls/inputs';
 import { playReceivedStream } from './received-player';
 
 export function Viewer(): ReactElement {
@@ -10,7 +10,7 @@ export function Viewer(): ReactElement {
     <section className="viewer" aria-label="What viewers see">
       <div className="pane-heading">
         <h2>What viewers see</h2>
-        <Key label="Sound" isLatched={!isMuted} onPress={() => setMuted(!isMuted)} />
+        <Button label="Sound" isLatched={!isMuted} onPress={() => setMuted(!isMuted)} />
       </div>
       <div className="viewer-screen">
         <video

@@ -27,6 +27,7 @@ export function SourceItem({ source, isTop, isBottom }: SourceItemProps): ReactE
   const { browserSources, webLayers, views } = useRuntime();
   const { id, name, content } = source;
   const layer = useStore(webLayers, (layers) => layers[id]);
+  const description = content && (content.url ? getUrlHost(content.url) : 'Pasted HTML');
 
   return (
     <View role="group" aria-label={name} style={styles.item}>
@@ -35,7 +36,7 @@ export function SourceItem({ source, isTop, isBottom }: SourceItemProps): ReactE
         <View style={styles.title}>
           <SwitchRow
             label={name}
-            hint={content && (content.url ? getUrlHost(content.url) : 'Pasted HTML')}
+            hint={description === name ? undefined : description}
             value={source.enabled}
             onChange={(enabled) => browserSources.setEnabled(id, enabled).catch(showSaveError)}
           />
@@ -97,7 +98,13 @@ export function SourceItem({ source, isTop, isBottom }: SourceItemProps): ReactE
 const styles = StyleSheet.create({
   item: { gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  tile: { width: 96, height: 54, borderRadius: radii.chip, overflow: 'hidden', backgroundColor: colors.key },
+  tile: {
+    width: 96,
+    height: 54,
+    borderRadius: radii.chip,
+    overflow: 'hidden',
+    backgroundColor: colors.button,
+  },
   title: { flex: 1 },
   actions: { flexDirection: 'row', justifyContent: 'space-between' },
 });

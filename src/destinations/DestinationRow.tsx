@@ -81,7 +81,7 @@ function renderDeleteAction(): ReactElement {
   return (
     <View aria-hidden style={styles.deleteAction}>
       <Trash color={colors.white} size={sizes.icon} />
-      <AppText variant="keyLabel" style={styles.deleteLabel}>
+      <AppText variant="smallLabel" style={styles.deleteLabel}>
         Delete
       </AppText>
     </View>

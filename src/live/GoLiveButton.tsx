@@ -24,7 +24,7 @@ export function GoLiveButton(): ReactElement {
   return isActive ? (
     <StopButton />
   ) : (
-    <Button layout="key" label="Go Live" icon={Radio} variant="primary" onPress={goLive} />
+    <Button layout="stacked" label="Go Live" icon={Radio} variant="primary" onPress={goLive} />
   );
 }
 
@@ -36,7 +36,13 @@ function StopButton(): ReactElement {
 
   return (
     <>
-      <Button layout="key" label="Stop" icon={Square} variant="danger" onPress={() => setConfirming(true)} />
+      <Button
+        layout="stacked"
+        label="Stop"
+        icon={Square}
+        variant="danger"
+        onPress={() => setConfirming(true)}
+      />
       {isConfirming && (
         <ConfirmDialog
           title="Stop the stream?"

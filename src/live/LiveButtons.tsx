@@ -27,21 +27,21 @@ export function PrimaryButtons({ isVertical }: ButtonGroupProps): ReactElement {
   return (
     <ButtonGroup isVertical={isVertical}>
       <Button
-        layout="key"
+        layout="stacked"
         label="Swap"
         accessibilityLabel="Swap cameras"
         icon={SwitchCamera}
         onPress={cameraManager.swapCameras}
       />
       <Button
-        layout="key"
+        layout="stacked"
         label={isMuted ? 'Unmute' : 'Mute'}
         icon={isMuted ? MicOff : Mic}
         variant={isMuted ? 'latched' : 'neutral'}
         onPress={() => microphone.setMuted(!isMuted)}
       />
       <Button
-        layout="key"
+        layout="stacked"
         label="Privacy"
         accessibilityLabel={isPrivate ? 'End privacy' : 'Privacy'}
         icon={EyeOff}
@@ -67,16 +67,21 @@ export function SecondaryButtons({
 
   return (
     <ButtonGroup isVertical={isVertical}>
-      <Button layout="key" label="Settings" icon={Settings} onPress={() => router.navigate('/settings')} />
-      <Button layout="key" label="Overlays" icon={Layers} onPress={() => router.navigate('/overlays')} />
       <Button
-        layout="key"
+        layout="stacked"
+        label="Settings"
+        icon={Settings}
+        onPress={() => router.navigate('/settings')}
+      />
+      <Button layout="stacked" label="Overlays" icon={Layers} onPress={() => router.navigate('/overlays')} />
+      <Button
+        layout="stacked"
         label={isPipActive ? 'PiP on' : 'PiP off'}
         icon={PictureInPicture}
         variant={isPipActive ? 'latched' : 'neutral'}
         onPress={togglePip}
       />
-      <Button layout="key" label="Tools" icon={SlidersHorizontal} onPress={onOpenTools} />
+      <Button layout="stacked" label="Tools" icon={SlidersHorizontal} onPress={onOpenTools} />
     </ButtonGroup>
   );
 }

@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
-    borderRadius: radii.key,
+    borderRadius: radii.button,
     borderWidth: 1,
     backgroundColor: colors.scrim,
   },

@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     width: FOCUS_MARKER_SIZE,
     height: FOCUS_MARKER_SIZE,
     margin: -FOCUS_MARKER_SIZE / 2,
-    borderRadius: radii.key,
+    borderRadius: radii.button,
     borderWidth: 2,
     borderColor: colors.accent,
     pointerEvents: 'none',

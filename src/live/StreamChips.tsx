@@ -11,7 +11,7 @@ import { colors, radii, spacing } from '../ui/theme';
 import { Chip } from './Chip';
 
 const BADGE_COLORS: Record<SessionState, { color: string; backgroundColor: string }> = {
-  idle: { color: colors.text, backgroundColor: colors.key },
+  idle: { color: colors.text, backgroundColor: colors.button },
   connecting: { color: colors.textOnLight, backgroundColor: colors.text },
   live: { color: colors.white, backgroundColor: colors.onAir },
   reconnecting: { color: colors.textOnLight, backgroundColor: colors.warning },
@@ -57,7 +57,7 @@ function ElapsedTime({ color }: { color: string }): ReactElement {
   }, [startedAtMs]);
   const text = formatDuration(nowMs - (startedAtMs ?? nowMs));
   return (
-    <AppText variant="keyLabel" aria-label={`Elapsed time: ${text}`} style={{ color }}>
+    <AppText variant="smallLabel" aria-label={`Elapsed time: ${text}`} style={{ color }}>
       {text}
     </AppText>
   );
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     minWidth: 68,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
-    borderRadius: radii.key,
+    borderRadius: radii.button,
     borderWidth: 2,
   },
   badgeRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   panel: {
     flexDirection: 'row',
     paddingRight: spacing.sm,
-    borderRadius: radii.key,
+    borderRadius: radii.button,
     backgroundColor: colors.scrim,
   },
   wrapping: { flexWrap: 'wrap' },

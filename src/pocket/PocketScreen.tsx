@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     width: TRACK_WIDTH,
     height: THUMB_SIZE,
     justifyContent: 'center',
-    borderRadius: radii.key,
+    borderRadius: radii.button,
     backgroundColor: colors.background,
   },
   hint: { textAlign: 'center', userSelect: 'none' },
@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     height: THUMB_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.key,
-    backgroundColor: colors.key,
+    borderRadius: radii.button,
+    backgroundColor: colors.button,
   },
 });

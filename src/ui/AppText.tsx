@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, fonts, type Tone } from './theme';
 
-/** Chips and keys share the screen with the picture, so they grow less with the system's text size. */
+/** Chips and buttons share the screen with the picture, so they grow less with the system's text size. */
 const COMPACT_MAX_FONT_SCALE = 1.25;
 
 interface AppTextProps extends TextProps {
@@ -11,7 +11,7 @@ interface AppTextProps extends TextProps {
 }
 
 export function AppText({ variant = 'body', tone = 'text', style, ...props }: AppTextProps): ReactElement {
-  const isCompact = variant === 'chip' || variant === 'chipCaption' || variant === 'keyLabel';
+  const isCompact = variant === 'chip' || variant === 'chipCaption' || variant === 'smallLabel';
   return (
     <Text
       maxFontSizeMultiplier={isCompact ? COMPACT_MAX_FONT_SCALE : undefined}
@@ -35,5 +35,5 @@ const variants = StyleSheet.create({
   caption: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 19 },
   chip: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 18 },
   chipCaption: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 15 },
-  keyLabel: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
+  smallLabel: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
 });

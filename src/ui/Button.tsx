@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import { colors, radii, sizes, spacing } from './theme';
 
 const VARIANTS = {
-  neutral: { background: colors.key, edge: colors.keyEdge, foreground: colors.text },
+  neutral: { background: colors.button, edge: colors.buttonEdge, foreground: colors.text },
   primary: { background: colors.accent, edge: colors.accentEdge, foreground: colors.textOnLight },
   danger: { background: colors.onAir, edge: colors.onAirEdge, foreground: colors.white },
   latched: { background: colors.text, edge: colors.textEdge, foreground: colors.textOnLight },
@@ -18,8 +18,8 @@ interface ButtonProps {
   onPress: () => void;
   icon?: LucideIcon;
   variant?: keyof typeof VARIANTS;
-  /** `key` puts the label under the icon. `icon` hides the label. */
-  layout?: 'row' | 'key' | 'icon';
+  /** `stacked` puts the label under the icon. `icon` hides the label. */
+  layout?: 'row' | 'stacked' | 'icon';
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -53,8 +53,8 @@ export function Button({
       {Icon && <Icon color={foreground} size={sizes.icon} strokeWidth={2.25} />}
       {layout !== 'icon' && (
         <AppText
-          variant={layout === 'key' ? 'keyLabel' : 'strong'}
-          numberOfLines={layout === 'key' ? 1 : undefined}
+          variant={layout === 'stacked' ? 'smallLabel' : 'strong'}
+          numberOfLines={layout === 'stacked' ? 1 : undefined}
           style={[styles.label, { color: foreground }]}
         >
           {label}
@@ -70,13 +70,13 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.key,
-    borderBottomWidth: sizes.keyEdge,
+    borderRadius: radii.button,
+    borderBottomWidth: sizes.buttonEdge,
   },
   row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
-  key: { minWidth: 64, minHeight: sizes.stackedButtonHeight, gap: 1 },
+  stacked: { minWidth: 64, minHeight: sizes.stackedButtonHeight, gap: 1 },
   icon: { width: sizes.touchTarget },
   label: { flexShrink: 1, textAlign: 'center' },
-  pressed: { borderBottomWidth: 0, paddingTop: sizes.keyEdge, opacity: 0.8 },
+  pressed: { borderBottomWidth: 0, paddingTop: sizes.buttonEdge, opacity: 0.8 },
   disabled: { opacity: 0.45 },
 });

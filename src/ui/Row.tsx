@@ -39,7 +39,7 @@ export function LinkRow({ onPress, ...props }: RowProps & { onPress: () => void 
   );
 }
 
-/** The press feedback of anything that is not a key. */
+/** The press feedback of anything that is not a button. */
 export function getPressedStyle({ pressed }: { pressed: boolean }): { opacity: number } {
   return { opacity: pressed ? 0.6 : 1 };
 }

@@ -10,7 +10,7 @@ import { colors, fonts, radii, sizes, spacing } from './theme';
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
   unit?: string;
-  /** Masks the text, with a key to show it. */
+  /** Masks the text, with a button to show it. */
   isSecret?: boolean;
 }
 
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
-    borderRadius: radii.key,
+    borderRadius: radii.button,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.background,

@@ -1,8 +1,8 @@
 export const colors = {
   background: '#141210',
   surface: '#201D1A',
-  key: '#332E29',
-  keyEdge: '#0A0908',
+  button: '#332E29',
+  buttonEdge: '#0A0908',
   outline: '#7D746A',
   divider: '#38332D',
   text: '#F4EEE3',
@@ -29,12 +29,12 @@ export const fonts = { medium: 'SpaceGrotesk_500Medium', bold: 'SpaceGrotesk_700
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
-export const radii = { chip: 8, key: 12, panel: 16 } as const;
+export const radii = { chip: 8, button: 12, panel: 16 } as const;
 
 export const sizes = {
   touchTarget: 48,
   stackedButtonHeight: 52,
-  keyEdge: 3,
+  buttonEdge: 3,
   icon: 20,
   contentMaxWidth: 640,
 } as const;

@@ -18,7 +18,7 @@ const SAVED = {
   bonding: true,
 };
 
-test('the Paste key fills the other fields and masks the keys', async ({ app, phone, context }) => {
+test('the Paste button fills the other fields and masks the keys', async ({ app, phone, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await openNewDestination(app);
   await phone.getFrame().evaluate((text) => navigator.clipboard.writeText(text), `"${FULL_URL}"\n`);

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 import { LOCAL_DESTINATION } from '../../world/local-receiver';
 import { updateWorld, worldStore } from '../../world/world-store';
-import { ChoiceRow, ControlGroup, ControlRow, FlagKey, Key } from './inputs';
+import { Button, ChoiceRow, ControlGroup, ControlRow, FlagButton } from './inputs';
 
 /** Fits a QR code at three bytes a character. */
 const MAX_QR_CODE_LENGTH = 900;
@@ -22,7 +22,7 @@ export function CaptureControls(): ReactElement {
       />
       <ControlRow label="Stop silently">
         {(['back', 'front'] as const).map((facing) => (
-          <Key
+          <Button
             key={facing}
             label={`${capitalize(facing)} camera`}
             isLatched={stalledCameras.includes(facing)}
@@ -38,15 +38,15 @@ export function CaptureControls(): ReactElement {
           value={qrCodeDraft}
           onChange={({ target }) => setQrCodeDraft(target.value)}
         />
-        <Key
+        <Button
           label="Show"
           isLatched={qrCodeText !== ''}
           onPress={() => updateWorld({ qrCodeText: qrCodeText ? '' : qrCodeDraft })}
         />
       </ControlRow>
       <ControlRow label="Microphones">
-        <FlagKey label="Headset plugged in" flag="isHeadsetConnected" />
-        <FlagKey label="Silent" flag="isMicrophoneSilent" />
+        <FlagButton label="Headset plugged in" flag="isHeadsetConnected" />
+        <FlagButton label="Silent" flag="isMicrophoneSilent" />
       </ControlRow>
     </ControlGroup>
   );

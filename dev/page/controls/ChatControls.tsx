@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { PLATFORM_NAMES, PLATFORMS } from '../../../src/chat/chat-events';
 import { requestBackend } from '../../backend-client';
 import type { PhoneHandle } from '../../phone/phone-handle';
-import { ControlGroup, ControlRow, FlagKey, Key } from './inputs';
+import { Button, ControlGroup, ControlRow, FlagButton } from './inputs';
 
 const SAMPLE_CHANNEL_NAME = 'citywalks';
 
@@ -18,8 +18,8 @@ export function ChatControls({ phone }: { phone: PhoneHandle | undefined }): Rea
   return (
     <ControlGroup title="Chat">
       <ControlRow label="Channels">
-        <Key label="Add samples" onPress={() => phone && addSampleChannels(phone)} />
-        <FlagKey label="Real services" flag="usesRealChatServices" />
+        <Button label="Add samples" onPress={() => phone && addSampleChannels(phone)} />
+        <FlagButton label="Real services" flag="usesRealChatServices" />
       </ControlRow>
       <ControlRow label="Message">
         <input
@@ -31,7 +31,7 @@ export function ChatControls({ phone }: { phone: PhoneHandle | undefined }): Rea
       </ControlRow>
       <ControlRow label="Post">
         {PLATFORMS.map((platform) => (
-          <Key
+          <Button
             key={platform}
             label={PLATFORM_NAMES[platform]}
             onPress={() =>
@@ -39,7 +39,7 @@ export function ChatControls({ phone }: { phone: PhoneHandle | undefined }): Rea
             }
           />
         ))}
-        <FlagKey label="Replay samples" flag="isChatReplayEnabled" />
+        <FlagButton label="Replay samples" flag="isChatReplayEnabled" />
       </ControlRow>
     </ControlGroup>
   );

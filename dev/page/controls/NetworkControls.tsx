@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import type { LinkName } from '../../world/networks';
 import { updateWorld, worldStore } from '../../world/world-store';
-import { ChoiceRow, ControlGroup, ControlRow, FlagKey, SliderRow } from './inputs';
+import { ChoiceRow, ControlGroup, ControlRow, FlagButton, SliderRow } from './inputs';
 
 /** The slider's last position means no limit. */
 const UNLIMITED_KBPS = 10_000;
@@ -13,7 +13,7 @@ export function NetworkControls(): ReactElement {
       <LinkControls name="wifi" label="Wi-Fi" />
       <LinkControls name="cellular" label="Cellular" />
       <ControlRow label="Both">
-        <FlagKey label="Airplane mode" flag="isAirplaneMode" />
+        <FlagButton label="Airplane mode" flag="isAirplaneMode" />
       </ControlRow>
     </ControlGroup>
   );

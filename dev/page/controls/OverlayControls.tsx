@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { requestBackend } from '../../backend-client';
 import { SAMPLE_SOURCE_PATH } from '../../backend-protocol';
 import type { PhoneHandle } from '../../phone/phone-handle';
-import { ControlGroup, ControlRow, Key } from './inputs';
+import { Button, ControlGroup, ControlRow } from './inputs';
 
 const SAMPLE_SOURCE_NAME = 'Sample overlay';
 
@@ -17,8 +17,8 @@ export function OverlayControls({ phone }: { phone: PhoneHandle | undefined }): 
   return (
     <ControlGroup title="Overlays">
       <ControlRow label="Web layers">
-        <Key label="Add a sample source" onPress={() => phone && addSampleSource(phone)} />
-        <Key label="Crash all" onPress={() => requestBackend('POST', 'web-layers/crash')} />
+        <Button label="Add a sample source" onPress={() => phone && addSampleSource(phone)} />
+        <Button label="Crash all" onPress={() => requestBackend('POST', 'web-layers/crash')} />
       </ControlRow>
     </ControlGroup>
   );

@@ -4,7 +4,7 @@ import { PERMISSIONS } from '../../../src/permissions/permissions';
 import { PERMISSION_LABELS, setPermission } from '../../services/permissions';
 import { updateWorld, worldStore } from '../../world/world-store';
 import { HeatControls } from './HeatControls';
-import { ChoiceRow, ControlGroup, ControlRow, FlagKey, Key, SliderRow } from './inputs';
+import { Button, ChoiceRow, ControlGroup, ControlRow, FlagButton, SliderRow } from './inputs';
 
 export function PhoneControls(): ReactElement {
   const { battery, permissions } = useStore(worldStore);
@@ -13,8 +13,8 @@ export function PhoneControls(): ReactElement {
     <>
       <ControlGroup title="Phone">
         <ControlRow label="Interruptions">
-          <FlagKey label="Phone call" flag="isCallActive" />
-          <FlagKey label="Screen locked" flag="isScreenLocked" />
+          <FlagButton label="Phone call" flag="isCallActive" />
+          <FlagButton label="Screen locked" flag="isScreenLocked" />
         </ControlRow>
         <HeatControls />
         <SliderRow
@@ -26,12 +26,12 @@ export function PhoneControls(): ReactElement {
           onChange={(value) => updateWorld({ battery: { isCharging, levelPct: value } })}
         />
         <ControlRow label="State">
-          <Key
+          <Button
             label="Charging"
             isLatched={isCharging}
             onPress={() => updateWorld({ battery: { levelPct, isCharging: !isCharging } })}
           />
-          <FlagKey label="Disk nearly full" flag="isDiskNearlyFull" />
+          <FlagButton label="Disk nearly full" flag="isDiskNearlyFull" />
         </ControlRow>
       </ControlGroup>
       <ControlGroup title="Permissions">
@@ -47,11 +47,11 @@ export function PhoneControls(): ReactElement {
       </ControlGroup>
       <ControlGroup title="Hardware (restarts the app)">
         <ControlRow label="Cameras">
-          <FlagKey label="Two at once" flag="supportsConcurrentCameras" />
-          <FlagKey label="Stabilization" flag="supportsStabilization" />
+          <FlagButton label="Two at once" flag="supportsConcurrentCameras" />
+          <FlagButton label="Stabilization" flag="supportsStabilization" />
         </ControlRow>
         <ControlRow label="Encoder">
-          <FlagKey label="Offers H.265" flag="supportsHevc" />
+          <FlagButton label="Offers H.265" flag="supportsHevc" />
         </ControlRow>
       </ControlGroup>
     </>

@@ -1,10 +1,10 @@
-.key {
+.button {
   height: 32px;
   padding: 0 10px;
   border: 0;
-  border-bottom: 3px solid var(--key-edge);
+  border-bottom: 3px solid var(--button-edge);
   border-radius: 8px;
-  background: var(--key);
+  background: var(--button);
   color: var(--text);
   font:
     13px var(--bold),
@@ -13,17 +13,17 @@
   cursor: pointer;
 }
 
-.key:active {
+.button:active {
   border-bottom-width: 0;
 }
 
-.key[aria-pressed="true"] {
+.button[aria-pressed="true"] {
   border-color: var(--text-edge);
   background: var(--text);
   color: var(--text-on-light);
 }
 
-.key.primary {
+.button.primary {
   height: 44px;
   padding: 0 20px;
   border-color: var(--accent-edge);
@@ -70,7 +70,7 @@
   font-size: 13px;
 }
 
-.control-row :is(.key, input) {
+.control-row :is(.button, input) {
   flex: 1 1 auto;
   padding-inline: 6px;
 }
@@ -87,7 +87,7 @@
   height: 32px;
   border: 1px solid var(--outline);
   border-radius: 8px;
-  background: var(--key);
+  background: var(--button);
   color: inherit;
   font: inherit;
 }

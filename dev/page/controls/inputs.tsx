@@ -23,23 +23,23 @@ export function ControlRow({ label, children }: { label: string; children: React
   );
 }
 
-interface KeyProps {
+interface ButtonProps {
   label: string;
   isLatched?: boolean;
   onPress(): unknown;
 }
 
-export function Key({ label, isLatched, onPress }: KeyProps): ReactElement {
+export function Button({ label, isLatched, onPress }: ButtonProps): ReactElement {
   return (
-    <button type="button" className="key" aria-pressed={isLatched} onClick={onPress}>
+    <button type="button" className="button" aria-pressed={isLatched} onClick={onPress}>
       {label}
     </button>
   );
 }
 
-export function FlagKey({ label, flag }: { label: string; flag: WorldFlag }): ReactElement {
+export function FlagButton({ label, flag }: { label: string; flag: WorldFlag }): ReactElement {
   const isSet = useStore(worldStore, (world) => world[flag]);
-  return <Key label={label} isLatched={isSet} onPress={() => updateWorld({ [flag]: !isSet })} />;
+  return <Button label={label} isLatched={isSet} onPress={() => updateWorld({ [flag]: !isSet })} />;
 }
 
 interface ChoiceRowProps<Value extends string> {
@@ -58,7 +58,7 @@ export function ChoiceRow<Value extends string>({
   return (
     <ControlRow label={label}>
       {(Object.keys(optionLabels) as Value[]).map((option) => (
-        <Key
+        <Button
           key={option}
           label={optionLabels[option]}
           isLatched={option === value}

@@ -65,7 +65,7 @@ function InsetOutline({ inset: { x, y, w, h } }: { inset: InsetRect }): ReactEle
         { left: `${x * 100}%`, top: `${y * 100}%`, width: `${w * 100}%`, height: `${h * 100}%` },
       ]}
     >
-      <AppText variant="keyLabel" tone="textMuted">
+      <AppText variant="smallLabel" tone="textMuted">
         PiP
       </AppText>
     </View>
@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.chip / 2,
-    backgroundColor: colors.key,
+    backgroundColor: colors.button,
   },
 });

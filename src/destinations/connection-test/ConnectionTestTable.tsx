@@ -40,7 +40,7 @@ export function ConnectionTestTable({ report }: { report: ConnectionTestReport }
         <View style={styles.label} />
         {links.map(({ id, type }) => (
           <View key={id} style={styles.cell}>
-            <AppText variant="keyLabel" tone="textMuted">
+            <AppText variant="smallLabel" tone="textMuted">
               {LINK_LABELS[type]}
             </AppText>
           </View>

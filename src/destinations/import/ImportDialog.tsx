@@ -122,5 +122,10 @@ function AddressCard({ address, isIncluded, onToggle }: AddressCardProps): React
 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
-  card: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.key, backgroundColor: colors.background },
+  card: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.button,
+    backgroundColor: colors.background,
+  },
 });

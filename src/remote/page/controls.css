@@ -33,33 +33,33 @@ input {
   letter-spacing: 0.3em;
 }
 
-.key {
+.button {
   justify-content: center;
   padding: 0 4px;
-  border-bottom: 3px solid var(--keyEdge);
-  background: var(--key);
+  border-bottom: 3px solid var(--buttonEdge);
+  background: var(--button);
   font-weight: 700;
 }
 
-.key:enabled:active {
+.button:enabled:active {
   padding-top: 3px;
   border-bottom-width: 0;
   opacity: 0.8;
 }
 
-.key.primary {
+.button.primary {
   border-color: var(--accentEdge);
   background: var(--accent);
   color: var(--textOnLight);
 }
 
-.key.danger {
+.button.danger {
   border-color: var(--onAirEdge);
   background: var(--onAir);
   color: var(--white);
 }
 
-.key.latched {
+.button.latched {
   border-color: var(--textEdge);
   background: var(--text);
   color: var(--textOnLight);

@@ -41,7 +41,7 @@ header {
   flex: none;
   padding: 6px 16px;
   border-radius: 8px;
-  background: var(--key);
+  background: var(--button);
   font-size: 1.25rem;
   font-weight: 700;
 }
@@ -85,7 +85,7 @@ header {
   font-size: clamp(1.25rem, 3vw, 2rem);
 }
 
-#keys {
+#buttons {
   display: grid;
   grid-template-columns: repeat(2, 1fr);
   grid-auto-rows: minmax(58px, auto);

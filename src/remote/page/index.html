@@ -17,7 +17,7 @@
       <input id="pin" type="password" inputmode="numeric" autocomplete="off" aria-describedby="sign-in-error">
       <p id="sign-in-error" role="alert" data-tone="danger"></p>
       <p id="lock-countdown" role="timer"></p>
-      <button id="connect" type="submit" class="key primary">Connect</button>
+      <button id="connect" type="submit" class="button primary">Connect</button>
     </form>
 
     <main id="dashboard" hidden>
@@ -36,13 +36,13 @@
           <div><dt>Battery</dt><dd id="battery"></dd></div>
         </dl>
         <div id="controls">
-          <section id="keys" aria-label="Controls">
-            <button id="start" type="button" class="key primary"></button>
-            <button id="stop" type="button" class="key danger" hidden></button>
-            <button id="swap" type="button" class="key"></button>
-            <button id="pip" type="button" class="key"></button>
-            <button id="mute" type="button" class="key"></button>
-            <button id="privacy" type="button" class="key"></button>
+          <section id="buttons" aria-label="Controls">
+            <button id="start" type="button" class="button primary"></button>
+            <button id="stop" type="button" class="button danger" hidden></button>
+            <button id="swap" type="button" class="button"></button>
+            <button id="pip" type="button" class="button"></button>
+            <button id="mute" type="button" class="button"></button>
+            <button id="privacy" type="button" class="button"></button>
           </section>
           <p id="main-camera" class="muted"></p>
           <div id="notices" aria-live="polite"></div>
@@ -61,8 +61,8 @@
       <form method="dialog" class="card">
         <h1 id="stop-title">Stop the stream?</h1>
         <p class="muted">Your viewers will lose the picture.</p>
-        <button type="submit" class="key">Keep streaming</button>
-        <button id="confirm-stop" type="submit" class="key danger">Stop stream</button>
+        <button type="submit" class="button">Keep streaming</button>
+        <button id="confirm-stop" type="submit" class="button danger">Stop stream</button>
       </form>
     </dialog>
 

@@ -3,13 +3,13 @@ import { useStore } from 'zustand';
 import type { PhoneHandle } from '../phone/phone-handle';
 import { LOCAL_RECEIVER } from '../world/local-receiver';
 
-export function LocalReceiverKey({ phone }: { phone: PhoneHandle }): ReactElement {
+export function LocalReceiverButton({ phone }: { phone: PhoneHandle }): ReactElement {
   const destination = useStore(phone.runtime.destinations.active);
   if (destination?.url.includes(`//${LOCAL_RECEIVER.host}:`)) {
     return <p>Using the local receiver</p>;
   }
   return (
-    <button type="button" className="key primary" onClick={() => phone.addLocalReceiver()}>
+    <button type="button" className="button primary" onClick={() => phone.addLocalReceiver()}>
       Use the local receiver
     </button>
   );
