@@ -34,6 +34,7 @@ export const FAILURE_MESSAGES: Record<FailureCause, string> = {
   closedByServer: 'The server closed the connection.',
   closedAfterHandshake: 'The server keeps hanging up. Check the stream key, and try H.264.',
   allLinksDown: 'No link can reach the server.',
+  invalidConfig: 'This destination cannot be used. Edit it and enter its address and keys again.',
   encoderFailed: 'The video encoder did not start. Try a lower resolution or H.264.',
 };
 

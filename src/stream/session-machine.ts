@@ -5,7 +5,7 @@ const RECONNECT_TIMEOUT_MS = 30_000;
 const LONG_OUTAGE_MS = 10 * 60_000;
 
 export type SessionState = 'idle' | 'connecting' | 'live' | 'reconnecting' | 'error';
-export type FailureCause = DisconnectCause | 'encoderFailed';
+export type FailureCause = DisconnectCause | 'encoderFailed' | 'invalidConfig';
 
 interface SessionContext {
   startedAtMs: number | undefined;

@@ -22,6 +22,7 @@ function createFixture() {
   const steps = {
     start: () => session.start(CONFIG),
     stop: () => session.stop(),
+    rejectCommand: () => core.emitEvent({ type: 'commandRejected', message: 'server.host is invalid' }),
     connect: () => core.emitEvent({ type: 'connected', latencyMs: 2000 }),
     drop: () => core.emitEvent({ type: 'disconnected', cause: 'allLinksDown', isRetrying: true }),
     refuse: () => core.emitEvent({ type: 'disconnected', cause: 'wrongPassphrase', isRetrying: false }),
@@ -47,6 +48,8 @@ const PATHS = [
   [['start'], 'connecting', true],
   [['start', 'connect'], 'live', true],
   [['start', 'refuse'], 'error', false],
+  [['start', 'rejectCommand'], 'error', false],
+  [['start', 'connect', 'rejectCommand'], 'live', true],
   [['start', 'refuse', 'connect'], 'error', false],
   [['start', 'refuse', 'start'], 'connecting', true],
   [['start', 'connect', 'drop'], 'reconnecting', true],

@@ -103,6 +103,11 @@ export function createSession(engine: StreamEngine): Session {
   engine.on('disconnected', ({ cause, isRetrying }) =>
     actor.send({ type: isRetrying ? 'disconnected' : 'failed', cause, nowMs: Date.now() }),
   );
+  // A rejected `start` is followed by no other event.
+  engine.on('commandRejected', () => {
+    if (status.getState().state !== 'connecting') return;
+    actor.send({ type: 'failed', cause: 'invalidConfig', nowMs: Date.now() });
+  });
   engine.on('stats', ({ bitrateKbps, links }) => {
     if (!policy) return;
     stats.setState({ bitrateKbps, links });
