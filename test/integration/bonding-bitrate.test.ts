@@ -1,0 +1,93 @@
+import { beforeAll, expect, test } from 'vitest';
+import { CUT, createFadingRate, createRandomFaults, scheduleFaults } from '../simulation/faults';
+import { buildSimulator, simulate, summarizeIntervals } from '../simulation/simulate';
+import type { Scenario } from '../simulation/types';
+
+beforeAll(() => buildSimulator(), 600_000);
+
+async function measureFrom(fromS: number, scenario: Partial<Scenario> & Pick<Scenario, 'links'>) {
+  const { intervals } = await simulate({
+    durationS: 40,
+    latencyMs: 2000,
+    encoder: { videoKbps: 6000 },
+    ...scenario,
+  });
+  return summarizeIntervals(intervals.slice(fromS));
+}
+
+test('good links carry the maximum bitrate with under a tenth of overhead', async () => {
+  const summary = await measureFrom(2, { links: [{ rateKbps: 15_000 }, { rateKbps: 9000, rttMs: 70 }] });
+  expect(summary.playedKbps).toBeGreaterThan(5900);
+  expect(summary.sentPerPlayed).toBeLessThan(1.1);
+});
+
+test('the bitrate settles at 0.8 of what two links carry together', async () => {
+  const summary = await measureFrom(4, { links: [{ rateKbps: 1500 }, { rateKbps: 3500, rttMs: 150 }] });
+  expect(summary.playedKbps / 5000).toBeCloseTo(0.8, 1);
+  expect(summary.brokenS).toBe(0);
+});
+
+test('the bitrate of plain SRT settles at 0.8 of its link', async () => {
+  const summary = await measureFrom(4, { isBonding: false, links: [{ rateKbps: 4000 }] });
+  expect(summary.playedKbps / 4000).toBeCloseTo(0.8, 1);
+  expect(summary.brokenS).toBe(0);
+});
+
+test('a rate limit that drops packets instead of queueing them breaks no frame', async () => {
+  const summary = await measureFrom(4, { links: [{ rateKbps: 30_000, policerKbps: 3000 }] });
+  expect(summary.brokenS).toBe(0);
+  expect(summary.playedKbps).toBeGreaterThan(1500);
+});
+
+test('the bitrate resumes from a fresh measurement after a total outage', async () => {
+  const links = [{ rateKbps: 10_000 }];
+  const changes = scheduleFaults(links, [
+    { linkIndex: 0, fromS: 5, toS: 10, conditions: { rateKbps: 700 } },
+    { linkIndex: 0, fromS: 10, toS: 30, conditions: CUT },
+  ]);
+  expect((await measureFrom(32, { links, changes })).playedKbps).toBeGreaterThan(5700);
+});
+
+test.each([1, 2, 3])('no fault of a single link breaks a frame at 500 ms (seed %i)', async (seed) => {
+  const links = [
+    { rateKbps: 14_000, rttMs: 30, jitterMs: 5 },
+    { rateKbps: 11_000, rttMs: 65, jitterMs: 10 },
+  ];
+  const changes = scheduleFaults(
+    links,
+    createRandomFaults({ linkCount: 2, durationS: 120, periodS: 12, seed }),
+  );
+  expect((await measureFrom(2, { links, changes, durationS: 120, latencyMs: 500, seed })).brokenS).toBe(0);
+});
+
+test.each([1, 2, 3])('two fading links break no frame at 2000 ms (seed %i)', async (seed) => {
+  const changes = [0, 1].flatMap((linkIndex) =>
+    createFadingRate({ linkIndex, medianKbps: 3000, durationS: 40, seed: seed * 2 + linkIndex }),
+  );
+  const summary = await measureFrom(2, { links: [{ rttMs: 60 }, { rttMs: 90 }], changes, seed });
+  expect(summary.brokenS).toBe(0);
+  expect(summary.playedKbps).toBeGreaterThan(2500);
+});
+
+test.each([
+  ['BELABOX’s', { listener: { repeatsNaks: false } }],
+  ['a padding', { receiver: { padsReplies: true, broadcastsNaks: true, linkTimeoutMs: 4000 } }],
+  ['an ACK-throttling', { receiver: { ackThrottleFactor: 5 } }],
+])('field report 8: the bitrate climbs back from the minimum against %s receiver', async (_name, server) => {
+  const links = [{ rateKbps: 10_000 }];
+  const changes = scheduleFaults(links, [{ linkIndex: 0, fromS: 5, toS: 15, conditions: { rateKbps: 500 } }]);
+  expect((await measureFrom(44, { links, changes, durationS: 50, ...server })).playedKbps).toBeGreaterThan(
+    5700,
+  );
+});
+
+test('field report 9: a maximum of 20 Mbps settles below a 16 Mbps limit without collapsing', async () => {
+  const { intervals } = await simulate({
+    durationS: 60,
+    latencyMs: 2000,
+    encoder: { videoKbps: 20_000 },
+    links: [{ rateKbps: 16_000, jitterMs: 4 }],
+    reportIntervalS: 2,
+  });
+  for (const { playedKbps } of intervals.slice(2)) expect(playedKbps).toBeGreaterThan(11_000);
+});
