@@ -38,7 +38,7 @@ export default function DevPage(): ReactElement {
       {!isPhoneOnly && (
         <aside>
           <header>
-            <h1>Irl Streaming</h1>
+            <h1>IRL Streaming</h1>
             {phone ? <LocalReceiverButton phone={phone} /> : <p>Starting the app…</p>}
           </header>
           <h2>The outside world</h2>

@@ -10,7 +10,7 @@
   </head>
   <body>
     <form id="sign-in" class="card" hidden novalidate>
-      <h2>Irl Streaming</h2>
+      <h2>IRL Streaming</h2>
       <h1>Remote panel</h1>
       <p class="muted">The PIN is on the phone, under Settings.</p>
       <label for="pin">PIN</label>
