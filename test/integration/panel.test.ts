@@ -77,7 +77,8 @@ test('answers a command sent right behind the PIN', async () => {
   expect(await waitForMessage(socket, 'result')).toEqual({ type: 'result', id: 'é🎥', ok: true });
 });
 
-test('closes with 1009 after an oversized message', async () => {
+// Repeated, because a reset would overtake the close frame only in some runs.
+test('closes with 1009 after an oversized message', { repeats: 7 }, async () => {
   const socket = await signInOperator((await startPanel()).url);
   socket.send('x'.repeat(1 << 20));
   expect((await once(socket, 'close'))[0]).toBe(1009);
