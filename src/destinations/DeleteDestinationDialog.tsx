@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { useRuntime } from '../runtime/use-runtime';
+import { useIsStreaming } from '../stream/use-is-streaming';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { showSaveError } from '../ui/toast';
 import type { Destination } from './destinations';
@@ -16,8 +16,8 @@ export function DeleteDestinationDialog({
   onDeleted,
   onClose,
 }: DeleteDestinationDialogProps): ReactElement {
-  const { destinations, session } = useRuntime();
-  const isStreaming = useStore(session.status, (status) => status.isActive);
+  const { destinations } = useRuntime();
+  const isStreaming = useIsStreaming();
   return (
     <ConfirmDialog
       title={`Delete ${destination.name}?`}

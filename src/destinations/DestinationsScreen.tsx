@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRuntime } from '../runtime/use-runtime';
+import { useIsStreaming } from '../stream/use-is-streaming';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -27,10 +28,10 @@ function renderRow({ item }: { item: Destination }): ReactElement {
 }
 
 export function DestinationsScreen(): ReactElement {
-  const { destinations, session } = useRuntime();
+  const { destinations } = useRuntime();
   const list = useStore(destinations);
   const hasActive = useStore(destinations.active, (active) => active !== undefined);
-  const isStreaming = useStore(session.status, (status) => status.isActive);
+  const isStreaming = useIsStreaming();
   const isFull = list.length >= MAX_DESTINATION_COUNT;
   const scanButton = (
     <Button

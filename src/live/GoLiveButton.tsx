@@ -2,15 +2,15 @@ import { router, useFocusEffect } from 'expo-router';
 import Radio from 'lucide-react-native/icons/radio';
 import Square from 'lucide-react-native/icons/square';
 import { type ReactElement, useCallback, useState } from 'react';
-import { useStore } from 'zustand';
 import { useRuntime } from '../runtime/use-runtime';
 import { START_REFUSAL_MESSAGES } from '../stream/messages';
+import { useIsStreaming } from '../stream/use-is-streaming';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
 export function GoLiveButton(): ReactElement {
-  const { session, broadcast, destinations, showToast } = useRuntime();
-  const isActive = useStore(session.status, (status) => status.isActive);
+  const { broadcast, destinations, showToast } = useRuntime();
+  const isActive = useIsStreaming();
 
   async function goLive(): Promise<void> {
     const refusal = await broadcast.startStream();

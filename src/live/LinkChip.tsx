@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useRuntime } from '../runtime/use-runtime';
 import { LINK_LABELS } from '../stream/messages';
+import { useIsStreaming } from '../stream/use-is-streaming';
 import { Chip } from './Chip';
 import { getLinkDisplay } from './link-display';
 
@@ -13,7 +14,7 @@ export function LinkChip({ type }: { type: LinkType }): ReactNode {
   const isAvailable = useStore(environment, ({ networks }) =>
     networks.some((network) => network.type === type),
   );
-  const isStreaming = useStore(session.status, (status) => status.isActive);
+  const isStreaming = useIsStreaming();
   const { text, tone } = useStore(
     session.stats,
     useShallow(({ links }) =>

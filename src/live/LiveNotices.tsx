@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRuntime } from '../runtime/use-runtime';
 import { getStatusMessage, PRIVACY_MESSAGE } from '../stream/messages';
+import { useIsStreaming } from '../stream/use-is-streaming';
 import { Notice, type NoticeProps } from '../ui/Notice';
 import { colors, radii, spacing } from '../ui/theme';
 import { useIsLandscape } from '../ui/use-is-landscape';
@@ -10,7 +11,7 @@ import { useIsLandscape } from '../ui/use-is-landscape';
 export function LiveNotices(): ReactElement {
   const { session, privacy, settings, warnings } = useRuntime();
   const statusMessage = useStore(session.status, getStatusMessage);
-  const isStreaming = useStore(session.status, (status) => status.isActive);
+  const isStreaming = useIsStreaming();
   const isPrivate = useStore(privacy, (state) => state.isEnabled);
   const warningTexts = useStore(warnings);
   const orientation = useStore(settings, (state) => state.orientation);

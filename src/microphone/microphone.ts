@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { PrivacyState } from '../privacy/privacy';
 import type { AppContext } from '../runtime/app-context';
 import { createDerivedStore, type ReadonlyStore, watchDerived } from '../state/store';
+import { getAudioFormat } from '../stream/audio-format';
 import type { CaptureStatus } from '../stream/capture-status';
 
 const SILENCE_DBFS = -96;
@@ -43,8 +44,7 @@ export function createMicrophone(dependencies: Dependencies): Microphone {
   /** Falls back to the default input while the chosen one is missing. */
   function createConfig(): MicrophoneConfig | undefined {
     if (!captureStatus.getState().isEnabled) return undefined;
-    const { sampleRateHz, stereo } = settings.getState();
-    return { microphoneId: findChosenInput()?.id, sampleRateHz, channelCount: stereo ? 2 : 1 };
+    return { microphoneId: findChosenInput()?.id, ...getAudioFormat(settings.getState()) };
   }
 
   function startCapture(config: MicrophoneConfig): void {

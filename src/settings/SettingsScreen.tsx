@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { CameraSettingsSection } from '../cameras/CameraSettingsSection';
 import { ChatSettingsSection } from '../chat/ChatSettingsSection';
 import { RemoteSection } from '../remote/RemoteSection';
-import { useRuntime } from '../runtime/use-runtime';
+import { useIsStreaming } from '../stream/use-is-streaming';
 import { Notice } from '../ui/Notice';
 import { LinkRow } from '../ui/Row';
 import { Screen } from '../ui/Screen';
@@ -13,8 +12,7 @@ import { AudioSection, BitrateSection, VideoSection } from './EncodingSections';
 import { SettingNumber, SettingSwitch } from './SettingFields';
 
 export function SettingsScreen(): ReactElement {
-  const { session } = useRuntime();
-  const isStreaming = useStore(session.status, (status) => status.isActive);
+  const isStreaming = useIsStreaming();
   return (
     <Screen title="Settings">
       {isStreaming && (

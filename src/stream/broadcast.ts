@@ -6,6 +6,7 @@ import { canCapture } from '../permissions/permissions';
 import type { AppContext } from '../runtime/app-context';
 import type { Settings } from '../settings/settings';
 import { createDerivedStore, type ReadonlyStore, watchDerived } from '../state/store';
+import { getAudioFormat } from './audio-format';
 import type { BitrateSettings } from './bitrate-policy';
 
 export type StartRefusal = 'noDestination' | 'permissionsMissing' | 'appNotVisible' | 'credentialsUnreadable';
@@ -61,11 +62,7 @@ export function createBroadcast(dependencies: Dependencies): Broadcast {
     session.start({
       server: createServerConfig({ ...destination, ...credentials }),
       videoCodec: resolveCodec(current.codec, device),
-      audio: {
-        sampleRateHz: current.sampleRateHz,
-        channelCount: current.stereo ? 2 : 1,
-        bitrateKbps: current.audioBitrateKbps,
-      },
+      audio: { ...getAudioFormat(current), bitrateKbps: current.audioBitrateKbps },
       bitrate: getBitrateSettings(current),
     });
     return undefined;

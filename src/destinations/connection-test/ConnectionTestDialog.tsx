@@ -1,8 +1,8 @@
 import type { Unsubscribe } from 'nanoevents';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import type { ServerConfig } from 'stream-engine';
-import { useStore } from 'zustand';
 import { useRuntime } from '../../runtime/use-runtime';
+import { useIsStreaming } from '../../stream/use-is-streaming';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
@@ -19,7 +19,7 @@ interface ConnectionTestDialogProps {
 
 export function ConnectionTestDialog({ server, onClose }: ConnectionTestDialogProps): ReactElement {
   const runtime = useRuntime();
-  const isStreaming = useStore(runtime.session.status, (status) => status.isActive);
+  const isStreaming = useIsStreaming();
   const [report, setReport] = useState<ConnectionTestReport>();
   const cancelTest = useRef<Unsubscribe>(undefined);
   useEffect(() => () => cancelTest.current?.(), []);

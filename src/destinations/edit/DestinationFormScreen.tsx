@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../runtime/use-runtime';
 import { SAVE_FAILED_MESSAGE } from '../../storage/stored-document';
+import { useIsStreaming } from '../../stream/use-is-streaming';
 import { Button } from '../../ui/Button';
 import { FormScreen } from '../../ui/FormScreen';
 import { DeleteDestinationDialog } from '../DeleteDestinationDialog';
@@ -25,9 +26,9 @@ export function DestinationFormScreen({
   destination,
   defaultValues,
 }: DestinationFormScreenProps): ReactElement {
-  const { destinations, session, showToast } = useRuntime();
+  const { destinations, showToast } = useRuntime();
   const others = useStore(destinations).filter(({ id }) => id !== destination?.id);
-  const isStreaming = useStore(session.status, (status) => status.isActive);
+  const isStreaming = useIsStreaming();
   const editor = useDestinationEditor(
     defaultValues,
     others.map(({ name }) => name),

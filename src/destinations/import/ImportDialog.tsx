@@ -1,9 +1,9 @@
 import { compact, xor } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { useRuntime } from '../../runtime/use-runtime';
 import { SAVE_FAILED_MESSAGE } from '../../storage/stored-document';
+import { useIsStreaming } from '../../stream/use-is-streaming';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
@@ -34,7 +34,7 @@ interface ImportDialogProps {
 /** Shows where each destination leads before any is saved. */
 export function ImportDialog({ parsed, onImported, onClose }: ImportDialogProps): ReactElement {
   const runtime = useRuntime();
-  const isStreaming = useStore(runtime.session.status, (status) => status.isActive);
+  const isStreaming = useIsStreaming();
   const [excluded, setExcluded] = useState<Address[]>([]);
   const [isSaving, setSaving] = useState(false);
   const [lastRefusal, setLastRefusal] = useState<ImportRefusal>();

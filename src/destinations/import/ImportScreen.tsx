@@ -4,9 +4,9 @@ import Scan from 'lucide-react-native/icons/scan';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { PreviewFrame } from '../../live/PreviewFrame';
 import { useRuntime } from '../../runtime/use-runtime';
+import { useIsStreaming } from '../../stream/use-is-streaming';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
@@ -21,7 +21,7 @@ import { watchQrCodesWhileIdle } from './qr-scanner';
 const TITLE = 'Scan QR code';
 
 export function ImportScreen(): ReactElement {
-  const isStreaming = useStore(useRuntime().session.status, (status) => status.isActive);
+  const isStreaming = useIsStreaming();
   if (!isStreaming) return <Scanner />;
   return (
     <Screen title={TITLE}>

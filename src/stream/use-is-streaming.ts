@@ -1,0 +1,6 @@
+import { useStore } from 'zustand';
+import { useRuntime } from '../runtime/use-runtime';
+
+export function useIsStreaming(): boolean {
+  return useStore(useRuntime().session.status, (status) => status.isActive);
+}
