@@ -1,6 +1,5 @@
 import type { EncoderConfig } from 'stream-engine';
 
-const KEYFRAME_INTERVAL_US = 2_000_000;
 /** Beyond this, frames are skipped, so that a slow computer lowers the frame rate instead of adding delay. */
 const MAX_QUEUED_FRAMES = 3;
 
@@ -53,7 +52,7 @@ export async function startVideoEncoder(
     encodeFrame: (canvas, captureTimeUs) => {
       if (encoder.state === 'closed' || encoder.encodeQueueSize >= MAX_QUEUED_FRAMES) return;
       const keyFrame = captureTimeUs >= nextKeyframeAtUs;
-      if (keyFrame) nextKeyframeAtUs = captureTimeUs + KEYFRAME_INTERVAL_US;
+      if (keyFrame) nextKeyframeAtUs = captureTimeUs + config.keyframeIntervalSeconds * 1e6;
       const frame = new VideoFrame(canvas, { timestamp: captureTimeUs });
       encoder.encode(frame, { keyFrame });
       frame.close();

@@ -26,6 +26,12 @@ test('the default encoding is 1080p30 H.264 with 128 kbps audio', async () => {
   });
 });
 
+test('the encoder is configured for a keyframe every two seconds', async () => {
+  const { device, goLive } = await launchTestApp();
+  await goLive();
+  expect(device.startEncoders.mock.lastCall[0].keyframeIntervalSeconds).toBe(2);
+});
+
 test('a stored codec and frame rate that the device lacks fall back, and stay stored', async () => {
   const { runtime, device, goLive } = await launchTestApp();
   device.isHevcSupported.mockReturnValue(false);

@@ -2,6 +2,7 @@ import type { DeviceEvents, DeviceLayer, EncoderConfig, Encoders } from 'stream-
 import { createStore } from 'zustand/vanilla';
 import type { ReadonlyStore } from '../state/store';
 
+const KEYFRAME_INTERVAL_SECONDS = 2;
 const RESTART_DELAY_MS = 500;
 /** An encoder that fails again sooner than this has not recovered. */
 const STABLE_AFTER_MS = 2000;
@@ -46,6 +47,7 @@ export function createDeviceEncoders(device: DeviceLayer, deviceEvents: DeviceEv
       runningConfig = {
         ...videoFormat,
         videoCodec,
+        keyframeIntervalSeconds: KEYFRAME_INTERVAL_SECONDS,
         videoBitrateKbps: bitrateKbps,
         audioBitrateKbps: audio.bitrateKbps,
         sampleRateHz: audio.sampleRateHz,
