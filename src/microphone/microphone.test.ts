@@ -43,6 +43,33 @@ test('a microphone that fails to start is retried', async () => {
   expect(device.startMicrophone).toHaveBeenCalledTimes(2);
 });
 
+test('a capture that fails while running is restarted until it starts', async () => {
+  const { device, deviceState } = await launchTestApp();
+  const error = new Error('busy');
+  device.startMicrophone.mockClear().mockRejectedValueOnce(error).mockRejectedValueOnce(error);
+  deviceState.listener.onMicrophoneError('read failed');
+  await vi.advanceTimersByTimeAsync(10_000);
+  expect(device.startMicrophone).toHaveBeenCalledTimes(3);
+});
+
+test('two errors from one capture cause one restart', async () => {
+  const { device, deviceState } = await launchTestApp();
+  device.startMicrophone.mockClear();
+  deviceState.listener.onMicrophoneError('stalled');
+  deviceState.listener.onMicrophoneError('interrupted');
+  await vi.advanceTimersByTimeAsync(10_000);
+  expect(device.startMicrophone).toHaveBeenCalledTimes(1);
+});
+
+test('leaving the app while idle cancels a pending restart', async () => {
+  const { device, deviceState, setVisible } = await launchTestApp();
+  device.startMicrophone.mockClear();
+  deviceState.listener.onMicrophoneError('read failed');
+  setVisible(false);
+  await vi.advanceTimersByTimeAsync(10_000);
+  expect(device.startMicrophone).not.toHaveBeenCalled();
+});
+
 test('the level falls to silence when the input stops delivering', async () => {
   const { runtime, core } = await launchTestApp();
   core.emitEvent({ type: 'audioLevel', timeMs: 0, peakDbfs: -20 });

@@ -10,7 +10,7 @@ const SILENCE_DBFS = -96;
 /** Below the noise of any working microphone in a quiet room. */
 const SILENCE_THRESHOLD_DBFS = -70;
 const SILENCE_WARNING_AFTER_MS = 8000;
-const START_RETRY_MS = 2000;
+const RESTART_DELAY_MS = 500;
 
 export interface MicrophoneState {
   inputs: MicrophoneInput[];
@@ -35,6 +35,7 @@ export function createMicrophone(dependencies: Dependencies): Microphone {
   const store = createStore<MicrophoneState>(() => ({ inputs: [], isMuted: false, isSilent: false }));
   const peakDbfs = createStore(() => SILENCE_DBFS);
   let runningConfig: MicrophoneConfig | undefined;
+  let restartTimer: ReturnType<typeof setTimeout> | undefined;
   let silenceTimer: ReturnType<typeof setTimeout> | undefined;
 
   const isOutputMuted = (): boolean => store.getState().isMuted || privacy.getState().isEnabled;
@@ -48,8 +49,13 @@ export function createMicrophone(dependencies: Dependencies): Microphone {
   }
 
   function startCapture(config: MicrophoneConfig): void {
+    if (config === runningConfig) device.startMicrophone(config).catch(() => scheduleRestart(config));
+  }
+
+  function scheduleRestart(config: MicrophoneConfig): void {
     if (config !== runningConfig) return;
-    device.startMicrophone(config).catch(() => setTimeout(() => startCapture(config), START_RETRY_MS));
+    clearTimeout(restartTimer);
+    restartTimer = setTimeout(() => startCapture(config), RESTART_DELAY_MS);
   }
 
   /** A timer, because an input that has stopped delivering sends no level events. */
@@ -73,6 +79,9 @@ export function createMicrophone(dependencies: Dependencies): Microphone {
   }
 
   deviceEvents.on('onMicrophones', (inputs) => store.setState({ inputs }));
+  deviceEvents.on('onMicrophoneError', () => {
+    if (runningConfig) scheduleRestart(runningConfig);
+  });
   core.on('audioLevel', (level) => {
     peakDbfs.setState(level.peakDbfs);
     if (level.peakDbfs > SILENCE_THRESHOLD_DBFS) restartSilenceTimer();
