@@ -5,6 +5,11 @@ const FIRST_FRAME_TIMEOUT_MS = 2000;
 const POLL_INTERVAL_MS = 50;
 
 export interface RunningSession {
+  /**
+   * Keeps the outputs from being garbage-collected. On iOS, an output owns the delegate that receives
+   * its frames, and neither VisionCamera nor AVFoundation retains it.
+   */
+  connections: CameraSessionConnection[];
   /** In the order of the connections. */
   controllers: CameraController[];
   stop(): Promise<void>;
@@ -39,7 +44,7 @@ export async function startSession(
       if (getFrameCounts().every((count, index) => count !== initialCounts[index])) break;
       await delay(POLL_INTERVAL_MS);
     }
-    return { controllers, stop };
+    return { connections, controllers, stop };
   } catch (error) {
     await stop();
     throw error;
