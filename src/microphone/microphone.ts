@@ -38,7 +38,7 @@ export function createMicrophone(dependencies: Dependencies): Microphone {
   let restartTimer: ReturnType<typeof setTimeout> | undefined;
   let silenceTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const isOutputMuted = (): boolean => store.getState().isMuted || privacy.getState().isEnabled;
+  const isOutputMuted = (): boolean => store.getState().isMuted || privacy.getState().isCardShown;
   const findChosenInput = (): MicrophoneInput | undefined =>
     store.getState().inputs.find(({ id }) => id === settings.getState().microphone?.id);
 

@@ -59,6 +59,18 @@ test('a still frame taken behind the card is not shown when privacy ends during 
   expect(getLayerIds()).toEqual(['back', 'front']);
 });
 
+test('the microphone stays muted until the card leaves the stream', async () => {
+  const { runtime, deviceState, getOutput } = await launchLiveApp();
+  runtime.privacy.setEnabled(true);
+  deviceState.stalledFacings = ['back', 'front'];
+  runtime.privacy.setEnabled(false);
+  await vi.advanceTimersByTimeAsync(5000);
+  expect(getOutput()).toEqual(PRIVATE_OUTPUT);
+  deviceState.stalledFacings = [];
+  await vi.advanceTimersByTimeAsync(100);
+  expect(getOutput()).toEqual({ layerIds: ['back', 'front'], isMuted: false });
+});
+
 test('after ten minutes offline, the card is up before the stream returns', async () => {
   const { core, getOutput } = await launchLiveApp();
   core.emitEvent({ type: 'disconnected', cause: 'noNetwork', isRetrying: true });

@@ -15,7 +15,7 @@ export interface PrivacyState {
   isCardShown: boolean;
 }
 
-/** While enabled, the scene holds only the card and the microphone is muted. */
+/** While the card is shown, the scene holds nothing else and the microphone is muted. */
 export interface Privacy extends ReadonlyStore<PrivacyState> {
   setEnabled(isEnabled: boolean): void;
 }

@@ -93,7 +93,15 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
     recorder,
     statsHistory: createStatsHistory(context.session),
     timeline,
-    warnings: createWarnings({ ...context, cameraManager, captureStatus, dataBudget, microphone, recorder }),
+    warnings: createWarnings({
+      ...context,
+      cameraManager,
+      captureStatus,
+      dataBudget,
+      microphone,
+      privacy,
+      recorder,
+    }),
     webLayers,
   };
 }

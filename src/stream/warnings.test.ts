@@ -64,3 +64,15 @@ test.each([
   });
   expect(runtime.warnings.getState()).toEqual(expected);
 });
+
+test('ending privacy while the camera is stopped warns that the card stays', async () => {
+  const { runtime, deviceState, goLive } = await launchTestApp();
+  await goLive();
+  runtime.privacy.setEnabled(true);
+  deviceState.stalledFacings = ['back', 'front'];
+  await vi.advanceTimersByTimeAsync(5000);
+  runtime.privacy.setEnabled(false);
+  expect(runtime.warnings.getState()).toEqual([
+    'Viewers get the privacy card and silence until the camera returns.',
+  ]);
+});
