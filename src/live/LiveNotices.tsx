@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 import { useRuntime } from '../runtime/use-runtime';
 import { getStatusMessage, PRIVACY_MESSAGE } from '../stream/messages';
 import { useIsStreaming } from '../stream/use-is-streaming';
-import { Notice, type NoticeProps } from '../ui/Notice';
-import { colors, radii, spacing } from '../ui/theme';
+import { Banner } from '../ui/Banner';
+import { spacing } from '../ui/theme';
 import { useIsLandscape } from '../ui/use-is-landscape';
 
 export function LiveNotices(): ReactElement {
@@ -31,18 +31,6 @@ export function LiveNotices(): ReactElement {
   );
 }
 
-function Banner({ tone, text }: Pick<NoticeProps, 'tone' | 'text'>): ReactElement {
-  return <Notice tone={tone} text={text} style={[styles.banner, { borderColor: colors[tone] }]} />;
-}
-
 const styles = StyleSheet.create({
   list: { alignItems: 'center', gap: spacing.xs, pointerEvents: 'none' },
-  banner: {
-    maxWidth: '100%',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.button,
-    borderWidth: 1,
-    backgroundColor: colors.scrim,
-  },
 });

@@ -1,11 +1,10 @@
 import { type ReactElement, useEffect } from 'react';
 import { Button } from './Button';
-import { Notice } from './Notice';
 import { goBack } from './navigation';
 import { Screen, type ScreenProps } from './Screen';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 
-interface FormScreenProps extends Omit<ScreenProps, 'action'> {
+interface FormScreenProps extends Omit<ScreenProps, 'action' | 'error'> {
   hasChanges: boolean;
   isSaving?: boolean;
   saveError?: string;
@@ -34,9 +33,9 @@ export function FormScreen({
   return (
     <Screen
       {...screenProps}
+      error={saveError}
       action={<Button label="Save" variant="primary" disabled={isSaving || isDone} onPress={onSave} />}
     >
-      {saveError !== undefined && <Notice tone="danger" text={saveError} />}
       {children}
       <UnsavedChangesGuard hasChanges={hasChanges && !isDone} />
     </Screen>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
+import { Banner } from './Banner';
 import { Button } from './Button';
 import { goBack } from './navigation';
 import { colors, sizes, spacing } from './theme';
@@ -15,11 +16,13 @@ export interface ScreenProps extends PropsWithChildren {
   title: string;
   /** The main action. It sits in the header, where the keyboard cannot cover it. */
   action?: ReactNode;
+  /** Shown under the header, so that it is visible at any scroll position. */
+  error?: string;
   /** False if the child is a list that scrolls itself. Give it `contentStyle`. */
   isScrollable?: boolean;
 }
 
-export function Screen({ title, action, isScrollable = true, children }: ScreenProps): ReactElement {
+export function Screen({ title, action, error, isScrollable = true, children }: ScreenProps): ReactElement {
   return (
     <SafeAreaView style={styles.screen}>
       <View style={styles.header}>
@@ -29,6 +32,11 @@ export function Screen({ title, action, isScrollable = true, children }: ScreenP
         </AppText>
         {action}
       </View>
+      {error !== undefined && (
+        <View style={[styles.content, styles.error]}>
+          <Banner tone="danger" text={error} />
+        </View>
+      )}
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={KEYBOARD_OFFSET}
@@ -54,6 +62,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   title: { flex: 1 },
+  error: { paddingTop: 0, paddingBottom: spacing.sm },
   content: {
     width: '100%',
     maxWidth: sizes.contentMaxWidth,

@@ -89,10 +89,11 @@ test('a failed save is shown, keeps the form, and can be repeated', async ({ app
   await getField(app, 'SRT URL').fill(FULL_URL);
   await getField(app, 'Name').fill('Relay');
   await phone.evaluate(({ sql }) => sql.executeScript('PRAGMA query_only = ON'));
+  await getButton(app, 'Test connection').scrollIntoViewIfNeeded();
 
   await getButton(app, 'Save').click();
 
-  await expect(app.getByRole('alert').filter({ hasText: 'Could not save' })).toBeVisible();
+  await expect(app.getByRole('alert').filter({ hasText: 'Could not save' })).toBeInViewport();
   await phone.evaluate(({ sql }) => sql.executeScript('PRAGMA query_only = OFF'));
   await getButton(app, 'Save').click();
   await expect(app.getByRole('radio', { name: 'Relay' })).toBeVisible();
@@ -109,6 +110,7 @@ test('keys that secure storage has lost are reported and can be entered again', 
   await expect(app.getByText('The saved keys could not be read')).toBeVisible();
 
   await getButton(app, 'Enter them again').click();
+  await expect(getField(app, 'Stream ID')).toBeFocused();
   await getField(app, 'Stream ID').fill('new-key');
   await getButton(app, 'Save').click();
 

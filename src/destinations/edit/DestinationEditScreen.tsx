@@ -13,6 +13,8 @@ import type { Credentials, Destination } from '../destinations';
 import { DestinationFormScreen } from './DestinationFormScreen';
 import { createFormValues, EMPTY_FORM } from './destination-form';
 
+const BLANK_CREDENTIALS: Credentials = { streamId: '', passphrase: '' };
+
 export function DestinationEditScreen(): ReactElement {
   const { destinations } = useRuntime();
   const { id } = useLocalSearchParams<{ id?: string }>();
@@ -42,6 +44,7 @@ function CredentialsGate({ destination }: { destination: Destination }): ReactEl
       <DestinationFormScreen
         destination={destination}
         defaultValues={createFormValues({ ...destination, ...credentials })}
+        autoFocusKeys={credentials === BLANK_CREDENTIALS}
       />
     );
   }
@@ -61,7 +64,7 @@ function CredentialsGate({ destination }: { destination: Destination }): ReactEl
             <Button
               label="Enter them again"
               variant="primary"
-              onPress={() => setCredentials({ streamId: '', passphrase: '' })}
+              onPress={() => setCredentials(BLANK_CREDENTIALS)}
             />
           </ButtonRow>
         </>

@@ -20,13 +20,15 @@ interface DestinationFormScreenProps {
   /** Absent for a new destination. */
   destination?: Destination;
   defaultValues: DestinationForm;
+  autoFocusKeys?: boolean;
 }
 
 export function DestinationFormScreen({
   destination,
   defaultValues,
+  autoFocusKeys,
 }: DestinationFormScreenProps): ReactElement {
-  const { destinations, showToast } = useRuntime();
+  const { destinations } = useRuntime();
   const others = useStore(destinations).filter(({ id }) => id !== destination?.id);
   const isStreaming = useIsStreaming();
   const editor = useDestinationEditor(
@@ -43,8 +45,6 @@ export function DestinationFormScreen({
       setDone(true);
     } catch {
       editor.form.setError('root', { message: SAVE_FAILED_MESSAGE });
-      // The notice may be scrolled out of view.
-      showToast(SAVE_FAILED_MESSAGE);
     }
   }
 
@@ -64,7 +64,7 @@ export function DestinationFormScreen({
         canScan={!destination && !isStreaming}
         onImported={() => setDone(true)}
       />
-      <KeysSection editor={editor} />
+      <KeysSection editor={editor} autoFocus={autoFocusKeys} />
       <ConnectionSection editor={editor} isStreaming={isStreaming} />
       {destination && (
         <Button label="Delete destination" icon={Trash} onPress={() => setConfirmingDelete(true)} />

@@ -19,7 +19,12 @@ const KEY_LENGTH_CHOICES: Choice<DestinationForm['keyLengthBytes']>[] = [
   ...KEY_LENGTHS_BYTES.map((bytes) => ({ value: bytes, label: String(bytes * 8) })),
 ];
 
-export function KeysSection({ editor }: { editor: DestinationEditor }): ReactElement {
+interface KeysSectionProps {
+  editor: DestinationEditor;
+  autoFocus?: boolean;
+}
+
+export function KeysSection({ editor, autoFocus }: KeysSectionProps): ReactElement {
   const { form, values, confirmKey } = editor;
   return (
     <Section title="Keys" note="Keys are kept in the phone’s secure storage.">
@@ -30,6 +35,7 @@ export function KeysSection({ editor }: { editor: DestinationEditor }): ReactEle
         label="Stream ID"
         placeholder="Optional"
         isSecret
+        autoFocus={autoFocus}
         onChange={() => confirmKey('streamId')}
       />
       <ValueWarningNotice warning={findStreamIdWarning(values.streamId.trim())} />
