@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { MaxFontScaleContext } from './font-scale';
 import { Notice, type NoticeProps } from './Notice';
-import { colors, radii, spacing } from './theme';
+import { colors, maxFontScales, radii, spacing } from './theme';
 
 /** An outlined notice that stays in view. */
 export function Banner({ tone, text }: Pick<NoticeProps, 'tone' | 'text'>): ReactElement {
-  return <Notice tone={tone} text={text} style={[styles.banner, { borderColor: colors[tone] }]} />;
+  return (
+    <MaxFontScaleContext value={maxFontScales.compact}>
+      <Notice tone={tone} text={text} style={[styles.banner, { borderColor: colors[tone] }]} />
+    </MaxFontScaleContext>
+  );
 }
 
 const styles = StyleSheet.create({

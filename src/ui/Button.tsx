@@ -55,7 +55,7 @@ export function Button({
         <AppText
           variant={layout === 'stacked' ? 'smallLabel' : 'strong'}
           numberOfLines={layout === 'stacked' ? 1 : undefined}
-          style={[styles.label, { color: foreground }]}
+          style={[styles.label, layout === 'row' && styles.rowLabel, { color: foreground }]}
         >
           {label}
         </AppText>
@@ -74,9 +74,10 @@ const styles = StyleSheet.create({
     borderBottomWidth: sizes.buttonEdge,
   },
   row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
-  stacked: { minWidth: 64, minHeight: sizes.stackedButtonHeight, gap: 1 },
+  stacked: { minWidth: 64, minHeight: sizes.stackedButtonHeight, gap: 1, paddingHorizontal: spacing.xs },
   icon: { width: sizes.touchTarget },
   label: { flexShrink: 1, textAlign: 'center' },
+  rowLabel: { marginVertical: spacing.xs },
   pressed: { borderBottomWidth: 0, paddingTop: sizes.buttonEdge, opacity: 0.8 },
   disabled: { opacity: 0.45 },
 });

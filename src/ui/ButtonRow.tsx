@@ -13,5 +13,5 @@ export function ButtonRow({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  cell: { flexGrow: 1 },
+  cell: { flexGrow: 1, flexShrink: 1 },
 });

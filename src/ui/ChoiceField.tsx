@@ -42,7 +42,7 @@ export function ChoiceField<Value extends string | number>({
               onPress={() => onChange(choice.value)}
               style={(state) => [styles.choice, isSelected && styles.selected, getPressedStyle(state)]}
             >
-              <AppText variant="strong" style={isSelected && styles.selectedLabel}>
+              <AppText variant="strong" style={[styles.label, isSelected && styles.selectedLabel]}>
                 {choice.label}
               </AppText>
             </Pressable>
@@ -63,12 +63,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.button,
     borderBottomWidth: sizes.buttonEdge,
     borderBottomColor: colors.buttonEdge,
     backgroundColor: colors.button,
   },
   selected: { backgroundColor: colors.text, borderBottomColor: colors.textEdge },
+  label: { textAlign: 'center' },
   selectedLabel: { color: colors.textOnLight },
   disabled: { opacity: 0.45 },
 });

@@ -28,13 +28,17 @@ export function ConfirmDialog({
     onConfirm();
     onClose();
   }
+
+  const footer = (
+    <ButtonRow>
+      <Button label={cancelLabel} onPress={onClose} />
+      <Button label={confirmLabel} variant={variant} onPress={handleConfirm} />
+    </ButtonRow>
+  );
+
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog title={title} footer={footer} onClose={onClose}>
       <AppText tone="textMuted">{message}</AppText>
-      <ButtonRow>
-        <Button label={cancelLabel} onPress={onClose} />
-        <Button label={confirmLabel} variant={variant} onPress={handleConfirm} />
-      </ButtonRow>
     </Dialog>
   );
 }

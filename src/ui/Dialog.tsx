@@ -2,7 +2,8 @@ import { type PropsWithChildren, type ReactElement, type ReactNode, useRef } fro
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
-import { colors, radii, spacing } from './theme';
+import { MaxFontScaleContext } from './font-scale';
+import { colors, maxFontScales, radii, spacing } from './theme';
 import { useIsLandscape } from './use-is-landscape';
 
 interface DialogProps extends PropsWithChildren {
@@ -35,17 +36,27 @@ export function Dialog({ title, onClose, action, footer, isSheet, children }: Di
       <View style={[styles.backdrop, isSheet ? styles.sheetBackdrop : styles.dialogBackdrop, insetStyle]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.frame, isSheet && sheetStyle]}>
-          <View style={styles.panel}>
+          <View style={[styles.panel, isSheet && styles.sheetPanel]}>
             <View style={styles.header}>
-              <AppText variant="title" role="heading" style={styles.title}>
+              <AppText variant="title" role="heading" numberOfLines={3} style={styles.title}>
                 {title}
               </AppText>
               {action}
             </View>
-            <ScrollView ref={scrollView} persistentScrollbar contentContainerStyle={styles.content}>
-              {children}
+            <ScrollView
+              ref={scrollView}
+              persistentScrollbar
+              contentContainerStyle={[styles.content, footer !== undefined && styles.contentAboveFooter]}
+            >
+              <MaxFontScaleContext value={isSheet ? maxFontScales.medium : Infinity}>
+                {children}
+              </MaxFontScaleContext>
             </ScrollView>
-            {footer && <View style={styles.footer}>{footer}</View>}
+            {footer && (
+              <MaxFontScaleContext value={maxFontScales.medium}>
+                <View style={styles.footer}>{footer}</View>
+              </MaxFontScaleContext>
+            )}
           </View>
         </View>
       </View>
@@ -67,6 +78,8 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  // A rounder corner would show the corner of the button under it.
+  sheetPanel: { borderRadius: radii.button },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -77,4 +90,5 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: 0 },
+  contentAboveFooter: { paddingBottom: spacing.sm },
 });

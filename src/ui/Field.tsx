@@ -43,6 +43,6 @@ export function Field({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs + 2 },
-  header: { flexDirection: 'row', gap: spacing.sm },
-  label: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  label: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -5,7 +5,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from './AppText';
-import { colors, sizes, spacing } from './theme';
+import { useFontScale } from './font-scale';
+import { colors, lineHeights, sizes, spacing } from './theme';
 import { useAnnouncement } from './use-announcement';
 
 const ICONS = { textMuted: Info, good: CircleCheck, warning: TriangleAlert, danger: OctagonAlert };
@@ -22,10 +23,11 @@ export interface NoticeProps {
 export function Notice({ tone, text, isCurrent = true, style }: NoticeProps): ReactElement {
   const Icon = ICONS[tone];
   const isProblem = isCurrent && (tone === 'warning' || tone === 'danger');
+  const firstLineHeight = lineHeights.caption * useFontScale();
   useAnnouncement(isProblem ? text : undefined);
   return (
     <View accessible role={isProblem ? 'alert' : 'status'} style={[styles.notice, style]}>
-      <View>
+      <View style={[styles.icon, { height: firstLineHeight }]}>
         <Icon color={colors[tone]} size={sizes.icon} />
       </View>
       <AppText variant="caption" style={styles.text}>
@@ -37,5 +39,6 @@ export function Notice({ tone, text, isCurrent = true, style }: NoticeProps): Re
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: spacing.sm },
+  icon: { minHeight: sizes.icon, justifyContent: 'center' },
   text: { flexShrink: 1 },
 });

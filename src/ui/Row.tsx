@@ -3,7 +3,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
+import { useFontScale, useIsLargeText } from './font-scale';
 import { colors, sizes, spacing } from './theme';
+
+/** At font scale 1. With less room than this, the control moves under the label. */
+const MIN_LABEL_WIDTH = 96;
 
 interface RowProps extends PropsWithChildren {
   icon?: LucideIcon;
@@ -13,10 +17,12 @@ interface RowProps extends PropsWithChildren {
 
 /** A label and hint, with a value or control at the end. */
 export function Row({ icon: Icon, label, hint, children }: RowProps): ReactElement {
+  const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.wrappingRow]}>
       {Icon && <Icon color={colors.textMuted} size={sizes.icon} />}
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
         <AppText>{label}</AppText>
         {hint !== undefined && (
           <AppText variant="caption" tone="textMuted">
@@ -31,10 +37,16 @@ export function Row({ icon: Icon, label, hint, children }: RowProps): ReactEleme
 
 export function LinkRow({ onPress, ...props }: RowProps & { onPress: () => void }): ReactElement {
   return (
-    <Pressable role="button" aria-label={props.label} onPress={onPress} style={getPressedStyle}>
-      <Row {...props}>
-        <ChevronRight color={colors.textMuted} size={sizes.icon} />
-      </Row>
+    <Pressable
+      role="button"
+      aria-label={props.label}
+      onPress={onPress}
+      style={(state) => [styles.row, getPressedStyle(state)]}
+    >
+      <View style={styles.linkLabel}>
+        <Row {...props} />
+      </View>
+      <ChevronRight color={colors.textMuted} size={sizes.icon} />
     </Pressable>
   );
 }
@@ -46,5 +58,7 @@ export function getPressedStyle({ pressed }: { pressed: boolean }): { opacity: n
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
+  wrappingRow: { flexWrap: 'wrap', alignContent: 'center' },
+  linkLabel: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

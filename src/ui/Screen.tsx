@@ -6,8 +6,9 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { Banner } from './Banner';
 import { Button } from './Button';
+import { MaxFontScaleContext } from './font-scale';
 import { goBack } from './navigation';
-import { colors, sizes, spacing } from './theme';
+import { colors, maxFontScales, sizes, spacing } from './theme';
 
 /** Keeps a field's error line visible above the keyboard. */
 const KEYBOARD_OFFSET = 64;
@@ -25,13 +26,15 @@ export interface ScreenProps extends PropsWithChildren {
 export function Screen({ title, action, error, isScrollable = true, children }: ScreenProps): ReactElement {
   return (
     <SafeAreaView style={styles.screen}>
-      <View style={styles.header}>
-        <Button label="Back" icon={ArrowLeft} layout="icon" onPress={goBack} />
-        <AppText variant="title" role="heading" numberOfLines={1} style={styles.title}>
-          {title}
-        </AppText>
-        {action}
-      </View>
+      <MaxFontScaleContext value={maxFontScales.compact}>
+        <View style={styles.header}>
+          <Button label="Back" icon={ArrowLeft} layout="icon" onPress={goBack} />
+          <AppText variant="title" role="heading" numberOfLines={2} style={styles.title}>
+            {title}
+          </AppText>
+          {action}
+        </View>
+      </MaxFontScaleContext>
       {error !== undefined && (
         <View style={[styles.content, styles.error]}>
           <Banner tone="danger" text={error} />

@@ -27,6 +27,11 @@ export type Tone = 'text' | 'textMuted' | 'good' | 'warning' | 'danger';
 
 export const fonts = { medium: 'SpaceGrotesk_500Medium', bold: 'SpaceGrotesk_700Bold' } as const;
 
+export const lineHeights = { heading: 18, body: 22, caption: 19 } as const;
+
+/** `compact` is for text over the picture and in headers. `medium` is for titles, footers and narrow panels. */
+export const maxFontScales = { compact: 1.25, medium: 1.5 } as const;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const radii = { chip: 8, button: 12, panel: 16 } as const;
