@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import { useRuntime } from '../runtime/use-runtime';
 import { Button } from '../ui/Button';
 import { DeleteButton } from '../ui/DeleteButton';
+import { useIsLargeText } from '../ui/font-scale';
 import { Notice } from '../ui/Notice';
 import { SliderField } from '../ui/SliderField';
 import { SwitchRow } from '../ui/SwitchRow';
@@ -27,13 +28,14 @@ export function SourceItem({ source, isTop, isBottom }: SourceItemProps): ReactE
   const { browserSources, webLayers, views } = useRuntime();
   const { id, name, content } = source;
   const layer = useStore(webLayers, (layers) => layers[id]);
+  const isLargeText = useIsLargeText();
   const description = content && (content.url ? getUrlHost(content.url) : 'Pasted HTML');
 
   return (
     <View role="group" aria-label={name} style={styles.item}>
-      <View style={styles.header}>
+      <View style={isLargeText ? styles.stackedHeader : styles.header}>
         <View style={styles.tile}>{layer?.status === 'loaded' && <views.WebTile page={layer.page} />}</View>
-        <View style={styles.title}>
+        <View style={!isLargeText && styles.title}>
           <SwitchRow
             label={name}
             hint={description === name ? undefined : description}
@@ -98,6 +100,7 @@ export function SourceItem({ source, isTop, isBottom }: SourceItemProps): ReactE
 const styles = StyleSheet.create({
   item: { gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedHeader: { gap: spacing.sm },
   tile: {
     width: 96,
     height: 54,

@@ -77,7 +77,7 @@ export function ChannelEditScreen(): ReactElement {
             name="chatroomId"
             label="Chatroom ID"
             hint="Open the look-up page, copy all of its text and paste it here."
-            placeholder="Found automatically"
+            placeholder="Automatic"
           />
           <Button
             label="Open the look-up page"

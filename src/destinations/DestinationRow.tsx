@@ -53,9 +53,7 @@ export function DestinationRow({ destination }: { destination: Destination }): R
               {isActive && <Check color={colors.textOnLight} size={18} strokeWidth={3} />}
             </View>
             <View style={styles.texts}>
-              <AppText variant="strong" numberOfLines={2}>
-                {name}
-              </AppText>
+              <AppText variant="strong">{name}</AppText>
               <AppText variant="caption" tone="textMuted">
                 {describeDestination(destination)}
               </AppText>

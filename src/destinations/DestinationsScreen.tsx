@@ -9,6 +9,7 @@ import { useRuntime } from '../runtime/use-runtime';
 import { useIsStreaming } from '../stream/use-is-streaming';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
 import { contentStyle, Screen } from '../ui/Screen';
@@ -52,8 +53,10 @@ export function DestinationsScreen(): ReactElement {
           message="Add the SRT or SRTLA address of your relay, your streaming service or OBS at home."
         >
           <View style={styles.emptyActions}>
-            <Button label="Add" icon={Plus} variant="primary" onPress={openNewDestination} />
-            {scanButton}
+            <ButtonRow>
+              <Button label="Add" icon={Plus} variant="primary" onPress={openNewDestination} />
+              {scanButton}
+            </ButtonRow>
           </View>
         </EmptyState>
       </Screen>
@@ -95,5 +98,5 @@ export function DestinationsScreen(): ReactElement {
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
   footer: { gap: spacing.xl },
-  emptyActions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
+  emptyActions: { maxWidth: '100%' },
 });

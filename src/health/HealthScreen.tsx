@@ -7,6 +7,7 @@ import { useRuntime } from '../runtime/use-runtime';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { useIsLargeText } from '../ui/font-scale';
 import { formatDateTime, formatDuration } from '../ui/format';
 import { Notice } from '../ui/Notice';
 import { contentStyle, Screen } from '../ui/Screen';
@@ -56,8 +57,9 @@ export function HealthScreen(): ReactElement {
 }
 
 function TimelineRow({ entry }: { entry: TimelineEntry }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.row}>
+    <View style={!isLargeText && styles.row}>
       <AppText variant="caption" tone="textMuted">
         {formatDuration(entry.offsetMs)}
       </AppText>
@@ -70,5 +72,5 @@ const styles = StyleSheet.create({
   list: { gap: spacing.md },
   header: { gap: spacing.xl },
   row: { flexDirection: 'row', gap: spacing.md },
-  notice: { flex: 1 },
+  notice: { flexShrink: 1 },
 });

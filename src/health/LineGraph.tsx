@@ -69,7 +69,7 @@ export function LineGraph({ title, series, minAxisMax, formatValue }: LineGraphP
                   strokeDasharray={dashPattern}
                 />
               </Svg>
-              <AppText variant="caption">
+              <AppText variant="caption" style={styles.legendText}>
                 {label} {latestValue === undefined ? '—' : formatValue(latestValue)}
               </AppText>
             </View>
@@ -82,5 +82,6 @@ export function LineGraph({ title, series, minAxisMax, formatValue }: LineGraphP
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
-  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
+  legendText: { flexShrink: 1 },
+  legendEntry: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
 });

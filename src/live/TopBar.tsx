@@ -1,19 +1,26 @@
 import { type Href, router } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useFontScale } from '../ui/font-scale';
 import { getPressedStyle } from '../ui/Row';
-import { colors, radii, sizes, spacing } from '../ui/theme';
+import { colors, maxFontScales, radii, sizes, spacing } from '../ui/theme';
 import { useIsLandscape } from '../ui/use-is-landscape';
 import { BatteryChip, HeatChip } from './DeviceChips';
 import { LinkChip } from './LinkChip';
 import { BitrateChip, DestinationChip, StateBadge } from './StreamChips';
 
+/** At font scale 1. The readings wrap to a second row before the widest badge can hide the destination. */
+const STATE_CELL_MIN_WIDTH = 210;
+
 /** Each chip subscribes to its own text, so a stats event renders only the chips that change. */
 export function TopBar(): ReactElement {
   const isLandscape = useIsLandscape();
+  const fontScale = Math.min(useFontScale(), maxFontScales.compact);
   return (
     <View style={[styles.bar, isLandscape && styles.landscapeBar]}>
-      <View style={isLandscape && styles.landscapeStateCell}>
+      <View
+        style={isLandscape && [styles.landscapeStateCell, { flexBasis: STATE_CELL_MIN_WIDTH * fontScale }]}
+      >
         <View style={[styles.panel, styles.shrinking]}>
           <StateBadge />
           <ChipLink href="/destinations" hint="Opens the destinations" style={styles.shrinking}>
@@ -57,8 +64,7 @@ function ChipLink({ href, hint, style, children }: ChipLinkProps): ReactElement 
 const styles = StyleSheet.create({
   bar: { gap: spacing.xs, pointerEvents: 'box-none' },
   landscapeBar: { flexDirection: 'row', flexWrap: 'wrap' },
-  // The readings wrap to a second row before the widest badge can squeeze out the destination.
-  landscapeStateCell: { flexBasis: 210, flexGrow: 1, flexDirection: 'row', pointerEvents: 'box-none' },
+  landscapeStateCell: { flexGrow: 1, flexDirection: 'row', pointerEvents: 'box-none' },
   panel: {
     flexDirection: 'row',
     paddingRight: spacing.sm,

@@ -7,9 +7,10 @@ import { useRuntime } from '../runtime/use-runtime';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { EmptyState } from '../ui/EmptyState';
+import { MaxFontScaleContext, useIsLargeText } from '../ui/font-scale';
 import { contentStyle } from '../ui/Screen';
 import { Section } from '../ui/Section';
-import { colors } from '../ui/theme';
+import { colors, maxFontScales, spacing } from '../ui/theme';
 import { useIsLandscape } from '../ui/use-is-landscape';
 import { PermissionRow } from './PermissionRow';
 import { canCapture, PERMISSIONS } from './permissions';
@@ -19,6 +20,8 @@ export function PermissionsGate({ children }: PropsWithChildren): ReactNode {
   const { permissions } = useRuntime();
   const statuses = useStore(permissions);
   const isLandscape = useIsLandscape();
+  const isLargeText = useIsLargeText();
+  const hasTwoColumns = isLandscape && !isLargeText;
   // A denied local network is explained once, on the launch that asked for it.
   const [isDismissed, setDismissed] = useState(() => canCapture(statuses));
   if (canCapture(statuses) && (isDismissed || statuses.localNetwork === 'granted')) return children;
@@ -27,16 +30,21 @@ export function PermissionsGate({ children }: PropsWithChildren): ReactNode {
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView
-        contentContainerStyle={[contentStyle, styles.content, isLandscape && styles.landscapeContent]}
+        contentContainerStyle={[
+          contentStyle,
+          styles.content,
+          isLargeText && styles.largeTextContent,
+          hasTwoColumns && styles.twoColumnContent,
+        ]}
       >
-        <View style={isLandscape && styles.introColumn}>
+        <View style={hasTwoColumns && styles.introColumn}>
           <EmptyState
             icon={Radio}
             title="Get ready to go live"
             message="There is no account. Your stream goes only where you send it."
           />
         </View>
-        <View style={isLandscape && styles.listColumn}>
+        <View style={hasTwoColumns && styles.listColumn}>
           <Section>
             {PERMISSIONS.map((permission) => (
               <PermissionRow key={permission} permission={permission} status={statuses[permission]} />
@@ -44,21 +52,23 @@ export function PermissionsGate({ children }: PropsWithChildren): ReactNode {
           </Section>
         </View>
       </ScrollView>
-      <View style={contentStyle}>
-        <ButtonRow>
-          {canCapture(statuses) && <Button label="Continue" onPress={() => setDismissed(true)} />}
-          {Object.values(statuses).includes('denied') && (
-            <Button
-              label="Open settings"
-              variant={canRequest ? 'neutral' : 'primary'}
-              onPress={permissions.openSettings}
-            />
-          )}
-          {canRequest && (
-            <Button label="Allow access" variant="primary" onPress={permissions.requestUndetermined} />
-          )}
-        </ButtonRow>
-      </View>
+      <MaxFontScaleContext value={maxFontScales.medium}>
+        <View style={contentStyle}>
+          <ButtonRow>
+            {canCapture(statuses) && <Button label="Continue" onPress={() => setDismissed(true)} />}
+            {Object.values(statuses).includes('denied') && (
+              <Button
+                label="Open settings"
+                variant={canRequest ? 'neutral' : 'primary'}
+                onPress={permissions.openSettings}
+              />
+            )}
+            {canRequest && (
+              <Button label="Allow access" variant="primary" onPress={permissions.requestUndetermined} />
+            )}
+          </ButtonRow>
+        </View>
+      </MaxFontScaleContext>
     </SafeAreaView>
   );
 }
@@ -66,7 +76,8 @@ export function PermissionsGate({ children }: PropsWithChildren): ReactNode {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, justifyContent: 'center', gap: 0 },
-  landscapeContent: { flexDirection: 'row', alignItems: 'center', paddingBottom: 0 },
+  largeTextContent: { gap: spacing.lg },
+  twoColumnContent: { flexDirection: 'row', alignItems: 'center', paddingBottom: 0 },
   introColumn: { flex: 5 },
   listColumn: { flex: 6 },
 });

@@ -12,9 +12,10 @@ import { PreviewFrame } from '../live/PreviewFrame';
 import { useRuntime } from '../runtime/use-runtime';
 import { Button } from '../ui/Button';
 import { FormScreen } from '../ui/FormScreen';
+import { MaxFontScaleContext } from '../ui/font-scale';
 import { SliderField } from '../ui/SliderField';
 import { SwitchRow } from '../ui/SwitchRow';
-import { spacing } from '../ui/theme';
+import { maxFontScales, spacing } from '../ui/theme';
 import { useIsLandscape } from '../ui/use-is-landscape';
 import { InsetHandles } from './InsetHandles';
 import {
@@ -63,10 +64,12 @@ export function PipDesignerScreen(): ReactElement {
           )}
         </PreviewFrame>
         <View style={isLandscape ? styles.sidePanel : styles.body}>
-          <DesignControls
-            design={design}
-            onChange={(changes) => setDesign((current) => ({ ...current, ...changes }))}
-          />
+          <MaxFontScaleContext value={maxFontScales.medium}>
+            <DesignControls
+              design={design}
+              onChange={(changes) => setDesign((current) => ({ ...current, ...changes }))}
+            />
+          </MaxFontScaleContext>
         </View>
       </View>
     </FormScreen>

@@ -3,11 +3,13 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useRuntime } from '../runtime/use-runtime';
 import { STATE_LABELS } from '../stream/messages';
 import { AppText } from '../ui/AppText';
-import { colors, radii, sizes, spacing } from '../ui/theme';
+import { MaxFontScaleContext } from '../ui/font-scale';
+import { colors, maxFontScales, radii, sizes, spacing } from '../ui/theme';
 
 const TRACK_WIDTH = 280;
 const THUMB_SIZE = 56;
@@ -30,27 +32,29 @@ export function PocketScreen({ children }: PropsWithChildren): ReactElement {
     .onFinalize(() => setThumbOffset(0));
 
   return (
-    <View style={styles.screen}>
-      {children}
-      <AppText tone="textMuted">Pocket mode · {STATE_LABELS[state]}</AppText>
-      <View style={styles.track}>
-        <AppText variant="caption" tone="textMuted" style={styles.hint}>
-          Slide to unlock
-        </AppText>
-        <GestureDetector gesture={slide}>
-          <View
-            accessible
-            role="button"
-            aria-label="Unlock"
-            accessibilityActions={[{ name: 'activate' }]}
-            onAccessibilityAction={() => pocketMode.setEnabled(false)}
-            style={[styles.thumb, { left: thumbOffset }]}
-          >
-            <LockOpen color={colors.textMuted} size={sizes.icon} />
-          </View>
-        </GestureDetector>
-      </View>
-    </View>
+    <MaxFontScaleContext value={maxFontScales.compact}>
+      <SafeAreaView style={styles.screen}>
+        <View style={styles.notices}>{children}</View>
+        <AppText tone="textMuted">Pocket mode · {STATE_LABELS[state]}</AppText>
+        <View style={styles.track}>
+          <AppText variant="caption" tone="textMuted" style={styles.hint}>
+            Slide to unlock
+          </AppText>
+          <GestureDetector gesture={slide}>
+            <View
+              accessible
+              role="button"
+              aria-label="Unlock"
+              accessibilityActions={[{ name: 'activate' }]}
+              onAccessibilityAction={() => pocketMode.setEnabled(false)}
+              style={[styles.thumb, { left: thumbOffset }]}
+            >
+              <LockOpen color={colors.textMuted} size={sizes.icon} />
+            </View>
+          </GestureDetector>
+        </View>
+      </SafeAreaView>
+    </MaxFontScaleContext>
   );
 }
 
@@ -63,6 +67,8 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     backgroundColor: colors.black,
   },
+  // Many notices must not push the slider off the screen.
+  notices: { alignSelf: 'stretch', flexShrink: 1, overflow: 'hidden' },
   track: {
     width: TRACK_WIDTH,
     height: THUMB_SIZE,

@@ -2,6 +2,7 @@ import { unionBy } from 'es-toolkit';
 import Film from 'lucide-react-native/icons/film';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRuntime } from '../runtime/use-runtime';
 import { SettingSwitch } from '../settings/SettingFields';
@@ -12,6 +13,7 @@ import { formatBytes, formatDateTime } from '../ui/format';
 import { Row } from '../ui/Row';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
+import { spacing } from '../ui/theme';
 import { showShareError } from '../ui/toast';
 import { MIN_FREE_BYTES, parseRecordingDate } from './recorder';
 import type { RecordingFile } from './recording-files';
@@ -50,21 +52,25 @@ function RecordingRow({ file, isActive }: { file: RecordingFile; isActive: boole
   const name = formatDateTime(parseRecordingDate(file.fileName));
   return (
     <Row label={name} hint={isActive ? 'Recording now' : formatBytes(file.sizeBytes)}>
-      <Button
-        label={`Share ${name}`}
-        icon={Share}
-        layout="icon"
-        disabled={isActive}
-        onPress={() => recordingFiles.shareFile(file.fileName).catch(showShareError)}
-      />
-      <DeleteButton
-        name={name}
-        message="This recording is removed from the phone for good."
-        disabled={isActive}
-        onDelete={() =>
-          recorder.deleteFile(file.fileName).catch(() => showToast('Could not delete. Try again.'))
-        }
-      />
+      <View style={styles.actions}>
+        <Button
+          label={`Share ${name}`}
+          icon={Share}
+          layout="icon"
+          disabled={isActive}
+          onPress={() => recordingFiles.shareFile(file.fileName).catch(showShareError)}
+        />
+        <DeleteButton
+          name={name}
+          message="This recording is removed from the phone for good."
+          disabled={isActive}
+          onDelete={() =>
+            recorder.deleteFile(file.fileName).catch(() => showToast('Could not delete. Try again.'))
+          }
+        />
+      </View>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ actions: { flexDirection: 'row', gap: spacing.md } });

@@ -58,7 +58,7 @@ function PanelStatus(): ReactNode {
   return (
     <View style={styles.address}>
       <QrCode text={status.url} label="QR code of the panel’s address" />
-      <AppText variant="strong" selectable>
+      <AppText variant="strong" selectable style={styles.url}>
         {status.url}
       </AppText>
       <Notice
@@ -69,4 +69,7 @@ function PanelStatus(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ address: { alignItems: 'center', gap: spacing.sm } });
+const styles = StyleSheet.create({
+  address: { alignItems: 'center', gap: spacing.sm },
+  url: { alignSelf: 'stretch', textAlign: 'center' },
+});

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { DeleteButton } from '../../ui/DeleteButton';
+import { useIsLargeText } from '../../ui/font-scale';
 import { Notice, type NoticeProps } from '../../ui/Notice';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { spacing } from '../../ui/theme';
@@ -39,6 +40,7 @@ const STATUS_NOTICES: Record<ConnectionStatus | 'disconnected', NoticeProps & { 
 export function ChannelItem({ channel, channels }: { channel: Channel; channels: Channels }): ReactElement {
   const { id, name, platform, enabled } = channel;
   const status = useStore(channels.statuses, (statuses) => statuses[id] ?? 'disconnected');
+  const isLargeText = useIsLargeText();
   const { advice, ...notice } = STATUS_NOTICES[status];
   const fullName = `${name} on ${PLATFORM_NAMES[platform]}`;
 
@@ -51,8 +53,8 @@ export function ChannelItem({ channel, channels }: { channel: Channel; channels:
         value={enabled}
         onChange={(isEnabled) => channels.setEnabled(id, isEnabled)}
       />
-      <View style={styles.statusRow}>
-        <Notice {...notice} style={styles.status} />
+      <View style={[styles.statusRow, isLargeText && styles.wrappingRow]}>
+        <Notice {...notice} style={isLargeText ? styles.fullWidthStatus : styles.status} />
         <Button
           label={`Edit ${fullName}`}
           icon={Pencil}
@@ -77,5 +79,7 @@ export function ChannelItem({ channel, channels }: { channel: Channel; channels:
 const styles = StyleSheet.create({
   item: { gap: spacing.sm },
   statusRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  wrappingRow: { flexWrap: 'wrap' },
   status: { flex: 1 },
+  fullWidthStatus: { width: '100%' },
 });

@@ -5,7 +5,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { ConnectionTestStep } from 'stream-engine';
 import { LINK_LABELS } from '../../stream/messages';
 import { AppText } from '../../ui/AppText';
-import { colors, sizes, spacing } from '../../ui/theme';
+import { MaxFontScaleContext } from '../../ui/font-scale';
+import { colors, maxFontScales, sizes, spacing } from '../../ui/theme';
 import type { ConnectionTestReport } from './connection-test';
 import { listTestedLinks, STEP_LABELS, STEP_ORDER, type TestedLink } from './report-summary';
 
@@ -31,32 +32,34 @@ const OUTCOMES = {
   },
 } satisfies Record<string, { label: string; mark: ReactNode }>;
 
-/** One row per step, and one column per link. */
+/** One row per step, and one column per link. The columns cannot wrap, so the font scale is limited. */
 export function ConnectionTestTable({ report }: { report: ConnectionTestReport }): ReactElement {
   const links = listTestedLinks(report);
   return (
-    <View>
-      <View style={styles.row}>
-        <View style={styles.label} />
-        {links.map(({ id, type }) => (
-          <View key={id} style={styles.cell}>
-            <AppText variant="smallLabel" tone="textMuted">
-              {LINK_LABELS[type]}
+    <MaxFontScaleContext value={maxFontScales.medium}>
+      <View>
+        <View style={styles.row}>
+          <View style={styles.label} />
+          {links.map(({ id, type }) => (
+            <View key={id} style={styles.cell}>
+              <AppText variant="smallLabel" tone="textMuted">
+                {LINK_LABELS[type]}
+              </AppText>
+            </View>
+          ))}
+        </View>
+        {STEP_ORDER.map((step) => (
+          <View key={step} style={[styles.row, styles.stepRow]}>
+            <AppText variant="caption" style={styles.label}>
+              {STEP_LABELS[step]}
             </AppText>
+            {links.map((link) => (
+              <StepCell key={link.id} link={link} step={step} isRunning={report.status === 'running'} />
+            ))}
           </View>
         ))}
       </View>
-      {STEP_ORDER.map((step) => (
-        <View key={step} style={[styles.row, styles.stepRow]}>
-          <AppText variant="caption" style={styles.label}>
-            {STEP_LABELS[step]}
-          </AppText>
-          {links.map((link) => (
-            <StepCell key={link.id} link={link} step={step} isRunning={report.status === 'running'} />
-          ))}
-        </View>
-      ))}
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

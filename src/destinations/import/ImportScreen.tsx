@@ -9,9 +9,10 @@ import { useRuntime } from '../../runtime/use-runtime';
 import { useIsStreaming } from '../../stream/use-is-streaming';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { MaxFontScaleContext } from '../../ui/font-scale';
 import { Notice } from '../../ui/Notice';
 import { contentStyle, Screen } from '../../ui/Screen';
-import { colors, spacing } from '../../ui/theme';
+import { colors, maxFontScales, spacing } from '../../ui/theme';
 import { ERROR_MESSAGES } from '../address/messages';
 import { returnToList } from '../navigation';
 import { parseAddress } from '../parse-address';
@@ -69,19 +70,21 @@ function Scanner(): ReactElement {
           </View>
         )}
       </PreviewFrame>
-      <View style={[contentStyle, styles.footer]}>
-        {result && 'error' in result ? (
-          <Notice tone="warning" text={`This code cannot be used. ${ERROR_MESSAGES[result.error]}`} />
-        ) : (
-          <Notice
-            tone="textMuted"
-            text="Point the camera at a code with an SRT address, or a Moblin or Larix link."
-          />
-        )}
-        {scannedText !== undefined && scannedText === answeredText && (
-          <Button label="Review the last code" onPress={() => setAnsweredText(undefined)} />
-        )}
-      </View>
+      <MaxFontScaleContext value={maxFontScales.compact}>
+        <View style={[contentStyle, styles.footer]}>
+          {result && 'error' in result ? (
+            <Notice tone="warning" text={`This code cannot be used. ${ERROR_MESSAGES[result.error]}`} />
+          ) : (
+            <Notice
+              tone="textMuted"
+              text="Point the camera at a code with an SRT address, or a Moblin or Larix link."
+            />
+          )}
+          {scannedText !== undefined && scannedText === answeredText && (
+            <Button label="Review the last code" onPress={() => setAnsweredText(undefined)} />
+          )}
+        </View>
+      </MaxFontScaleContext>
       {parsed && (
         <ImportDialog
           parsed={parsed}
