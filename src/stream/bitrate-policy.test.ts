@@ -62,6 +62,25 @@ describe('a rise', () => {
     expect(steps.map((step) => step.bitrateKbps)).toEqual([1100, 1210, 1331]);
   });
 
+  test('that is small leaves the rest of the 10 % for the same second', () => {
+    const policy = setUp();
+    policy.reportCapacity(1250);
+    policy.reportCapacity(1300, 100);
+    expect(policy.reportCapacity(50_000, 200).bitrateKbps).toBe(1100);
+  });
+
+  test('of under 2 % is skipped', () => {
+    const policy = setUp();
+    policy.reportCapacity(1250);
+    expect(policy.reportCapacity(1270, 100)).toBeUndefined();
+  });
+
+  test('of under 2 % is made if it reaches the maximum', () => {
+    const policy = setUp();
+    policy.reportCapacity(7450);
+    expect(policy.reportCapacity(7500, 100).bitrateKbps).toBe(6000);
+  });
+
   test('never exceeds 10 % within a second, whatever the capacity does', () => {
     const reports = fc.array(fc.tuple(fc.nat(12_000), fc.integer({ min: 1, max: 1500 })), {
       maxLength: 60,

@@ -35,7 +35,9 @@ export interface BitratePolicy {
 const CAPACITY_SHARE = 0.8;
 const STILL_SCENE_SHARE_OF_MAX = 0.6;
 const MAX_RISE_FACTOR = 1.1;
-const RISE_INTERVAL_MS = 1000;
+const RISE_WINDOW_MS = 1000;
+/** A smaller rise is not worth reconfiguring the encoder. */
+const MIN_RISE_FACTOR = 1.02;
 
 export function createBitratePolicy(initialSettings: BitrateSettings, audioKbps: number): BitratePolicy {
   const stillScene = createStillSceneDetector();
@@ -43,7 +45,7 @@ export function createBitratePolicy(initialSettings: BitrateSettings, audioKbps:
   // The first measurement follows the handshake closely and a fall is immediate, whereas a climb is slow.
   let bitrateKbps = settings.maxKbps;
   let capacity: CapacityEvent | undefined;
-  let nextRiseAtMs = Number.NEGATIVE_INFINITY;
+  let recentRises: { timeMs: number; fromKbps: number }[] = [];
 
   function getTarget(): BitrateDecision {
     const networkKbps = (capacity?.capacityKbps ?? Number.POSITIVE_INFINITY) * CAPACITY_SHARE - audioKbps;
@@ -62,6 +64,17 @@ export function createBitratePolicy(initialSettings: BitrateSettings, audioKbps:
     return { bitrateKbps, reason };
   }
 
+  /** Stays within 10 % of the lowest bitrate of the last second. */
+  function raiseBitrate(targetKbps: number, timeMs: number): BitrateDecision | undefined {
+    recentRises = recentRises.filter((rise) => rise.timeMs > timeMs - RISE_WINDOW_MS);
+    const lowestKbps = Math.min(bitrateKbps, ...recentRises.map((rise) => rise.fromKbps));
+    const nextKbps = Math.min(targetKbps, lowestKbps * MAX_RISE_FACTOR);
+    if (nextKbps < Math.min(bitrateKbps * MIN_RISE_FACTOR, settings.maxKbps)) return undefined;
+
+    recentRises.push({ timeMs, fromKbps: bitrateKbps });
+    return setBitrate(nextKbps, 'capacityRose');
+  }
+
   function handleEvent(event: PolicyEvent): BitrateDecision | undefined {
     if (event.type === 'motion') stillScene.addScore(event.score, event.timeMs);
     else capacity = event;
@@ -69,12 +82,10 @@ export function createBitratePolicy(initialSettings: BitrateSettings, audioKbps:
     const target = getTarget();
     if (target.bitrateKbps < bitrateKbps) return setBitrate(target.bitrateKbps, target.reason);
     if (event.type === 'motion') return undefined;
-    if (!event.isAfterOutage && event.timeMs < nextRiseAtMs) return undefined;
+    if (!event.isAfterOutage) return raiseBitrate(target.bitrateKbps, event.timeMs);
 
-    const limitKbps = event.isAfterOutage ? settings.maxKbps : bitrateKbps * MAX_RISE_FACTOR;
-    const decision = setBitrate(Math.min(target.bitrateKbps, limitKbps), 'capacityRose');
-    if (decision) nextRiseAtMs = event.timeMs + RISE_INTERVAL_MS;
-    return decision;
+    recentRises = [];
+    return setBitrate(target.bitrateKbps, 'capacityRose');
   }
 
   function updateSettings(nextSettings: BitrateSettings): BitrateDecision | undefined {
