@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { beforeAll, expect, test } from 'vitest';
 import { CUT, createFadingRate, createRandomFaults, scheduleFaults } from '../simulation/faults';
 import { buildSimulator, simulate, summarizeIntervals } from '../simulation/simulate';
@@ -32,6 +33,25 @@ test('the bitrate of plain SRT settles at 0.8 of its link', async () => {
   expect(summary.playedKbps / 4000).toBeCloseTo(0.8, 1);
   expect(summary.brokenS).toBe(0);
 });
+
+test('jitter does not inflate the bitrate of a thin link', async () => {
+  const summary = await measureFrom(4, { links: [{ rateKbps: 1400, jitterMs: 35, queueBytes: 60_000 }] });
+  expect(summary.playedKbps / 1400).toBeLessThan(0.88);
+  expect(summary.brokenS).toBe(0);
+});
+
+test.each(range(1, 9))(
+  'plain SRT follows a link that fades while it loses packets (seed %i)',
+  async (seed) => {
+    const changes = range(1, 41).map((step) => ({
+      atS: 10 + step / 5,
+      linkIndex: 0,
+      conditions: { rateKbps: 6000 - 100 * step },
+    }));
+    const links = [{ rateKbps: 6000, rttMs: 60, lossPct: 3, queueBytes: 1_500_000 }];
+    expect((await measureFrom(4, { isBonding: false, links, changes, seed })).brokenS).toBe(0);
+  },
+);
 
 test('a rate limit that drops packets instead of queueing them breaks no frame', async () => {
   const summary = await measureFrom(4, { links: [{ rateKbps: 30_000, policerKbps: 3000 }] });
