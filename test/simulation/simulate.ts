@@ -30,13 +30,21 @@ export async function simulate(scenario: Scenario): Promise<SimulationResult> {
   const changes = sortBy(scenario.changes ?? [], ['atS']);
   simulator.stdin.write(`${JSON.stringify({ ...scenario, changes, minBitrateKbps: MIN_BITRATE_KBPS })}\n`);
 
+  const pendingEvents: CapacityEvent[] = [];
   for await (const line of createInterface({ input: simulator.stdout })) {
     const message: CapacityEvent | SimulationResult = JSON.parse(line);
     if (message.type === 'result') return message;
-    policy.handleEvent(message);
+    pendingEvents.push(message);
+    if (!isPolicyBlocked(scenario, message.timeMs / 1000)) {
+      for (const event of pendingEvents.splice(0)) policy.handleEvent(event);
+    }
     simulator.stdin.write(`${policy.getBitrateKbps()}\n`);
   }
   throw new Error('The simulator exited without a result');
+}
+
+function isPolicyBlocked({ blockedPolicy }: Scenario, timeS: number): boolean {
+  return blockedPolicy !== undefined && timeS >= blockedPolicy.fromS && timeS < blockedPolicy.toS;
 }
 
 export function summarizeIntervals(intervals: IntervalReport[]): {

@@ -35,6 +35,8 @@ export interface Scenario {
     ackThrottleFactor?: number;
   };
   listener?: { repeatsNaks?: boolean };
+  /** The bitrate policy gets the events of this span only at its end, as when JavaScript is blocked. */
+  blockedPolicy?: { fromS: number; toS: number };
   seed?: number;
   /** 1 by default. */
   reportIntervalS?: number;

@@ -1,20 +1,23 @@
 const PACKET_BYTES = 188;
-const VIDEO_PID = 0x100;
+export const VIDEO_PID = 0x100;
+export const AUDIO_PID = 0x101;
 
-export interface VideoPacket {
+export interface TsPacket {
   offset: number;
   isFrameStart: boolean;
+  continuityCounter: number;
   payload: Buffer;
 }
 
-export function* readVideoPackets(stream: Buffer): Generator<VideoPacket> {
+export function* readPackets(stream: Buffer, pid: number): Generator<TsPacket> {
   for (let offset = 0; offset + PACKET_BYTES <= stream.length; offset += PACKET_BYTES) {
     const header = stream.readUInt32BE(offset);
-    if (((header >> 8) & 0x1fff) !== VIDEO_PID) continue;
+    if (((header >> 8) & 0x1fff) !== pid) continue;
     const headerBytes = header & 0x20 ? 5 + stream.readUInt8(offset + 4) : 4;
     yield {
       offset,
       isFrameStart: (header & 0x400000) !== 0,
+      continuityCounter: header & 0xf,
       payload: stream.subarray(offset + headerBytes, offset + PACKET_BYTES),
     };
   }
@@ -22,7 +25,7 @@ export function* readVideoPackets(stream: Buffer): Generator<VideoPacket> {
 
 /** The stream up to the end of its first `frameCount` video frames. Throws until the next frame has begun. */
 export function takeVideoFrames(stream: Buffer, frameCount: number): Buffer {
-  const frameStarts = [...readVideoPackets(stream)].filter((packet) => packet.isFrameStart);
+  const frameStarts = [...readPackets(stream, VIDEO_PID)].filter((packet) => packet.isFrameStart);
   const nextFrame = frameStarts[frameCount];
   if (!nextFrame) throw new Error(`Expected over ${frameCount} video frames, found ${frameStarts.length}`);
   return stream.subarray(0, nextFrame.offset);

@@ -1,0 +1,79 @@
+import { range, sumBy } from 'es-toolkit';
+import { beforeAll, describe, expect } from 'vitest';
+import { CUT, scheduleFaults } from '../simulation/faults';
+import { buildSimulator, simulate } from '../simulation/simulate';
+import { encodeClip } from './support/clip';
+import { test } from './support/fixtures';
+import { AUDIO_PID, readPackets } from './support/mpeg-ts';
+import { CELLULAR_ADDRESS, WIFI_ADDRESS } from './support/test-core';
+import { waitFor } from './support/wait-for';
+
+describe('with JavaScript blocked for 10 s while 6 Mbps drop to 300 kbps, no audio frame is lost', () => {
+  const wifi = { rateKbps: 20_000, rttMs: 25, jitterMs: 3 };
+  const cellular = { rateKbps: 10_000, rttMs: 60, jitterMs: 8 };
+  // These cover a group of pictures, and each falls at another point between two frames.
+  const dropTimesS = range(24).map((index) => 4 + index * 0.087);
+
+  beforeAll(() => buildSimulator(), 600_000);
+
+  test.for([
+    { name: 'one link', links: [cellular], drops: [{ rateKbps: 300 }] },
+    { name: 'plain SRT', links: [cellular], drops: [{ rateKbps: 300 }], isBonding: false },
+    {
+      name: 'two links that keep half each',
+      links: [wifi, cellular],
+      drops: [{ rateKbps: 150 }, { rateKbps: 150 }],
+    },
+    { name: 'Wi-Fi cut and cellular slow', links: [wifi, cellular], drops: [CUT, { rateKbps: 300 }] },
+    { name: 'Wi-Fi slow and cellular cut', links: [wifi, cellular], drops: [{ rateKbps: 300 }, CUT] },
+  ])('$name', async ({ links, drops, isBonding }) => {
+    for (const [seed, fromS] of dropTimesS.entries()) {
+      const span = { fromS, toS: fromS + 10 };
+      const { intervals } = await simulate({
+        durationS: 20,
+        latencyMs: 2000,
+        encoder: { videoKbps: 6000, audioKbps: 128 },
+        isBonding,
+        links,
+        changes: scheduleFaults(
+          links,
+          drops.map((conditions, linkIndex) => ({ ...span, linkIndex, conditions })),
+        ),
+        blockedPolicy: span,
+        seed,
+      });
+      expect(
+        sumBy(intervals, (interval) => interval.lostAudioFrameCount),
+        `drop at ${fromS} s`,
+      ).toBe(0);
+      expect(intervals.at(-1).brokenS, `drop at ${fromS} s`).toBe(0);
+    }
+  });
+});
+
+describe.concurrent('at 300 kbps with no bitrate policy, a libsrt listener plays every audio packet', () => {
+  for (const bonding of [true, false]) {
+    test(bonding ? 'over SRTLA' : 'over plain SRT', async ({ core, servers, loopClip }) => {
+      const tenSecondsOfFrames = 469;
+      const clip = await encodeClip('h264');
+      const listener = await servers.startListener();
+      const server = bonding ? await servers.startReceiver(listener.port) : listener;
+      const emulator = await servers.startEmulator(server.port);
+      core.startStream({ port: emulator.port, bonding });
+      await core.waitForEvent('connected');
+      loopClip(clip);
+      await listener.waitForFrames(1);
+
+      emulator.setConditions(WIFI_ADDRESS, { rateKbps: 300 });
+      emulator.setConditions(CELLULAR_ADDRESS, { isUplinkCut: true });
+      const packets = await waitFor(() => {
+        const received = [...readPackets(Buffer.concat(listener.chunks), AUDIO_PID)];
+        expect(received.filter((packet) => packet.isFrameStart).length).toBeGreaterThan(tenSecondsOfFrames);
+        return received;
+      });
+
+      expect(core.getEvents('framesDropped')).not.toEqual([]);
+      expect(packets.findIndex((packet, index) => packet.continuityCounter !== index % 16)).toBe(-1);
+    });
+  }
+});
