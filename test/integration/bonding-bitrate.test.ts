@@ -34,7 +34,7 @@ test('the bitrate of plain SRT settles at 0.8 of its link', async () => {
   expect(summary.brokenS).toBe(0);
 });
 
-test('jitter does not inflate the bitrate of a thin link', async () => {
+test('jitter does not inflate the bitrate of a slow link', async () => {
   const summary = await measureFrom(4, { links: [{ rateKbps: 1400, jitterMs: 35, queueBytes: 60_000 }] });
   expect(summary.playedKbps / 1400).toBeLessThan(0.88);
   expect(summary.brokenS).toBe(0);

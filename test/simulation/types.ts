@@ -48,6 +48,7 @@ export interface IntervalReport {
   playedKbps: number;
   /** On all links, IP and UDP headers included. */
   sentKbps: number;
+  audioFrameCount: number;
   lostAudioFrameCount: number;
   /** From capture to play. */
   maxDelayMs: number;
