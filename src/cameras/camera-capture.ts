@@ -6,6 +6,7 @@ import { createSerialQueue } from '../state/serial-queue';
 import type { ReadonlyStore } from '../state/store';
 import type { CameraRequest, CameraService } from './camera-service';
 
+const OPEN_TIMEOUT_MS = 3000;
 const FIRST_FRAME_POLL_MS = 25;
 const FIRST_FRAME_TIMEOUT_MS = 3000;
 const STALL_CHECK_INTERVAL_MS = 1500;
@@ -39,12 +40,21 @@ export function createCameraCapture(service: CameraService, device: DeviceLayer)
     return () => facings.filter((facing, index) => device.getCameraFrameCount(facing) !== frameCounts[index]);
   }
 
+  async function openCameras(request: CameraRequest): Promise<void> {
+    // On iOS, opening waits until the app is visible.
+    const stallTimer = setTimeout(() => {
+      if (request === currentRequest) store.setState({ isStalled: true });
+    }, OPEN_TIMEOUT_MS);
+    // A failed open delivers no frames, and is retried like a stall.
+    await attemptAsync(() => runSerially(async () => request === currentRequest && service.open(request)));
+    clearTimeout(stallTimer);
+  }
+
   /** Opens the cameras and returns when one stalls or the request is replaced. True if all delivered. */
   async function runCameras(request: CameraRequest): Promise<boolean> {
     const isCurrent = (): boolean => request === currentRequest;
     const facings = request.cameras.map(({ facing }) => facing);
-    // A failed open delivers no frames, and is retried like a stall.
-    await attemptAsync(() => runSerially(async () => isCurrent() && service.open(request)));
+    await openCameras(request);
 
     let listDelivering = trackDelivery(facings);
     const isDelivering = (): boolean => listDelivering().length === facings.length;
