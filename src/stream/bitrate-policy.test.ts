@@ -11,8 +11,9 @@ function setUp({ settings = SETTINGS, audioKbps = 0 } = {}) {
   return {
     ...policy,
     reportCapacity: (capacityKbps: number, timeMs = 0, fields?: Partial<CapacityEvent>) =>
-      policy.handleEvent({ type: 'capacity', capacityKbps, timeMs, ...fields }),
-    reportMotion: (score: number, timeMs: number) => policy.handleEvent({ type: 'motion', score, timeMs }),
+      policy.handleEvent({ type: 'capacity', capacityKbps, timeMs, ...fields }, timeMs),
+    reportMotion: (score: number, timeMs: number) =>
+      policy.handleEvent({ type: 'motion', score, timeMs }, timeMs),
   };
 }
 

@@ -27,7 +27,8 @@ export interface BitrateDecision {
 /** Chooses the video bitrate of one stream. Its methods return a decision only when the bitrate changes. */
 export interface BitratePolicy {
   getBitrateKbps(): number;
-  handleEvent(event: PolicyEvent): BitrateDecision | undefined;
+  /** Rises are timed by `nowMs`, because events that queued while JavaScript was blocked arrive together. */
+  handleEvent(event: PolicyEvent, nowMs: number): BitrateDecision | undefined;
   updateSettings(settings: BitrateSettings): BitrateDecision | undefined;
 }
 
@@ -75,14 +76,14 @@ export function createBitratePolicy(initialSettings: BitrateSettings, audioKbps:
     return setBitrate(nextKbps, 'capacityRose');
   }
 
-  function handleEvent(event: PolicyEvent): BitrateDecision | undefined {
+  function handleEvent(event: PolicyEvent, nowMs: number): BitrateDecision | undefined {
     if (event.type === 'motion') stillScene.addScore(event.score, event.timeMs);
     else capacity = event;
 
     const target = getTarget();
     if (target.bitrateKbps < bitrateKbps) return setBitrate(target.bitrateKbps, target.reason);
     if (event.type === 'motion') return undefined;
-    if (!event.isAfterOutage) return raiseBitrate(target.bitrateKbps, event.timeMs);
+    if (!event.isAfterOutage) return raiseBitrate(target.bitrateKbps, nowMs);
 
     recentRises = [];
     return setBitrate(target.bitrateKbps, 'capacityRose');

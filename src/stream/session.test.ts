@@ -99,6 +99,15 @@ test('a short outage late in a stream is no longOutage', () => {
   expect(onLongOutage).not.toHaveBeenCalled();
 });
 
+test('capacity events that queued while JavaScript was blocked raise the bitrate by one step', () => {
+  const { core, encoders, runSteps } = createFixture();
+  runSteps('start', 'connect');
+  core.emitEvent({ type: 'capacity', capacityKbps: 1250, timeMs: 0 });
+  runSteps(3);
+  for (const timeMs of [1000, 2000, 3000]) core.emitEvent({ type: 'capacity', capacityKbps: 50_000, timeMs });
+  expect(encoders.setBitrate).toHaveBeenLastCalledWith(1100);
+});
+
 test('an encoder that cannot start ends the session with its cause', async () => {
   const { encoders, runSteps } = createFixture();
   encoders.start.mockRejectedValueOnce(new Error('unsupported size'));

@@ -114,7 +114,7 @@ export function createSession(engine: StreamEngine): Session {
     actor.send({ type: 'tick', nowMs: Date.now() });
   });
   for (const type of POLICY_EVENT_TYPES) {
-    engine.on(type, (event) => applyDecision((current) => current.handleEvent(event)));
+    engine.on(type, (event) => applyDecision((current) => current.handleEvent(event, performance.now())));
   }
 
   return {

@@ -36,7 +36,7 @@ export async function simulate(scenario: Scenario): Promise<SimulationResult> {
     if (message.type === 'result') return message;
     pendingEvents.push(message);
     if (!isPolicyBlocked(scenario, message.timeMs / 1000)) {
-      for (const event of pendingEvents.splice(0)) policy.handleEvent(event);
+      for (const event of pendingEvents.splice(0)) policy.handleEvent(event, message.timeMs);
     }
     simulator.stdin.write(`${policy.getBitrateKbps()}\n`);
   }
