@@ -3,8 +3,8 @@ import { loadPermissions, type Permissions } from '../permissions/permissions';
 import type { Services } from '../services';
 import { SETTINGS_DOCUMENT, type Settings } from '../settings/settings';
 import type { ReadonlyStore } from '../state/store';
-import { migrateDatabase } from '../storage/migrations';
 import type { Sql } from '../storage/sql';
+import { type AppStorage, loadStorage } from '../storage/storage';
 import { loadDocument, type StoredDocument } from '../storage/stored-document';
 import { createDeviceEncoders, type DeviceEncoders } from '../stream/device-encoders';
 import { createSession, type Session } from '../stream/session';
@@ -20,7 +20,7 @@ export interface CommonServices {
 }
 
 /** What any feature may depend on. Each one picks the members that it uses. */
-export interface AppContext extends Omit<Services, 'core' | 'permissions'>, CommonServices {
+export interface AppContext extends Omit<Services, 'core' | 'permissions'>, CommonServices, AppStorage {
   core: CoreClient;
   deviceEvents: DeviceEvents;
   environment: ReadonlyStore<Environment>;
@@ -36,12 +36,22 @@ export async function loadAppContext(
 ): Promise<AppContext> {
   const core = createCoreClient(services.core);
   const environment = createEnvironment(services.system, core);
-  await migrateDatabase(services.sql);
+  const storage = await loadStorage(services);
   const [permissions, settings] = await Promise.all([
     loadPermissions(services.permissions, environment),
-    loadDocument(services, SETTINGS_DOCUMENT),
+    loadDocument(storage, SETTINGS_DOCUMENT),
   ]);
   const encoders = createDeviceEncoders(services.device, deviceEvents);
   const session = createSession(createStreamEngine(core, encoders));
-  return { ...services, core, deviceEvents, environment, permissions, settings, encoders, session };
+  return {
+    ...services,
+    ...storage,
+    core,
+    deviceEvents,
+    environment,
+    permissions,
+    settings,
+    encoders,
+    session,
+  };
 }

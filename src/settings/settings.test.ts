@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { launchTestApp } from '../../test/stand-ins/app';
-import { parseDocument } from '../storage/stored-document';
+import { parseDocument } from '../storage/parse-document';
 import { SETTINGS_DOCUMENT } from './settings';
 
 const { defaults } = SETTINGS_DOCUMENT;
@@ -22,11 +22,11 @@ test.each([
 test('an invalid stored field falls back and leaves the others', () => {
   const valid = { videoBitrateMinKbps: 8000, videoBitrateMaxKbps: 12_000, stereo: true };
   const json = JSON.stringify({ ...valid, fps: 500, resolution: '4k' });
-  expect(parseDocument(SETTINGS_DOCUMENT, json)).toEqual({ ...defaults, ...valid });
+  expect(parseDocument(SETTINGS_DOCUMENT, json).value).toEqual({ ...defaults, ...valid });
 });
 
 test.each(['', '{"fps":', 'null', '[1]'])('stored JSON %j gives the defaults', (json) => {
-  expect(parseDocument(SETTINGS_DOCUMENT, json)).toEqual(defaults);
+  expect(parseDocument(SETTINGS_DOCUMENT, json).value).toEqual(defaults);
 });
 
 test('a failed write is shown, and the next write stores the value', async () => {

@@ -1,9 +1,9 @@
-import { isPlainObject } from 'es-toolkit';
 import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { parseJson } from '../parsing/parse-json';
-import { createSerialQueue } from '../state/serial-queue';
 import type { ReadonlyStore } from '../state/store';
+import type { DamageLog } from './damage-log';
+import { parseDocument } from './parse-document';
+import type { RetryQueue } from './retry-queue';
 import type { Sql } from './sql';
 
 export const SAVE_FAILED_MESSAGE = 'Could not save. Free some storage and try again.';
@@ -11,57 +11,42 @@ export const SAVE_FAILED_MESSAGE = 'Could not save. Free some storage and try ag
 export interface DocumentDefinition<Value> {
   name: string;
   schema: z.ZodType<Value>;
+  /** For a field that was never written. */
   defaults: Value;
+  /** For a field that was written but cannot be read, where its default would not be safe. */
+  fallbacks?: Partial<Value>;
 }
 
 /** A JSON object in the `documents` table. Its state always satisfies the schema. */
 export interface StoredDocument<Value> extends ReadonlyStore<Value> {
   /** The message for the first rule that the changes would break. */
   findError(changes: Partial<Value>): string | undefined;
-  /** Applies at once. If the write fails, shows a toast and resolves to false. Rejects invalid changes. */
+  /** Applies at once. If the write fails, resolves to false and retries it. Rejects invalid changes. */
   update(changes: Partial<Value>): Promise<boolean>;
 }
 
 export interface DocumentDependencies {
   sql: Sql;
-  showToast(message: string): void;
-}
-
-/** Keeps every stored field that is valid, and uses the default for the others. */
-export function parseDocument<Value>({ schema, defaults }: DocumentDefinition<Value>, json: string): Value {
-  const stored = parseJson(json);
-  if (!isPlainObject(stored)) return defaults;
-  const result = schema.safeParse({ ...defaults, ...stored });
-  if (result.success) return result.data;
-
-  let value = defaults;
-  // Two passes: a stored minimum may be valid only once the stored maximum has been applied.
-  for (const [key, field] of [...Object.entries(stored), ...Object.entries(stored)]) {
-    value = schema.safeParse({ ...value, [key]: field }).data ?? value;
-  }
-  return value;
+  databaseWrites: RetryQueue;
+  damageLog: DamageLog;
 }
 
 export async function loadDocument<Value extends object>(
-  { sql, showToast }: DocumentDependencies,
+  { sql, databaseWrites, damageLog }: DocumentDependencies,
   definition: DocumentDefinition<Value>,
 ): Promise<StoredDocument<Value>> {
   const { name, schema, defaults } = definition;
   const [row] = await sql.executeQuery<{ json: string }>('SELECT json FROM documents WHERE name = ?', [name]);
-  const store = createStore(() => (row ? parseDocument(definition, row.json) : defaults));
-  const runSerially = createSerialQueue();
+  const { value, isDamaged } = row
+    ? parseDocument(definition, row.json)
+    : { value: defaults, isDamaged: false };
+  const store = createStore(() => value);
+  if (isDamaged) damageLog.recordDamage(name);
 
-  async function writeDocument(): Promise<boolean> {
-    try {
-      await sql.executeQuery('REPLACE INTO documents VALUES (?, ?)', [
-        name,
-        JSON.stringify(store.getState()),
-      ]);
-      return true;
-    } catch {
-      showToast(SAVE_FAILED_MESSAGE);
-      return false;
-    }
+  function writeDocument(): Promise<boolean> {
+    return databaseWrites.runTask(`documents.${name}`, () =>
+      sql.executeQuery('REPLACE INTO documents VALUES (?, ?)', [name, JSON.stringify(store.getState())]),
+    );
   }
 
   return {
@@ -69,7 +54,7 @@ export async function loadDocument<Value extends object>(
     findError: (changes) => schema.safeParse({ ...store.getState(), ...changes }).error?.issues[0]?.message,
     update: async (changes) => {
       store.setState(schema.parse({ ...store.getState(), ...changes }), true);
-      return runSerially(writeDocument);
+      return writeDocument();
     },
   };
 }
