@@ -37,7 +37,7 @@ export function App({ services, onReady }: AppProps): ReactElement {
   // Swiping the app away on Android unmounts it while the stream goes on, which must not leave the user on air.
   useEffect(
     () => () => {
-      if (runtime?.session.status.getState().isActive) runtime.privacy.setEnabled(true);
+      if (runtime?.session.status.getState().isActive) runtime.privacy.setEnabled(true, 'appClosed');
     },
     [runtime],
   );

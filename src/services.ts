@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { CoreChannel, DeviceLayer, WebLayerConfig } from 'stream-engine';
 import type { CameraService } from './cameras/camera-service';
 import type { PermissionService } from './permissions/permission-service';
+import type { MarkerFiles } from './privacy/marker-files';
 import type { RecordingFiles } from './recording/recording-files';
 import type { SecretStore } from './storage/secret-store';
 
@@ -56,6 +57,7 @@ export interface Services {
   cameras: CameraService;
   permissions: PermissionService;
   secrets: SecretStore;
+  markerFiles: MarkerFiles;
   recordingFiles: RecordingFiles;
   system: SystemService;
   network: NetworkService;

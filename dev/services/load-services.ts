@@ -5,6 +5,7 @@ import { Preview } from '../device/Preview';
 import { WebTile } from '../device/WebTile';
 import { updateWorld } from '../world/world-store';
 import { connectCore } from './core';
+import { markerFiles } from './marker-files';
 import { network } from './network';
 import { permissions } from './permissions';
 import { recordingFiles } from './recording-files';
@@ -23,6 +24,7 @@ export const loadServices = once(async (): Promise<Services> => {
     cameras,
     permissions,
     secrets,
+    markerFiles,
     recordingFiles,
     system,
     network,

@@ -21,8 +21,8 @@ interface ButtonGroupProps {
 
 /** The buttons used during a stream, nearest the thumb. */
 export function PrimaryButtons({ isVertical }: ButtonGroupProps): ReactElement {
-  const { cameraManager, microphone, privacy } = useRuntime();
-  const isMuted = useStore(microphone, (state) => state.isMuted);
+  const { cameraManager, privacy } = useRuntime();
+  const isMuted = useStore(privacy, (state) => state.isMuted);
   const isPrivate = useStore(privacy, (state) => state.isEnabled);
   return (
     <ButtonGroup isVertical={isVertical}>
@@ -38,7 +38,7 @@ export function PrimaryButtons({ isVertical }: ButtonGroupProps): ReactElement {
         label={isMuted ? 'Unmute' : 'Mute'}
         icon={isMuted ? MicOff : Mic}
         variant={isMuted ? 'latched' : 'neutral'}
-        onPress={() => microphone.setMuted(!isMuted)}
+        onPress={privacy.toggleMuted}
       />
       <Button
         layout="stacked"
@@ -46,7 +46,7 @@ export function PrimaryButtons({ isVertical }: ButtonGroupProps): ReactElement {
         accessibilityLabel={isPrivate ? 'End privacy' : 'Privacy'}
         icon={EyeOff}
         variant={isPrivate ? 'latched' : 'neutral'}
-        onPress={() => privacy.setEnabled(!isPrivate)}
+        onPress={privacy.toggleEnabled}
       />
       <GoLiveButton />
     </ButtonGroup>

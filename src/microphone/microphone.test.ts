@@ -30,7 +30,7 @@ test('eight seconds of silence give a warning that sound clears', async () => {
 
 test('silence while muted gives no warning', async () => {
   const { runtime } = await launchTestApp();
-  runtime.microphone.setMuted(true);
+  runtime.privacy.setMuted(true);
   await vi.advanceTimersByTimeAsync(20_000);
   expect(runtime.microphone.warning.getState()).toBeUndefined();
 });

@@ -1,6 +1,6 @@
 import type { MicrophoneConfig, Microphone as MicrophoneInput } from 'stream-engine';
 import { createStore } from 'zustand/vanilla';
-import type { PrivacyState } from '../privacy/privacy';
+import type { Privacy } from '../privacy/privacy';
 import type { AppContext } from '../runtime/app-context';
 import { createDerivedStore, type ReadonlyStore, watchDerived } from '../state/store';
 import { getAudioFormat } from '../stream/audio-format';
@@ -14,31 +14,27 @@ const RESTART_DELAY_MS = 500;
 
 export interface MicrophoneState {
   inputs: MicrophoneInput[];
-  /** The user's own mute. Privacy mutes the output without changing it. */
-  isMuted: boolean;
   isSilent: boolean;
 }
 
 export interface Microphone extends ReadonlyStore<MicrophoneState> {
   peakDbfs: ReadonlyStore<number>;
   warning: ReadonlyStore<string | undefined>;
-  setMuted(isMuted: boolean): void;
 }
 
 interface Dependencies extends AppContext {
   captureStatus: ReadonlyStore<CaptureStatus>;
-  privacy: ReadonlyStore<PrivacyState>;
+  privacy: Privacy;
 }
 
 export function createMicrophone(dependencies: Dependencies): Microphone {
   const { core, device, deviceEvents, settings, captureStatus, privacy } = dependencies;
-  const store = createStore<MicrophoneState>(() => ({ inputs: [], isMuted: false, isSilent: false }));
+  const store = createStore<MicrophoneState>(() => ({ inputs: [], isSilent: false }));
   const peakDbfs = createStore(() => SILENCE_DBFS);
   let runningConfig: MicrophoneConfig | undefined;
   let restartTimer: ReturnType<typeof setTimeout> | undefined;
   let silenceTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const isOutputMuted = (): boolean => store.getState().isMuted || privacy.getState().isCardShown;
   const findChosenInput = (): MicrophoneInput | undefined =>
     store.getState().inputs.find(({ id }) => id === settings.getState().microphone?.id);
 
@@ -73,7 +69,7 @@ export function createMicrophone(dependencies: Dependencies): Microphone {
     const chosen = settings.getState().microphone;
     if (!captureStatus.getState().isEnabled) return undefined;
     if (chosen && !findChosenInput()) return `${chosen.name} is disconnected. Using the default microphone.`;
-    if (store.getState().isSilent && !isOutputMuted())
+    if (store.getState().isSilent && !privacy.isOutputMuted.getState())
       return 'The microphone is silent. Check its battery and cable.';
     return undefined;
   }
@@ -86,7 +82,6 @@ export function createMicrophone(dependencies: Dependencies): Microphone {
     peakDbfs.setState(level.peakDbfs);
     if (level.peakDbfs > SILENCE_THRESHOLD_DBFS) restartSilenceTimer();
   });
-  watchDerived([store, privacy], isOutputMuted, (isMuted) => device.setMuted(isMuted));
   watchDerived([store, settings, captureStatus], createConfig, (config) => {
     runningConfig = config;
     if (config) startCapture(config);
@@ -98,7 +93,6 @@ export function createMicrophone(dependencies: Dependencies): Microphone {
   return {
     ...store,
     peakDbfs,
-    warning: createDerivedStore([store, settings, privacy, captureStatus], getWarning),
-    setMuted: (isMuted) => store.setState({ isMuted }),
+    warning: createDerivedStore([store, settings, privacy.isOutputMuted, captureStatus], getWarning),
   };
 }

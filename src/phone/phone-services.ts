@@ -4,6 +4,7 @@ import type { Services } from '../services';
 import { createPhoneCameras } from './cameras/phone-cameras';
 import { engine } from './engine';
 import { keychain } from './keychain';
+import { markerFiles } from './marker-files';
 import { createPermissions } from './permissions';
 import { platform } from './platform';
 import { recordingFiles } from './recording-files';
@@ -28,6 +29,7 @@ export function createPhoneServices(): Services {
     }),
     permissions: createPermissions(),
     secrets: keychain,
+    markerFiles,
     recordingFiles,
     system,
     network: { fetch: (url, init) => fetch(url, init), openWebSocket: (url) => new WebSocket(url) },

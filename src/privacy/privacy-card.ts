@@ -1,6 +1,10 @@
+import type { Settings } from '../settings/settings';
+import { getFrameSize } from '../stream/frame-size';
+import { getFullFrame } from '../stream/scene';
 import { colors } from '../ui/theme';
+import type { WebLayer } from '../web-layers/web-layers';
 
-export const PRIVACY_CARD_HTML = `<!doctype html>
+const PRIVACY_CARD_HTML = `<!doctype html>
 <meta charset="utf-8">
 <style>
   body {
@@ -10,3 +14,8 @@ export const PRIVACY_CARD_HTML = `<!doctype html>
   div { width: 4vmin; height: 14vmin; border: solid ${colors.accent}; border-width: 0 4vmin; }
 </style>
 <div></div>Be right back`;
+
+export function createCardLayer(id: string, settings: Settings): WebLayer {
+  const size = getFrameSize(settings);
+  return { page: { id, html: PRIVACY_CARD_HTML, ...size }, frame: getFullFrame(size), opacity: 1, zIndex: 0 };
+}

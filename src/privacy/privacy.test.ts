@@ -24,7 +24,7 @@ test('privacy survives a reconnect, a swap, a call, the lock screen and unmuting
   runtime.cameraManager.swapCameras();
   deviceState.listener.onAudioInterruption(true);
   deviceState.listener.onAudioInterruption(false);
-  runtime.microphone.setMuted(false);
+  runtime.privacy.setMuted(false);
   setVisible(false);
   await vi.advanceTimersByTimeAsync(10_000);
   expect(getOutput()).toEqual(PRIVATE_OUTPUT);
@@ -39,7 +39,7 @@ test('a crashed card shows no camera', async () => {
 
 test('ending privacy keeps the user’s own mute', async () => {
   const { runtime, getOutput } = await launchLiveApp();
-  runtime.microphone.setMuted(true);
+  runtime.privacy.setMuted(true);
   runtime.privacy.setEnabled(true);
   runtime.privacy.setEnabled(false);
   await vi.advanceTimersByTimeAsync(50);

@@ -1,54 +1,85 @@
+import { attempt, pick } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import type { CameraCapture } from '../cameras/camera-capture';
 import type { AppContext } from '../runtime/app-context';
-import { type ReadonlyStore, watchDerived } from '../state/store';
-import { getFrameSize } from '../stream/frame-size';
-import { getFullFrame } from '../stream/scene';
-import type { WebLayer, WebLayers } from '../web-layers/web-layers';
-import { PRIVACY_CARD_HTML } from './privacy-card';
+import { createDerivedStore, type ReadonlyStore, watchDerived } from '../state/store';
+import { createDoubleTapDetector } from '../ui/double-tap';
+import type { WebLayers } from '../web-layers/web-layers';
+import { createCardLayer } from './privacy-card';
+import { type PrivacySwitches, readSwitches, writeSwitches } from './stored-switches';
 
 export const PRIVACY_CARD_ID = 'privacy-card';
 
-export interface PrivacyState {
-  isEnabled: boolean;
-  /** Outlasts `isEnabled` while a paused camera still holds a picture that it took behind the card. */
+/** `restored`: it was on when the app last ended. `unreadable`: its stored state could not be read. */
+export type PrivacyCause = 'user' | 'longOutage' | 'appClosed' | 'restored' | 'unreadable';
+
+export interface PrivacyState extends PrivacySwitches {
+  /** What turned Privacy on. Undefined while it is off. */
+  cause: PrivacyCause | undefined;
+  /** Outlasts `isEnabled` while a camera still holds a picture that it took behind the card. */
   isCardShown: boolean;
 }
 
-/** While the card is shown, the scene holds nothing else and the microphone is muted. */
+/** Owns Privacy and Mute. While the card is shown, the scene holds nothing else and the output is muted. */
 export interface Privacy extends ReadonlyStore<PrivacyState> {
-  setEnabled(isEnabled: boolean): void;
+  isOutputMuted: ReadonlyStore<boolean>;
+  setEnabled(isEnabled: boolean, cause?: PrivacyCause): void;
+  setMuted(isMuted: boolean): void;
+  /** A tap on the button. It always hides, but does not reveal right after another tap or an automatic hide. */
+  toggleEnabled(): void;
+  toggleMuted(): void;
 }
 
-export function createPrivacy(
-  { settings, session }: AppContext,
-  webLayers: WebLayers,
-  capture: CameraCapture,
-): Privacy {
-  const store = createStore<PrivacyState>(() => ({ isEnabled: false, isCardShown: false }));
+function loadState({ markerFiles }: AppContext): PrivacyState {
+  const [, switches] = attempt(() => readSwitches(markerFiles));
+  if (!switches) return { isEnabled: true, isMuted: true, cause: 'unreadable', isCardShown: true };
+  return { ...switches, cause: switches.isEnabled ? 'restored' : undefined, isCardShown: switches.isEnabled };
+}
 
-  function createCardLayer(): WebLayer {
-    const size = getFrameSize(settings.getState());
-    return {
-      page: { id: PRIVACY_CARD_ID, html: PRIVACY_CARD_HTML, ...size },
-      frame: getFullFrame(size),
-      opacity: 1,
-      zIndex: 0,
-    };
-  }
+export function createPrivacy(context: AppContext, webLayers: WebLayers, capture: CameraCapture): Privacy {
+  const { databaseWrites, device, markerFiles, session, settings } = context;
+  const store = createStore(() => loadState(context));
+  const isOutputMuted = createDerivedStore(
+    [store],
+    () => store.getState().isMuted || store.getState().isCardShown,
+  );
+  const privacyTaps = createDoubleTapDetector();
+  const muteTaps = createDoubleTapDetector();
+  let changeCount = 0;
 
-  async function setEnabled(isEnabled: boolean): Promise<void> {
+  async function setEnabled(isEnabled: boolean, cause: PrivacyCause = 'user'): Promise<void> {
     if (isEnabled === store.getState().isEnabled) return;
-    store.setState({ isEnabled, isCardShown: true });
+    const changeIndex = ++changeCount;
+    privacyTaps.recordTap();
+    store.setState({ isEnabled, cause: isEnabled ? cause : undefined, isCardShown: true });
     if (isEnabled) return;
-    const stateAtEnd = store.getState();
     await capture.waitForNewFrames();
-    if (store.getState() === stateAtEnd) store.setState({ isCardShown: false });
+    if (changeIndex === changeCount) store.setState({ isCardShown: false });
   }
 
-  // The card is rendered in advance, so it is ready for the frame after the tap.
-  watchDerived([settings], createCardLayer, webLayers.setLayer);
-  session.events.on('longOutage', () => setEnabled(true));
+  function setMuted(isMuted: boolean): void {
+    muteTaps.recordTap();
+    store.setState({ isMuted });
+  }
 
-  return { ...store, setEnabled };
+  function saveSwitches(): void {
+    const writeState = (): void => writeSwitches(markerFiles, store.getState());
+    const [error] = attempt(writeState);
+    if (error) void databaseWrites.runTask('privacy', async () => writeState());
+  }
+
+  watchDerived([isOutputMuted], isOutputMuted.getState, (isMuted) => device.setMuted(isMuted));
+  watchDerived([store], () => pick(store.getState(), ['isEnabled', 'isMuted']), saveSwitches);
+  // The card is rendered in advance, so it is ready for the frame after the tap.
+  watchDerived([settings], () => createCardLayer(PRIVACY_CARD_ID, settings.getState()), webLayers.setLayer);
+  session.events.on('longOutage', () => setEnabled(true, 'longOutage'));
+
+  return {
+    ...store,
+    isOutputMuted,
+    setEnabled,
+    setMuted,
+    toggleEnabled: () => setEnabled(privacyTaps.recordTap() || !store.getState().isEnabled),
+    toggleMuted: () => setMuted(muteTaps.recordTap() || !store.getState().isMuted),
+  };
 }

@@ -9,7 +9,7 @@ export type RunCommand = (command: RemoteCommand) => Promise<string | undefined>
 
 /** Maps each command to the action of the phone's own button. */
 export function createCommandRunner(dependencies: RemoteDependencies): RunCommand {
-  const { broadcast, cameraManager, microphone, privacy } = dependencies;
+  const { broadcast, cameraManager, privacy } = dependencies;
   // An overlay toggle must see the previous one's write. Privacy and Stop must never wait for storage.
   const runSerially = createSerialQueue();
 
@@ -26,7 +26,7 @@ export function createCommandRunner(dependencies: RemoteDependencies): RunComman
         cameraManager.swapCameras();
         return undefined;
       case 'mute':
-        microphone.setMuted(command.enabled ?? !microphone.getState().isMuted);
+        privacy.setMuted(command.enabled ?? !privacy.getState().isMuted);
         return undefined;
       case 'privacy':
         privacy.setEnabled(command.enabled ?? !privacy.getState().isEnabled);

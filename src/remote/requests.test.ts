@@ -72,7 +72,7 @@ test('any text without the PIN gets only a refusal, and changes nothing', async 
       const client = await connectClient(text);
       expect(client.getMessages()).toMatchObject([{ type: 'refused' }]);
       expect(core.commands.map(({ type }) => type)).toEqual(['sendPanelMessage', 'closePanelClient']);
-      expect(runtime.privacy.getState().isEnabled || runtime.microphone.getState().isMuted).toBe(false);
+      expect(runtime.privacy.getState().isEnabled || runtime.privacy.getState().isMuted).toBe(false);
       expect(runtime.pipLayout.getState()).toBe(runtime.pipLayout.getInitialState());
     }),
     { seed: SEED, numRuns: 200 },

@@ -7,7 +7,7 @@ test('a change on the phone reaches operators, and no refused client', async () 
   const { connectClient, runtime } = await launchTestPanel();
   const operator = await connectClient();
   const refusedClient = await connectClient({ pin: '0000' });
-  runtime.microphone.setMuted(true);
+  runtime.privacy.setMuted(true);
   expect(operator.getLatest()).toMatchObject({ type: 'state', isMuted: true });
   expect(refusedClient.getMessages()).toMatchObject([{ type: 'refused' }]);
 });

@@ -16,7 +16,7 @@ import {
 // Each field is copied by name, so a secret added to a store cannot reach an operator.
 
 function createStateMessage(dependencies: RemoteDependencies): StateMessage {
-  const { session, environment, cameraManager, microphone } = dependencies;
+  const { session, environment, cameraManager } = dependencies;
   const status = session.status.getState();
   const { isVisible, networks } = environment.getState();
   const { modes } = dependencies.dataBudget.plan.getState();
@@ -31,7 +31,7 @@ function createStateMessage(dependencies: RemoteDependencies): StateMessage {
       ...dependencies.warnings.getState(),
     ]),
     mainCamera: dependencies.pipLayout.getState().mainCamera,
-    isMuted: microphone.getState().isMuted,
+    isMuted: dependencies.privacy.getState().isMuted,
     isPipActive: cameraManager.selection.getState().isPipActive,
     isPrivate: dependencies.privacy.getState().isEnabled,
     overlays: listOverlays(dependencies),
@@ -79,12 +79,11 @@ export function startStatusFeed(
   dependencies: RemoteDependencies,
   publish: (message: PanelMessage) => void,
 ): void {
-  const { session, cameraManager, microphone } = dependencies;
+  const { session, cameraManager } = dependencies;
   watchDerived(
     [
       session.status,
       cameraManager.selection,
-      microphone,
       dependencies.broadcast.destinationName,
       dependencies.browserSources,
       dependencies.chat.overlay,

@@ -8,6 +8,7 @@ import { loadRuntime } from '../../src/runtime/runtime';
 import type { BatteryStatus, NetworkService, SystemService } from '../../src/services';
 import { createTestCore } from './core';
 import { createTestDevice, DUAL_CAMERA_PHONE } from './device';
+import { createTestMarkerFiles } from './marker-files';
 import { createTestSecrets } from './secrets';
 import { createTestSql } from './sql';
 
@@ -22,7 +23,7 @@ export const TEST_DESTINATION: DestinationInput = {
 };
 
 export async function createTestStorage() {
-  return { sql: await createTestSql(), secrets: createTestSecrets() };
+  return { sql: await createTestSql(), secrets: createTestSecrets(), markerFiles: createTestMarkerFiles() };
 }
 
 interface TestAppOptions {

@@ -1,0 +1,10 @@
+import type { MarkerFiles } from '../../src/privacy/marker-files';
+
+export function createTestMarkerFiles(initialNames: string[] = []): MarkerFiles {
+  const names = new Set(initialNames);
+  return {
+    listNames: () => [...names],
+    createFile: (name) => void names.add(name),
+    deleteFile: (name) => void names.delete(name),
+  };
+}
