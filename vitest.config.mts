@@ -6,7 +6,7 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
-          include: ['{src,dev,scripts}/**/*.test.ts', 'modules/*/src/**/*.test.ts'],
+          include: ['{src,dev,scripts}/**/*.test.ts', 'modules/*/src/**/*.test.ts', 'test/model/*.test.ts'],
           testTimeout: 30_000,
         },
       },

@@ -29,6 +29,9 @@ export async function createTestStorage() {
 interface TestAppOptions {
   /** Pass an earlier app's storage to restart it. */
   storage?: Awaited<ReturnType<typeof createTestStorage>>;
+  /** Stand-ins that the test has prepared before the launch. */
+  core?: ReturnType<typeof createTestCore>;
+  testDevice?: ReturnType<typeof createTestDevice>;
   capabilities?: CameraCapabilities;
   permissions?: Partial<PermissionStatuses>;
   network?: Partial<NetworkService>;
@@ -59,8 +62,9 @@ export async function launchTestApp(options: TestAppOptions = {}) {
   onTestFinished(() => void vi.useRealTimers());
   vi.spyOn(AbortSignal, 'timeout').mockImplementation(createTimeoutSignal);
 
-  const core = createTestCore();
-  const { device, cameras, deviceState } = createTestDevice(options.capabilities ?? DUAL_CAMERA_PHONE);
+  const core = options.core ?? createTestCore();
+  const { device, cameras, deviceState } =
+    options.testDevice ?? createTestDevice(options.capabilities ?? DUAL_CAMERA_PHONE);
   const battery = createWatchedValue<BatteryStatus>({ levelPct: 80, isCharging: false });
   const visibility = createWatchedValue(true);
   const system = {
