@@ -65,12 +65,12 @@ test('deleting a source deletes its secret', async () => {
   expect([...app.storage.secrets.entries.values()].join()).not.toContain(ALERT_URL);
 });
 
-test('sources leave the scene while the screen is locked', async () => {
+test('a source stays in the scene while the screen is locked', async () => {
   const app = await launchTestApp();
-  await addSource(app);
+  const id = await addSource(app);
   await app.goLive();
   app.setVisible(false);
-  expect(app.getLayerIds()).toEqual(['back', 'front']);
+  expect(app.getLayerIds()).toEqual(['back', 'front', id]);
 });
 
 test('field report 17: a page that keeps crashing is reloaded after 1, 2, 4 … 30 s', async () => {
@@ -101,7 +101,8 @@ test('field report 17: a loaded page is reloaded when its server goes away', asy
 
 test('a web view’s error page never reaches the scene', async () => {
   const app = await launchTestApp();
-  const id = await addSource(app);
+  await app.runtime.browserSources.saveSource({ name: '', content: { url: ALERT_URL } });
+  const [{ id }] = app.runtime.browserSources.getState();
   app.deviceState.listener.onWebLayerStatus(id, 'failed');
   app.deviceState.listener.onWebLayerStatus(id, 'loaded');
   expect(app.getLayerIds()).not.toContain(id);

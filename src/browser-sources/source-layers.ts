@@ -2,7 +2,6 @@ import { difference } from 'es-toolkit';
 import type { AppContext } from '../runtime/app-context';
 import { watchDerived } from '../state/store';
 import { getFrameSize } from '../stream/frame-size';
-import { getFullFrame } from '../stream/scene';
 import type { WebLayer, WebLayers } from '../web-layers/web-layers';
 import type { BrowserSources } from './browser-sources';
 
@@ -19,9 +18,7 @@ export function startSourceLayers(
     return sources
       .getState()
       .flatMap(({ id, content, enabled, opacity }, zIndex) =>
-        enabled && content
-          ? [{ page: { id, ...content, ...size }, frame: getFullFrame(size), opacity, zIndex }]
-          : [],
+        enabled && content ? [{ page: { id, ...content, ...size }, opacity, zIndex }] : [],
       );
   }
 

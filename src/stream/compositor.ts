@@ -7,9 +7,9 @@ import type { InsetDesign, PipLayout } from '../pip/pip-layout';
 import { PRIVACY_CARD_ID, type PrivacyState } from '../privacy/privacy';
 import type { AppContext } from '../runtime/app-context';
 import { createDerivedStore, type ReadonlyStore, watchDerived } from '../state/store';
-import type { WebLayers } from '../web-layers/web-layers';
+import { listAwaitedIds, type WebLayerState, type WebLayers } from '../web-layers/web-layers';
 import { getFrameSize } from './frame-size';
-import { createScene, type SceneCamera, type SceneOverlay } from './scene';
+import { createScene, getFullFrame, type SceneCamera, type SceneOverlay } from './scene';
 
 export interface Compositor {
   scene: ReadonlyStore<Scene>;
@@ -31,7 +31,7 @@ export function createCompositor(dependencies: Dependencies): Compositor {
   const insetDraft = createStore<InsetDesign | undefined>(() => undefined);
 
   function listCameras(): SceneCamera[] {
-    if (privacy.getState().isCardShown) return [];
+    if (privacy.getState().isCardShown || listAwaitedIds(webLayers.getState()).length > 0) return [];
     const cameras = capture.getState().facings.flatMap((facing) => {
       const format = formats.getState()[facing];
       return format ? [{ facing, format }] : [];
@@ -40,19 +40,19 @@ export function createCompositor(dependencies: Dependencies): Compositor {
     return sortBy(cameras, [({ facing }) => Number(facing !== mainCamera)]).slice(0, enabled ? 2 : 1);
   }
 
-  function isLayerShown(id: string): boolean {
-    if (privacy.getState().isCardShown) return id === PRIVACY_CARD_ID;
-    // Pages stop rendering while the app is not visible, and a frozen alert must not stay on air.
-    return id !== PRIVACY_CARD_ID && environment.getState().isVisible;
+  function isLayerShown({ page, status, hasPicture, isHiddenWhenFrozen }: WebLayerState): boolean {
+    const isCard = page.id === PRIVACY_CARD_ID;
+    if (!hasPicture || isCard !== privacy.getState().isCardShown) return false;
+    // Pages stop rendering while the app is not visible.
+    const isRendering = status === 'loaded' && environment.getState().isVisible;
+    return isRendering || !isHiddenWhenFrozen;
   }
 
   function listOverlays(): SceneOverlay[] {
-    const layers = Object.values(webLayers.getState()).filter(
-      ({ page, status }) => status === 'loaded' && isLayerShown(page.id),
-    );
+    const layers = Object.values(webLayers.getState()).filter(isLayerShown);
     return sortBy(layers, ['zIndex']).map(({ page, frame, opacity }) => ({
       sourceId: page.id,
-      frame,
+      frame: frame ?? getFullFrame(getFrameSize(settings.getState())),
       opacity,
     }));
   }

@@ -10,15 +10,22 @@ const STABLE_AFTER_MS = 60_000;
 
 export interface WebLayer {
   page: WebLayerConfig;
-  frame: LayerRect;
+  /** Undefined fills the scene, whatever the size of the picture. */
+  frame?: LayerRect;
   opacity: number;
   /** Higher is drawn on top. Browser sources count up from 0. */
   zIndex: number;
+  /** Leaves the scene while its page cannot render. Otherwise its last picture stays, as it may cover a camera. */
+  isHiddenWhenFrozen?: boolean;
+  /** No camera is painted while this layer has no picture. */
+  isRequired?: boolean;
 }
 
 export interface WebLayerState extends WebLayer {
-  /** Only a loaded layer is in the scene. A failed one stays `failed` through its retries. */
+  /** A failed layer stays `failed` through its retries. */
   status: 'loading' | 'loaded' | 'failed';
+  /** True from the first load: the device layer keeps the last picture through failures and reloads. */
+  hasPicture: boolean;
 }
 
 /** The off-screen pages of the scene, by id. A page that fails or crashes is reloaded with back-off. */
@@ -37,6 +44,13 @@ interface RetryState {
   timer?: ReturnType<typeof setTimeout>;
 }
 
+/** The required layers that have no picture yet. */
+export function listAwaitedIds(layers: Record<string, WebLayerState>): string[] {
+  return Object.values(layers)
+    .filter(({ isRequired, hasPicture }) => isRequired && !hasPicture)
+    .map(({ page }) => page.id);
+}
+
 export function createWebLayers({
   device,
   deviceEvents,
@@ -51,7 +65,8 @@ export function createWebLayers({
 
   function openLayer(layer: WebLayer): void {
     resetRetries(layer.page.id);
-    store.setState({ [layer.page.id]: { ...layer, status: 'loading' } });
+    const hasPicture = store.getState()[layer.page.id]?.hasPicture ?? false;
+    store.setState({ [layer.page.id]: { ...layer, status: 'loading', hasPicture } });
     device.openWebLayer(layer.page);
   }
 
@@ -76,7 +91,7 @@ export function createWebLayers({
     // A web view may report its own error page as loaded, after the failure.
     if (!layer || timer !== undefined) return;
     retries.set(id, { retryCount, loadedAtMs: Date.now() });
-    store.setState({ [id]: { ...layer, status: 'loaded' } });
+    store.setState({ [id]: { ...layer, status: 'loaded', hasPicture: true } });
   }
 
   deviceEvents.on('onWebLayerStatus', (id, status) =>

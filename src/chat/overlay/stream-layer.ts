@@ -24,7 +24,7 @@ export function startStreamLayer(
     if (!isAvailable || !isShown || !isInScene) return undefined;
     const { frame } = layout.getState();
     const page = createPageConfig(CHAT_LAYER_ID, frame.width, frame.height);
-    return { page, frame, opacity: 1, zIndex: MAX_SOURCE_COUNT };
+    return { page, frame, opacity: 1, zIndex: MAX_SOURCE_COUNT, isHiddenWhenFrozen: true };
   }
 
   function renderPage(): void {
