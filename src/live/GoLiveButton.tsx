@@ -7,12 +7,15 @@ import { START_REFUSAL_MESSAGES } from '../stream/messages';
 import { useIsStreaming } from '../stream/use-is-streaming';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { createDoubleTapDetector, type DoubleTapDetector } from '../ui/double-tap';
 
 export function GoLiveButton(): ReactElement {
   const { broadcast, destinations, showToast } = useRuntime();
   const isActive = useIsStreaming();
+  const [goLiveTaps] = useState(createDoubleTapDetector);
 
   async function goLive(): Promise<void> {
+    goLiveTaps.recordTap();
     const refusal = await broadcast.startStream();
     if (refusal === 'noDestination') {
       router.navigate(destinations.getState().length === 0 ? '/destinations/edit' : '/destinations');
@@ -22,13 +25,13 @@ export function GoLiveButton(): ReactElement {
   }
 
   return isActive ? (
-    <StopButton />
+    <StopButton goLiveTaps={goLiveTaps} />
   ) : (
     <Button layout="stacked" label="Go Live" icon={Radio} variant="primary" onPress={goLive} />
   );
 }
 
-function StopButton(): ReactElement {
+function StopButton({ goLiveTaps }: { goLiveTaps: DoubleTapDetector }): ReactElement {
   const { broadcast, system } = useRuntime();
   const [isConfirming, setConfirming] = useState(false);
   // Back would destroy Android's activity, and the camera session with it.
@@ -41,7 +44,9 @@ function StopButton(): ReactElement {
         label="Stop"
         icon={Square}
         variant="danger"
-        onPress={() => setConfirming(true)}
+        onPress={() => {
+          if (!goLiveTaps.isRepeatTap()) setConfirming(true);
+        }}
       />
       {isConfirming && (
         <ConfirmDialog

@@ -3,17 +3,21 @@ export const DOUBLE_TAP_INTERVAL_MS = 600;
 
 /** For a button whose first tap turns it into its opposite. */
 export interface DoubleTapDetector {
-  /** Returns whether this tap came within `DOUBLE_TAP_INTERVAL_MS` of the previous one. */
+  /** Whether a tap now would come within `DOUBLE_TAP_INTERVAL_MS` of the last recorded one. */
+  isRepeatTap(): boolean;
+  /** Returns whether this tap is a repeat. */
   recordTap(): boolean;
 }
 
 export function createDoubleTapDetector(): DoubleTapDetector {
   let lastTapAtMs = Number.NEGATIVE_INFINITY;
+  const isRepeatTap = (): boolean => performance.now() - lastTapAtMs < DOUBLE_TAP_INTERVAL_MS;
   return {
+    isRepeatTap,
     recordTap: () => {
-      const previousTapAtMs = lastTapAtMs;
+      const isRepeat = isRepeatTap();
       lastTapAtMs = performance.now();
-      return lastTapAtMs - previousTapAtMs < DOUBLE_TAP_INTERVAL_MS;
+      return isRepeat;
     },
   };
 }

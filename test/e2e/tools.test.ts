@@ -1,4 +1,6 @@
+import { delay } from 'es-toolkit';
 import { TEST_MICROPHONES } from '../../dev/device/audio/inputs';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/ui/double-tap';
 import { expect, test } from './support/fixtures';
 import { dragBy, getBox, pinchElement, tapButtons } from './support/gestures';
 import { hasMoved, isCloseColor } from './support/picture';
@@ -46,6 +48,7 @@ test('Mute sends silence until Unmute', async ({ app, phone, received }) => {
   await tapButtons(app, 'Mute');
   await waitForLevel(received, SILENCE_DBFS);
 
+  await delay(DOUBLE_TAP_INTERVAL_MS);
   await tapButtons(app, 'Unmute');
   await waitForLevel(received, builtIn.peakDbfs);
 });

@@ -1,4 +1,5 @@
 import { EyeOff, type IconNode, Mic, MicOff, PictureInPicture2, Radio, Square, SwitchCamera } from 'lucide';
+import { createDoubleTapDetector } from '../../ui/double-tap';
 import type { Overlay, StateMessage } from '../protocol';
 import type { PanelConnection } from './connection';
 import { createIcon, getElement, setText } from './dom';
@@ -25,19 +26,35 @@ function renderButton(
 /** Each switch sends the value that its operator chose, so two who click together do not cancel out. */
 export function mountControls({ events, status, sendCommand }: PanelConnection): void {
   const stopDialog = getElement<HTMLDialogElement>('#stop-dialog');
+  const startTaps = createDoubleTapDetector();
+  const muteTaps = createDoubleTapDetector();
+  const privacyTaps = createDoubleTapDetector();
+  let previousState: StateMessage | undefined;
+
+  /** A switch that has just changed under the pointer counts as clicked, so the next click does not reveal. */
+  function recordSwitchChanges(state: StateMessage): void {
+    if (previousState && state.isMuted !== previousState.isMuted) muteTaps.recordTap();
+    if (previousState && state.isPrivate !== previousState.isPrivate) privacyTaps.recordTap();
+    previousState = state;
+  }
 
   function renderButtons({ isActive, isMuted, isPipActive, isPrivate, mainCamera }: StateMessage): void {
     renderButton('#start', {
       label: 'Start',
       icon: Radio,
       isHidden: isActive,
-      onClick: () => sendCommand({ cmd: 'start' }),
+      onClick: () => {
+        startTaps.recordTap();
+        sendCommand({ cmd: 'start' });
+      },
     });
     renderButton('#stop', {
       label: 'Stop',
       icon: Square,
       isHidden: !isActive,
-      onClick: () => stopDialog.showModal(),
+      onClick: () => {
+        if (!startTaps.isRepeatTap()) stopDialog.showModal();
+      },
     });
     renderButton('#swap', { label: 'Swap', icon: SwitchCamera, onClick: () => sendCommand({ cmd: 'swap' }) });
     renderButton('#pip', {
@@ -50,13 +67,13 @@ export function mountControls({ events, status, sendCommand }: PanelConnection):
       label: isMuted ? 'Unmute' : 'Mute',
       icon: isMuted ? MicOff : Mic,
       isLatched: isMuted,
-      onClick: () => sendCommand({ cmd: 'mute', enabled: !isMuted }),
+      onClick: () => sendCommand({ cmd: 'mute', enabled: muteTaps.recordTap() || !isMuted }),
     });
     renderButton('#privacy', {
       label: isPrivate ? 'End privacy' : 'Privacy',
       icon: EyeOff,
       isLatched: isPrivate,
-      onClick: () => sendCommand({ cmd: 'privacy', enabled: !isPrivate }),
+      onClick: () => sendCommand({ cmd: 'privacy', enabled: privacyTaps.recordTap() || !isPrivate }),
     });
     setText(getElement('#main-camera'), `Main camera: ${mainCamera}`);
   }
@@ -84,6 +101,7 @@ export function mountControls({ events, status, sendCommand }: PanelConnection):
     if (message.type !== 'state') return;
     setText(getElement('#command-error'), '');
     if (!message.isActive) stopDialog.close();
+    recordSwitchChanges(message);
     renderButtons(message);
     renderOverlays(message.overlays);
   });
