@@ -7,6 +7,7 @@ import { createAudioPipeline } from './audio/audio-pipeline';
 import { listMicrophones } from './audio/inputs';
 import { createCameras } from './cameras/cameras';
 import type { SourceImage } from './paint-scene';
+import { getCaptureTimeUs } from './ticker';
 import { createVideoPipeline } from './video-pipeline';
 import { openWebPage, type WebPage } from './web-page';
 
@@ -42,6 +43,8 @@ export function createDevice(core: CoreConnection): BrowserDevice {
     },
     setScene: video.setScene,
     getCameraFrameCount: cameras.getFrameCount,
+    getCaptureClockMs: () => getCaptureTimeUs() / 1000,
+    getCameraCaptureTimeMs: cameras.getCaptureTimeMs,
     isHevcSupported: () => worldStore.getState().supportsHevc,
     startEncoders: (config) =>
       runSerially(async () => {

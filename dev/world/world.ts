@@ -25,6 +25,8 @@ export interface World {
   cameraSource: CameraSource;
   /** These cameras deliver no frames and report nothing. */
   stalledCameras: CameraFacing[];
+  /** The cameras deliver each picture 1.6 s after taking it, as a stabilizer can. A webcam's image is not delayed. */
+  areCamerasDelayed: boolean;
   /** Shown to both cameras as a QR code, unless empty. */
   qrCodeText: string;
   isHeadsetConnected: boolean;
@@ -56,6 +58,7 @@ export const DEFAULT_WORLD: World = {
   isChatReplayEnabled: false,
   cameraSource: 'computer',
   stalledCameras: [],
+  areCamerasDelayed: false,
   qrCodeText: '',
   isHeadsetConnected: true,
   isMicrophoneSilent: false,

@@ -1,4 +1,4 @@
-import { attemptAsync, delay, isSubset } from 'es-toolkit';
+import { attemptAsync, delay } from 'es-toolkit';
 import type { CameraFacing, DeviceLayer } from 'stream-engine';
 import { createStore } from 'zustand/vanilla';
 import { getBackoffDelayMs } from '../state/backoff';
@@ -24,7 +24,7 @@ export interface CaptureState {
 export interface CameraCapture extends ReadonlyStore<CaptureState> {
   /** Undefined closes the cameras. */
   setRequest(request: CameraRequest | undefined): void;
-  /** Resolves once every camera in `facings` has delivered a frame after this call. */
+  /** Resolves once no camera that the scene shows, or is about to show, holds a picture taken before this call. */
   waitForNewFrames(): Promise<void>;
 }
 
@@ -33,6 +33,8 @@ export function createCameraCapture(service: CameraService, device: DeviceLayer)
   const store = createStore<CaptureState>(() => ({ facings: [], isStalled: false, generation: 0 }));
   const runSerially = createSerialQueue();
   let currentRequest: CameraRequest | undefined;
+  /** Cameras that are starting already take pictures, but are not yet in `facings`. */
+  let pendingStartCount = 0;
 
   /** Returns a function that lists the cameras that have delivered a frame since this call. */
   function trackDelivery(facings: CameraFacing[]): () => CameraFacing[] {
@@ -54,6 +56,7 @@ export function createCameraCapture(service: CameraService, device: DeviceLayer)
   async function runCameras(request: CameraRequest): Promise<boolean> {
     const isCurrent = (): boolean => request === currentRequest;
     const facings = request.cameras.map(({ facing }) => facing);
+    pendingStartCount++;
     await openCameras(request);
 
     let listDelivering = trackDelivery(facings);
@@ -62,6 +65,7 @@ export function createCameraCapture(service: CameraService, device: DeviceLayer)
       if (!isCurrent() || isDelivering()) break;
       await delay(FIRST_FRAME_POLL_MS);
     }
+    pendingStartCount--;
     if (!isCurrent() || listDelivering().length === 0) return false;
     store.setState(({ generation }) => ({ facings: listDelivering(), generation: generation + 1 }));
     if (!isDelivering()) return false;
@@ -92,8 +96,13 @@ export function createCameraCapture(service: CameraService, device: DeviceLayer)
   return {
     ...store,
     waitForNewFrames: async () => {
-      const listDelivering = trackDelivery(['front', 'back']);
-      while (!isSubset(listDelivering(), store.getState().facings)) await delay(FIRST_FRAME_POLL_MS);
+      // A stabilizer delivers frames over a second after it took them, so their arrival proves nothing.
+      const startMs = device.getCaptureClockMs();
+      const holdsOldFrame = (facing: CameraFacing): boolean =>
+        device.getCameraCaptureTimeMs(facing) < startMs;
+      while (pendingStartCount > 0 || store.getState().facings.some(holdsOldFrame)) {
+        await delay(FIRST_FRAME_POLL_MS);
+      }
     },
     setRequest: (request) => {
       // A copy gives each call an identity of its own, which ends the previous call's loop.

@@ -1,5 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { launchTestApp } from '../../test/stand-ins/app';
+import { createTestDevice, DUAL_CAMERA_PHONE } from '../../test/stand-ins/device';
 
 async function launchLiveApp() {
   const app = await launchTestApp();
@@ -57,6 +58,40 @@ test('a still frame taken behind the card is not shown when privacy ends during 
   deviceState.listener.onAudioInterruption(false);
   await vi.advanceTimersByTimeAsync(100);
   expect(getLayerIds()).toEqual(['back', 'front']);
+});
+
+test('the card stays until a delayed camera delivers a frame taken after privacy ended', async () => {
+  const { runtime, deviceState, getOutput } = await launchLiveApp();
+  deviceState.cameraDelayMs = 1600;
+  runtime.privacy.setEnabled(true);
+  await vi.advanceTimersByTimeAsync(10_000);
+  runtime.privacy.setEnabled(false);
+  await vi.advanceTimersByTimeAsync(1599);
+  expect(getOutput()).toEqual(PRIVATE_OUTPUT);
+  await vi.advanceTimersByTimeAsync(50);
+  expect(getOutput()).toEqual({ layerIds: ['back', 'front'], isMuted: false });
+});
+
+test('the card also waits for a delayed camera that has not delivered its first frame', async () => {
+  const testDevice = createTestDevice(DUAL_CAMERA_PHONE);
+  testDevice.deviceState.cameraDelayMs = 1600;
+  const { runtime, getLayerIds } = await launchTestApp({ testDevice });
+  runtime.privacy.setEnabled(true);
+  await vi.advanceTimersByTimeAsync(1000);
+  runtime.privacy.setEnabled(false);
+  await vi.advanceTimersByTimeAsync(1599);
+  expect(getLayerIds()).toEqual([]);
+  await vi.advanceTimersByTimeAsync(50);
+  expect(getLayerIds()).toEqual(['back', 'front']);
+});
+
+test('privacy that is turned on again while the card waits for a frame stays on', async () => {
+  const { runtime, getOutput } = await launchLiveApp();
+  runtime.privacy.setEnabled(true);
+  runtime.privacy.setEnabled(false);
+  runtime.privacy.setEnabled(true);
+  await vi.advanceTimersByTimeAsync(5000);
+  expect(getOutput()).toEqual(PRIVATE_OUTPUT);
 });
 
 test('the microphone stays muted until the card leaves the stream', async () => {

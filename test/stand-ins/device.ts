@@ -1,4 +1,4 @@
-import type { DeviceLayer, DeviceListener, Scene } from 'stream-engine';
+import type { CameraFacing, DeviceLayer, DeviceListener, Scene } from 'stream-engine';
 import { vi } from 'vitest';
 import type {
   CameraCapabilities,
@@ -41,8 +41,23 @@ export function createTestDevice(capabilities: CameraCapabilities) {
     isMuted: false,
     cameraRequest: undefined as CameraRequest | undefined,
     stalledFacings: [] as string[],
+    /** The time from taking a picture to delivering it, as in a stabilizer. */
+    cameraDelayMs: 0,
   };
   const frameCounts = { front: 0, back: 0 };
+  const captureTimesMs = { front: 0, back: 0 };
+  let openedAtMs = 0;
+
+  /** Frames arrive when they are asked about, so a long test runs no timer for each frame. */
+  function deliverFrame(facing: CameraFacing) {
+    const captureTimeMs = performance.now() - state.cameraDelayMs;
+    const isOpen = state.cameraRequest?.cameras.some((camera) => camera.facing === facing);
+    if (!isOpen || state.stalledFacings.includes(facing) || captureTimeMs < openedAtMs) return;
+    captureTimesMs[facing] = captureTimeMs;
+    if (frameCounts[facing]++ === 0) {
+      state.listener?.onCameraFormat(facing, { widthPx: 1920, heightPx: 1080, rotationDegrees: 0 });
+    }
+  }
 
   const device = {
     setListener: (listener) => {
@@ -56,11 +71,13 @@ export function createTestDevice(capabilities: CameraCapabilities) {
       state.isMuted = isMuted;
     },
     getCameraFrameCount: (facing) => {
-      const isOpen = state.cameraRequest?.cameras.some((camera) => camera.facing === facing);
-      if (isOpen && !state.stalledFacings.includes(facing) && frameCounts[facing]++ === 0) {
-        state.listener?.onCameraFormat(facing, { widthPx: 1920, heightPx: 1080, rotationDegrees: 0 });
-      }
+      deliverFrame(facing);
       return frameCounts[facing];
+    },
+    getCaptureClockMs: () => performance.now(),
+    getCameraCaptureTimeMs: (facing) => {
+      deliverFrame(facing);
+      return captureTimesMs[facing];
     },
     isHevcSupported: vi.fn(() => true),
     startEncoders: vi.fn<DeviceLayer['startEncoders']>(async () => {}),
@@ -77,6 +94,7 @@ export function createTestDevice(capabilities: CameraCapabilities) {
     getCapabilities: async () => capabilities,
     open: vi.fn(async (request: CameraRequest) => {
       state.cameraRequest = request;
+      openedAtMs = performance.now();
     }),
     close: async () => {
       state.cameraRequest = undefined;

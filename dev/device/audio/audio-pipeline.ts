@@ -8,6 +8,8 @@ import { type AudioInput, openAudioInput } from './inputs';
 
 const BLOCK_INTERVAL_MS = 20;
 const MAX_SAMPLE = 32_767;
+/** Blocks are stamped when they are read, which is after the computer's microphone captured them. */
+const MAX_INPUT_LATENCY_US = 100_000;
 
 export interface AudioPipeline {
   microphone: Pick<DeviceLayer, 'startMicrophone' | 'stopMicrophone' | 'setMuted'>;
@@ -26,7 +28,7 @@ export function createAudioPipeline(core: CoreConnection): AudioPipeline {
   let microphoneConfig: MicrophoneConfig | undefined;
   let input: AudioInput | undefined;
   let encoding: { encoder: AacEncoder; config: EncoderConfig } | undefined;
-  let isMuted = false;
+  let mutedUntilUs = Number.POSITIVE_INFINITY;
   let blockStartUs = getCaptureTimeUs();
 
   function captureBlock({ sampleRateHz, channelCount }: MicrophoneConfig): void {
@@ -36,7 +38,7 @@ export function createAudioPipeline(core: CoreConnection): AudioPipeline {
     const mono = input?.readSamples(sampleCount) ?? new Float32Array(sampleCount);
     const samples = interleaveSamples(isCallActive || isMicrophoneSilent ? mono.fill(0) : mono, channelCount);
     if (input && !isCallActive) core.pushMicrophoneSamples(samples);
-    encoding?.encoder.encodeSamples(isMuted ? samples.fill(0) : samples, blockStartUs);
+    encoding?.encoder.encodeSamples(blockStartUs < mutedUntilUs ? samples.fill(0) : samples, blockStartUs);
     blockStartUs += (sampleCount * 1e6) / sampleRateHz;
   }
 
@@ -62,8 +64,8 @@ export function createAudioPipeline(core: CoreConnection): AudioPipeline {
         input = openedInput;
       },
       stopMicrophone,
-      setMuted: (value) => {
-        isMuted = value;
+      setMuted: (isMuted) => {
+        mutedUntilUs = isMuted ? Number.POSITIVE_INFINITY : getCaptureTimeUs() + MAX_INPUT_LATENCY_US;
       },
     },
     startEncoder: async (config, onError) => {

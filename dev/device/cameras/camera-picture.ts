@@ -16,11 +16,19 @@ export interface OpenCamera {
   webcam?: Webcam;
 }
 
-/** Draws what the camera sees now into its canvas. */
-export function drawCameraPicture(camera: OpenCamera, { cameraSource, qrCodeText }: World): void {
+/** The state of a camera and of the world when a picture was taken. */
+export interface CameraFrame {
+  camera: OpenCamera;
+  world: World;
+  captureTimeMs: number;
+}
+
+/** Draws the frame into its camera's canvas. */
+export function drawCameraPicture({ camera, world, captureTimeMs }: CameraFrame): void {
+  const { cameraSource, qrCodeText } = world;
   const { context } = camera;
   const { width, height } = context.canvas;
-  drawSubject(camera, cameraSource === 'still' ? 0 : performance.now());
+  drawSubject(camera, cameraSource === 'still' ? 0 : captureTimeMs);
 
   if (cameraSource === 'still') drawNoise(context, 1, 0.1);
   if (cameraSource === 'busy') {

@@ -1,23 +1,25 @@
-import { isEqual, noop } from 'es-toolkit';
+import { isEqual, noop, remove } from 'es-toolkit';
 import type { CameraFacing, CameraFormat, DeviceListener } from 'stream-engine';
 import type { CameraService } from '../../../src/cameras/camera-service';
 import { getDisplayRotationDegrees, type World } from '../../world/world';
 import { watchWorld, worldStore } from '../../world/world-store';
 import { createCanvasContext } from '../canvas';
 import type { SourceImage } from '../paint-scene';
-import { startTicker } from '../ticker';
-import { drawCameraPicture, type OpenCamera } from './camera-picture';
+import { getCaptureTimeUs, startTicker } from '../ticker';
+import { type CameraFrame, drawCameraPicture, type OpenCamera } from './camera-picture';
 import { getCapabilities, getLensMagnification } from './capabilities';
 import { readQrCode } from './qr-code';
 import { openWebcam } from './webcam';
 
 const QR_SCAN_INTERVAL_MS = 500;
+const STABILIZER_DELAY_MS = 1600;
 
 export interface Cameras {
   service: CameraService;
-  /** Makes each open, working camera deliver one frame. */
+  /** Makes each open, working camera take one frame, and delivers the frames that are due. */
   captureFrames(): void;
   getFrameCount(facing: CameraFacing): number;
+  getCaptureTimeMs(facing: CameraFacing): number;
 }
 
 /** A computer's camera does not turn with the phone's frame, so its rotation cancels the display's. */
@@ -36,24 +38,42 @@ export function createCameras(
   onFormat: DeviceListener['onCameraFormat'],
 ): Cameras {
   const frameCounts = { front: 0, back: 0 };
+  const captureTimesMs = { front: 0, back: 0 };
   const reportedFormats = new Map<CameraFacing, CameraFormat>();
   let openCameras: OpenCamera[] = [];
+  let pendingFrames: CameraFrame[] = [];
   let stopWatchingSource = noop;
 
-  function captureFrame(camera: OpenCamera, world: World): void {
-    drawCameraPicture(camera, world);
+  function deliverFrame(frame: CameraFrame): void {
+    const { camera, world, captureTimeMs } = frame;
+    drawCameraPicture(frame);
     sources.set(camera.facing, camera.context.canvas);
     frameCounts[camera.facing]++;
+    captureTimesMs[camera.facing] = captureTimeMs;
     const format = getFormat(camera, world);
     if (isEqual(format, reportedFormats.get(camera.facing))) return;
     reportedFormats.set(camera.facing, format);
     onFormat(camera.facing, format);
   }
 
+  function captureFrames(): void {
+    const world = worldStore.getState();
+    if (world.permissions.camera !== 'granted') return;
+    const nowMs = getCaptureTimeUs() / 1000;
+    for (const camera of openCameras.filter(({ facing }) => !world.stalledCameras.includes(facing))) {
+      pendingFrames.push({ camera: { ...camera }, world, captureTimeMs: nowMs });
+    }
+    const dueTimeMs = nowMs - (world.areCamerasDelayed ? STABILIZER_DELAY_MS : 0);
+    for (const frame of remove(pendingFrames, ({ captureTimeMs }) => captureTimeMs <= dueTimeMs)) {
+      deliverFrame(frame);
+    }
+  }
+
   function closeCameras(): void {
     stopWatchingSource();
     for (const { webcam } of openCameras) webcam?.close();
     openCameras = [];
+    pendingFrames = [];
     reportedFormats.clear();
   }
 
@@ -98,12 +118,7 @@ export function createCameras(
   return {
     service,
     getFrameCount: (facing) => frameCounts[facing],
-    captureFrames: () => {
-      const world = worldStore.getState();
-      if (world.permissions.camera !== 'granted') return;
-      for (const camera of openCameras) {
-        if (!world.stalledCameras.includes(camera.facing)) captureFrame(camera, world);
-      }
-    },
+    getCaptureTimeMs: (facing) => captureTimesMs[facing],
+    captureFrames,
   };
 }

@@ -30,6 +30,9 @@ export function CaptureControls(): ReactElement {
           />
         ))}
       </ControlRow>
+      <ControlRow label="Stabilizer">
+        <FlagButton label="Deliver 1.6 s late" flag="areCamerasDelayed" />
+      </ControlRow>
       <ControlRow label="QR code">
         <input
           type="text"
