@@ -10,12 +10,13 @@ import { findInternetLink } from '../world/networks';
 import { DEFAULT_WORLD, type World } from '../world/world';
 import { serveAacEncoder } from './aac-encoder';
 import { createCoreBridge } from './core-bridge';
+import { getFreeBytes } from './emulated-disk';
 import { createEmulatedLinks } from './emulated-links';
 import { startHttpServer } from './http-server';
 import { proxyFetch, proxyWebSocket } from './internet-proxy';
 import { type Receiver, serveViewer, startReceiver } from './receiver';
 import { createRecordingRoutes } from './recordings';
-import { type Frontend, getParameter } from './routes';
+import { type Frontend, getParameter, sendJson } from './routes';
 import { createWebLayerRenderer } from './web-layer-renderer';
 
 export interface BackendOptions {
@@ -74,6 +75,8 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     frontend: options.frontend,
     requests: {
       ...createRecordingRoutes(options.recordingsDirectory),
+      'GET /backend/recordings/free-bytes': async (_request, response) =>
+        sendJson(response, await getFreeBytes(world.getState(), options.recordingsDirectory)),
       'PUT /backend/world': async (request) => world.setState((await json(request)) as World),
       'POST /backend/fetch': (request, response) => proxyFetch(request, response, routeUrl),
       'POST /backend/chat/messages': async (request) =>

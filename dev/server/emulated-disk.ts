@@ -1,3 +1,4 @@
+import { statfs } from 'node:fs/promises';
 import type { CoreCommand, CoreEvent } from 'stream-engine';
 import type { StoreApi } from 'zustand/vanilla';
 import type { World } from '../world/world';
@@ -9,6 +10,12 @@ export interface EmulatedDisk {
   mapCommand(command: CoreCommand): CoreCommand;
   mapEvent(event: CoreEvent): CoreEvent;
   close(): void;
+}
+
+export async function getFreeBytes(world: World, directory: string): Promise<number> {
+  if (world.isDiskNearlyFull) return 0;
+  const { bavail, bsize } = await statfs(directory);
+  return bavail * bsize;
 }
 
 /**

@@ -5,6 +5,7 @@ import { recordShare } from './phone-activity';
 export const recordingFiles: RecordingFiles = {
   resolvePath: async (fileName) =>
     (await requestBackend('POST', 'recordings/path', { query: { fileName } })).json(),
+  getFreeBytes: async () => (await requestBackend('GET', 'recordings/free-bytes')).json(),
   listFiles: async () => (await requestBackend('GET', 'recordings')).json(),
   shareFile: async (fileName) => {
     recordShare(fileName);

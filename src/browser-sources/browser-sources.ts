@@ -34,8 +34,9 @@ export interface BrowserSources extends ReadonlyStore<BrowserSource[]> {
   deleteSource(id: string): Promise<void>;
 }
 
-export async function loadBrowserSources({ sql, secrets, createUuid }: AppContext): Promise<BrowserSources> {
-  const vault = createSecretVault(secrets, 'browserSource', createUuid);
+export async function loadBrowserSources(context: AppContext): Promise<BrowserSources> {
+  const { sql, createUuid } = context;
+  const vault = createSecretVault(context, 'browserSource');
   const store = createStore<BrowserSource[]>(() => []);
   const runSerially = createSerialQueue();
   const findSource = (id: string): BrowserSource | undefined =>

@@ -34,4 +34,6 @@ export const CHAT_SETTINGS_DOCUMENT: DocumentDefinition<ChatSettings> = {
     isOnStream: true,
     connectsAtLaunch: true,
   },
+  // Chat that the streamer kept private must not go on air because its setting was damaged.
+  fallbacks: { isOnStream: false },
 };

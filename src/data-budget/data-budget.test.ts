@@ -53,3 +53,60 @@ test('turning every link off is refused', async () => {
   const modes = { wifi: 'off', cellular: 'off', ethernet: 'off' };
   expect(runtime.dataBudget.plan.findError({ modes })).toBe('Keep at least one link on');
 });
+
+function setNetworkTypes({ core }, types) {
+  core.emitEvent({ type: 'networks', networks: types.map((type) => ({ id: type, type, addresses: [] })) });
+}
+
+const ETHERNET_ONLY_MODES = { wifi: 'off', cellular: 'off', ethernet: 'on' };
+
+test('an absent Ethernet does not count as a link that is on', async () => {
+  const app = await launchTestApp();
+  setNetworkTypes(app, ['wifi', 'cellular']);
+  expect(app.runtime.dataBudget.plan.findError({ modes: ETHERNET_ONLY_MODES })).toBe(
+    'Keep at least one link on',
+  );
+});
+
+test('a connected Ethernet may be the only link that is on', async () => {
+  const app = await launchTestApp();
+  setNetworkTypes(app, ['wifi', 'ethernet']);
+  expect(app.runtime.dataBudget.plan.findError({ modes: ETHERNET_ONLY_MODES })).toBeUndefined();
+});
+
+test('linksOff ends when an available link is turned on', async () => {
+  const app = await launchTestApp();
+  const { plan, conditions } = app.runtime.dataBudget;
+  await plan.update({ modes: { wifi: 'on', cellular: 'off', ethernet: 'on' } });
+  setNetworkTypes(app, ['cellular']);
+  expect(conditions.getState()).toEqual([{ code: 'linksOff' }]);
+  await plan.update({ modes: { wifi: 'on', cellular: 'backup', ethernet: 'on' } });
+  expect(conditions.getState()).toEqual([]);
+});
+
+test.each([
+  [89, []],
+  [90, [{ code: 'allowanceNearlyUsed', linkType: 'cellular' }]],
+  [100, [{ code: 'allowanceUsed', linkType: 'cellular' }]],
+])('%i MB of a 100 MB allowance gives the conditions %j', async (usedMb, expected) => {
+  const app = await launchTestApp();
+  setNetworkTypes(app, ['cellular']);
+  await app.runtime.dataBudget.plan.update({ allowancesGb: { wifi: null, cellular: 0.1, ethernet: null } });
+  await streamMegabytePerSecond(app, usedMb);
+  expect(app.runtime.dataBudget.conditions.getState()).toEqual(expected);
+});
+
+test('both months keep their totals when the clock crosses the first of the month and returns', async () => {
+  const app = await launchTestApp();
+  vi.setSystemTime(new Date(2027, 0, 31, 23, 30));
+  await streamMegabytePerSecond(app, 5);
+  vi.setSystemTime(new Date(2027, 1, 1, 0, 30));
+  await streamMegabytePerSecond(app, 2);
+  vi.setSystemTime(new Date(2027, 0, 31, 23, 40));
+  await streamMegabytePerSecond(app, 1);
+  expect(app.runtime.dataBudget.usage.getState().monthBytes.cellular).toBe(6e6);
+
+  vi.setSystemTime(new Date(2027, 1, 1, 9));
+  const { runtime } = await launchTestApp({ storage: app.storage });
+  expect(runtime.dataBudget.usage.getState().monthBytes.cellular).toBe(2e6);
+});

@@ -1,26 +1,24 @@
-import { isEqual, mapValues, sumBy, uniq } from 'es-toolkit';
-import type { LinkStat, LinkType } from 'stream-engine';
+import { uniq } from 'es-toolkit';
+import type { LinkType } from 'stream-engine';
 import { z } from 'zod';
-import { createStore } from 'zustand/vanilla';
 import { createRangeSchema } from '../parsing/range-schema';
 import type { AppContext } from '../runtime/app-context';
 import { createDerivedStore, type ReadonlyStore, watchDerived } from '../state/store';
 import { type DocumentDefinition, loadDocument, type StoredDocument } from '../storage/stored-document';
 import { LINK_LABELS, LINK_TYPES } from '../stream/messages';
+import { type DataUsage, loadDataUsage } from './data-usage';
 
 /** Carriers count decimal gigabytes. */
 export const BYTES_PER_GB = 1e9;
-/** A crash loses at most this much of the count. */
-const SAVE_INTERVAL_S = 10;
+const NEARLY_USED_FRACTION = 0.9;
+const NO_LINK_MESSAGE = 'Keep at least one link on';
 
-type BytesByLink = Record<LinkType, number>;
-const NO_BYTES: BytesByLink = { wifi: 0, cellular: 0, ethernet: 0 };
 const linkTypeSchema = z.enum(LINK_TYPES);
 
 const linkPlanSchema = z.object({
   modes: z
     .record(linkTypeSchema, z.enum(['on', 'backup', 'off']))
-    .refine((modes) => Object.values(modes).some((mode) => mode !== 'off'), 'Keep at least one link on'),
+    .refine((modes) => Object.values(modes).some((mode) => mode !== 'off'), NO_LINK_MESSAGE),
   /** Null is no limit. */
   allowancesGb: z.record(linkTypeSchema, createRangeSchema(0.1, 100_000, 'GB').nullable()),
 });
@@ -35,71 +33,53 @@ const LINK_PLAN_DOCUMENT: DocumentDefinition<LinkPlan> = {
   },
 };
 
-const monthUsageSchema = z.object({
-  month: z.string(),
-  monthBytes: z.record(linkTypeSchema, z.number().min(0)),
-});
-type MonthUsage = z.infer<typeof monthUsageSchema>;
-
-const MONTH_USAGE_DOCUMENT: DocumentDefinition<MonthUsage> = {
-  name: 'monthUsage',
-  schema: monthUsageSchema,
-  defaults: { month: '', monthBytes: NO_BYTES },
-};
-
-export interface DataUsage extends MonthUsage {
-  /** Of the current stream, or of the last one. */
-  streamBytes: BytesByLink;
-  streamDurationS: number;
-}
+export type BudgetCondition =
+  /** The phone has a network, but each one is off in the app. */
+  { code: 'linksOff' } | { code: 'allowanceNearlyUsed' | 'allowanceUsed'; linkType: LinkType };
 
 export interface DataBudget {
   plan: StoredDocument<LinkPlan>;
   usage: ReadonlyStore<DataUsage>;
+  conditions: ReadonlyStore<BudgetCondition[]>;
   warnings: ReadonlyStore<string[]>;
 }
 
-/** Resets the count when the local calendar month has changed. */
-function getCurrentMonthUsage(usage: MonthUsage): MonthUsage {
-  const now = new Date();
-  const month = `${now.getFullYear()}-${now.getMonth() + 1}`;
-  return { month, monthBytes: usage.month === month ? usage.monthBytes : NO_BYTES };
-}
-
-function addTransferredBytes(totals: BytesByLink, links: LinkStat[]): BytesByLink {
-  return mapValues(
-    totals,
-    (bytes, type) => bytes + sumBy(links, (link) => (link.type === type ? link.transferredBytes : 0)),
-  );
-}
-
 export async function loadDataBudget(context: AppContext): Promise<DataBudget> {
-  const { core, session, environment } = context;
-  const [plan, storedUsage] = await Promise.all([
+  const { core, environment } = context;
+  const [plan, usage] = await Promise.all([
     loadDocument(context, LINK_PLAN_DOCUMENT),
-    loadDocument(context, MONTH_USAGE_DOCUMENT),
+    loadDataUsage(context),
   ]);
-  const usage = createStore<DataUsage>(() => ({
-    ...getCurrentMonthUsage(storedUsage.getState()),
-    streamBytes: NO_BYTES,
-    streamDurationS: 0,
-  }));
+  const listAvailableTypes = (): LinkType[] => uniq(environment.getState().networks.map(({ type }) => type));
 
-  function saveUsage(): void {
-    const current = getCurrentMonthUsage(usage.getState());
-    if (!isEqual(current, storedUsage.getState())) void storedUsage.update(current);
+  /** Ethernet counts only while it is plugged in. The schema cannot hold this rule: a stored plan outlasts the cable. */
+  function findModesError({ wifi, cellular }: LinkPlan['modes']): string | undefined {
+    const needsEthernet = wifi === 'off' && cellular === 'off';
+    return needsEthernet && !listAvailableTypes().includes('ethernet') ? NO_LINK_MESSAGE : undefined;
+  }
+
+  function listAllowanceConditions(linkType: LinkType): BudgetCondition[] {
+    const allowanceBytes = (plan.getState().allowancesGb[linkType] ?? Infinity) * BYTES_PER_GB;
+    const usedFraction = usage.getState().monthBytes[linkType] / allowanceBytes;
+    if (usedFraction < NEARLY_USED_FRACTION) return [];
+    return [{ code: usedFraction < 1 ? 'allowanceNearlyUsed' : 'allowanceUsed', linkType }];
+  }
+
+  function listConditions(): BudgetCondition[] {
+    const availableTypes = listAvailableTypes();
+    const enabledTypes = availableTypes.filter((type) => plan.getState().modes[type] !== 'off');
+    if (availableTypes.length > 0 && enabledTypes.length === 0) return [{ code: 'linksOff' }];
+    return enabledTypes.flatMap(listAllowanceConditions);
   }
 
   function listWarnings(): string[] {
-    const { modes, allowancesGb } = plan.getState();
-    const availableTypes = uniq(environment.getState().networks.map(({ type }) => type));
-    const enabledTypes = availableTypes.filter((type) => modes[type] !== 'off');
-    if (availableTypes.length > 0 && enabledTypes.length === 0) {
-      return ['Every available link is off. Turn one on under Settings > Links and data.'];
-    }
-    return enabledTypes
-      .filter((type) => usage.getState().monthBytes[type] >= (allowancesGb[type] ?? Infinity) * BYTES_PER_GB)
-      .map((type) => `${LINK_LABELS[type]} has used up its monthly allowance.`);
+    return listConditions()
+      .filter(({ code }) => code !== 'allowanceNearlyUsed')
+      .map((condition) =>
+        condition.code === 'linksOff'
+          ? 'Every available link is off. Turn one on under Settings > Links and data.'
+          : `${LINK_LABELS[condition.linkType]} has used up its monthly allowance.`,
+      );
   }
 
   watchDerived(
@@ -107,21 +87,14 @@ export async function loadDataBudget(context: AppContext): Promise<DataBudget> {
     () => plan.getState().modes,
     (modes) => core.send({ type: 'setLinkModes', modes }),
   );
-  environment.subscribe(() => usage.setState(getCurrentMonthUsage));
-  core.on('stats', ({ links }) => {
-    const { month, monthBytes } = getCurrentMonthUsage(usage.getState());
-    usage.setState(({ streamBytes, streamDurationS }) => ({
-      month,
-      monthBytes: addTransferredBytes(monthBytes, links),
-      streamBytes: addTransferredBytes(streamBytes, links),
-      streamDurationS: streamDurationS + 1,
-    }));
-    if (usage.getState().streamDurationS % SAVE_INTERVAL_S === 0) saveUsage();
-  });
-  session.status.subscribe(({ isActive }, previous) => {
-    if (isActive && !previous.isActive) usage.setState({ streamBytes: NO_BYTES, streamDurationS: 0 });
-    if (!isActive && previous.isActive) saveUsage();
-  });
 
-  return { plan, usage, warnings: createDerivedStore([plan, usage, environment], listWarnings) };
+  return {
+    plan: {
+      ...plan,
+      findError: (changes) => plan.findError(changes) ?? (changes.modes && findModesError(changes.modes)),
+    },
+    usage,
+    conditions: createDerivedStore([plan, usage, environment], listConditions),
+    warnings: createDerivedStore([plan, usage, environment], listWarnings),
+  };
 }

@@ -1,6 +1,7 @@
 import type { LinkType } from 'stream-engine';
 import type { Settings } from '../settings/settings';
-import { BYTES_PER_GB, type DataUsage } from './data-budget';
+import { BYTES_PER_GB } from './data-budget';
+import type { DataUsage } from './data-usage';
 
 /** MPEG-TS, SRT, UDP and IP headers, and acknowledgements. */
 const WIRE_OVERHEAD_FACTOR = 1.1;

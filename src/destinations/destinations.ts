@@ -69,13 +69,9 @@ function serializeCredentials({ passphrase, streamId }: Credentials): string {
   return JSON.stringify({ passphrase, streamId });
 }
 
-export async function loadDestinations({
-  sql,
-  secrets,
-  settings,
-  createUuid,
-}: AppContext): Promise<Destinations> {
-  const vault = createSecretVault(secrets, 'destination', createUuid);
+export async function loadDestinations(context: AppContext): Promise<Destinations> {
+  const { sql, settings, createUuid } = context;
+  const vault = createSecretVault(context, 'destination');
   const rows = await readDestinationRows(sql);
   const store = createStore(() => rows);
   const runSerially = createSerialQueue();

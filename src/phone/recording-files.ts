@@ -9,6 +9,7 @@ export const recordingFiles: RecordingFiles = {
     directory.create({ idempotent: true });
     return decodeURIComponent(new URL(new File(directory, fileName).uri).pathname);
   },
+  getFreeBytes: async () => Paths.availableDiskSpace,
   listFiles: async () => {
     const entries = directory.exists ? directory.list() : [];
     return entries

@@ -29,7 +29,7 @@ export function RecordingsScreen(): ReactElement {
   return (
     <Screen title="Recordings">
       <Section
-        note={`The copy has the stream’s quality, and no gap when the network has one. It stops when ${MIN_FREE_BYTES / 1e6} MB of storage is left.`}
+        note={`The copy has the stream’s quality, and no gap when the network has one. It stops when ${MIN_FREE_BYTES / 1e6} MB of storage is left, and starts again when there is room.`}
       >
         <SettingSwitch name="recordingEnabled" label="Record a local copy" />
       </Section>

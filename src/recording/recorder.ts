@@ -7,6 +7,11 @@ import type { RecordingFile } from './recording-files';
 
 /** Leaves room for the system and for the app's own database. */
 export const MIN_FREE_BYTES = 500_000_000;
+/** The margin prevents a series of short files while the free space stays near `MIN_FREE_BYTES`. */
+const RESUME_FREE_BYTES = MIN_FREE_BYTES + 100_000_000;
+const RESUME_INTERVAL_MS = 5000;
+/** The core reports only failures, so a recording counts as resumed once it has run this long. */
+const CONFIRMATION_DELAY_MS = 2000;
 
 const STOP_WARNINGS: Record<RecordingStopReason, string | undefined> = {
   requested: undefined,
@@ -14,10 +19,14 @@ const STOP_WARNINGS: Record<RecordingStopReason, string | undefined> = {
   writeFailed: 'Recording stopped: the file could not be written. The stream goes on.',
 };
 
+export type RecordingFailure = Exclude<RecordingStopReason, 'requested'>;
+
 export interface RecorderState {
   /** The file being written. */
   activeFileName: string | undefined;
   warning: string | undefined;
+  /** Why the recording has stopped during a stream. It resumes by itself, in a new file. */
+  failure: RecordingFailure | undefined;
   /** Newest first. Undefined until `refreshFiles` has run. */
   files: RecordingFile[] | undefined;
 }
@@ -41,8 +50,11 @@ export function createRecorder({ core, session, settings, recordingFiles, showTo
   const store = createStore<RecorderState>(() => ({
     activeFileName: undefined,
     warning: undefined,
+    failure: undefined,
     files: undefined,
   }));
+  let resumeTimer: ReturnType<typeof setInterval> | undefined;
+  let confirmationTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function refreshFiles(): Promise<void> {
     const [, files] = await attemptAsync(() => recordingFiles.listFiles());
@@ -58,13 +70,38 @@ export function createRecorder({ core, session, settings, recordingFiles, showTo
       if (store.getState().activeFileName !== fileName) return;
       core.send({ type: 'startRecording', path, minFreeBytes: MIN_FREE_BYTES });
     } catch {
-      store.setState({ activeFileName: undefined, warning: STOP_WARNINGS.writeFailed });
+      if (store.getState().activeFileName === fileName) handleFailure('writeFailed');
     }
+  }
+
+  async function resumeRecording(): Promise<void> {
+    const [, freeBytes] = await attemptAsync(() => recordingFiles.getFreeBytes());
+    const { failure, activeFileName } = store.getState();
+    if (!failure || activeFileName || (freeBytes ?? 0) < RESUME_FREE_BYTES) return;
+    confirmationTimer = setTimeout(clearFailure, CONFIRMATION_DELAY_MS);
+    await startRecording();
+  }
+
+  function clearTimers(): void {
+    clearInterval(resumeTimer);
+    clearTimeout(confirmationTimer);
+  }
+
+  function handleFailure(failure: RecordingFailure): void {
+    clearTimers();
+    resumeTimer = setInterval(resumeRecording, RESUME_INTERVAL_MS);
+    store.setState({ activeFileName: undefined, failure, warning: STOP_WARNINGS[failure] });
+  }
+
+  function clearFailure(): void {
+    clearTimers();
+    store.setState({ failure: undefined, warning: undefined });
   }
 
   function stopRecording(): void {
     if (store.getState().activeFileName) core.send({ type: 'stopRecording' });
-    store.setState({ activeFileName: undefined, warning: undefined });
+    store.setState({ activeFileName: undefined });
+    clearFailure();
   }
 
   watchDerived(
@@ -75,7 +112,8 @@ export function createRecorder({ core, session, settings, recordingFiles, showTo
   core.on('recordingStopped', ({ path, reason }) => {
     const { activeFileName } = store.getState();
     if (activeFileName && path.endsWith(activeFileName)) {
-      store.setState({ activeFileName: undefined, warning: STOP_WARNINGS[reason] });
+      if (reason === 'requested') store.setState({ activeFileName: undefined });
+      else handleFailure(reason);
     }
     if (store.getState().files) void refreshFiles();
   });

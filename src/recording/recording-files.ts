@@ -7,6 +7,8 @@ export interface RecordingFile {
 export interface RecordingFiles {
   /** Creates the directory if needed, and returns the file's absolute path for the core. */
   resolvePath(fileName: string): Promise<string>;
+  /** The free space on the directory's volume. */
+  getFreeBytes(): Promise<number>;
   listFiles(): Promise<RecordingFile[]>;
   shareFile(fileName: string): Promise<void>;
   deleteFile(fileName: string): Promise<void>;

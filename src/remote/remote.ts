@@ -4,7 +4,6 @@ import { createCommandRunner } from './commands';
 import type { RemoteDependencies } from './dependencies';
 import { type ListenerStatus, startListener } from './listener';
 import { createOperators } from './operators';
-import { generatePin } from './pin';
 import { createSnapshot, startIdleStats, startStatusFeed } from './status-feed';
 import { loadStoredPin, type StoredPin } from './stored-pin';
 
@@ -18,7 +17,7 @@ export interface Remote {
 }
 
 export async function loadRemote(dependencies: RemoteDependencies): Promise<Remote> {
-  const { core, settings, createUuid, getRandomBytes } = dependencies;
+  const { core, settings, createUuid } = dependencies;
   const pin = await loadStoredPin(dependencies);
   const operators = createOperators({
     core,
@@ -49,7 +48,7 @@ export async function loadRemote(dependencies: RemoteDependencies): Promise<Remo
     operatorCount: operators.count,
     pin,
     setEnabled: async (isEnabled) => {
-      if (isEnabled && !pin.getState()) await pin.savePin(generatePin(getRandomBytes));
+      if (isEnabled) await pin.ensurePin();
       await settings.update({ remoteEnabled: isEnabled });
     },
   };

@@ -26,3 +26,47 @@ test('a failed save keeps the previous PIN, also after a later save of the setti
   expect(runtime.remote.pin.getState()).toBe(TEST_PIN);
   expect((await launchTestApp({ storage })).runtime.remote.pin.getState()).toBe(TEST_PIN);
 });
+
+async function launchWithLockedKeychain() {
+  const { storage } = await launchTestPanel();
+  storage.secrets.setLocked(true);
+  return launchTestApp({ storage });
+}
+
+test('a keychain that was locked at launch is read again', async () => {
+  const { runtime, storage } = await launchWithLockedKeychain();
+  await vi.advanceTimersByTimeAsync(120_000);
+  expect(runtime.keychainReads.isFailing.getState()).toBe(true);
+
+  storage.secrets.setLocked(false);
+  await vi.advanceTimersByTimeAsync(30_000);
+  expect(runtime.remote.pin.getState()).toBe(TEST_PIN);
+  expect(runtime.keychainReads.isFailing.getState()).toBe(false);
+});
+
+test('the keychain is read at once when the app becomes visible', async () => {
+  const { runtime, storage, setVisible } = await launchWithLockedKeychain();
+  setVisible(false);
+  await vi.advanceTimersByTimeAsync(0);
+  storage.secrets.setLocked(false);
+  setVisible(true);
+  await vi.advanceTimersByTimeAsync(0);
+  expect(runtime.remote.pin.getState()).toBe(TEST_PIN);
+});
+
+test('toggling the panel just after the keychain unlocks keeps the PIN', async () => {
+  const { runtime, storage } = await launchWithLockedKeychain();
+  storage.secrets.setLocked(false);
+  await runtime.remote.setEnabled(false);
+  await runtime.remote.setEnabled(true);
+  expect(runtime.remote.pin.getState()).toBe(TEST_PIN);
+});
+
+test('toggling the panel keeps the PIN while the keychain accepts writes and refuses reads', async () => {
+  const { storage } = await launchTestPanel();
+  vi.spyOn(storage.secrets, 'getSecret').mockRejectedValue(new Error('Keystore operation failed'));
+  const { runtime } = await launchTestApp({ storage });
+  await runtime.remote.setEnabled(false);
+  await runtime.remote.setEnabled(true);
+  expect([...storage.secrets.entries.values()]).toEqual([TEST_PIN]);
+});

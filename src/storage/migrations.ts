@@ -1,4 +1,5 @@
 import type { Sql } from './sql';
+import { runTransaction } from './transaction';
 
 /** The script at index N upgrades schema version N. Append only, and add a fixture for each version. */
 export const MIGRATIONS: readonly string[] = [
@@ -22,21 +23,26 @@ export const MIGRATIONS: readonly string[] = [
      enabled INTEGER NOT NULL,
      sortOrder INTEGER NOT NULL
    ) STRICT;`,
+  `CREATE TABLE damagedParts (part TEXT PRIMARY KEY, content TEXT, isAcknowledged INTEGER NOT NULL) STRICT;
+   UPDATE documents
+     SET json = json_object('bytesByMonth', json_object(json ->> 'month', json -> 'monthBytes'))
+     WHERE name = 'monthUsage' AND iif(json_valid(json), json_type(json, '$.month') = 'text', FALSE);`,
 ];
 
-export async function migrateDatabase(sql: Sql, migrations: readonly string[] = MIGRATIONS): Promise<void> {
+/** 0 for an empty file. Rejects if a newer release wrote the database. */
+export async function readSchemaVersion(sql: Sql): Promise<number> {
   const [row] = await sql.executeQuery<{ user_version: number }>('PRAGMA user_version');
-  const storedVersion = row?.user_version ?? 0;
-  if (storedVersion > migrations.length) {
-    throw new Error(`Database schema version ${storedVersion} is newer than this app's ${migrations.length}`);
+  const version = row?.user_version ?? 0;
+  if (version > MIGRATIONS.length) {
+    throw new Error(`Database schema version ${version} is newer than this app's ${MIGRATIONS.length}`);
   }
-  for (let version = storedVersion; version < migrations.length; version++) {
-    await sql.executeScript('BEGIN');
-    try {
-      await sql.executeScript(`${migrations[version]} PRAGMA user_version = ${version + 1}; COMMIT;`);
-    } catch (error) {
-      await sql.executeScript('ROLLBACK');
-      throw error;
-    }
+  return version;
+}
+
+export async function migrateDatabase(sql: Sql, migrations: readonly string[] = MIGRATIONS): Promise<void> {
+  for (let version = await readSchemaVersion(sql); version < migrations.length; version++) {
+    await runTransaction(sql, () =>
+      sql.executeScript(`${migrations[version]} PRAGMA user_version = ${version + 1};`),
+    );
   }
 }

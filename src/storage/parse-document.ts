@@ -3,9 +3,23 @@ import type { z } from 'zod';
 import { parseJson } from '../parsing/parse-json';
 import type { DocumentDefinition } from './stored-document';
 
+/** More than one field or list item contains. It keeps the parse time linear in the length of the text. */
+const MAX_DISCARDED_COMMAS = 32;
+
 export interface ParsedDocument<Value> {
   value: Value;
   isDamaged: boolean;
+}
+
+/** Parses the fields and list items that precede the point where `json` was cut off. */
+function parseTruncatedJson(json: string): unknown {
+  const commaIndexes = [...json.matchAll(/,/g)].map(({ index }) => index);
+  for (const index of commaIndexes.slice(-MAX_DISCARDED_COMMAS).reverse()) {
+    const prefix = json.slice(0, index);
+    const parsed = parseJson(`${prefix}}`) ?? parseJson(`${prefix}]}`);
+    if (parsed) return parsed;
+  }
+  return undefined;
 }
 
 /** Returns `value` with the field applied if it is valid. Of a list, the valid items are applied. */
@@ -24,13 +38,14 @@ export function parseDocument<Value>(
   json: string,
 ): ParsedDocument<Value> {
   const stored = parseJson(json);
-  let value: Value = { ...defaults, ...fallbacks };
-  if (!isPlainObject(stored)) return { value, isDamaged: true };
-  const result = schema.safeParse({ ...defaults, ...stored });
-  if (result.success) return { value: result.data, isDamaged: false };
+  const result = isPlainObject(stored) ? schema.safeParse({ ...defaults, ...stored }) : undefined;
+  if (result?.success) return { value: result.data, isDamaged: false };
 
+  const readable = stored ?? parseTruncatedJson(json);
+  const fields = isPlainObject(readable) ? Object.entries(readable) : [];
+  let value: Value = { ...defaults, ...fallbacks };
   // Two passes: a stored minimum may be valid only once the stored maximum has been applied.
-  for (const [key, field] of [...Object.entries(stored), ...Object.entries(stored)]) {
+  for (const [key, field] of [...fields, ...fields]) {
     value = applyField(schema, value, key, field);
   }
   return { value, isDamaged: true };

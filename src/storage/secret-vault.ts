@@ -1,4 +1,5 @@
-import { attemptAsync } from 'es-toolkit';
+import { attemptAsync, difference, isSubset } from 'es-toolkit';
+import type { DamageLog } from './damage-log';
 import type { SecretStore } from './secret-store';
 
 /** Stores the value under a new reference, and resolves to that reference. */
@@ -7,6 +8,7 @@ type WriteSecret = (value: string) => Promise<string>;
 /** One feature's secrets. Rows hold references, so the database never contains a secret. */
 export interface SecretVault {
   readSecret(reference: string): Promise<string | undefined>;
+  listReferences(): Promise<string[]>;
   /** If `operation` rejects, every secret that it wrote is discarded. */
   runTransaction(operation: (writeSecret: WriteSecret) => Promise<unknown>): Promise<void>;
   /**
@@ -20,19 +22,31 @@ export interface SecretVault {
   ): Promise<void>;
   /** Never rejects: `deleteUnreferenced` removes a leftover at the next launch. */
   discardSecret(reference: string): Promise<void>;
-  /** Removes what a crash left behind. Call at launch, before any write. */
+  /**
+   * Removes what a crash left behind. Call at launch, before any write.
+   * Deletes nothing if the database was ever damaged, since a lost row may have held the reference.
+   */
   deleteUnreferenced(references: string[]): Promise<void>;
 }
 
+interface VaultDependencies {
+  secrets: SecretStore;
+  damageLog: DamageLog;
+  createUuid(): string;
+}
+
 export function createSecretVault(
-  store: SecretStore,
+  { secrets, damageLog, createUuid }: VaultDependencies,
   namespace: string,
-  createUuid: () => string,
 ): SecretVault {
   const prefix = `${namespace}.`;
 
+  async function listReferences(): Promise<string[]> {
+    return (await secrets.listKeys()).filter((key) => key.startsWith(prefix));
+  }
+
   async function discardSecret(reference: string): Promise<void> {
-    await attemptAsync(() => store.deleteSecret(reference));
+    await attemptAsync(() => secrets.deleteSecret(reference));
   }
 
   async function runTransaction(operation: (writeSecret: WriteSecret) => Promise<unknown>): Promise<void> {
@@ -40,7 +54,7 @@ export function createSecretVault(
     try {
       await operation(async (value) => {
         const reference = prefix + createUuid();
-        await store.setSecret(reference, value);
+        await secrets.setSecret(reference, value);
         references.push(reference);
         return reference;
       });
@@ -51,7 +65,8 @@ export function createSecretVault(
   }
 
   return {
-    readSecret: (reference) => store.getSecret(reference),
+    readSecret: (reference) => secrets.getSecret(reference),
+    listReferences,
     discardSecret,
     runTransaction,
     replaceSecret: async (previousReference, value, commitReference) => {
@@ -59,11 +74,12 @@ export function createSecretVault(
       if (previousReference) await discardSecret(previousReference);
     },
     deleteUnreferenced: async (references) => {
+      if (damageLog.hasAnyDamage()) return;
       // An unreadable keychain must not stop the launch.
-      const [, keys] = await attemptAsync(() => store.listKeys());
-      const referenced = new Set(references);
-      const orphans = (keys ?? []).filter((key) => key.startsWith(prefix) && !referenced.has(key));
-      await Promise.all(orphans.map(discardSecret));
+      const [, storedReferences] = await attemptAsync(listReferences);
+      // SQLite has no checksums, so a reference without a secret may be a damaged form of an unreferenced one.
+      if (!storedReferences || !isSubset(storedReferences, references)) return;
+      await Promise.all(difference(storedReferences, references).map(discardSecret));
     },
   };
 }

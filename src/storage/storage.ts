@@ -1,10 +1,14 @@
-import { createDamageLog, type DamageLog } from './damage-log';
-import { migrateDatabase } from './migrations';
+import { attemptAsync } from 'es-toolkit';
+import type { Services } from '../services';
+import { type DamageLog, insertDamagedPart, insertSuspectedDamage, loadDamageLog } from './damage-log';
+import { migrateDatabase, readSchemaVersion } from './migrations';
 import { createRetryQueue, type RetryQueue } from './retry-queue';
+import type { SecretStore } from './secret-store';
 import type { Sql } from './sql';
 import { SAVE_FAILED_MESSAGE } from './stored-document';
+import { runTransaction } from './transaction';
 
-interface StorageDependencies {
+interface StorageDependencies extends Pick<Services, 'secrets' | 'system'> {
   sql: Sql;
   showToast(message: string): void;
 }
@@ -18,11 +22,34 @@ export interface AppStorage {
   damageLog: DamageLog;
 }
 
-export async function loadStorage({ sql, showToast }: StorageDependencies): Promise<AppStorage> {
-  await migrateDatabase(sql);
+/** SQLite opens an emptied file as a new database. Only secrets in the keychain show that it held data. */
+async function initializeDatabase(sql: Sql, secrets: SecretStore): Promise<void> {
+  const [, keys] = await attemptAsync(() => secrets.listKeys());
+  await runTransaction(sql, async () => {
+    await migrateDatabase(sql);
+    if (!keys) await insertSuspectedDamage(sql);
+    else if (keys.length > 0) await insertDamagedPart(sql, 'database');
+  });
+}
+
+export async function loadStorage({
+  sql,
+  secrets,
+  system,
+  showToast,
+}: StorageDependencies): Promise<AppStorage> {
+  if ((await readSchemaVersion(sql)) === 0) await initializeDatabase(sql, secrets);
+  else await migrateDatabase(sql);
+
   const databaseWrites = createRetryQueue();
+  const keychainReads = createRetryQueue();
   databaseWrites.isFailing.subscribe((isFailing) => {
     if (isFailing) showToast(SAVE_FAILED_MESSAGE);
   });
-  return { sql, databaseWrites, keychainReads: createRetryQueue(), damageLog: createDamageLog() };
+  // The user may have unlocked the phone or freed storage, or be about to close the app.
+  system.watchVisibility(() => {
+    void databaseWrites.retryTasks();
+    void keychainReads.retryTasks();
+  });
+  return { sql, databaseWrites, keychainReads, damageLog: await loadDamageLog(sql, databaseWrites) };
 }

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { ReadonlyStore } from '../state/store';
-import type { DamageLog } from './damage-log';
+import { type DamageLog, insertDamagedPart } from './damage-log';
 import { parseDocument } from './parse-document';
 import type { RetryQueue } from './retry-queue';
 import type { Sql } from './sql';
@@ -31,22 +31,43 @@ export interface DocumentDependencies {
   damageLog: DamageLog;
 }
 
+/** Whether damage, rather than a document that was never written, may explain a missing row. */
+function isRowLost(damageLog: DamageLog, name: string): boolean {
+  return damageLog.getState().some((part) => [name, 'documents', 'database'].includes(part));
+}
+
 export async function loadDocument<Value extends object>(
   { sql, databaseWrites, damageLog }: DocumentDependencies,
   definition: DocumentDefinition<Value>,
 ): Promise<StoredDocument<Value>> {
-  const { name, schema, defaults } = definition;
+  const { name, schema, defaults, fallbacks } = definition;
   const [row] = await sql.executeQuery<{ json: string }>('SELECT json FROM documents WHERE name = ?', [name]);
-  const { value, isDamaged } = row
-    ? parseDocument(definition, row.json)
-    : { value: defaults, isDamaged: false };
-  const store = createStore(() => value);
-  if (isDamaged) damageLog.recordDamage(name);
+  const store = createStore(() => defaults);
+  let damagedJson: string | undefined;
 
   function writeDocument(): Promise<boolean> {
-    return databaseWrites.runTask(`documents.${name}`, () =>
-      sql.executeQuery('REPLACE INTO documents VALUES (?, ?)', [name, JSON.stringify(store.getState())]),
-    );
+    return databaseWrites.runTask(`documents.${name}`, async () => {
+      // The damaged text is overwritten only once it has been set aside.
+      if (damagedJson !== undefined) await insertDamagedPart(sql, name, damagedJson);
+      damagedJson = undefined;
+      await sql.executeQuery('REPLACE INTO documents VALUES (?, ?)', [
+        name,
+        JSON.stringify(store.getState()),
+      ]);
+    });
+  }
+
+  if (row) {
+    const { value, isDamaged } = parseDocument(definition, row.json);
+    store.setState(value, true);
+    if (isDamaged) {
+      damagedJson = row.json;
+      damageLog.recordDamage(name);
+      await writeDocument();
+    }
+  } else if (fallbacks && isRowLost(damageLog, name)) {
+    store.setState(fallbacks);
+    await writeDocument();
   }
 
   return {

@@ -1,12 +1,26 @@
 import type { SecretStore } from '../../src/storage/secret-store';
 
-export function createTestSecrets(): SecretStore & { entries: Map<string, string> } {
+export function createTestSecrets() {
   const entries = new Map<string, string>();
+  let isLocked = false;
+
+  function accessEntries() {
+    if (isLocked) throw new Error('User interaction is not allowed.');
+    return entries;
+  }
+
+  const store: SecretStore = {
+    getSecret: async (key) => accessEntries().get(key),
+    setSecret: async (key, value) => void accessEntries().set(key, value),
+    deleteSecret: async (key) => void accessEntries().delete(key),
+    listKeys: async () => [...accessEntries().keys()],
+  };
   return {
+    ...store,
     entries,
-    getSecret: async (key) => entries.get(key),
-    setSecret: async (key, value) => void entries.set(key, value),
-    deleteSecret: async (key) => void entries.delete(key),
-    listKeys: async () => [...entries.keys()],
+    /** While locked, every call rejects, as on an iPhone before its first unlock. */
+    setLocked: (value: boolean) => {
+      isLocked = value;
+    },
   };
 }

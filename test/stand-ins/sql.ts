@@ -1,19 +1,46 @@
 import initSqlJs from 'sql.js';
+import { openIntactDatabase } from '../../src/storage/recover-database';
 import type { Sql } from '../../src/storage/sql';
 
-/** Real SQLite in memory. */
-export async function createTestSql(): Promise<Sql & { exportBytes(): Uint8Array }> {
+export interface TestSql extends Sql {
+  /** The content of the database file. */
+  exportBytes(): Uint8Array;
+  /** While true, SQLite refuses every write and still reads, as on a full disk. */
+  setReadOnly(isReadOnly: boolean): void;
+}
+
+/** Real SQLite, on a file in memory that starts as a copy of `fileBytes`. */
+export async function createTestSql(fileBytes?: Uint8Array): Promise<TestSql> {
   const { Database } = await initSqlJs();
-  const database = new Database();
+  const database = new Database(fileBytes && Uint8Array.from(fileBytes));
   return {
     executeScript: async (script) => void database.exec(script),
     executeQuery: async (statement, parameters = []) => {
       const prepared = database.prepare(statement, parameters);
-      const rows = [];
-      while (prepared.step()) rows.push(prepared.getAsObject());
-      prepared.free();
-      return rows as never[];
+      try {
+        const rows = [];
+        while (prepared.step()) rows.push(prepared.getAsObject());
+        return rows as never[];
+      } finally {
+        prepared.free();
+      }
     },
     exportBytes: () => database.export(),
+    setReadOnly: (isReadOnly) => void database.exec(`PRAGMA query_only = ${isReadOnly}`),
   };
+}
+
+/** The app's database directory, with `fileBytes` as its first file. */
+export async function createTestDatabaseDirectory(fileBytes: Uint8Array) {
+  const files = new Map([['irl-streaming.db', await createTestSql(fileBytes)]]);
+
+  async function openFile(fileName: string) {
+    const sql = files.get(fileName) ?? (await createTestSql());
+    files.set(fileName, sql);
+    // sql.js cannot reopen a damaged file, so the connection is reset instead.
+    await sql.executeScript('PRAGMA writable_schema = RESET');
+    return sql;
+  }
+
+  return { files, openDatabase: () => openIntactDatabase(openFile) as Promise<TestSql> };
 }

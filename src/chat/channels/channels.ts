@@ -10,7 +10,7 @@ import { CHANNELS_DOCUMENT, type Channel, type ChannelList } from './channel';
 import { type ChannelConnection, openChannelConnection } from './channel-connection';
 import type { ChannelInput } from './channel-form';
 
-/** The saved channels and their connections. A change applies at once, and a failed write shows a toast. */
+/** The saved channels and their connections. A change applies at once, and a failed write is retried. */
 export interface Channels extends ReadonlyStore<ChannelList> {
   /** By channel id. A channel that is not meant to be connected has no entry. */
   statuses: ReadonlyStore<Record<string, ConnectionStatus>>;
