@@ -63,6 +63,11 @@ describe.each([
   ['the page of destinations', 'destinations', () => damagePageContaining('srtla://relay')],
   ['the page of browser sources', 'browserSources', () => damagePageContaining('Custom HTML')],
   ['the file header', 'database', () => damagePageContaining('SQLite format 3')],
+  [
+    'a file cut off inside its last page',
+    'timeline',
+    async () => (await createFile('VACUUM')).subarray(0, -2000),
+  ],
   ['an emptied file', 'database', async () => Buffer.alloc(0)],
   ['truncated settings', 'settings', () => truncateDocument('settings', '"fps"')],
 ])('damage: %s', (_, part, createDamagedFile) => {

@@ -1,4 +1,4 @@
-import { difference, union } from 'es-toolkit';
+import { attemptAsync, difference, union } from 'es-toolkit';
 import { insertDamagedPart, insertSuspectedDamage } from './damage-log';
 import { MIGRATIONS, migrateDatabase, readSchemaVersion } from './migrations';
 import type { Sql, SqlValue } from './sql';
@@ -27,12 +27,21 @@ async function readColumn(sql: Sql, statement: string): Promise<SqlValue[] | und
   return rows?.flatMap((row) => Object.values(row));
 }
 
+async function isDatabaseIntact(sql: Sql): Promise<boolean> {
+  const results = await readColumn(sql, 'PRAGMA integrity_check(1)');
+  if (results?.[0] !== 'ok') return false;
+  // A file that is truncated inside its last page passes that check. Reading a long value there fails.
+  const [error] = await attemptAsync(() => sql.executeQuery('SELECT length(json) FROM documents'));
+  return !error;
+}
+
 /** Resolves to whether the row was copied. */
 async function copyRow(source: Sql, target: Sql, table: string, rowId: SqlValue): Promise<boolean> {
-  const [row] = await source.executeQuery<Record<string, SqlValue>>(
-    `SELECT rowid, * FROM ${table} WHERE rowid = ?`,
-    [rowId],
+  // Not only corruption: a value that reaches past the end of a truncated file gives an I/O error.
+  const [, rows] = await attemptAsync(() =>
+    source.executeQuery<Record<string, SqlValue>>(`SELECT rowid, * FROM ${table} WHERE rowid = ?`, [rowId]),
   );
+  const row = rows?.[0];
   if (!row) return false;
   const columns = Object.keys(row);
   const insertedRows = await target.executeQuery(
@@ -89,8 +98,7 @@ async function copyDatabase(source: Sql, target: Sql): Promise<void> {
 export async function openIntactDatabase(openFile: (fileName: string) => Promise<Sql>): Promise<Sql> {
   let sql = await openFile('irl-streaming.db');
   for (let fileNumber = 2; ; fileNumber++) {
-    const results = await readColumn(sql, 'PRAGMA integrity_check(1)');
-    if (results?.[0] === 'ok') return sql;
+    if (await isDatabaseIntact(sql)) return sql;
     if (fileNumber > MAX_FILE_COUNT) throw new Error(`All ${MAX_FILE_COUNT} database files are damaged`);
 
     const next = await openFile(`irl-streaming-${fileNumber}.db`);
