@@ -13,6 +13,12 @@ export interface BatteryStatus {
   isCharging: boolean;
 }
 
+/** Measures durations. `Date` jumps when the time is set, and `performance.now` stops while a phone sleeps. */
+export interface Clock {
+  /** Monotonic, and counts suspension. The origin is arbitrary, so a value must not be stored. */
+  getTimeMs(): number;
+}
+
 /** Each `watch` method reports the current value first, then every change. */
 export interface SystemService {
   watchBattery(listener: (status: BatteryStatus) => void): Unsubscribe;
@@ -52,6 +58,7 @@ export interface Views {
 
 /** Everything that differs between a phone and a computer. The entry hands it to `<App>`. */
 export interface Services {
+  clock: Clock;
   core: CoreChannel;
   device: DeviceLayer;
   cameras: CameraService;

@@ -5,6 +5,7 @@ import { createSession } from '../../src/stream/session';
 import { startCoreProcess } from '../core/core-process';
 import { createMessageDecoder } from '../core/framing';
 import { runMain } from '../run-main';
+import { clock } from '../services/clock';
 import { parseFlags } from './flags';
 
 const DIAGNOSTIC_EVENT_TYPES = ['stats', 'linkChanged', 'framesDropped'] as const;
@@ -28,6 +29,7 @@ runMain(async () => {
       setBitrate: (kbps) => printLine({ type: 'bitrate', kbps }),
       stop: () => {},
     }),
+    clock,
   );
   session.status.subscribe(({ state, cause }) => printLine({ type: 'state', state, cause }));
   coreProcess.onKeyframeRequest(() => printLine({ type: 'keyframe' }));

@@ -4,6 +4,7 @@ import { createDevice } from '../device/device';
 import { Preview } from '../device/Preview';
 import { WebTile } from '../device/WebTile';
 import { updateWorld } from '../world/world-store';
+import { clock } from './clock';
 import { connectCore } from './core';
 import { markerFiles } from './marker-files';
 import { network } from './network';
@@ -19,6 +20,7 @@ export const loadServices = once(async (): Promise<Services> => {
   await updateWorld({});
   const { device, cameras } = createDevice(core);
   return {
+    clock,
     core,
     device,
     cameras,

@@ -18,6 +18,7 @@ export function createPhoneServices(): Services {
   const { core, device, cameraBridge } = engine;
   const system = createPhoneSystem();
   return {
+    clock: { getTimeMs: () => core.getContinuousTimeMs() },
     core,
     device,
     cameras: createPhoneCameras({

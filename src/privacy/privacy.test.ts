@@ -120,8 +120,8 @@ test.each([
 ])(
   'an app that was suspended while live for ten minutes raises the card on its first $type event',
   async (event) => {
-    const { core, getOutput } = await launchLiveApp();
-    vi.setSystemTime(Date.now() + 600_000);
+    const { suspend, core, getOutput } = await launchLiveApp();
+    suspend(600_000);
     core.emitEvent(event);
     expect(getOutput()).toEqual(PRIVATE_OUTPUT);
   },

@@ -42,7 +42,7 @@ export async function loadAppContext(
     loadDocument(storage, SETTINGS_DOCUMENT),
   ]);
   const encoders = createDeviceEncoders(services.device, deviceEvents);
-  const session = createSession(createStreamEngine(core, encoders));
+  const session = createSession(createStreamEngine(core, encoders), services.clock);
   return {
     ...services,
     ...storage,

@@ -8,7 +8,7 @@ export type SessionState = 'idle' | 'connecting' | 'live' | 'reconnecting' | 'er
 export type FailureCause = DisconnectCause | 'encoderFailed' | 'invalidConfig';
 
 interface SessionContext {
-  startedAtMs: number | undefined;
+  firstLiveAtMs: number | undefined;
   offlineSinceMs: number;
   /** Earlier than `offlineSinceMs` if the system suspended the app, which learns of the outage only on resuming. */
   lastLiveAtMs: number;
@@ -23,7 +23,7 @@ type SessionEvent = { nowMs: number } & (
 );
 
 const INITIAL_CONTEXT: SessionContext = {
-  startedAtMs: undefined,
+  firstLiveAtMs: undefined,
   offlineSinceMs: 0,
   lastLiveAtMs: 0,
   cause: undefined,
@@ -44,7 +44,7 @@ export const sessionMachine = setup({
   },
   actions: {
     resetContext: assign(INITIAL_CONTEXT),
-    recordStartTime: assign({ startedAtMs: ({ event }) => event.nowMs }),
+    recordStartTime: assign({ firstLiveAtMs: ({ event }) => event.nowMs }),
     recordOutageTime: assign({ offlineSinceMs: ({ event }) => event.nowMs }),
     recordLiveTime: assign({ lastLiveAtMs: ({ event }) => event.nowMs }),
     recordCause: assign({ cause: ({ event }) => ('cause' in event ? event.cause : undefined) }),

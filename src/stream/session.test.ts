@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { createCoreClient, createStreamEngine } from 'stream-engine';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { createTestClock } from '../../test/stand-ins/clock';
 import { createTestCore } from '../../test/stand-ins/core';
 import { createSession } from './session';
 
@@ -16,7 +17,7 @@ afterEach(() => vi.useRealTimers());
 function createFixture() {
   const core = createTestCore();
   const encoders = { start: vi.fn(async () => {}), stop: vi.fn(), setBitrate: vi.fn() };
-  const session = createSession(createStreamEngine(createCoreClient(core), encoders));
+  const session = createSession(createStreamEngine(createCoreClient(core), encoders), createTestClock());
   const onLongOutage = vi.fn();
   session.events.on('longOutage', onLongOutage);
   const steps = {
@@ -97,6 +98,20 @@ test('a short outage late in a stream is no longOutage', () => {
   const { runSteps, onLongOutage } = createFixture();
   runSteps('start', 'connect', 500, 500, 'drop', 500, 'connect', 500);
   expect(onLongOutage).not.toHaveBeenCalled();
+});
+
+test('setting the time forward does not end Reconnecting early', () => {
+  const { runSteps } = createFixture();
+  runSteps('start', 'connect', 'drop');
+  vi.setSystemTime(Date.now() + 660_000);
+  expect(runSteps(1).state).toBe('reconnecting');
+});
+
+test('setting the time back does not change the elapsed time', () => {
+  const { runSteps, session } = createFixture();
+  runSteps('start', 'connect', 90);
+  vi.setSystemTime(Date.now() - 3_600_000);
+  expect(session.getElapsedMs()).toBe(90_000);
 });
 
 test('capacity events that queued while JavaScript was blocked raise the bitrate by one step', () => {

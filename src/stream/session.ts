@@ -2,6 +2,7 @@ import { createNanoEvents, type Emitter } from 'nanoevents';
 import type { LinkStat, StreamConfig, StreamEngine } from 'stream-engine';
 import { createActor } from 'xstate';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Clock } from '../services';
 import {
   type BitrateDecision,
   type BitratePolicy,
@@ -15,7 +16,7 @@ export interface SessionStatus {
   state: SessionState;
   /** Whether the encoders and the transport run. True in the Error state while it is still retrying. */
   isActive: boolean;
-  /** When the stream first went live, in Unix time. */
+  /** When the stream first went live, in Unix time. For durations, use `getElapsedMs`. */
   startedAtMs?: number;
   cause?: FailureCause;
 }
@@ -39,6 +40,8 @@ export interface Session {
   status: StoreApi<SessionStatus>;
   stats: StoreApi<SessionStats>;
   events: Emitter<SessionEvents>;
+  /** The time since the stream first went live, or 0 before that. */
+  getElapsedMs(): number;
   /** Does nothing while a stream is active. */
   start(config: SessionConfig): void;
   stop(): void;
@@ -48,7 +51,7 @@ export interface Session {
 const EMPTY_STATS: SessionStats = { bitrateKbps: 0, links: [] };
 
 /** Runs the session machine and the bitrate policy on the engine's events. */
-export function createSession(engine: StreamEngine): Session {
+export function createSession(engine: StreamEngine, clock: Clock): Session {
   const actor = createActor(sessionMachine).start();
   const status = createStore<SessionStatus>(() => ({ state: 'idle', isActive: false }));
   const stats = createStore(() => EMPTY_STATS);
@@ -60,7 +63,7 @@ export function createSession(engine: StreamEngine): Session {
     if (policy) return;
     const startedPolicy = createBitratePolicy(bitrate, config.audio?.bitrateKbps ?? 0);
     policy = startedPolicy;
-    actor.send({ type: 'start', nowMs: Date.now() });
+    actor.send({ type: 'start', nowMs: clock.getTimeMs() });
     engine
       .start({
         ...config,
@@ -70,7 +73,7 @@ export function createSession(engine: StreamEngine): Session {
       })
       .catch(() => {
         if (policy === startedPolicy)
-          actor.send({ type: 'failed', cause: 'encoderFailed', nowMs: Date.now() });
+          actor.send({ type: 'failed', cause: 'encoderFailed', nowMs: clock.getTimeMs() });
       });
   }
 
@@ -89,40 +92,45 @@ export function createSession(engine: StreamEngine): Session {
     events.emit('bitrateChanged', decision, previousKbps);
   }
 
-  actor.subscribe(({ value, context: { startedAtMs, cause } }) => {
+  actor.subscribe(({ value, context: { firstLiveAtMs, cause } }) => {
     const isActive = value !== 'idle' && value !== 'failed';
     const state = value === 'retrying' || value === 'failed' ? 'error' : value;
     if (policy && !isActive) stopEngine();
     const previous = status.getState();
     if (state === previous.state && isActive === previous.isActive && cause === previous.cause) return;
+    const startedAtMs = firstLiveAtMs === undefined ? undefined : (previous.startedAtMs ?? Date.now());
     status.setState({ state, isActive, startedAtMs, cause });
   });
   actor.on('longOutage', () => events.emit('longOutage'));
 
-  engine.on('connected', () => actor.send({ type: 'connected', nowMs: Date.now() }));
+  engine.on('connected', () => actor.send({ type: 'connected', nowMs: clock.getTimeMs() }));
   engine.on('disconnected', ({ cause, isRetrying }) =>
-    actor.send({ type: isRetrying ? 'disconnected' : 'failed', cause, nowMs: Date.now() }),
+    actor.send({ type: isRetrying ? 'disconnected' : 'failed', cause, nowMs: clock.getTimeMs() }),
   );
   // A rejected `start` is followed by no other event.
   engine.on('commandRejected', () => {
     if (status.getState().state !== 'connecting') return;
-    actor.send({ type: 'failed', cause: 'invalidConfig', nowMs: Date.now() });
+    actor.send({ type: 'failed', cause: 'invalidConfig', nowMs: clock.getTimeMs() });
   });
   engine.on('stats', ({ bitrateKbps, links }) => {
     if (!policy) return;
     stats.setState({ bitrateKbps, links });
-    actor.send({ type: 'tick', nowMs: Date.now() });
+    actor.send({ type: 'tick', nowMs: clock.getTimeMs() });
   });
   for (const type of POLICY_EVENT_TYPES) {
-    engine.on(type, (event) => applyDecision((current) => current.handleEvent(event, performance.now())));
+    engine.on(type, (event) => applyDecision((current) => current.handleEvent(event, clock.getTimeMs())));
   }
 
   return {
     status,
     stats,
     events,
+    getElapsedMs: () => {
+      const { firstLiveAtMs } = actor.getSnapshot().context;
+      return firstLiveAtMs === undefined ? 0 : clock.getTimeMs() - firstLiveAtMs;
+    },
     start,
-    stop: () => actor.send({ type: 'stop', nowMs: Date.now() }),
+    stop: () => actor.send({ type: 'stop', nowMs: clock.getTimeMs() }),
     setBitrateSettings: (settings) => {
       if (!policy) return;
       engine.setBitrateRange(settings.minKbps, settings.maxKbps);

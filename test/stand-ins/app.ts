@@ -6,6 +6,7 @@ import type { DestinationInput } from '../../src/destinations/destinations';
 import type { PermissionStatuses } from '../../src/permissions/permissions';
 import { loadRuntime } from '../../src/runtime/runtime';
 import type { BatteryStatus, NetworkService, SystemService } from '../../src/services';
+import { createTestClock } from './clock';
 import { createTestCore } from './core';
 import { createTestDevice, DUAL_CAMERA_PHONE } from './device';
 import { createTestMarkerFiles } from './marker-files';
@@ -65,6 +66,7 @@ export async function launchTestApp(options: TestAppOptions = {}) {
   const core = options.core ?? createTestCore();
   const { device, cameras, deviceState } =
     options.testDevice ?? createTestDevice(options.capabilities ?? DUAL_CAMERA_PHONE);
+  const clock = createTestClock();
   const battery = createWatchedValue<BatteryStatus>({ levelPct: 80, isCharging: false });
   const visibility = createWatchedValue(true);
   const system = {
@@ -82,6 +84,7 @@ export async function launchTestApp(options: TestAppOptions = {}) {
 
   const runtime = await loadRuntime({
     ...storage,
+    clock,
     core,
     device,
     cameras,
@@ -127,6 +130,7 @@ export async function launchTestApp(options: TestAppOptions = {}) {
     system,
     showToast,
     goLive,
+    suspend: clock.suspend,
     setBattery: battery.setValue,
     setVisible: visibility.setValue,
     getLayerIds: () => deviceState.scene.layers.map(({ sourceId }) => sourceId),
