@@ -106,23 +106,21 @@ test('the microphone stays muted until the card leaves the stream', async () => 
   expect(getOutput()).toEqual({ layerIds: ['back', 'front'], isMuted: false });
 });
 
-test('after ten minutes offline, the card is up before the stream returns', async () => {
-  const { core, getOutput } = await launchLiveApp();
-  core.emitEvent({ type: 'disconnected', cause: 'noNetwork', isRetrying: true });
-  await vi.advanceTimersByTimeAsync(600_000);
-  core.emitEvent({ type: 'stats', links: [], bitrateKbps: 0 });
-  expect(getOutput()).toEqual(PRIVATE_OUTPUT);
+test('the core is told to hold the output after ten minutes offline', async () => {
+  const { core } = await launchLiveApp();
+  expect(core.getCommands('start')).toMatchObject([{ holdAfterOutageMs: 600_000 }]);
 });
 
-test.each([
-  { type: 'disconnected', cause: 'allLinksDown', isRetrying: true },
-  { type: 'stats', links: [], bitrateKbps: 0 },
-])(
-  'an app that was suspended while live for ten minutes raises the card on its first $type event',
-  async (event) => {
-    const { suspend, core, getOutput } = await launchLiveApp();
-    suspend(600_000);
-    core.emitEvent(event);
-    expect(getOutput()).toEqual(PRIVATE_OUTPUT);
-  },
-);
+test('a long outage keeps the camera and the sound, for the recording', async () => {
+  const { core, getOutput } = await launchLiveApp();
+  core.emitEvent({ type: 'disconnected', cause: 'noNetwork', isRetrying: true });
+  await vi.advanceTimersByTimeAsync(660_000);
+  core.emitEvent({ type: 'stats', links: [], bitrateKbps: 0 });
+  expect(getOutput()).toEqual({ layerIds: ['back', 'front'], isMuted: false });
+});
+
+test('the card goes up when the core holds the output', async () => {
+  const { core, getOutput } = await launchLiveApp();
+  core.emitEvent({ type: 'outputHeld' });
+  expect(getOutput()).toEqual(PRIVATE_OUTPUT);
+});

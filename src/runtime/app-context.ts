@@ -7,6 +7,7 @@ import type { Sql } from '../storage/sql';
 import { type AppStorage, loadStorage } from '../storage/storage';
 import { loadDocument, type StoredDocument } from '../storage/stored-document';
 import { createDeviceEncoders, type DeviceEncoders } from '../stream/device-encoders';
+import { superviseEncoders } from '../stream/encoder-supervisor';
 import { createSession, type Session } from '../stream/session';
 import { createEnvironment, type Environment } from './environment';
 
@@ -43,6 +44,7 @@ export async function loadAppContext(
   ]);
   const encoders = createDeviceEncoders(services.device, deviceEvents);
   const session = createSession(createStreamEngine(core, encoders), services.clock);
+  superviseEncoders(session, encoders, core);
   return {
     ...services,
     ...storage,

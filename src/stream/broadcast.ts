@@ -9,6 +9,9 @@ import { createDerivedStore, type ReadonlyStore, watchDerived } from '../state/s
 import { getAudioFormat } from './audio-format';
 import type { BitrateSettings } from './bitrate-policy';
 
+/** A streamer who has been offline this long may no longer expect to be on air. */
+const LONG_OUTAGE_MS = 10 * 60_000;
+
 export type StartRefusal = 'noDestination' | 'permissionsMissing' | 'appNotVisible' | 'credentialsUnreadable';
 
 /** Go Live and Stop, for the phone's buttons and the remote panel alike. */
@@ -64,6 +67,7 @@ export function createBroadcast(dependencies: Dependencies): Broadcast {
       videoCodec: resolveCodec(current.codec, device),
       audio: { ...getAudioFormat(current), bitrateKbps: current.audioBitrateKbps },
       bitrate: getBitrateSettings(current),
+      holdAfterOutageMs: LONG_OUTAGE_MS,
     });
     return undefined;
   }

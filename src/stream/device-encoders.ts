@@ -13,6 +13,13 @@ export interface DeviceEncoders extends Encoders {
   isRestarting: ReadonlyStore<boolean>;
   /** Applies to the next `start`. */
   setVideoFormat(format: VideoFormat): void;
+  /** Treats the running encoders as failed. */
+  scheduleRestart(): void;
+  /**
+   * Replaces the encoders, which discards the frames that they hold. `onFlushed` runs once new ones have
+   * started, and never after `stop`.
+   */
+  flushFrames(onFlushed: () => void): void;
 }
 
 /** The device's hardware encoders. One that fails during a stream is restarted until it works. */
@@ -21,6 +28,7 @@ export function createDeviceEncoders(device: DeviceLayer, deviceEvents: DeviceEv
   let videoFormat: VideoFormat | undefined;
   let runningConfig: EncoderConfig | undefined;
   let restartTimer: ReturnType<typeof setTimeout> | undefined;
+  let pendingFlush: { onFlushed: () => void } | undefined;
 
   function scheduleRestart(): void {
     if (!runningConfig) return;
@@ -32,7 +40,14 @@ export function createDeviceEncoders(device: DeviceLayer, deviceEvents: DeviceEv
 
   function restartEncoders(): void {
     restartTimer = setTimeout(() => isRestarting.setState(false), STABLE_AFTER_MS);
-    if (runningConfig) device.startEncoders(runningConfig).catch(scheduleRestart);
+    if (!runningConfig) return;
+    // Encoders that were already starting when a flush was requested may hold older frames.
+    const flush = pendingFlush;
+    device.startEncoders(runningConfig).then(() => {
+      if (flush !== pendingFlush) return;
+      pendingFlush = undefined;
+      flush?.onFlushed();
+    }, scheduleRestart);
   }
 
   deviceEvents.on('onEncoderError', scheduleRestart);
@@ -41,6 +56,14 @@ export function createDeviceEncoders(device: DeviceLayer, deviceEvents: DeviceEv
     isRestarting,
     setVideoFormat: (format) => {
       videoFormat = format;
+    },
+    scheduleRestart,
+    flushFrames: (onFlushed) => {
+      if (!runningConfig) return;
+      pendingFlush = { onFlushed };
+      device.stopEncoders();
+      clearTimeout(restartTimer);
+      restartEncoders();
     },
     start: async ({ videoCodec, bitrateKbps, audio }) => {
       if (!videoFormat || !audio) throw new Error('start needs a video format and config.audio');
@@ -57,6 +80,7 @@ export function createDeviceEncoders(device: DeviceLayer, deviceEvents: DeviceEv
     },
     stop: () => {
       runningConfig = undefined;
+      pendingFlush = undefined;
       clearTimeout(restartTimer);
       device.stopEncoders();
       isRestarting.setState(false);

@@ -32,6 +32,8 @@ export const FAILURE_MESSAGES: Record<FailureCause, string> = {
   streamIdRefused: 'The server refused the stream ID. Check it, and that nobody else is using it.',
   rejected: 'The server refused the connection. Check the stream ID and passphrase.',
   closedByServer: 'The server closed the connection.',
+  mediaUnacknowledged: 'The server answers, but the stream is not reaching it. Try another network.',
+  highLoss: 'Every link is losing too much data. Move to a better signal.',
   closedAfterHandshake: 'The server keeps hanging up. Check the stream key, and try H.264.',
   allLinksDown: 'No link can reach the server.',
   invalidConfig: 'This destination cannot be used. Edit it and enter its address and keys again.',

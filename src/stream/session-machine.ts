@@ -1,8 +1,7 @@
 import type { DisconnectCause } from 'stream-engine';
-import { assign, enqueueActions, setup } from 'xstate';
+import { assign, setup } from 'xstate';
 
 const RECONNECT_TIMEOUT_MS = 30_000;
-const LONG_OUTAGE_MS = 10 * 60_000;
 
 export type SessionState = 'idle' | 'connecting' | 'live' | 'reconnecting' | 'error';
 export type FailureCause = DisconnectCause | 'encoderFailed' | 'invalidConfig';
@@ -10,8 +9,6 @@ export type FailureCause = DisconnectCause | 'encoderFailed' | 'invalidConfig';
 interface SessionContext {
   firstLiveAtMs: number | undefined;
   offlineSinceMs: number;
-  /** Earlier than `offlineSinceMs` if the system suspended the app, which learns of the outage only on resuming. */
-  lastLiveAtMs: number;
   cause: FailureCause | undefined;
 }
 
@@ -25,19 +22,18 @@ type SessionEvent = { nowMs: number } & (
 const INITIAL_CONTEXT: SessionContext = {
   firstLiveAtMs: undefined,
   offlineSinceMs: 0,
-  lastLiveAtMs: 0,
   cause: undefined,
 };
 
 const OFFLINE_TRANSITIONS = {
-  connected: { target: 'live', actions: 'reportLongOutage' },
+  connected: 'live',
   disconnected: { actions: 'recordCause' },
   failed: 'failed',
 } as const;
 
 /** `retrying` and `failed` both show as Error. Only `retrying` can return to Live by itself. */
 export const sessionMachine = setup({
-  types: {} as { context: SessionContext; events: SessionEvent; emitted: { type: 'longOutage' } },
+  types: {} as { context: SessionContext; events: SessionEvent },
   guards: {
     isPastReconnectTimeout: ({ context, event }) =>
       event.nowMs - context.offlineSinceMs >= RECONNECT_TIMEOUT_MS,
@@ -46,12 +42,7 @@ export const sessionMachine = setup({
     resetContext: assign(INITIAL_CONTEXT),
     recordStartTime: assign({ firstLiveAtMs: ({ event }) => event.nowMs }),
     recordOutageTime: assign({ offlineSinceMs: ({ event }) => event.nowMs }),
-    recordLiveTime: assign({ lastLiveAtMs: ({ event }) => event.nowMs }),
     recordCause: assign({ cause: ({ event }) => ('cause' in event ? event.cause : undefined) }),
-    // Runs on every tick, so the privacy card is up before the first frame goes out again.
-    reportLongOutage: enqueueActions(({ context, event, enqueue }) => {
-      if (event.nowMs - context.lastLiveAtMs >= LONG_OUTAGE_MS) enqueue.emit({ type: 'longOutage' });
-    }),
   },
 }).createMachine({
   id: 'session',
@@ -72,10 +63,9 @@ export const sessionMachine = setup({
       },
     },
     live: {
-      entry: ['recordLiveTime', 'recordCause'],
+      entry: 'recordCause',
       on: {
-        tick: { actions: ['reportLongOutage', 'recordLiveTime'] },
-        disconnected: { target: 'reconnecting', actions: 'reportLongOutage' },
+        disconnected: 'reconnecting',
         failed: 'failed',
       },
     },
@@ -83,11 +73,11 @@ export const sessionMachine = setup({
       entry: ['recordOutageTime', 'recordCause'],
       on: {
         ...OFFLINE_TRANSITIONS,
-        tick: { guard: 'isPastReconnectTimeout', target: 'retrying', actions: 'reportLongOutage' },
+        tick: { guard: 'isPastReconnectTimeout', target: 'retrying' },
       },
     },
     retrying: {
-      on: { ...OFFLINE_TRANSITIONS, tick: { actions: 'reportLongOutage' } },
+      on: OFFLINE_TRANSITIONS,
     },
     failed: {
       entry: ['resetContext', 'recordCause'],

@@ -18,12 +18,15 @@ function createFixture() {
   const core = createTestCore();
   const encoders = { start: vi.fn(async () => {}), stop: vi.fn(), setBitrate: vi.fn() };
   const session = createSession(createStreamEngine(createCoreClient(core), encoders), createTestClock());
-  const onLongOutage = vi.fn();
-  session.events.on('longOutage', onLongOutage);
   const steps = {
     start: () => session.start(CONFIG),
     stop: () => session.stop(),
-    rejectCommand: () => core.emitEvent({ type: 'commandRejected', message: 'server.host is invalid' }),
+    rejectCommand: () =>
+      core.emitEvent({
+        type: 'commandRejected',
+        message: 'server.host is invalid',
+        sessionId: core.getSessionId(),
+      }),
     connect: () => core.emitEvent({ type: 'connected', latencyMs: 2000 }),
     drop: () => core.emitEvent({ type: 'disconnected', cause: 'allLinksDown', isRetrying: true }),
     refuse: () => core.emitEvent({ type: 'disconnected', cause: 'wrongPassphrase', isRetrying: false }),
@@ -41,7 +44,7 @@ function createFixture() {
     }
     return session.status.getState();
   }
-  return { core, encoders, session, onLongOutage, runSteps, stepNames: Object.keys(steps) };
+  return { core, encoders, session, runSteps, stepNames: Object.keys(steps) };
 }
 
 const PATHS = [
@@ -80,24 +83,24 @@ test('the start time survives a reconnection', () => {
   expect(runSteps('drop', 40, 'connect')).toEqual({ state: 'live', isActive: true, startedAtMs });
 });
 
-test('longOutage is emitted from ten minutes offline', () => {
-  const { runSteps, onLongOutage } = createFixture();
-  runSteps('start', 'connect', 'drop', 30, 569);
-  expect(onLongOutage).not.toHaveBeenCalled();
-  runSteps(1);
-  expect(onLongOutage).toHaveBeenCalled();
+test.each([
+  { type: 'disconnected', cause: 'allLinksDown', isRetrying: true },
+  { type: 'connected', latencyMs: 2000 },
+  { type: 'commandRejected', message: 'server.host is invalid' },
+])('a queued $type event of the previous stream leaves the next one connecting', (event) => {
+  const { core, runSteps } = createFixture();
+  runSteps('start');
+  const sessionId = core.getSessionId();
+  runSteps('stop', 'start');
+  core.emitEvent({ ...event, sessionId });
+  expect(runSteps().state).toBe('connecting');
 });
 
-test('longOutage is emitted by the first tick after a suspension', () => {
-  const { runSteps, onLongOutage } = createFixture();
-  runSteps('start', 'connect', 'drop', 900);
-  expect(onLongOutage).toHaveBeenCalled();
-});
-
-test('a short outage late in a stream is no longOutage', () => {
-  const { runSteps, onLongOutage } = createFixture();
-  runSteps('start', 'connect', 500, 500, 'drop', 500, 'connect', 500);
-  expect(onLongOutage).not.toHaveBeenCalled();
+test('the rejection of another command leaves the stream connecting', () => {
+  const { core, runSteps } = createFixture();
+  runSteps('start');
+  core.emitEvent({ type: 'commandRejected', message: 'address is invalid' });
+  expect(runSteps().state).toBe('connecting');
 });
 
 test('setting the time forward does not end Reconnecting early', () => {

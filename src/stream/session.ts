@@ -1,5 +1,5 @@
 import { createNanoEvents, type Emitter } from 'nanoevents';
-import type { LinkStat, StreamConfig, StreamEngine } from 'stream-engine';
+import type { LinkStat, StreamConfig, StreamEngine, Track } from 'stream-engine';
 import { createActor } from 'xstate';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Clock } from '../services';
@@ -26,19 +26,21 @@ export interface SessionStats {
   links: LinkStat[];
 }
 
-export type SessionConfig = Pick<StreamConfig, 'server' | 'videoCodec' | 'audio'> & {
+export type SessionConfig = Pick<StreamConfig, 'server' | 'videoCodec' | 'audio' | 'holdAfterOutageMs'> & {
   bitrate: BitrateSettings;
 };
 
 interface SessionEvents {
   bitrateChanged: (decision: BitrateDecision, previousKbps: number) => void;
-  /** Repeats from ten minutes offline or suspended until the stream returns. */
+  /** The server is back and the core holds the output. A listener must hide what it hides synchronously. */
   longOutage: () => void;
 }
 
 export interface Session {
   status: StoreApi<SessionStatus>;
   stats: StoreApi<SessionStats>;
+  /** The tracks whose frames have stopped entering the core. */
+  stalledTracks: StoreApi<Track[]>;
   events: Emitter<SessionEvents>;
   /** The time since the stream first went live, or 0 before that. */
   getElapsedMs(): number;
@@ -49,12 +51,14 @@ export interface Session {
 }
 
 const EMPTY_STATS: SessionStats = { bitrateKbps: 0, links: [] };
+const NO_TRACKS: Track[] = [];
 
 /** Runs the session machine and the bitrate policy on the engine's events. */
 export function createSession(engine: StreamEngine, clock: Clock): Session {
   const actor = createActor(sessionMachine).start();
   const status = createStore<SessionStatus>(() => ({ state: 'idle', isActive: false }));
   const stats = createStore(() => EMPTY_STATS);
+  const stalledTracks = createStore(() => NO_TRACKS);
   const events = createNanoEvents<SessionEvents>();
   /** Set exactly while the engine runs. */
   let policy: BitratePolicy | undefined;
@@ -81,6 +85,7 @@ export function createSession(engine: StreamEngine, clock: Clock): Session {
     policy = undefined;
     engine.stop();
     stats.setState(EMPTY_STATS);
+    stalledTracks.setState(NO_TRACKS, true);
   }
 
   function applyDecision(getDecision: (policy: BitratePolicy) => BitrateDecision | undefined): void {
@@ -101,15 +106,20 @@ export function createSession(engine: StreamEngine, clock: Clock): Session {
     const startedAtMs = firstLiveAtMs === undefined ? undefined : (previous.startedAtMs ?? Date.now());
     status.setState({ state, isActive, startedAtMs, cause });
   });
-  actor.on('longOutage', () => events.emit('longOutage'));
 
   engine.on('connected', () => actor.send({ type: 'connected', nowMs: clock.getTimeMs() }));
   engine.on('disconnected', ({ cause, isRetrying }) =>
     actor.send({ type: isRetrying ? 'disconnected' : 'failed', cause, nowMs: clock.getTimeMs() }),
   );
-  // A rejected `start` is followed by no other event.
-  engine.on('commandRejected', () => {
-    if (status.getState().state !== 'connecting') return;
+  engine.on('outputHeld', () => {
+    if (policy) events.emit('longOutage');
+  });
+  engine.on('tracksChanged', (event) => {
+    if (policy) stalledTracks.setState(event.stalledTracks, true);
+  });
+  // Only the rejection of `start` has a `sessionId`, and no other event follows it.
+  engine.on('commandRejected', ({ sessionId }) => {
+    if (sessionId === undefined || status.getState().state !== 'connecting') return;
     actor.send({ type: 'failed', cause: 'invalidConfig', nowMs: clock.getTimeMs() });
   });
   engine.on('stats', ({ bitrateKbps, links }) => {
@@ -124,6 +134,7 @@ export function createSession(engine: StreamEngine, clock: Clock): Session {
   return {
     status,
     stats,
+    stalledTracks,
     events,
     getElapsedMs: () => {
       const { firstLiveAtMs } = actor.getSnapshot().context;

@@ -1,8 +1,8 @@
-import type { CoreChannel, CoreCommand, CoreEvent, LinkStat } from 'stream-engine';
+import type { CoreChannel, CoreCommand, LinkStat, TaggedCoreEvent } from 'stream-engine';
 
 /** Records commands, and lets a test emit the core's events. */
 export function createTestCore() {
-  const commands: CoreCommand[] = [];
+  const commands: (CoreCommand & { sessionId?: number })[] = [];
   let listener = (_json: string) => {};
   const channel: CoreChannel = {
     sendCommand: (json) => void commands.push(JSON.parse(json)),
@@ -14,7 +14,9 @@ export function createTestCore() {
     ...channel,
     commands,
     getCommands: (type: CoreCommand['type']) => commands.filter((command) => command.type === type),
-    emitEvent: (event: CoreEvent) => listener(JSON.stringify(event)),
+    /** Of the latest `start`. An event without a `sessionId` belongs to the current stream. */
+    getSessionId: () => commands.findLast((command) => command.type === 'start')?.sessionId,
+    emitEvent: (event: TaggedCoreEvent) => listener(JSON.stringify(event)),
   };
 }
 

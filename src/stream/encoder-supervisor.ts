@@ -1,0 +1,23 @@
+import type { CoreClient } from 'stream-engine';
+import type { DeviceEncoders } from './device-encoders';
+import type { Session } from './session';
+
+/** Leaves restarted encoders time to produce a frame. */
+const STALL_RESTART_INTERVAL_MS = 5000;
+
+/** Restarts the encoders while a track is stalled, and before a held output is released. */
+export function superviseEncoders(session: Session, encoders: DeviceEncoders, core: CoreClient): void {
+  let stallTimer: ReturnType<typeof setInterval> | undefined;
+
+  session.stalledTracks.subscribe((tracks, previousTracks) => {
+    if (tracks.length === 0) {
+      clearInterval(stallTimer);
+    } else if (previousTracks.length === 0) {
+      encoders.scheduleRestart();
+      stallTimer = setInterval(encoders.scheduleRestart, STALL_RESTART_INTERVAL_MS);
+    }
+  });
+
+  // The session subscribed first, so its `longOutage` listeners have already raised the card.
+  core.on('outputHeld', () => encoders.flushFrames(() => core.send({ type: 'releaseOutput' })));
+}
