@@ -1,55 +1,49 @@
-import type { HeatStatus } from '../heat/heat';
 import type { AppContext } from '../runtime/app-context';
-import type { BatteryStatus } from '../services';
-import { type ReadonlyStore, watchDerived } from '../state/store';
+import type { Notice } from '../stream/notices/notice';
+import type { Notices } from '../stream/notices/notices';
 
-const LOW_BATTERY_PCT = 15;
-const WARNING_INTERVAL_MS = 5 * 60_000;
+const REPEAT_INTERVAL_MS = 5 * 60_000;
+/** A notice that comes and goes, such as a gated microphone's silence, must not vibrate all the time. */
+const MIN_ALERT_INTERVAL_MS = 60_000;
 
 /** Distinct counts, so that each can be recognised in a pocket. */
-const PULSE_COUNTS = { streamReturned: 1, deviceWarning: 2, streamDropped: 3 } as const;
+const PULSE_COUNTS = { recovery: 1, warning: 2, outage: 3 } as const;
 
-export function isBatteryLow({ levelPct, isCharging }: BatteryStatus): boolean {
-  return levelPct !== undefined && levelPct <= LOW_BATTERY_PCT && !isCharging;
+function hasOutage(notices: Notice[]): boolean {
+  return notices.some(({ alert }) => alert === 'outage');
 }
 
-export function startAlerts(context: AppContext, heat: ReadonlyStore<HeatStatus>): void {
-  const { session, settings, environment, system, showToast } = context;
+/** Renders each notice's `alert` as vibrations and toasts. */
+export function startAlerts({ session, settings, system, showToast }: AppContext, notices: Notices): void {
+  const suppressedIds = new Set<string>();
 
   function vibrate(pulseCount: number): void {
     if (settings.getState().alertsEnabled) system.vibrate(pulseCount);
   }
 
-  /** Warns while the condition holds, at most once per `WARNING_INTERVAL_MS`. */
-  function warnWhile(store: ReadonlyStore<unknown>, isConditionMet: () => boolean, message: string): void {
-    let isSuppressed = false;
-    function checkCondition(): void {
-      if (isSuppressed || !isConditionMet()) return;
-      isSuppressed = true;
-      showToast(message);
-      vibrate(PULSE_COUNTS.deviceWarning);
-      setTimeout(() => {
-        isSuppressed = false;
-        checkCondition();
-      }, WARNING_INTERVAL_MS);
-    }
-    watchDerived([store], isConditionMet, checkCondition);
+  function raiseWarning({ id, alert, text }: Notice): void {
+    if (suppressedIds.has(id)) return;
+    const isRepeating = alert === 'repeating';
+    suppressedIds.add(id);
+    if (isRepeating) showToast(text);
+    vibrate(PULSE_COUNTS.warning);
+    setTimeout(
+      () => {
+        suppressedIds.delete(id);
+        const current = notices.getState().find((notice) => notice.id === id);
+        if (current && isRepeating) raiseWarning(current);
+      },
+      isRepeating ? REPEAT_INTERVAL_MS : MIN_ALERT_INTERVAL_MS,
+    );
   }
 
-  warnWhile(
-    heat,
-    () => heat.getState().severity === 'critical',
-    'The phone is too hot. Move it into the shade.',
-  );
-  warnWhile(
-    environment,
-    () => isBatteryLow(environment.getState().battery),
-    'The battery is low. Plug in a charger.',
-  );
-
-  session.status.subscribe(({ state }, previous) => {
-    if (state === previous.state) return;
-    if (previous.state === 'live' && state !== 'idle') vibrate(PULSE_COUNTS.streamDropped);
-    if (state === 'live' && previous.state !== 'connecting') vibrate(PULSE_COUNTS.streamReturned);
+  notices.events.on('started', (notice) => {
+    const { isActive } = session.status.getState();
+    if (notice.alert === 'repeating' || (notice.alert === 'once' && isActive)) raiseWarning(notice);
+  });
+  notices.subscribe((current, previous) => {
+    if (hasOutage(current) === hasOutage(previous)) return;
+    if (hasOutage(current)) vibrate(PULSE_COUNTS.outage);
+    else if (session.status.getState().state === 'live') vibrate(PULSE_COUNTS.recovery);
   });
 }

@@ -2,8 +2,10 @@ import { DarkTheme, type ErrorBoundaryProps, Stack, ThemeProvider } from 'expo-r
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { NoticeList } from '../alerts/NoticeList';
 import { Button } from '../ui/Button';
 import { ErrorScreen } from '../ui/ErrorScreen';
+import { ScreenBannersContext } from '../ui/Screen';
 
 export const unstable_settings = { anchor: 'index' };
 
@@ -15,7 +17,9 @@ export default function RootLayout(): ReactElement {
     <ThemeProvider value={DarkTheme}>
       <KeyboardProvider>
         <StatusBar style="light" />
-        <Stack screenOptions={SCREEN_OPTIONS} />
+        <ScreenBannersContext value={<NoticeList maxCount={1} />}>
+          <Stack screenOptions={SCREEN_OPTIONS} />
+        </ScreenBannersContext>
       </KeyboardProvider>
     </ThemeProvider>
   );

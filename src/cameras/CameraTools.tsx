@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '../runtime/use-runtime';
 import { ChoiceField } from '../ui/ChoiceField';
+import { Notice } from '../ui/Notice';
 import { SliderField } from '../ui/SliderField';
 import { SwitchRow } from '../ui/SwitchRow';
 
@@ -10,7 +11,7 @@ const MAX_SLIDER_ZOOM = 10;
 
 export function CameraTools(): ReactNode {
   const { cameraControls } = useRuntime();
-  const { mainCamera, lenses, zoomFactor, hasTorch, isTorchOn } = useStore(cameraControls);
+  const { mainCamera, isStalled, lenses, zoomFactor, hasTorch, isTorchOn } = useStore(cameraControls);
   if (!mainCamera) return null;
   return (
     <>
@@ -22,7 +23,8 @@ export function CameraTools(): ReactNode {
           onChange={(id) => cameraControls.selectLens({ id, facing: mainCamera.facing })}
         />
       )}
-      {mainCamera.maxZoom > mainCamera.minZoom && (
+      {isStalled && <Notice tone="textMuted" text="Zoom and focus are back when the camera is." />}
+      {!isStalled && mainCamera.maxZoom > mainCamera.minZoom && (
         <SliderField
           label="Zoom"
           hint="Or pinch the picture. Tap it to focus."

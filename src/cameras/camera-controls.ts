@@ -1,6 +1,5 @@
 import { attemptAsync, clamp } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
-import type { PipLayout } from '../pip/pip-layout';
 import { createDerivedStore, type ReadonlyStore } from '../state/store';
 import type { CameraManager } from './camera-manager';
 import { listLenses } from './camera-plan';
@@ -8,13 +7,15 @@ import type { CameraInfo, CameraService, Point } from './camera-service';
 
 export interface CameraControlsState {
   mainCamera: CameraInfo | undefined;
+  /** A stalled main camera takes no zoom or focus. Another lens can still be chosen. */
+  isStalled: boolean;
   lenses: CameraInfo[];
   zoomFactor: number;
   hasTorch: boolean;
   isTorchOn: boolean;
 }
 
-/** Lens, zoom and focus act on the main camera. The torch belongs to whichever open camera has one. */
+/** Lens, zoom and focus act on the main camera. The torch belongs to whichever working camera has one. */
 export interface CameraControls extends ReadonlyStore<CameraControlsState> {
   selectLens(lens: Pick<CameraInfo, 'id' | 'facing'>): void;
   setZoom(zoomFactor: number): void;
@@ -25,16 +26,16 @@ export interface CameraControls extends ReadonlyStore<CameraControlsState> {
 
 export function createCameraControls(
   service: CameraService,
-  { capabilities, selection, capture, config }: CameraManager,
-  pipLayout: ReadonlyStore<PipLayout>,
+  { capabilities, selection, capture, delivery, config }: CameraManager,
 ): CameraControls {
   const requested = createStore(() => ({ zoomFactors: {} as Record<string, number>, isTorchOn: false }));
-  const store = createDerivedStore([selection, pipLayout, requested], (): CameraControlsState => {
-    const { cameras, isPipActive } = selection.getState();
-    const mainCamera = cameras.find(({ facing }) => facing === pipLayout.getState().mainCamera) ?? cameras[0];
-    const hasTorch = cameras.some((camera) => camera.hasTorch);
+  const store = createDerivedStore([selection, delivery, requested], (): CameraControlsState => {
+    const { cameras, mainCamera, isPipActive } = selection.getState();
+    const { stalledFacings } = delivery.getState();
+    const hasTorch = cameras.some((camera) => camera.hasTorch && !stalledFacings.includes(camera.facing));
     return {
       mainCamera,
+      isStalled: mainCamera !== undefined && stalledFacings.includes(mainCamera.facing),
       lenses: mainCamera ? listLenses(capabilities.getState(), mainCamera.facing, isPipActive) : [],
       zoomFactor: requested.getState().zoomFactors[mainCamera?.id ?? ''] ?? 1,
       hasTorch,
@@ -64,8 +65,8 @@ export function createCameraControls(
     selectLens: ({ id, facing }) =>
       void config.update({ cameraIds: { ...config.getState().cameraIds, [facing]: id } }),
     setZoom: (zoomFactor) => {
-      const { mainCamera } = store.getState();
-      if (!mainCamera) return;
+      const { mainCamera, isStalled } = store.getState();
+      if (!mainCamera || isStalled) return;
       requested.setState(({ zoomFactors }) => ({
         zoomFactors: {
           ...zoomFactors,
@@ -75,8 +76,9 @@ export function createCameraControls(
       applyZoom(mainCamera);
     },
     focusAt: (point) => {
-      const { mainCamera } = store.getState();
-      if (mainCamera?.supportsFocus) void attemptAsync(() => service.focusAt(mainCamera.facing, point));
+      const { mainCamera, isStalled } = store.getState();
+      if (mainCamera?.supportsFocus && !isStalled)
+        void attemptAsync(() => service.focusAt(mainCamera.facing, point));
     },
     setTorch: (isTorchOn) => {
       requested.setState({ isTorchOn });

@@ -100,7 +100,7 @@ test('field report 16: a camera that stops without an error is restarted until i
   expect(runtime.cameraManager.capture.getState().isStalled).toBe(false);
 });
 
-test('when one of two cameras is lost, the other fills the frame and restarts become rare', async () => {
+test('when one of two cameras is lost, the other stays in the scene and restarts become rare', async () => {
   const { cameras, deviceState, getLayerIds } = await launchTestApp();
   deviceState.stalledFacings = ['back'];
   await vi.advanceTimersByTimeAsync(300_000);

@@ -18,12 +18,15 @@ import {
   resolveStabilization,
   selectCameras,
 } from './camera-plan';
+import { type CameraRoles, createCameraRoles } from './camera-roles';
 import type { CameraCapabilities, CameraInfo, CameraRequest } from './camera-service';
+import { createFrameMonitor, type FrameDelivery } from './frame-monitor';
 
 export const PIP_UNSUPPORTED_MESSAGE = 'PiP is not available. This phone runs one camera at a time.';
 
 export interface CameraSelection {
   cameras: CameraInfo[];
+  mainCamera: CameraInfo | undefined;
   fps: Settings['fps'];
   isPipSupported: boolean;
   isPipActive: boolean;
@@ -34,6 +37,8 @@ export interface CameraManager {
   capabilities: ReadonlyStore<CameraCapabilities>;
   selection: ReadonlyStore<CameraSelection>;
   capture: CameraCapture;
+  delivery: ReadonlyStore<FrameDelivery>;
+  roles: ReadonlyStore<CameraRoles>;
   formats: ReadonlyStore<Partial<Record<CameraFacing, CameraFormat>>>;
   swapCameras(): void;
   /** Returns a message for the user if the phone cannot do it. */
@@ -52,6 +57,7 @@ export function createCameraManager(dependencies: Dependencies): CameraManager {
   const capabilities = createStore<CameraCapabilities>(() => ({ cameras: [], concurrentPairs: [] }));
   const formats = createStore<Partial<Record<CameraFacing, CameraFormat>>>(() => ({}));
   const capture = createCameraCapture(service, dependencies.device);
+  const frameMonitor = createFrameMonitor(dependencies.device);
   /** The rate that the running encoder was configured for. A lens change must not exceed it. */
   let encoderFps: number | undefined;
 
@@ -60,6 +66,7 @@ export function createCameraManager(dependencies: Dependencies): CameraManager {
     const lockedFps = session.status.getState().isActive ? encoderFps : undefined;
     return {
       cameras,
+      mainCamera: cameras.find(({ facing }) => facing === pipLayout.getState().mainCamera) ?? cameras[0],
       fps: resolveFrameRate(cameras, lockedFps ?? settings.getState().fps),
       isPipSupported: capabilities.getState().concurrentPairs.length > 0,
       isPipActive: cameras.length > 1,
@@ -97,7 +104,10 @@ export function createCameraManager(dependencies: Dependencies): CameraManager {
     () => canCapture(permissions.getState()),
     () => void loadCapabilities(),
   );
-  watchDerived([selection, captureStatus, config, settings], createRequest, capture.setRequest);
+  watchDerived([selection, captureStatus, config, settings], createRequest, (request) => {
+    capture.setRequest(request);
+    frameMonitor.setExpectedFacings(request?.cameras.map(({ facing }) => facing) ?? []);
+  });
   watchDerived(
     [session.status],
     () => session.status.getState().isActive,
@@ -111,6 +121,8 @@ export function createCameraManager(dependencies: Dependencies): CameraManager {
     capabilities,
     selection,
     capture,
+    delivery: frameMonitor,
+    roles: createCameraRoles(selection, capture),
     formats,
     swapCameras: () =>
       void pipLayout.update({ mainCamera: getOppositeFacing(pipLayout.getState().mainCamera) }),

@@ -4,6 +4,7 @@ import { createDerivedStore, type ReadonlyStore, watchDerived } from '../state/s
 import { loadDocument, type StoredDocument } from '../storage/stored-document';
 import { getFrameSize } from '../stream/frame-size';
 import { type Channels, loadChannels } from './channels/channels';
+import { createChatNotices } from './chat-notices';
 import { CHAT_SETTINGS_DOCUMENT, type ChatSettings } from './chat-settings';
 import { createChatFeed } from './overlay/chat-feed';
 import type { StreamGeometry } from './overlay/chat-layout';
@@ -50,6 +51,7 @@ export async function loadChat(features: StreamFeatures): Promise<Chat> {
   };
 
   startStreamLayer(features, chat);
+  features.notices.addSource(createChatNotices(channels));
   environment.subscribe((current, previous) => {
     const hasWokenUp = current.isVisible && !previous.isVisible;
     if (hasWokenUp || !isEqual(current.networks, previous.networks)) channels.checkConnections();

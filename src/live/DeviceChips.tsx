@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { isBatteryLow } from '../alerts/alerts';
+import { isBatteryLow } from '../alerts/device-notices';
 import { HEAT_TONES } from '../heat/heat';
 import { useRuntime } from '../runtime/use-runtime';
 import { Chip } from './Chip';

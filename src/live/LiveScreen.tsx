@@ -26,13 +26,7 @@ export function LiveScreen(): ReactElement {
   return (
     <PermissionsGate>
       <StatusBar style="light" hidden={isFocused} />
-      {isPocketMode ? (
-        <PocketScreen>
-          <LiveNotices />
-        </PocketScreen>
-      ) : (
-        <Viewfinder />
-      )}
+      {isPocketMode ? <PocketScreen /> : <Viewfinder />}
     </PermissionsGate>
   );
 }

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import type { Point } from '../cameras/camera-service';
 import { useRuntime } from '../runtime/use-runtime';
-import { listCameraLayers, mapPointToSource } from '../stream/scene';
+import { findCameraLayers, mapPointToSource } from '../stream/scene';
 import { colors, radii } from '../ui/theme';
 import type { PreviewSize } from './PreviewFrame';
 
@@ -15,7 +15,7 @@ const FOCUS_MARKER_DURATION_MS = 1200;
 export function PreviewGestures({ size }: { size: PreviewSize }): ReactElement {
   const { compositor, cameraControls, cameraManager } = useRuntime();
   const scene = useStore(compositor.scene);
-  const [mainLayer, insetLayer] = listCameraLayers(scene);
+  const { mainLayer, insetLayer } = findCameraLayers(scene);
   const [focusPoint, setFocusPoint] = useState<Point>();
   const scale = size.width / scene.widthPx;
 
@@ -25,7 +25,8 @@ export function PreviewGestures({ size }: { size: PreviewSize }): ReactElement {
   }, [focusPoint]);
 
   function focusAt({ x, y }: Point): void {
-    if (!mainLayer || !cameraControls.getState().mainCamera?.supportsFocus) return;
+    const { mainCamera, isStalled } = cameraControls.getState();
+    if (!mainLayer || !mainCamera?.supportsFocus || isStalled) return;
     setFocusPoint({ x, y });
     cameraControls.focusAt(mapPointToSource(mainLayer, { x: x / size.width, y: y / size.height }));
   }

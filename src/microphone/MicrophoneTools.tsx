@@ -13,16 +13,18 @@ const METER_FLOOR_DBFS = -60;
 const LOUD_DBFS = -3;
 
 export function MicrophoneTools(): ReactElement {
-  const { microphone, settings } = useRuntime();
+  const { microphone, notices, settings } = useRuntime();
   const connectedInputs = useStore(microphone, (state) => state.inputs);
   const chosenInput = useStore(settings, (state) => state.microphone);
-  const warning = useStore(microphone.warning);
+  const inputNotices = useStore(notices).filter(
+    ({ code }) => code === 'microphoneDisconnected' || code === 'microphoneSilent',
+  );
   const inputs = unionBy(connectedInputs, chosenInput ? [chosenInput] : [], ({ id }) => id);
   return (
     <>
       <ChoiceField
         label="Microphone"
-        error={warning}
+        error={inputNotices.map(({ text }) => text).join(' ') || undefined}
         choices={[DEFAULT_INPUT, ...inputs.map(({ id, name }) => ({ value: id, label: name }))]}
         value={chosenInput?.id ?? DEFAULT_INPUT.value}
         onChange={(id) => settings.update({ microphone: inputs.find((input) => input.id === id) ?? null })}

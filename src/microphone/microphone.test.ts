@@ -1,15 +1,13 @@
 import { expect, test, vi } from 'vitest';
 import { launchTestApp } from '../../test/stand-ins/app';
+import { listNoticeCodes, listNoticeTexts } from '../../test/stand-ins/notices';
 
 const BUILT_IN = { id: 'built-in', name: 'Built-in' };
 const WIRELESS = { id: 'usb', name: 'Wireless mic' };
 
 test('field report 15: a missing input is reported, and used again when it returns', async () => {
   const { runtime, device, deviceState } = await launchTestApp();
-  const getStatus = () => [
-    device.startMicrophone.mock.lastCall[0].microphoneId,
-    runtime.microphone.warning.getState(),
-  ];
+  const getStatus = () => [device.startMicrophone.mock.lastCall[0].microphoneId, listNoticeTexts(runtime)[0]];
   deviceState.listener.onMicrophones([BUILT_IN, WIRELESS]);
   await runtime.settings.update({ microphone: WIRELESS });
 
@@ -23,16 +21,23 @@ test('eight seconds of silence give a warning that sound clears', async () => {
   const { runtime, core } = await launchTestApp();
   core.emitEvent({ type: 'audioLevel', timeMs: 0, peakDbfs: -96 });
   await vi.advanceTimersByTimeAsync(8000);
-  expect(runtime.microphone.warning.getState()).toMatch(/silent/);
+  expect(listNoticeCodes(runtime)).toEqual(['microphoneSilent']);
   core.emitEvent({ type: 'audioLevel', timeMs: 8000, peakDbfs: -50 });
-  expect(runtime.microphone.warning.getState()).toBeUndefined();
+  expect(listNoticeCodes(runtime)).toEqual([]);
+});
+
+test('a missing input does not hide the silence of the default one', async () => {
+  const { runtime } = await launchTestApp();
+  await runtime.settings.update({ microphone: WIRELESS });
+  await vi.advanceTimersByTimeAsync(8000);
+  expect(listNoticeCodes(runtime)).toEqual(['microphoneDisconnected', 'microphoneSilent']);
 });
 
 test('silence while muted gives no warning', async () => {
   const { runtime } = await launchTestApp();
   runtime.privacy.setMuted(true);
   await vi.advanceTimersByTimeAsync(20_000);
-  expect(runtime.microphone.warning.getState()).toBeUndefined();
+  expect(listNoticeCodes(runtime)).toEqual(['muted']);
 });
 
 test('a microphone that fails to start is retried', async () => {

@@ -1,8 +1,7 @@
 import type { MicrophoneConfig, Microphone as MicrophoneInput } from 'stream-engine';
 import { createStore } from 'zustand/vanilla';
-import type { Privacy } from '../privacy/privacy';
 import type { AppContext } from '../runtime/app-context';
-import { createDerivedStore, type ReadonlyStore, watchDerived } from '../state/store';
+import { type ReadonlyStore, watchDerived } from '../state/store';
 import { getAudioFormat } from '../stream/audio-format';
 import type { CaptureStatus } from '../stream/capture-status';
 
@@ -19,16 +18,14 @@ export interface MicrophoneState {
 
 export interface Microphone extends ReadonlyStore<MicrophoneState> {
   peakDbfs: ReadonlyStore<number>;
-  warning: ReadonlyStore<string | undefined>;
 }
 
 interface Dependencies extends AppContext {
   captureStatus: ReadonlyStore<CaptureStatus>;
-  privacy: Privacy;
 }
 
 export function createMicrophone(dependencies: Dependencies): Microphone {
-  const { core, device, deviceEvents, settings, captureStatus, privacy } = dependencies;
+  const { core, device, deviceEvents, settings, captureStatus } = dependencies;
   const store = createStore<MicrophoneState>(() => ({ inputs: [], isSilent: false }));
   const peakDbfs = createStore(() => SILENCE_DBFS);
   let runningConfig: MicrophoneConfig | undefined;
@@ -65,15 +62,6 @@ export function createMicrophone(dependencies: Dependencies): Microphone {
     }, SILENCE_WARNING_AFTER_MS);
   }
 
-  function getWarning(): string | undefined {
-    const chosen = settings.getState().microphone;
-    if (!captureStatus.getState().isEnabled) return undefined;
-    if (chosen && !findChosenInput()) return `${chosen.name} is disconnected. Using the default microphone.`;
-    if (store.getState().isSilent && !privacy.isOutputMuted.getState())
-      return 'The microphone is silent. Check its battery and cable.';
-    return undefined;
-  }
-
   deviceEvents.on('onMicrophones', (inputs) => store.setState({ inputs }));
   deviceEvents.on('onMicrophoneError', () => {
     if (runningConfig) scheduleRestart(runningConfig);
@@ -93,6 +81,5 @@ export function createMicrophone(dependencies: Dependencies): Microphone {
   return {
     ...store,
     peakDbfs,
-    warning: createDerivedStore([store, settings, privacy.isOutputMuted, captureStatus], getWarning),
   };
 }

@@ -1,13 +1,15 @@
 import { clamp, noop } from 'es-toolkit';
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { BatteryChip, HeatChip } from '../live/DeviceChips';
 import { useRuntime } from '../runtime/use-runtime';
-import { STATE_LABELS } from '../stream/messages';
+import { NOTICE_TONES, STATE_LABELS } from '../stream/messages';
 import { AppText } from '../ui/AppText';
+import { Banner } from '../ui/Banner';
 import { MaxFontScaleContext } from '../ui/font-scale';
 import { colors, maxFontScales, radii, sizes, spacing } from '../ui/theme';
 
@@ -15,9 +17,10 @@ const TRACK_WIDTH = 280;
 const THUMB_SIZE = 56;
 const SLIDE_DISTANCE = TRACK_WIDTH - THUMB_SIZE;
 
-/** Cloth can press and hold, so unlocking takes a full slide. */
-export function PocketScreen({ children }: PropsWithChildren): ReactElement {
-  const { pocketMode, session, system } = useRuntime();
+/** Cloth can press and hold, so unlocking takes a full slide, and notices have no actions. */
+export function PocketScreen(): ReactElement {
+  const { notices, pocketMode, session, system } = useRuntime();
+  const currentNotices = useStore(notices);
   const state = useStore(session.status, (status) => status.state);
   const [thumbOffset, setThumbOffset] = useState(0);
   useEffect(() => system.interceptBackButton(noop), [system]);
@@ -34,8 +37,18 @@ export function PocketScreen({ children }: PropsWithChildren): ReactElement {
   return (
     <MaxFontScaleContext value={maxFontScales.compact}>
       <SafeAreaView style={styles.screen}>
-        <View style={styles.notices}>{children}</View>
-        <AppText tone="textMuted">Pocket mode · {STATE_LABELS[state]}</AppText>
+        <ScrollView style={styles.notices} contentContainerStyle={styles.noticeList}>
+          {currentNotices.map(({ id, severity, text }) => (
+            <Banner key={id} tone={NOTICE_TONES[severity]} text={text} />
+          ))}
+        </ScrollView>
+        <View style={styles.status}>
+          <AppText tone="textMuted">Pocket mode · {STATE_LABELS[state]}</AppText>
+          <View style={styles.readings}>
+            <HeatChip />
+            <BatteryChip />
+          </View>
+        </View>
         <View style={styles.track}>
           <AppText variant="caption" tone="textMuted" style={styles.hint}>
             Slide to unlock
@@ -68,7 +81,16 @@ const styles = StyleSheet.create({
     backgroundColor: colors.black,
   },
   // Many notices must not push the slider off the screen.
-  notices: { alignSelf: 'stretch', flexShrink: 1, overflow: 'hidden' },
+  notices: { alignSelf: 'stretch', flexGrow: 0 },
+  noticeList: { alignItems: 'center', gap: spacing.xs },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  readings: { flexDirection: 'row' },
   track: {
     width: TRACK_WIDTH,
     height: THUMB_SIZE,

@@ -1,6 +1,8 @@
 import type { CameraFacing, LinkMode, LinkStat, LinkType } from 'stream-engine';
 import type { HeatStatus } from '../heat/heat';
 import type { BatteryStatus } from '../services';
+import type { Notice } from '../stream/notices/notice';
+import type { OnAir } from '../stream/on-air/on-air';
 import type { SessionState } from '../stream/session-machine';
 
 // What the phone sends to operators. `requests.ts` has the other direction, and docs/remote.md both.
@@ -27,7 +29,11 @@ export interface StateMessage {
   /** Whether there is a stream to stop. True in the Error state while the app is still retrying. */
   isActive: boolean;
   destination?: string;
+  onAir: OnAir;
+  notices: Pick<Notice, 'code' | 'severity' | 'text' | 'startedAtMs'>[];
+  /** The text of the notice that says why the stream dropped or failed. */
   error?: string;
+  /** The texts of the other notices, except those of severity `info`. */
   warnings: string[];
   mainCamera: CameraFacing;
   isMuted: boolean;

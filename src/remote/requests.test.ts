@@ -32,6 +32,11 @@ function predictState(state, { cmd, enabled }) {
   return { ...state, [SWITCH_FIELDS[cmd]]: enabled ?? !state[SWITCH_FIELDS[cmd]] };
 }
 
+function predictNotices({ isPrivate, isMuted }) {
+  const codes = [isPrivate && 'privacyOn', isMuted && 'muted'].filter(Boolean);
+  return codes.map((code) => expect.objectContaining({ code }));
+}
+
 test('after any commands from any operator, all operators have the predicted state', async () => {
   const { connectClient, runtime } = await launchTestPanel();
   await runtime.destinations.saveDestination(TEST_DESTINATION);
@@ -41,7 +46,8 @@ test('after any commands from any operator, all operators have the predicted sta
     seed: SEED,
     numRuns: 100,
   })) {
-    const expected = predictState(sender.getLatest('state'), command);
+    const state = predictState(sender.getLatest('state'), command);
+    const expected = { ...state, notices: predictNotices(state) };
     expect(await sender.sendRequest(command)).toEqual({ type: 'result', ok: true });
     expect(clients.map((client) => client.getLatest('state'))).toEqual([expected, expected]);
   }

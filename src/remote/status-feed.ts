@@ -1,7 +1,6 @@
-import { compact, pick, round, uniq } from 'es-toolkit';
-import { isBatteryLow } from '../alerts/alerts';
+import { pick, round, uniq } from 'es-toolkit';
+import { isBatteryLow } from '../alerts/device-notices';
 import { watchDerived } from '../state/store';
-import { getStatusMessage, START_REFUSAL_MESSAGES } from '../stream/messages';
 import type { SessionStats } from '../stream/session';
 import type { RemoteDependencies } from './dependencies';
 import { listOverlays } from './overlays';
@@ -18,18 +17,21 @@ import {
 function createStateMessage(dependencies: RemoteDependencies): StateMessage {
   const { session, environment, cameraManager } = dependencies;
   const status = session.status.getState();
-  const { isVisible, networks } = environment.getState();
+  const notices = dependencies.notices.getState();
+  const failure = notices.find(({ cause }) => cause !== undefined);
+  const { networks } = environment.getState();
   const { modes } = dependencies.dataBudget.plan.getState();
   return {
     type: 'state',
     state: status.state,
     isActive: status.isActive,
     destination: dependencies.broadcast.destinationName.getState(),
-    error: getStatusMessage(status),
-    warnings: compact([
-      !isVisible && !status.isActive && START_REFUSAL_MESSAGES.appNotVisible,
-      ...dependencies.warnings.getState(),
-    ]),
+    onAir: dependencies.onAir.getState(),
+    notices: notices.map((notice) => pick(notice, ['code', 'severity', 'text', 'startedAtMs'])),
+    error: failure?.text,
+    warnings: notices
+      .filter((notice) => notice !== failure && notice.severity !== 'info')
+      .map(({ text }) => text),
     mainCamera: dependencies.pipLayout.getState().mainCamera,
     isMuted: dependencies.privacy.getState().isMuted,
     isPipActive: cameraManager.selection.getState().isPipActive,
@@ -89,9 +91,10 @@ export function startStatusFeed(
       dependencies.chat.overlay,
       dependencies.dataBudget.plan,
       dependencies.environment,
+      dependencies.notices,
+      dependencies.onAir,
       dependencies.pipLayout,
       dependencies.privacy,
-      dependencies.warnings,
     ],
     () => createStateMessage(dependencies),
     publish,

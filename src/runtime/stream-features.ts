@@ -22,10 +22,13 @@ import { loadDocument, type StoredDocument } from '../storage/stored-document';
 import { type Broadcast, createBroadcast } from '../stream/broadcast';
 import { type CaptureStatus, createCaptureStatus } from '../stream/capture-status';
 import { type Compositor, createCompositor } from '../stream/compositor';
+import { createNotices, type Notices } from '../stream/notices/notices';
+import type { OnAir } from '../stream/on-air/on-air';
 import type { SessionStats } from '../stream/session';
-import { createWarnings } from '../stream/warnings';
 import { createWebLayers, type WebLayers } from '../web-layers/web-layers';
 import type { AppContext } from './app-context';
+import { listNoticeSources } from './notice-sources';
+import { createOnAirStore } from './on-air-store';
 import { startPowerPolicy } from './power-policy';
 
 /** Everything that makes, sends and monitors the stream. Chat and the remote panel build on it. */
@@ -40,13 +43,14 @@ export interface StreamFeatures extends AppContext {
   destinations: Destinations;
   heat: ReadonlyStore<HeatStatus>;
   microphone: Microphone;
+  notices: Notices;
+  onAir: ReadonlyStore<OnAir>;
   pipLayout: StoredDocument<PipLayout>;
   pocketMode: PocketMode;
   privacy: Privacy;
   recorder: Recorder;
   statsHistory: ReadonlyStore<SessionStats[]>;
   timeline: Timeline;
-  warnings: ReadonlyStore<string[]>;
   webLayers: WebLayers;
 }
 
@@ -66,20 +70,29 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
   const privacy = createPrivacy(context, webLayers, cameraManager.capture);
   const compositor = createCompositor({ ...context, cameraManager, pipLayout, privacy, webLayers });
   const heat = createHeatMonitor(context);
-  const microphone = createMicrophone({ ...context, captureStatus, privacy });
+  const microphone = createMicrophone({ ...context, captureStatus });
   const recorder = createRecorder(context);
+  const onAir = createOnAirStore({
+    ...context,
+    cameraManager,
+    captureStatus,
+    compositor,
+    microphone,
+    privacy,
+  });
+  const notices = createNotices(onAir);
 
   startSourceLayers(context, browserSources, webLayers);
   startServerProbes(context, webLayers);
   startTimelineRecorder({ ...context, timeline, captureStatus, cameraCapture: cameraManager.capture });
-  startAlerts(context, heat);
+  startAlerts(context, notices);
   startPowerPolicy(context);
 
-  return {
+  const features: StreamFeatures = {
     ...context,
     broadcast: createBroadcast({ ...context, destinations, scene: compositor.scene }),
     browserSources,
-    cameraControls: createCameraControls(context.cameras, cameraManager, pipLayout),
+    cameraControls: createCameraControls(context.cameras, cameraManager),
     cameraManager,
     captureStatus,
     compositor,
@@ -87,21 +100,16 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
     destinations,
     heat,
     microphone,
+    notices,
+    onAir,
     pipLayout,
     pocketMode: createPocketMode(context.system),
     privacy,
     recorder,
     statsHistory: createStatsHistory(context.session),
     timeline,
-    warnings: createWarnings({
-      ...context,
-      cameraManager,
-      captureStatus,
-      dataBudget,
-      microphone,
-      privacy,
-      recorder,
-    }),
     webLayers,
   };
+  listNoticeSources(features).forEach(notices.addSource);
+  return features;
 }

@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import type { Scene } from 'stream-engine';
+import type { CameraFacing, Scene } from 'stream-engine';
 import { createStore } from 'zustand/vanilla';
 import type { CameraManager } from '../cameras/camera-manager';
 import { canCapture } from '../permissions/permissions';
@@ -9,7 +9,7 @@ import type { AppContext } from '../runtime/app-context';
 import { createDerivedStore, type ReadonlyStore, watchDerived } from '../state/store';
 import { listAwaitedIds, type WebLayerState, type WebLayers } from '../web-layers/web-layers';
 import { getFrameSize } from './frame-size';
-import { createScene, getFullFrame, type SceneCamera, type SceneOverlay } from './scene';
+import { createScene, getFullFrame, type SceneCamera, type SceneInputs, type SceneOverlay } from './scene';
 
 export interface Compositor {
   scene: ReadonlyStore<Scene>;
@@ -27,17 +27,18 @@ interface Dependencies extends AppContext {
 /** Keeps the device layer's scene equal to the app's state. */
 export function createCompositor(dependencies: Dependencies): Compositor {
   const { device, settings, environment, permissions, pipLayout, privacy, webLayers } = dependencies;
-  const { capture, formats, selection } = dependencies.cameraManager;
+  const { formats, roles, selection } = dependencies.cameraManager;
   const insetDraft = createStore<InsetDesign | undefined>(() => undefined);
 
-  function listCameras(): SceneCamera[] {
+  function findCamera(facing: CameraFacing | undefined): SceneCamera | undefined {
+    const format = facing && formats.getState()[facing];
+    return facing && format && { facing, format };
+  }
+
+  function listCameras(): SceneInputs['cameras'] {
     if (privacy.getState().isCardShown || listAwaitedIds(webLayers.getState()).length > 0) return [];
-    const cameras = capture.getState().facings.flatMap((facing) => {
-      const format = formats.getState()[facing];
-      return format ? [{ facing, format }] : [];
-    });
-    const { mainCamera, enabled } = pipLayout.getState();
-    return sortBy(cameras, [({ facing }) => Number(facing !== mainCamera)]).slice(0, enabled ? 2 : 1);
+    const { mainFacing, insetFacing } = roles.getState();
+    return [findCamera(mainFacing), findCamera(insetFacing)];
   }
 
   function isLayerShown({ page, status, hasPicture, isHiddenWhenFrozen }: WebLayerState): boolean {
@@ -65,7 +66,7 @@ export function createCompositor(dependencies: Dependencies): Compositor {
       pipLayout,
       privacy,
       webLayers,
-      capture,
+      roles,
       formats,
       selection,
       insetDraft,

@@ -1,6 +1,7 @@
 import type { LinkType } from 'stream-engine';
+import type { Tone } from '../ui/theme';
 import type { StartRefusal } from './broadcast';
-import type { SessionStatus } from './session';
+import type { NoticeSeverity } from './notices/notice';
 import type { FailureCause, SessionState } from './session-machine';
 
 export const STATE_LABELS: Record<SessionState, string> = {
@@ -47,10 +48,8 @@ export const START_REFUSAL_MESSAGES: Record<StartRefusal, string> = {
   credentialsUnreadable: 'The saved keys could not be read. Edit the destination and enter them again.',
 };
 
-export const PRIVACY_MESSAGE = 'Privacy is on. Viewers see a card and hear nothing.';
-
-/** What is wrong with the stream, if anything, and whether the app is still working on it. */
-export function getStatusMessage({ cause, isActive }: SessionStatus): string | undefined {
-  if (!cause) return undefined;
-  return isActive ? `${FAILURE_MESSAGES[cause]} Still trying.` : FAILURE_MESSAGES[cause];
-}
+export const NOTICE_TONES = {
+  error: 'danger',
+  warning: 'warning',
+  info: 'textMuted',
+} as const satisfies Record<NoticeSeverity, Tone>;

@@ -1,3 +1,4 @@
+import { isEqual, partition } from 'es-toolkit';
 import type { CameraFacing, CameraFormat, LayerRect, RgbColor, Scene, SceneLayer } from 'stream-engine';
 import type { Point } from '../cameras/camera-service';
 import type { InsetDesign } from '../pip/pip-layout';
@@ -18,8 +19,8 @@ export type SceneOverlay = Pick<SceneLayer, 'sourceId' | 'frame' | 'opacity'>;
 export interface SceneInputs {
   size: FrameSize;
   fps: number;
-  /** The main camera first, then the inset's. */
-  cameras: SceneCamera[];
+  /** Without the main camera, the inset keeps its place on the background. */
+  cameras: [main?: SceneCamera, inset?: SceneCamera];
   inset: InsetDesign;
   displayRotationDegrees: number;
   mirrorFrontCamera: boolean;
@@ -104,7 +105,10 @@ export function mapPointToSource({ crop, rotationDegrees, isMirrored }: SceneLay
   return { x: crop.x + x * crop.width, y: crop.y + y * crop.height };
 }
 
-/** The main camera's layer, then the inset's. */
-export function listCameraLayers({ layers }: Scene): SceneLayer[] {
-  return layers.filter(({ sourceId }) => sourceId === 'front' || sourceId === 'back');
+export function findCameraLayers(scene: Scene): { mainLayer?: SceneLayer; insetLayer?: SceneLayer } {
+  const [[mainLayer], [insetLayer]] = partition(
+    scene.layers.filter(({ sourceId }) => sourceId === 'front' || sourceId === 'back'),
+    ({ frame }) => isEqual(frame, getFullFrame(scene)),
+  );
+  return { mainLayer, insetLayer };
 }

@@ -1,5 +1,5 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { createContext, type PropsWithChildren, type ReactElement, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -13,6 +13,9 @@ import { colors, maxFontScales, sizes, spacing } from './theme';
 /** Keeps a field's error line visible above the keyboard. */
 const KEYBOARD_OFFSET = 64;
 
+/** Banners that every screen shows under its header. */
+export const ScreenBannersContext = createContext<ReactNode>(null);
+
 export interface ScreenProps extends PropsWithChildren {
   title: string;
   /** The main action. It sits in the header, where the keyboard cannot cover it. */
@@ -24,6 +27,7 @@ export interface ScreenProps extends PropsWithChildren {
 }
 
 export function Screen({ title, action, error, isScrollable = true, children }: ScreenProps): ReactElement {
+  const banners = use(ScreenBannersContext);
   return (
     <SafeAreaView style={styles.screen}>
       <MaxFontScaleContext value={maxFontScales.compact}>
@@ -35,11 +39,10 @@ export function Screen({ title, action, error, isScrollable = true, children }: 
           {action}
         </View>
       </MaxFontScaleContext>
-      {error !== undefined && (
-        <View style={[styles.content, styles.error]}>
-          <Banner tone="danger" text={error} />
-        </View>
-      )}
+      <View style={[styles.content, styles.banners]}>
+        {banners}
+        {error !== undefined && <Banner tone="danger" text={error} />}
+      </View>
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={KEYBOARD_OFFSET}
@@ -65,7 +68,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   title: { flex: 1 },
-  error: { paddingTop: 0, paddingBottom: spacing.sm },
+  banners: { gap: spacing.xs, paddingVertical: 0 },
   content: {
     width: '100%',
     maxWidth: sizes.contentMaxWidth,

@@ -1,31 +1,33 @@
-import { EyeOff, type IconNode, OctagonAlert, TriangleAlert } from 'lucide';
+import { type IconNode, Info, OctagonAlert, TriangleAlert } from 'lucide';
 import { HEAT_TONES } from '../../heat/heat';
-import { PRIVACY_MESSAGE, STATE_LABELS } from '../../stream/messages';
+import { NOTICE_TONES, STATE_LABELS } from '../../stream/messages';
+import type { NoticeSeverity } from '../../stream/notices/notice';
 import { formatDuration, formatMbps } from '../../ui/format';
-import type { Tone } from '../../ui/theme';
 import type { StateMessage, StatsMessage } from '../protocol';
 import type { ConnectionStatus, PanelConnection } from './connection';
 import { createIcon, getElement, setText } from './dom';
 
 const PAGE_TITLE = document.title;
 
-function createNotice(text: string, tone: Tone, icon: IconNode): HTMLElement {
+const NOTICE_ICONS: Record<NoticeSeverity, IconNode> = {
+  error: OctagonAlert,
+  warning: TriangleAlert,
+  info: Info,
+};
+
+function createNotice({ severity, text }: StateMessage['notices'][number]): HTMLElement {
   const notice = document.createElement('p');
   notice.className = 'notice';
-  notice.dataset.tone = tone;
-  notice.append(createIcon(icon), text);
+  notice.dataset.tone = NOTICE_TONES[severity];
+  notice.append(createIcon(NOTICE_ICONS[severity]), text);
   return notice;
 }
 
-function renderState({ state, destination, error, warnings, isPrivate }: StateMessage): void {
+function renderState({ state, destination, notices }: StateMessage): void {
   getElement('#state').dataset.state = state;
   setText(getElement('#state'), STATE_LABELS[state]);
   setText(getElement('#destination'), destination ?? 'No destination');
-  getElement('#notices').replaceChildren(
-    ...(error ? [createNotice(error, 'danger', OctagonAlert)] : []),
-    ...(isPrivate ? [createNotice(PRIVACY_MESSAGE, 'text', EyeOff)] : []),
-    ...warnings.map((warning) => createNotice(warning, 'warning', TriangleAlert)),
-  );
+  getElement('#notices').replaceChildren(...notices.map(createNotice));
 }
 
 function formatBattery({ levelPct, isCharging, isLow }: StatsMessage['battery']): string {

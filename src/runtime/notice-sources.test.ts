@@ -1,6 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { launchTestApp } from '../../test/stand-ins/app';
 import { createLinkStat } from '../../test/stand-ins/core';
+import { listNoticeTexts } from '../../test/stand-ins/notices';
 
 const WIFI = { id: 'wifi', type: 'wifi', isDefault: true };
 const CELLULAR = { id: 'cellular', type: 'cellular', isDefault: false };
@@ -16,16 +17,16 @@ async function launchAppWithFailedEncoder() {
 
 test('an encoder that fails while live is reported until it restarts', async () => {
   const { runtime, device } = await launchAppWithFailedEncoder();
-  expect(runtime.warnings.getState()).toEqual([expect.stringMatching(/encoder stopped/)]);
+  expect(listNoticeTexts(runtime)).toEqual([expect.stringMatching(/encoder stopped/)]);
   device.startEncoders.mockResolvedValue();
   await vi.advanceTimersByTimeAsync(3000);
-  expect(runtime.warnings.getState()).toEqual([]);
+  expect(listNoticeTexts(runtime)).toEqual([]);
 });
 
 test('stop clears the encoder warning', async () => {
   const { runtime } = await launchAppWithFailedEncoder();
   runtime.broadcast.stopStream();
-  expect(runtime.warnings.getState()).toEqual([]);
+  expect(listNoticeTexts(runtime)).toEqual([]);
 });
 
 test('an encoder that keeps failing is one timeline entry', async () => {
@@ -46,11 +47,12 @@ test.each([
   const { runtime, core } = await launchTestApp();
   await runtime.dataBudget.plan.update({ modes: { wifi: 'on', cellular: 'off', ethernet: 'on' } });
   core.emitEvent({ type: 'networks', networks });
-  expect(runtime.warnings.getState()).toEqual(expected);
+  expect(listNoticeTexts(runtime)).toEqual(expected);
 });
 
 test.each([
-  [999_999_999, []],
+  [899_999_999, []],
+  [999_999_999, ['Cellular is close to its monthly allowance.']],
   [1_000_000_000, ['Cellular has used up its monthly allowance.']],
 ])('warnings after %i bytes of a 1 GB allowance', async (transferredBytes, expected) => {
   const { runtime, core, goLive } = await launchTestApp();
@@ -62,7 +64,7 @@ test.each([
     bitrateKbps: 0,
     links: [createLinkStat({ type: 'cellular', transferredBytes })],
   });
-  expect(runtime.warnings.getState()).toEqual(expected);
+  expect(listNoticeTexts(runtime)).toEqual(expected);
 });
 
 test('ending privacy while the camera is stopped warns that the card stays', async () => {
@@ -72,16 +74,18 @@ test('ending privacy while the camera is stopped warns that the card stays', asy
   deviceState.stalledFacings = ['back', 'front'];
   await vi.advanceTimersByTimeAsync(5000);
   runtime.privacy.setEnabled(false);
-  expect(runtime.warnings.getState()).toEqual([
-    'Viewers get the privacy card and silence until the camera returns.',
+  expect(listNoticeTexts(runtime)).toEqual([
+    'The privacy card stays until the camera returns. Viewers see a card and hear nothing.',
+    'The camera stopped and is restarting. Viewers see a card.',
   ]);
 });
 
 test('cameras that wait to reopen on a locked phone count as stopped', async () => {
-  const { runtime, cameras, goLive } = await launchTestApp();
+  const { runtime, cameras, deviceState, goLive } = await launchTestApp();
   await goLive();
+  deviceState.stalledFacings = ['back', 'front'];
   cameras.open.mockReturnValue(new Promise(() => {}));
   runtime.cameraManager.setPipEnabled(false);
   await vi.advanceTimersByTimeAsync(5000);
-  expect(runtime.warnings.getState()).toEqual([expect.stringMatching(/camera stopped/)]);
+  expect(listNoticeTexts(runtime)).toEqual([expect.stringMatching(/camera stopped/)]);
 });

@@ -1,0 +1,18 @@
+import type { NoticeCondition, NoticeSource } from '../stream/notices/notice';
+import { listAwaitedIds, type WebLayers } from '../web-layers/web-layers';
+import type { BrowserSource, BrowserSources } from './browser-sources';
+
+export function createSourceNotices(sources: BrowserSources, webLayers: WebLayers): NoticeSource {
+  function listSourceConditions({ id, name, enabled, content }: BrowserSource): (NoticeCondition | false)[] {
+    const layers = webLayers.getState();
+    return [
+      enabled && (!content || layers[id]?.status === 'failed') && { code: 'sourceFailed', name },
+      listAwaitedIds(layers).includes(id) && { code: 'sourceAwaited', name },
+    ];
+  }
+
+  return {
+    stores: [sources, webLayers],
+    listConditions: () => sources.getState().flatMap(listSourceConditions),
+  };
+}

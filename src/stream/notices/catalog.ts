@@ -1,0 +1,144 @@
+import { FAILURE_MESSAGES, LINK_LABELS, START_REFUSAL_MESSAGES } from '../messages';
+import type { NoticeAction, NoticeDefinition, NoticeParameters } from './notice';
+
+const OPEN_LINKS: NoticeAction = { label: 'Links', route: '/data-budget' };
+const OPEN_OVERLAYS: NoticeAction = { label: 'Overlays', route: '/overlays' };
+const AUTOMATIC_PRIVACY = { severity: 'warning', affects: 'both', alert: 'once' } as const;
+
+function describeCause({ cause = 'allLinksDown' }: NoticeParameters): string {
+  return cause === 'linksOff' ? 'The stream has no link to use.' : FAILURE_MESSAGES[cause];
+}
+
+const DEFINITIONS = {
+  streamFailed: { severity: 'error', summary: describeCause, alert: 'outage' },
+  streamDropped: { severity: 'error', summary: describeCause, advice: 'Still trying.', alert: 'outage' },
+  encoderStopped: {
+    severity: 'error',
+    summary: 'The encoder stopped and is restarting.',
+    affects: 'both',
+    alert: 'outage',
+  },
+  appNotVisible: { severity: 'warning', summary: START_REFUSAL_MESSAGES.appNotVisible },
+  linksOff: {
+    severity: 'warning',
+    summary: 'Every available link is off.',
+    advice: 'Turn one on under Settings > Links and data.',
+    action: OPEN_LINKS,
+  },
+  allowanceNearlyUsed: {
+    severity: 'warning',
+    summary: ({ linkType = 'cellular' }) => `${LINK_LABELS[linkType]} is close to its monthly allowance.`,
+    action: OPEN_LINKS,
+  },
+  allowanceUsed: {
+    severity: 'warning',
+    summary: ({ linkType = 'cellular' }) => `${LINK_LABELS[linkType]} has used up its monthly allowance.`,
+    action: OPEN_LINKS,
+    alert: 'once',
+  },
+
+  privacyOn: { severity: 'info', summary: 'Privacy is on.', affects: 'both' },
+  privacyAfterOutage: { ...AUTOMATIC_PRIVACY, summary: 'Privacy is on after ten minutes offline.' },
+  privacyAfterAppClosed: { ...AUTOMATIC_PRIVACY, summary: 'Privacy is on because the app was closed.' },
+  privacyStateUnreadable: {
+    ...AUTOMATIC_PRIVACY,
+    summary: 'Privacy is on because its saved state could not be read.',
+  },
+  privacyEnding: {
+    severity: 'warning',
+    summary: 'The privacy card stays until the camera returns.',
+    affects: 'both',
+  },
+  muted: { severity: 'info', summary: 'Mute is on.', affects: 'sound' },
+
+  callInProgress: { severity: 'warning', summary: 'Paused for a call.', affects: 'both' },
+  cameraStopped: {
+    severity: 'warning',
+    summary: 'The camera stopped and is restarting.',
+    affects: 'picture',
+    alert: 'once',
+  },
+  insetCameraStopped: {
+    severity: 'warning',
+    summary: 'The inset’s camera stopped and is restarting.',
+    alert: 'once',
+  },
+  microphoneDisconnected: {
+    severity: 'warning',
+    summary: ({ name }) => `${name} is disconnected.`,
+    advice: 'Using the default microphone.',
+    alert: 'once',
+  },
+  microphoneSilent: {
+    severity: 'warning',
+    summary: 'The microphone is silent.',
+    advice: 'Check its battery and cable.',
+    alert: 'once',
+  },
+
+  recordingStorageLow: {
+    severity: 'warning',
+    summary: 'Recording stopped: storage is almost full.',
+    action: { label: 'Recordings', route: '/recordings' },
+    alert: 'once',
+  },
+  recordingWriteFailed: {
+    severity: 'warning',
+    summary: 'Recording stopped: the file could not be written.',
+    alert: 'once',
+  },
+  phoneHot: {
+    severity: 'warning',
+    summary: 'The phone is too hot.',
+    advice: 'Move it into the shade.',
+    alert: 'repeating',
+  },
+  batteryLow: {
+    severity: 'warning',
+    summary: 'The battery is low.',
+    advice: 'Plug in a charger.',
+    alert: 'repeating',
+  },
+
+  sourceFailed: {
+    severity: 'warning',
+    summary: ({ name }) => `The source “${name}” did not load.`,
+    action: OPEN_OVERLAYS,
+  },
+  sourceAwaited: {
+    severity: 'info',
+    summary: ({ name }) => `The cameras are hidden until “${name}” loads.`,
+  },
+  chatOffline: {
+    severity: 'warning',
+    summary: ({ name }) => `${name} chat is offline.`,
+    action: OPEN_OVERLAYS,
+  },
+  chatChannelUnavailable: {
+    severity: 'warning',
+    summary: ({ name }) => `The chat of “${name}” cannot be joined.`,
+    action: OPEN_OVERLAYS,
+  },
+
+  saveFailing: {
+    severity: 'warning',
+    summary: 'Your changes are not saved yet.',
+    advice: 'Free up some storage.',
+  },
+  keychainLocked: {
+    severity: 'warning',
+    summary: 'Your saved keys cannot be read yet.',
+    advice: 'Unlock the phone.',
+  },
+  dataDamaged: {
+    severity: 'warning',
+    summary: 'Some saved data was damaged and has been set aside.',
+    advice: 'Check your settings, destinations and overlays.',
+    action: { label: 'Dismiss' },
+  },
+} satisfies Record<string, NoticeDefinition>;
+
+/** Timelines store these codes and the panel's API sends them, so a code is never renamed. */
+export type NoticeCode = keyof typeof DEFINITIONS;
+
+export const NOTICE_CATALOG: Record<NoticeCode, NoticeDefinition> = DEFINITIONS;

@@ -1,0 +1,34 @@
+import { compact } from 'es-toolkit';
+import type { OnAir } from '../on-air/on-air';
+import { NOTICE_CATALOG } from './catalog';
+import type { NoticeCondition, NoticeDefinition } from './notice';
+
+const PICTURE_PHRASES: Record<OnAir['picture'], string | undefined> = {
+  camera: undefined,
+  stillFrame: 'see a still frame',
+  card: 'see a card',
+  black: 'see no camera',
+  none: 'have no picture',
+};
+
+/** What happened, without advice or a statement about viewers, so it also suits a past notice. */
+export function getNoticeSummary(condition: NoticeCondition): string {
+  const { summary } = NOTICE_CATALOG[condition.code];
+  return typeof summary === 'string' ? summary : summary(condition);
+}
+
+function getPicturePhrase({ picture, inset }: OnAir): string | undefined {
+  if (picture === 'black' && inset !== 'none') return 'see the inset on black';
+  if (picture === 'stillFrame' && inset === 'camera') return 'see the inset on a still frame';
+  return PICTURE_PHRASES[picture];
+}
+
+/** The app's only statement about viewers. Undefined if there are none, or they get the tracks as usual. */
+export function describeViewers(onAir: OnAir, tracks: NoticeDefinition['affects']): string | undefined {
+  if (!onAir.isLive || !tracks) return undefined;
+  const phrases = compact([
+    tracks !== 'sound' && getPicturePhrase(onAir),
+    tracks !== 'picture' && onAir.sound !== 'microphone' && 'hear nothing',
+  ]);
+  return phrases.length > 0 ? `Viewers ${phrases.join(' and ')}.` : undefined;
+}

@@ -1,0 +1,60 @@
+import type { LinkType } from 'stream-engine';
+import type { ReadonlyStore } from '../../state/store';
+import type { FailureCause } from '../session-machine';
+import type { NoticeCode } from './catalog';
+
+/** In the order of display. */
+export const NOTICE_SEVERITIES = ['error', 'warning', 'info'] as const;
+export type NoticeSeverity = (typeof NOTICE_SEVERITIES)[number];
+
+/** What a notice is about. With the code, this is all that its text needs, and it holds no secret. */
+export interface NoticeParameters {
+  /** Of a microphone, a browser source or a chat channel. */
+  name?: string;
+  linkType?: LinkType;
+  /** May change while the notice lasts. */
+  cause?: FailureCause | 'linksOff';
+}
+
+export interface NoticeAction {
+  label: string;
+  /** The screen to open. Without it, the action is the condition's `onAction`. */
+  route?: '/data-budget' | '/destinations' | '/overlays' | '/recordings' | '/settings';
+}
+
+export interface NoticeDefinition {
+  severity: NoticeSeverity;
+  /** What happened. It says nothing about viewers: see `affects`. */
+  summary: string | ((parameters: NoticeParameters) => string);
+  /** While live, adds a sentence from the on-air value on what viewers get of these tracks. */
+  affects?: 'picture' | 'sound' | 'both';
+  advice?: string;
+  action?: NoticeAction;
+  /**
+   * How a streamer who is not looking is told. `outage`: at its start and at the recovery. `once`: at its start,
+   * during a stream. `repeating`: for as long as it lasts.
+   */
+  alert?: 'outage' | 'once' | 'repeating';
+}
+
+/** Something that holds now. One notice lasts while a source lists the same code, name and link type. */
+export interface NoticeCondition extends NoticeParameters {
+  code: NoticeCode;
+  onAction?: () => void;
+}
+
+export interface NoticeSource {
+  /** Every store that `listConditions` reads. */
+  stores: ReadonlyStore<unknown>[];
+  listConditions(): (NoticeCondition | false | undefined)[];
+}
+
+export interface Notice extends NoticeParameters, Pick<NoticeDefinition, 'severity' | 'action' | 'alert'> {
+  /** Unique among current notices. */
+  id: string;
+  code: NoticeCode;
+  text: string;
+  /** Unix time, for display. */
+  startedAtMs: number;
+  endedAtMs?: number;
+}
