@@ -1,0 +1,84 @@
+import { PANEL_PIN } from '../integration/support/panel';
+import { expect, test } from './support/fixtures';
+import { tapButtons } from './support/gestures';
+import { enablePanel } from './support/panel';
+import { identifyCamera, isCloseColor } from './support/picture';
+import { SILENCE_DBFS } from './support/received-stream';
+
+const WHITE = { red: 255, green: 255, blue: 255 };
+const QR_CODE_TOP_BORDER = { x: 0.35, y: 0.15, width: 0.3, height: 0 };
+const showsCamera = (frame) => identifyCamera(frame.getColor(0.5, 0.05)) !== undefined;
+const showsQrCode = (frame) =>
+  frame.countPixels((color) => !isCloseColor(color, WHITE), QR_CODE_TOP_BORDER) === 0;
+
+/** Makes any two taps a double tap, however busy the machine is. */
+function freezeClock(frame) {
+  return frame.evaluate(() => {
+    const nowMs = performance.now();
+    performance.now = () => nowMs;
+  });
+}
+
+test('Privacy and Mute hold from the first frame after a restart', async ({ app, phone, received }) => {
+  await tapButtons(app, 'Privacy', 'Mute');
+  await phone.restart();
+  let cameraFrameCount = 0;
+  received.onFrame((frame) => {
+    cameraFrameCount += Number(showsCamera(frame));
+  });
+
+  await phone.goLive();
+
+  const { timeMs } = await received.waitForFrame();
+  await received.waitForAudio((frame) => frame.timeMs > timeMs + 500);
+  expect(cameraFrameCount).toBe(0);
+  expect(received.audioFrames.filter(({ peakDbfs }) => peakDbfs !== SILENCE_DBFS)).toEqual([]);
+  await expect(app.getByRole('button', { name: 'Unmute' })).toBeVisible();
+});
+
+test('a delayed camera sends no picture that it took behind the card', async ({ phone, world, received }) => {
+  await world.update({ areCamerasDelayed: true, qrCodeText: 'secret' });
+  await phone.goLive();
+  await received.waitForFrame(showsQrCode);
+  await phone.evaluate(({ privacy }) => privacy.setEnabled(true));
+  await received.waitForFrame((frame) => !showsCamera(frame));
+  let leakedFrameCount = 0;
+  received.onFrame((frame) => {
+    leakedFrameCount += Number(showsQrCode(frame));
+  });
+
+  await world.update({ qrCodeText: '' });
+  await phone.evaluate(({ privacy }) => privacy.setEnabled(false));
+
+  await received.waitForFrame((frame) => showsCamera(frame) && !showsQrCode(frame));
+  expect(leakedFrameCount).toBe(0);
+});
+
+test('the second tap on Privacy, Mute and Go Live does nothing', async ({ app, phone }) => {
+  await phone.addLocalReceiver();
+  await freezeClock(phone.getFrame());
+
+  await tapButtons(app, 'Privacy', 'End privacy', 'Mute', 'Unmute', 'Go Live', 'Stop');
+
+  expect(await phone.evaluate(({ privacy }) => privacy.getState())).toMatchObject({
+    isEnabled: true,
+    isMuted: true,
+  });
+  await expect(app.getByText('Stop the stream?')).toHaveCount(0);
+});
+
+test('remote panel: the second click on Privacy, Mute and Start does nothing', async ({ context, phone }) => {
+  await phone.addLocalReceiver();
+  const panel = await context.newPage();
+  await panel.goto((await enablePanel(phone)).href);
+  await panel.getByLabel('PIN').fill(PANEL_PIN);
+  await freezeClock(panel);
+
+  await tapButtons(panel, 'Connect', 'Privacy', 'End privacy', 'Mute', 'Unmute', 'Start', 'Stop');
+
+  expect(await phone.evaluate(({ privacy }) => privacy.getState())).toMatchObject({
+    isEnabled: true,
+    isMuted: true,
+  });
+  await expect(panel.getByRole('dialog')).toBeHidden();
+});
