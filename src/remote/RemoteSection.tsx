@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useRuntime } from '../runtime/use-runtime';
 import { SettingNumber } from '../settings/SettingFields';
 import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { SwitchRow } from '../ui/SwitchRow';
@@ -54,6 +55,17 @@ function PanelStatus(): ReactNode {
   const status = useStore(remote.status);
   const operatorCount = useStore(remote.operatorCount);
   if (status.state === 'failed') return <Notice tone="warning" text={PROBLEM_MESSAGES[status.problem]} />;
+  if (status.state === 'awaitingApproval') {
+    return (
+      <>
+        <Notice
+          tone="warning"
+          text={`The panel is paused, because the phone has a new address, ${status.address}.`}
+        />
+        <Button label="Use this network" onPress={remote.approveAddress} />
+      </>
+    );
+  }
   if (status.state !== 'listening') return null;
   return (
     <View style={styles.address}>

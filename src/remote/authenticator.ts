@@ -8,6 +8,7 @@ export const LOCK_DURATION_MS = 60_000;
 /** One per PIN, shared by all connections. Replacing it invalidates the resume token. */
 export interface Authenticator {
   resumeToken: string;
+  isLocked(nowMs: number): boolean;
   /** Returns undefined if the credentials are accepted. */
   checkCredentials(credentials: Credentials, nowMs: number): Refusal | undefined;
 }
@@ -16,9 +17,10 @@ export function createAuthenticator(expectedPin: string, resumeToken: string): A
   // A correct PIN does not reset this, or a script that signs in often would give a guesser more attempts.
   let wrongPinCount = 0;
   let lockedUntilMs = Number.NEGATIVE_INFINITY;
+  const isLocked = (nowMs: number): boolean => nowMs < lockedUntilMs;
 
   function checkPin(pin: string, nowMs: number): Refusal | undefined {
-    if (nowMs < lockedUntilMs) return { reason: 'locked', retryAfterMs: Math.ceil(lockedUntilMs - nowMs) };
+    if (isLocked(nowMs)) return { reason: 'locked', retryAfterMs: Math.ceil(lockedUntilMs - nowMs) };
     if (parsePin(pin) === expectedPin) return undefined;
     wrongPinCount++;
     if (wrongPinCount < MAX_WRONG_PIN_COUNT) {
@@ -31,6 +33,7 @@ export function createAuthenticator(expectedPin: string, resumeToken: string): A
 
   return {
     resumeToken,
+    isLocked,
     checkCredentials: ({ pin, token }, nowMs) => {
       // A token is too long to guess, so it bypasses the lock and an expired one costs no attempt.
       if (token === resumeToken) return undefined;

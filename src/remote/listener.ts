@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { DeviceNetwork, LinkType, PanelFailure } from 'stream-engine';
 import { createStore } from 'zustand/vanilla';
 import type { AppContext } from '../runtime/app-context';
@@ -13,6 +14,7 @@ export type ListenerProblem = 'noPin' | 'noLanAddress' | PanelFailure;
 
 export type ListenerStatus =
   | { state: 'off' | 'starting' }
+  | { state: 'awaitingApproval'; address: string }
   | { state: 'listening'; url: string }
   | { state: 'failed'; problem: ListenerProblem };
 
@@ -21,12 +23,17 @@ interface Endpoint {
   port: number;
 }
 
-function findLanAddress(networks: DeviceNetwork[]): string | undefined {
+/** Prefers `approvedAddress`, so that joining a Wi-Fi does not stop a panel on Ethernet. */
+export function findLanAddress(
+  networks: DeviceNetwork[],
+  approvedAddress: string | null = null,
+): string | undefined {
   const lanNetworks = LAN_TYPES.flatMap((type) => networks.filter((network) => network.type === type));
-  return lanNetworks.find(({ localAddress }) => localAddress)?.localAddress;
+  const addresses = compact(lanNetworks.map(({ localAddress }) => localAddress));
+  return addresses.find((address) => address === approvedAddress) ?? addresses[0];
 }
 
-/** Keeps the core listening on the LAN address exactly while the panel is enabled and has a PIN. */
+/** Keeps the core listening exactly while the panel is enabled, has a PIN, and the LAN address is the approved one. */
 export function startListener(
   { core, settings, environment }: AppContext,
   pin: ReadonlyStore<string | undefined>,
@@ -36,11 +43,12 @@ export function startListener(
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function createPlan(): { status: ListenerStatus; endpoint?: Endpoint } {
-    const { remoteEnabled, remotePort } = settings.getState();
+    const { remoteEnabled, remotePort, remoteApprovedAddress } = settings.getState();
     if (!remoteEnabled) return { status: { state: 'off' } };
     if (!pin.getState()) return { status: { state: 'failed', problem: 'noPin' } };
-    const address = findLanAddress(environment.getState().networks);
+    const address = findLanAddress(environment.getState().networks, remoteApprovedAddress);
     if (!address) return { status: { state: 'failed', problem: 'noLanAddress' } };
+    if (address !== remoteApprovedAddress) return { status: { state: 'awaitingApproval', address } };
     return { status: { state: 'starting' }, endpoint: { address, port: remotePort } };
   }
 

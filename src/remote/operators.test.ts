@@ -43,6 +43,22 @@ test('the right PIN is refused for exactly 60 s, and attempts do not extend the 
   expect(await getSignInOutcome(connectClient)).toBe('signedIn');
 });
 
+test('isPinLocked is true for the duration of the lock', async () => {
+  const { connectClient, runtime } = await launchTestPanel();
+  await sendWrongPins(connectClient, 5);
+  await vi.advanceTimersByTimeAsync(59_999);
+  expect(runtime.remote.isPinLocked.getState()).toBe(true);
+  await vi.advanceTimersByTimeAsync(1);
+  expect(runtime.remote.isPinLocked.getState()).toBe(false);
+});
+
+test('the lock expires while the app is suspended', async () => {
+  const { connectClient, suspend } = await launchTestPanel();
+  await sendWrongPins(connectClient, 5);
+  suspend(60_000);
+  expect(await getSignInOutcome(connectClient)).toBe('signedIn');
+});
+
 test('an operator’s sign-in does not reset the count of wrong PINs', async () => {
   const { connectClient } = await launchTestPanel();
   await sendWrongPins(connectClient, 4);

@@ -1,5 +1,6 @@
 import type { CoreClient } from 'stream-engine';
 import { createStore } from 'zustand/vanilla';
+import type { Clock } from '../services';
 import type { ReadonlyStore } from '../state/store';
 import type { Authenticator } from './authenticator';
 import type { RunCommand } from './commands';
@@ -7,6 +8,8 @@ import type { PanelMessage, Refusal } from './protocol';
 import { parseRequest, type RemoteRequest } from './requests';
 
 export const MAX_OPERATOR_COUNT = 16;
+/** The lock is polled because timers, unlike the clock, stop during suspension. */
+const LOCK_POLL_INTERVAL_MS = 1000;
 
 const REFUSAL_MESSAGES: Record<Refusal['reason'], string> = {
   wrongPin: 'Wrong PIN.',
@@ -19,21 +22,31 @@ const REFUSAL_MESSAGES: Record<Refusal['reason'], string> = {
 /** The signed-in clients. Nothing is sent to or obeyed from any other client. */
 export interface Operators {
   count: ReadonlyStore<number>;
+  isPinLocked: ReadonlyStore<boolean>;
   publish(message: PanelMessage): void;
   /** Signs everyone out. With no authenticator, nobody can sign in. */
   setAuthenticator(authenticator: Authenticator | undefined): void;
 }
 
 interface Dependencies {
+  clock: Clock;
   core: CoreClient;
   runCommand: RunCommand;
   createSnapshot(): PanelMessage[];
 }
 
-export function createOperators({ core, runCommand, createSnapshot }: Dependencies): Operators {
+export function createOperators({ clock, core, runCommand, createSnapshot }: Dependencies): Operators {
   const operatorIds = new Set<number>();
   const count = createStore(() => 0);
+  const isPinLocked = createStore(() => false);
   let authenticator: Authenticator | undefined;
+  let lockTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function updatePinLock(): void {
+    clearTimeout(lockTimer);
+    isPinLocked.setState(authenticator?.isLocked(clock.getTimeMs()) ?? false);
+    if (isPinLocked.getState()) lockTimer = setTimeout(updatePinLock, LOCK_POLL_INTERVAL_MS);
+  }
 
   function sendMessage(clientIds: number[], message: PanelMessage): void {
     if (clientIds.length > 0)
@@ -59,7 +72,8 @@ export function createOperators({ core, runCommand, createSnapshot }: Dependenci
 
   function handleFirstRequest(clientId: number, request: RemoteRequest): Refusal | undefined {
     if (!authenticator) return { reason: 'signedOut' };
-    const refusal = authenticator.checkCredentials(request, performance.now());
+    const refusal = authenticator.checkCredentials(request, clock.getTimeMs());
+    updatePinLock();
     if (refusal) return refusal;
     if (operatorIds.size >= MAX_OPERATOR_COUNT) return { reason: 'tooManyOperators' };
 
@@ -85,9 +99,11 @@ export function createOperators({ core, runCommand, createSnapshot }: Dependenci
 
   return {
     count,
+    isPinLocked,
     publish: (message) => sendMessage([...operatorIds], message),
     setAuthenticator: (nextAuthenticator) => {
       authenticator = nextAuthenticator;
+      updatePinLock();
       for (const clientId of [...operatorIds]) refuseClient(clientId, { reason: 'signedOut' });
     },
   };

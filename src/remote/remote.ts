@@ -2,7 +2,7 @@ import { type ReadonlyStore, watchDerived } from '../state/store';
 import { createAuthenticator } from './authenticator';
 import { createCommandRunner } from './commands';
 import type { RemoteDependencies } from './dependencies';
-import { type ListenerStatus, startListener } from './listener';
+import { findLanAddress, type ListenerStatus, startListener } from './listener';
 import { createOperators } from './operators';
 import { createSnapshot, startIdleStats, startStatusFeed } from './status-feed';
 import { loadStoredPin, type StoredPin } from './stored-pin';
@@ -11,19 +11,25 @@ import { loadStoredPin, type StoredPin } from './stored-pin';
 export interface Remote {
   status: ReadonlyStore<ListenerStatus>;
   operatorCount: ReadonlyStore<number>;
+  /** True while wrong PINs have locked the sign-in. */
+  isPinLocked: ReadonlyStore<boolean>;
   pin: StoredPin;
-  /** Enabling saves a random PIN if there is none, and rejects if that fails. */
+  /** Enabling approves the current LAN address. It saves a random PIN if there is none, and rejects if that fails. */
   setEnabled(isEnabled: boolean): Promise<void>;
+  /** Allows the panel on the current LAN address, in place of the previous one. */
+  approveAddress(): void;
 }
 
 export async function loadRemote(dependencies: RemoteDependencies): Promise<Remote> {
-  const { core, settings, createUuid } = dependencies;
+  const { clock, core, environment, settings, createUuid } = dependencies;
   const pin = await loadStoredPin(dependencies);
   const operators = createOperators({
+    clock,
     core,
     runCommand: createCommandRunner(dependencies),
     createSnapshot: () => createSnapshot(dependencies),
   });
+  const getLanAddress = (): string | null => findLanAddress(environment.getState().networks) ?? null;
   let stopIdleStats: (() => void) | undefined;
 
   startStatusFeed(dependencies, operators.publish);
@@ -46,10 +52,13 @@ export async function loadRemote(dependencies: RemoteDependencies): Promise<Remo
   return {
     status: startListener(dependencies, pin),
     operatorCount: operators.count,
+    isPinLocked: operators.isPinLocked,
     pin,
+    approveAddress: () => void settings.update({ remoteApprovedAddress: getLanAddress() }),
     setEnabled: async (isEnabled) => {
+      const remoteApprovedAddress = isEnabled ? getLanAddress() : null;
       if (isEnabled) await pin.ensurePin();
-      await settings.update({ remoteEnabled: isEnabled });
+      await settings.update({ remoteEnabled: isEnabled, remoteApprovedAddress });
     },
   };
 }

@@ -29,6 +29,7 @@ const settingsSchema = z
     alertsEnabled: z.boolean(),
     recordingEnabled: z.boolean(),
     remoteEnabled: z.boolean(),
+    remoteApprovedAddress: z.string().nullable(),
     remotePort: createIntegerRangeSchema(1024, 65_535),
     remotePinRef: z.string().nullable(),
   })
@@ -65,6 +66,7 @@ export const SETTINGS_DOCUMENT: DocumentDefinition<Settings> = {
     alertsEnabled: true,
     recordingEnabled: false,
     remoteEnabled: false,
+    remoteApprovedAddress: null,
     remotePort: 8420,
     remotePinRef: null,
   },

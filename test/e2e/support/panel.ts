@@ -9,7 +9,8 @@ export async function enablePanel(phone: PhoneDriver): Promise<URL> {
   const remotePort = randomInt(20_000, 30_000);
   const getStatus = () => phone.evaluate(({ remote }) => remote.status.getState());
   await phone.evaluate(({ remote }, pin) => remote.pin.savePin(pin), PANEL_PIN);
-  await phone.updateSettings({ remoteEnabled: true, remotePort });
+  await phone.updateSettings({ remotePort });
+  await phone.evaluate(({ remote }) => remote.setEnabled(true));
   await expect.poll(getStatus).not.toEqual({ state: 'starting' });
 
   const status = await getStatus();

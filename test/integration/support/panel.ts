@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import type { CoreClient } from 'stream-engine';
 import { type ClientOptions, WebSocket } from 'ws';
+import { clock } from '../../../dev/services/clock';
 import { createAuthenticator } from '../../../src/remote/authenticator';
 import page from '../../../src/remote/generated/page.json';
 import { createOperators } from '../../../src/remote/operators';
@@ -11,7 +12,12 @@ export const PANEL_PIN = '482916';
 
 /** Serves the app's page and PIN rules on a free port, without the app: commands succeed and do nothing. */
 export function startBarePanel(core: CoreClient, address: string): Promise<URL> {
-  const operators = createOperators({ core, runCommand: async () => undefined, createSnapshot: () => [] });
+  const operators = createOperators({
+    clock,
+    core,
+    runCommand: async () => undefined,
+    createSnapshot: () => [],
+  });
   operators.setAuthenticator(createAuthenticator(PANEL_PIN, randomUUID()));
   core.send({ type: 'startPanel', address, port: 0, pageHtml: page.html });
   return new Promise((resolve) =>
