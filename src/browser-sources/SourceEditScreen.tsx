@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { Controller, useForm } from 'react-hook-form';
 import { useRuntime } from '../runtime/use-runtime';
 import { SAVE_FAILED_MESSAGE } from '../storage/stored-document';
 import { Button } from '../ui/Button';
@@ -9,6 +9,7 @@ import { FormScreen } from '../ui/FormScreen';
 import { FormTextField } from '../ui/FormTextField';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
+import { RoleField } from './RoleField';
 import { getDefaultName, type SourceInput, sourceFormSchema } from './source-content';
 
 export function SourceEditScreen(): ReactElement {
@@ -23,6 +24,7 @@ export function SourceEditScreen(): ReactElement {
     defaultValues: {
       name: hasDefaultName ? '' : (source?.name ?? ''),
       content: source?.content?.url ?? source?.content?.html ?? '',
+      role: source?.role ?? 'overlay',
     },
   });
 
@@ -63,6 +65,11 @@ export function SourceEditScreen(): ReactElement {
           label="Name"
           placeholder="Optional"
           autoCapitalize="sentences"
+        />
+        <Controller
+          control={control}
+          name="role"
+          render={({ field }) => <RoleField value={field.value} onChange={field.onChange} />}
         />
       </Section>
     </FormScreen>

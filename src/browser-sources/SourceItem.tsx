@@ -14,7 +14,6 @@ import { Notice } from '../ui/Notice';
 import { SliderField } from '../ui/SliderField';
 import { SwitchRow } from '../ui/SwitchRow';
 import { colors, radii, spacing } from '../ui/theme';
-import { showSaveError } from '../ui/toast';
 import type { BrowserSource } from './browser-sources';
 import { getUrlHost } from './source-content';
 
@@ -40,11 +39,13 @@ export function SourceItem({ source, isTop, isBottom }: SourceItemProps): ReactE
             label={name}
             hint={description === name ? undefined : description}
             value={source.enabled}
-            onChange={(enabled) => browserSources.setEnabled(id, enabled).catch(showSaveError)}
+            onChange={(enabled) => browserSources.setEnabled(id, enabled)}
           />
         </View>
       </View>
-      {layer?.status === 'failed' && <Notice tone="warning" text="This page did not load. Trying again." />}
+      {content && layer?.status === 'failed' && (
+        <Notice tone="warning" text="This page did not load. Trying again." />
+      )}
       {!content && (
         <Notice
           tone="warning"
@@ -57,7 +58,7 @@ export function SourceItem({ source, isTop, isBottom }: SourceItemProps): ReactE
         min={0}
         max={100}
         formatValue={(percent) => `${percent} %`}
-        onCommit={(percent) => browserSources.setOpacity(id, percent / 100).catch(showSaveError)}
+        onCommit={(percent) => browserSources.setOpacity(id, percent / 100)}
       />
       <View style={styles.actions}>
         <Button
@@ -65,14 +66,14 @@ export function SourceItem({ source, isTop, isBottom }: SourceItemProps): ReactE
           icon={ArrowUp}
           layout="icon"
           disabled={isTop}
-          onPress={() => browserSources.moveSource(id, 1).catch(showSaveError)}
+          onPress={() => browserSources.moveSource(id, 1)}
         />
         <Button
           label={`Move ${name} down`}
           icon={ArrowDown}
           layout="icon"
           disabled={isBottom}
-          onPress={() => browserSources.moveSource(id, -1).catch(showSaveError)}
+          onPress={() => browserSources.moveSource(id, -1)}
         />
         <Button
           label={`Reload ${name}`}
@@ -90,7 +91,7 @@ export function SourceItem({ source, isTop, isBottom }: SourceItemProps): ReactE
         <DeleteButton
           name={name}
           message="Its address or HTML is removed from this phone."
-          onDelete={() => browserSources.deleteSource(id).catch(showSaveError)}
+          onDelete={() => browserSources.deleteSource(id)}
         />
       </View>
     </View>

@@ -16,7 +16,7 @@ export function SourcesSection(): ReactElement {
   return (
     <Section
       title="Browser sources"
-      note="The first source is drawn on top. Their sound is not mixed into the stream, and they pause while the screen is locked; pocket mode keeps them running."
+      note="The first source is drawn on top. Their sound is not mixed into the stream, and they hold their last picture while the screen is locked; pocket mode keeps them running."
     >
       {sources.length === 0 && (
         <AppText tone="textMuted">Put alerts, a map or your own HTML over the picture.</AppText>

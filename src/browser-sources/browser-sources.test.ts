@@ -21,6 +21,7 @@ test('a source is rendered at the stream’s size, above the cameras', async () 
     url: ALERT_URL,
     widthPx: 1920,
     heightPx: 1080,
+    isHiddenWhenFrozen: false,
   });
   expect(app.getLayerIds()).toEqual(['back', 'front', id]);
 });
@@ -43,8 +44,8 @@ test('the database holds no part of the URL’s path', async () => {
 test('a change of opacity or order does not reload the page', async () => {
   const app = await launchTestApp();
   const [bottomId, topId] = [await addSource(app), await addSource(app)];
-  await app.runtime.browserSources.setOpacity(bottomId, 0.5);
-  await app.runtime.browserSources.moveSource(bottomId, 1);
+  app.runtime.browserSources.setOpacity(bottomId, 0.5);
+  app.runtime.browserSources.moveSource(bottomId, 1);
   expect(app.deviceState.scene.layers.slice(2)).toMatchObject([
     { sourceId: topId },
     { sourceId: bottomId, opacity: 0.5 },
@@ -55,22 +56,33 @@ test('a change of opacity or order does not reload the page', async () => {
 test('a disabled source’s page is closed', async () => {
   const app = await launchTestApp();
   const id = await addSource(app);
-  await app.runtime.browserSources.setEnabled(id, false);
+  app.runtime.browserSources.setEnabled(id, false);
   expect(app.device.closeWebLayer).toHaveBeenCalledWith(id);
 });
 
 test('deleting a source deletes its secret', async () => {
   const app = await launchTestApp();
-  await app.runtime.browserSources.deleteSource(await addSource(app));
+  app.runtime.browserSources.deleteSource(await addSource(app));
+  await vi.advanceTimersByTimeAsync(0);
   expect([...app.storage.secrets.entries.values()].join()).not.toContain(ALERT_URL);
 });
 
-test('a source stays in the scene while the screen is locked', async () => {
+test('changes made with a full disk are written once it has room', async () => {
   const app = await launchTestApp();
-  const id = await addSource(app);
-  await app.goLive();
-  app.setVisible(false);
-  expect(app.getLayerIds()).toEqual(['back', 'front', id]);
+  const [deletedId, bottomId, topId] = [await addSource(app), await addSource(app), await addSource(app)];
+  app.storage.sql.setReadOnly(true);
+  app.runtime.browserSources.deleteSource(deletedId);
+  app.runtime.browserSources.setOpacity(bottomId, 0.5);
+  app.runtime.browserSources.moveSource(bottomId, 1);
+  await vi.advanceTimersByTimeAsync(0);
+  app.storage.sql.setReadOnly(false);
+  await vi.advanceTimersByTimeAsync(1000);
+
+  const { runtime } = await launchTestApp({ storage: app.storage });
+  expect(runtime.browserSources.getState()).toMatchObject([
+    { id: topId, opacity: 1, enabled: true },
+    { id: bottomId, opacity: 0.5, enabled: true },
+  ]);
 });
 
 test('field report 17: a page that keeps crashing is reloaded after 1, 2, 4 … 30 s', async () => {

@@ -1,4 +1,4 @@
-import { attemptAsync, clamp } from 'es-toolkit';
+import { clamp, pick, sortBy } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { parseJson } from '../parsing/parse-json';
 import type { AppContext } from '../runtime/app-context';
@@ -6,6 +6,7 @@ import { createSerialQueue } from '../state/serial-queue';
 import type { ReadonlyStore } from '../state/store';
 import { createSecretVault } from '../storage/secret-vault';
 import { getDefaultName, type SourceContent, type SourceInput, sourceContentSchema } from './source-content';
+import { type SourceRole, sourceRoleSchema } from './source-role';
 
 export const MAX_SOURCE_COUNT = 20;
 
@@ -14,8 +15,9 @@ export interface BrowserSource {
   name: string;
   /** Alert URLs hold account tokens, so the content is kept in secure storage under this key. */
   contentRef: string;
-  /** Undefined if secure storage could not be read. */
+  /** Undefined while secure storage cannot be read. */
   content: SourceContent | undefined;
+  role: SourceRole;
   opacity: number;
   enabled: boolean;
   sortOrder: number;
@@ -23,93 +25,112 @@ export interface BrowserSource {
 
 type SourceRow = Omit<BrowserSource, 'content' | 'enabled'> & { enabled: number };
 
-/** The list is in drawing order, bottom first. */
+/** The list is in drawing order, bottom first. Only `saveSource` waits for storage. */
 export interface BrowserSources extends ReadonlyStore<BrowserSource[]> {
-  /** Adds a source on top, or replaces the name and content of the one with `id`. */
+  /** Adds a source on top, or replaces the name, content and role of the one with `id`. */
   saveSource(input: SourceInput, id?: string): Promise<void>;
-  setOpacity(id: string, opacity: number): Promise<void>;
-  setEnabled(id: string, enabled: boolean): Promise<void>;
+  setOpacity(id: string, opacity: number): void;
+  setEnabled(id: string, enabled: boolean): void;
   /** An offset of 1 draws the source above the next one, and -1 below the previous one. */
-  moveSource(id: string, offset: 1 | -1): Promise<void>;
-  deleteSource(id: string): Promise<void>;
+  moveSource(id: string, offset: 1 | -1): void;
+  deleteSource(id: string): void;
+}
+
+function parseRow(row: SourceRow): BrowserSource {
+  return {
+    ...row,
+    content: undefined,
+    role: sourceRoleSchema.catch('cover').parse(row.role),
+    opacity: clamp(row.opacity, 0, 1),
+    enabled: row.enabled === 1,
+  };
 }
 
 export async function loadBrowserSources(context: AppContext): Promise<BrowserSources> {
-  const { sql, createUuid } = context;
+  const { sql, createUuid, databaseWrites, keychainReads } = context;
   const vault = createSecretVault(context, 'browserSource');
-  const store = createStore<BrowserSource[]>(() => []);
+  const rows = await sql.executeQuery<SourceRow>('SELECT * FROM browserSources ORDER BY sortOrder');
+  const store = createStore(() => rows.map(parseRow));
   const runSerially = createSerialQueue();
+  let maxSortOrder = rows.at(-1)?.sortOrder ?? 0;
+
   const findSource = (id: string): BrowserSource | undefined =>
     store.getState().find((source) => source.id === id);
+  const setSources = (sources: BrowserSource[]): void => store.setState(sortBy(sources, ['sortOrder']), true);
 
-  async function readContent({ id, contentRef }: SourceRow): Promise<SourceContent | undefined> {
-    const loaded = findSource(id);
-    if (loaded?.content && loaded.contentRef === contentRef) return loaded.content;
-    const [, json] = await attemptAsync(() => vault.readSecret(contentRef));
-    return sourceContentSchema.safeParse(parseJson(json ?? '')).data;
+  function applyChanges(changesById: Record<string, Partial<BrowserSource>>): void {
+    setSources(store.getState().map((source) => ({ ...source, ...changesById[source.id] })));
   }
 
-  async function reloadRows(): Promise<void> {
-    const rows = await sql.executeQuery<SourceRow>('SELECT * FROM browserSources ORDER BY sortOrder');
-    const sources = rows.map(async (row) => ({
-      ...row,
-      content: await readContent(row),
-      opacity: clamp(row.opacity, 0, 1),
-      enabled: row.enabled === 1,
-    }));
-    store.setState(await Promise.all(sources), true);
+  function updateSources(changesById: Record<string, Partial<BrowserSource>>): void {
+    applyChanges(changesById);
+    const values = store.getState().map((source) => pick(source, ['id', 'opacity', 'enabled', 'sortOrder']));
+    void databaseWrites.runTask('browserSources', () =>
+      sql.executeQuery(
+        `UPDATE browserSources
+         SET opacity = value ->> 'opacity', enabled = value ->> 'enabled', sortOrder = value ->> 'sortOrder'
+         FROM json_each(?) WHERE browserSources.id = value ->> 'id'`,
+        [JSON.stringify(values)],
+      ),
+    );
   }
 
-  function writeAndReload(write: () => Promise<unknown>): Promise<void> {
-    return runSerially(() => write().then(reloadRows));
+  async function loadContent({ id, contentRef }: SourceRow): Promise<void> {
+    const json = await vault.readSecret(contentRef);
+    // A retried read may finish after the source was edited.
+    if (findSource(id)?.contentRef !== contentRef) return;
+    applyChanges({ [id]: { content: sourceContentSchema.safeParse(parseJson(json ?? '')).data } });
   }
 
-  async function saveSource({ name, content }: SourceInput, id: string): Promise<void> {
+  async function saveSource(input: SourceInput, id: string): Promise<void> {
     const previous = findSource(id);
     if (!previous && store.getState().length >= MAX_SOURCE_COUNT) {
       throw new RangeError(`The source count is limited to ${MAX_SOURCE_COUNT}`);
     }
-    await vault.replaceSecret(previous?.contentRef, JSON.stringify(content), (reference) =>
-      sql.executeQuery(
-        `INSERT INTO browserSources
-         VALUES (?1, ?2, ?3, 1, 1, (SELECT coalesce(max(sortOrder), 0) + 1 FROM browserSources))
-         ON CONFLICT (id) DO UPDATE SET name = ?2, contentRef = ?3`,
-        [id, name || getDefaultName(content), reference],
-      ),
-    );
+    const { content, role = previous?.role ?? 'overlay' } = input;
+    const saved = { name: input.name || getDefaultName(content), contentRef: '', content, role };
+    const sortOrder = previous?.sortOrder ?? ++maxSortOrder;
+    // Not an upsert, which would restore a source that is deleted meanwhile.
+    const statement = previous
+      ? 'UPDATE browserSources SET name = ?2, contentRef = ?3, role = ?5 WHERE id = ?1'
+      : 'INSERT INTO browserSources VALUES (?1, ?2, ?3, 1, 1, ?4, ?5)';
+    await vault.replaceSecret(previous?.contentRef, JSON.stringify(content), (reference) => {
+      saved.contentRef = reference;
+      return sql.executeQuery(statement, [id, saved.name, reference, sortOrder, role]);
+    });
+    if (previous) applyChanges({ [id]: saved });
+    else setSources([...store.getState(), { ...saved, id, opacity: 1, enabled: true, sortOrder }]);
   }
 
-  async function moveSource(id: string, offset: number): Promise<void> {
+  function moveSource(id: string, offset: number): void {
     const source = findSource(id);
     const neighbor = source && store.getState()[store.getState().indexOf(source) + offset];
     if (!source || !neighbor) return;
-    await sql.executeQuery(
-      'UPDATE browserSources SET sortOrder = CASE id WHEN ?1 THEN ?4 ELSE ?2 END WHERE id IN (?1, ?3)',
-      [source.id, source.sortOrder, neighbor.id, neighbor.sortOrder],
-    );
+    updateSources({
+      [id]: { sortOrder: neighbor.sortOrder },
+      [neighbor.id]: { sortOrder: source.sortOrder },
+    });
   }
 
-  async function deleteSource(id: string): Promise<void> {
+  function deleteSource(id: string): void {
     const source = findSource(id);
-    await sql.executeQuery('DELETE FROM browserSources WHERE id = ?', [id]);
-    if (source) await vault.discardSecret(source.contentRef);
+    if (!source) return;
+    setSources(store.getState().filter((other) => other !== source));
+    void databaseWrites.runTask(`browserSources.${id}`, async () => {
+      await sql.executeQuery('DELETE FROM browserSources WHERE id = ?', [id]);
+      await vault.discardSecret(source.contentRef);
+    });
   }
 
-  await reloadRows();
-  await vault.deleteUnreferenced(store.getState().map(({ contentRef }) => contentRef));
+  await Promise.all(rows.map((row) => keychainReads.runTask(row.contentRef, () => loadContent(row))));
+  await vault.deleteUnreferenced(rows.map(({ contentRef }) => contentRef));
 
   return {
     ...store,
-    saveSource: (input, id = createUuid()) => writeAndReload(() => saveSource(input, id)),
-    moveSource: (id, offset) => writeAndReload(() => moveSource(id, offset)),
-    deleteSource: (id) => writeAndReload(() => deleteSource(id)),
-    setOpacity: (id, opacity) =>
-      writeAndReload(() =>
-        sql.executeQuery('UPDATE browserSources SET opacity = ? WHERE id = ?', [opacity, id]),
-      ),
-    setEnabled: (id, enabled) =>
-      writeAndReload(() =>
-        sql.executeQuery('UPDATE browserSources SET enabled = ? WHERE id = ?', [Number(enabled), id]),
-      ),
+    saveSource: (input, id = createUuid()) => runSerially(() => saveSource(input, id)),
+    moveSource,
+    deleteSource,
+    setOpacity: (id, opacity) => updateSources({ [id]: { opacity } }),
+    setEnabled: (id, enabled) => updateSources({ [id]: { enabled } }),
   };
 }

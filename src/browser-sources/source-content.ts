@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { trimPastedText } from '../parsing/trim-pasted-text';
+import { sourceRoleSchema } from './source-role';
 
 export const MAX_URL_LENGTH = 8000;
 export const MAX_HTML_LENGTH = 500_000;
@@ -62,6 +63,7 @@ export function parseSourceContent(text: string): SourceContent | { error: strin
 
 export const sourceFormSchema = z.object({
   name: z.string().trim().max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`),
+  role: sourceRoleSchema.optional(),
   content: z.string().transform((text, context) => {
     const content = parseSourceContent(text);
     if (!('error' in content)) return content;

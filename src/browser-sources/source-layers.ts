@@ -1,9 +1,13 @@
 import { difference } from 'es-toolkit';
+import { createStore } from 'zustand/vanilla';
 import type { AppContext } from '../runtime/app-context';
 import { watchDerived } from '../state/store';
 import { getFrameSize } from '../stream/frame-size';
 import type { WebLayer, WebLayers } from '../web-layers/web-layers';
-import type { BrowserSources } from './browser-sources';
+import type { BrowserSource, BrowserSources } from './browser-sources';
+
+/** An overlay may have covered a camera before a restart, but one that never loads must not block the stream. */
+export const LAUNCH_LOAD_TIMEOUT_MS = 10_000;
 
 /** Keeps one web layer open for each enabled source. */
 export function startSourceLayers(
@@ -11,18 +15,24 @@ export function startSourceLayers(
   sources: BrowserSources,
   webLayers: WebLayers,
 ): void {
+  const launchIds = createStore(() => sources.getState().flatMap(({ id, enabled }) => (enabled ? [id] : [])));
   let openIds: string[] = [];
 
-  function listLayers(): WebLayer[] {
-    const size = getFrameSize(settings.getState());
-    return sources
-      .getState()
-      .flatMap(({ id, content, enabled, opacity }, zIndex) =>
-        enabled && content ? [{ page: { id, ...content, ...size }, opacity, zIndex }] : [],
-      );
+  function createLayer({ id, content, opacity, role }: BrowserSource, zIndex: number): WebLayer {
+    return {
+      page: { id, ...content, ...getFrameSize(settings.getState()) },
+      opacity,
+      zIndex,
+      isHiddenWhenFrozen: role === 'alert',
+      isRequired: role === 'cover' || (role === 'overlay' && launchIds.getState().includes(id)),
+    };
   }
 
-  watchDerived([sources, settings], listLayers, (layers) => {
+  const listLayers = (): WebLayer[] =>
+    sources.getState().flatMap((source, index) => (source.enabled ? [createLayer(source, index)] : []));
+
+  setTimeout(() => launchIds.setState([], true), LAUNCH_LOAD_TIMEOUT_MS);
+  watchDerived([sources, settings, launchIds], listLayers, (layers) => {
     const ids = layers.map(({ page }) => page.id);
     difference(openIds, ids).forEach(webLayers.removeLayer);
     layers.forEach(webLayers.setLayer);

@@ -1,4 +1,4 @@
-import { compact, difference } from 'es-toolkit';
+import { compact, difference, intersection } from 'es-toolkit';
 import type { MarkerFiles } from './marker-files';
 
 export interface PrivacySwitches {
@@ -20,7 +20,11 @@ export function readSwitches(files: MarkerFiles): PrivacySwitches {
 }
 
 export function writeSwitches(files: MarkerFiles, { isEnabled, isMuted }: PrivacySwitches): void {
-  const storedNames = files.listNames();
+  const storedNames = intersection(files.listNames(), [
+    INITIALIZED_MARKER,
+    PRIVACY_OFF_MARKER,
+    MUTE_OFF_MARKER,
+  ]);
   const names = compact([INITIALIZED_MARKER, !isEnabled && PRIVACY_OFF_MARKER, !isMuted && MUTE_OFF_MARKER]);
   // Deletions come first, because a creation throws on a full disk.
   for (const name of difference(storedNames, names)) files.deleteFile(name);

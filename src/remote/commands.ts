@@ -1,4 +1,3 @@
-import { createSerialQueue } from '../state/serial-queue';
 import { START_REFUSAL_MESSAGES } from '../stream/messages';
 import type { RemoteDependencies } from './dependencies';
 import { setOverlayEnabled } from './overlays';
@@ -10,8 +9,6 @@ export type RunCommand = (command: RemoteCommand) => Promise<string | undefined>
 /** Maps each command to the action of the phone's own button. */
 export function createCommandRunner(dependencies: RemoteDependencies): RunCommand {
   const { broadcast, cameraManager, privacy } = dependencies;
-  // An overlay toggle must see the previous one's write. Privacy and Stop must never wait for storage.
-  const runSerially = createSerialQueue();
 
   return async (command) => {
     switch (command.cmd) {
@@ -36,7 +33,7 @@ export function createCommandRunner(dependencies: RemoteDependencies): RunComman
           command.enabled ?? !cameraManager.selection.getState().isPipActive,
         );
       case 'overlay':
-        return runSerially(() => setOverlayEnabled(dependencies, command.overlay, command.enabled));
+        return setOverlayEnabled(dependencies, command.overlay, command.enabled);
     }
   };
 }

@@ -1,5 +1,3 @@
-import { attemptAsync } from 'es-toolkit';
-import { SAVE_FAILED_MESSAGE } from '../storage/stored-document';
 import type { RemoteDependencies } from './dependencies';
 import type { Overlay } from './protocol';
 
@@ -18,21 +16,18 @@ function findOverlays(overlays: Overlay[], idOrName: string): Overlay[] {
   return match ? [match] : overlays.filter(({ name }) => normalizeName(name) === normalizeName(idOrName));
 }
 
-/** Toggles if `enabled` is undefined. Resolves to a message for the operator if it fails. */
-export async function setOverlayEnabled(
+/** Toggles if `enabled` is undefined. Returns a message for the operator if it fails. */
+export function setOverlayEnabled(
   dependencies: RemoteDependencies,
   idOrName: string,
   enabled: boolean | undefined,
-): Promise<string | undefined> {
+): string | undefined {
   const [overlay, ...otherMatches] = findOverlays(listOverlays(dependencies), idOrName);
   if (!overlay) return 'No overlay has that name or ID.';
   if (otherMatches.length > 0) return 'Several overlays have that name. Use an ID, or rename one.';
 
   const isShown = enabled ?? !overlay.enabled;
-  if (overlay.id === CHAT_OVERLAY_ID) {
-    dependencies.chat.setOverlayShown(isShown);
-    return undefined;
-  }
-  const [error] = await attemptAsync(() => dependencies.browserSources.setEnabled(overlay.id, isShown));
-  return error ? SAVE_FAILED_MESSAGE : undefined;
+  if (overlay.id === CHAT_OVERLAY_ID) dependencies.chat.setOverlayShown(isShown);
+  else dependencies.browserSources.setEnabled(overlay.id, isShown);
+  return undefined;
 }

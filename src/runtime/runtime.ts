@@ -3,6 +3,7 @@ import { type Chat, loadChat } from '../chat/chat';
 import { loadRemote, type Remote } from '../remote/remote';
 import type { Services } from '../services';
 import { type CommonServices, loadAppContext } from './app-context';
+import { startShownMarkers } from './shown-markers';
 import { loadStreamFeatures, type StreamFeatures } from './stream-features';
 
 /** The whole app without its screens. It lives as long as the process, so no screen can end a stream. */
@@ -18,6 +19,7 @@ export async function loadRuntime(services: Services & CommonServices): Promise<
   // They also start the cameras and pages, so nothing slow may be awaited before the listener is set.
   services.device.setListener(listener);
   const chat = await loadChat(features);
+  startShownMarkers(features, chat);
   const remote = await loadRemote({ ...features, chat });
   return { ...features, chat, remote };
 }

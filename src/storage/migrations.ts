@@ -24,6 +24,7 @@ export const MIGRATIONS: readonly string[] = [
      sortOrder INTEGER NOT NULL
    ) STRICT;`,
   `CREATE TABLE damagedParts (part TEXT PRIMARY KEY, content TEXT, isAcknowledged INTEGER NOT NULL) STRICT;
+   ALTER TABLE browserSources ADD COLUMN role TEXT NOT NULL DEFAULT 'overlay';
    UPDATE documents
      SET json = json_object('bytesByMonth', json_object(json ->> 'month', json -> 'monthBytes'))
      WHERE name = 'monthUsage' AND iif(json_valid(json), json_type(json, '$.month') = 'text', FALSE);`,

@@ -9,6 +9,7 @@ import type { ReadonlyStore } from '../state/store';
 const STABLE_AFTER_MS = 60_000;
 
 export interface WebLayer {
+  /** With neither `url` nor `html`, the layer is `failed` and no page is opened. */
   page: WebLayerConfig;
   /** Undefined fills the scene, whatever the size of the picture. */
   frame?: LayerRect;
@@ -30,7 +31,7 @@ export interface WebLayerState extends WebLayer {
 
 /** The off-screen pages of the scene, by id. A page that fails or crashes is reloaded with back-off. */
 export interface WebLayers extends ReadonlyStore<Record<string, WebLayerState>> {
-  /** Adds or updates a layer. The page loads again only if `page` changed. */
+  /** Adds or updates a layer. The page loads again only if `page` or `isHiddenWhenFrozen` changed. */
   setLayer(layer: WebLayer): void;
   removeLayer(id: string): void;
   reloadLayer(id: string): void;
@@ -63,11 +64,16 @@ export function createWebLayers({
     retries.delete(id);
   }
 
+  function loadPage({ page, isHiddenWhenFrozen }: WebLayer): void {
+    device.openWebLayer({ ...page, isHiddenWhenFrozen });
+  }
+
   function openLayer(layer: WebLayer): void {
     resetRetries(layer.page.id);
     const hasPicture = store.getState()[layer.page.id]?.hasPicture ?? false;
-    store.setState({ [layer.page.id]: { ...layer, status: 'loading', hasPicture } });
-    device.openWebLayer(layer.page);
+    const hasContent = (layer.page.url ?? layer.page.html) !== undefined;
+    store.setState({ [layer.page.id]: { ...layer, status: hasContent ? 'loading' : 'failed', hasPicture } });
+    if (hasContent) loadPage(layer);
   }
 
   function reportFailure(id: string): void {
@@ -79,7 +85,7 @@ export function createWebLayers({
       retryCount: previousRetryCount,
       timer: setTimeout(() => {
         retries.set(id, { retryCount: previousRetryCount + 1 });
-        device.openWebLayer(layer.page);
+        loadPage(layer);
       }, getBackoffDelayMs(previousRetryCount)),
     });
     store.setState({ [id]: { ...layer, status: 'failed' } });
@@ -103,7 +109,11 @@ export function createWebLayers({
     reportFailure,
     setLayer: (layer) => {
       const current = store.getState()[layer.page.id];
-      if (current && isEqual(current.page, layer.page))
+      if (
+        current &&
+        isEqual(current.page, layer.page) &&
+        current.isHiddenWhenFrozen === layer.isHiddenWhenFrozen
+      )
         store.setState({ [layer.page.id]: { ...current, ...layer } });
       else openLayer(layer);
     },
