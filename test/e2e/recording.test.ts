@@ -49,7 +49,7 @@ test('recording: a finished copy can be shared and deleted', async ({ app, phone
   expect(readdirSync(backend.recordingsDirectory)).toEqual([]);
 });
 
-test('recording: a nearly full disk stops it with a warning, and the stream goes on', async ({
+test('recording: a nearly full disk stops it with a warning until there is room', async ({
   app,
   phone,
   world,
@@ -61,4 +61,10 @@ test('recording: a nearly full disk stops it with a warning, and the stream goes
 
   await expect(app.getByRole('alert')).toContainText('storage is almost full');
   await received.waitForFrame();
+
+  await world.update({ isDiskNearlyFull: false });
+
+  await expect
+    .poll(() => phone.evaluate(({ recorder }) => recorder.getState()), { timeout: 20_000 })
+    .toMatchObject({ activeFileName: expect.any(String), failure: undefined });
 });
