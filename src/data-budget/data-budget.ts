@@ -5,7 +5,7 @@ import { createRangeSchema } from '../parsing/range-schema';
 import type { AppContext } from '../runtime/app-context';
 import { createDerivedStore, type ReadonlyStore, watchDerived } from '../state/store';
 import { type DocumentDefinition, loadDocument, type StoredDocument } from '../storage/stored-document';
-import { LINK_LABELS, LINK_TYPES } from '../stream/messages';
+import { LINK_TYPES } from '../stream/messages';
 import { type DataUsage, loadDataUsage } from './data-usage';
 
 /** Carriers count decimal gigabytes. */
@@ -41,7 +41,6 @@ export interface DataBudget {
   plan: StoredDocument<LinkPlan>;
   usage: ReadonlyStore<DataUsage>;
   conditions: ReadonlyStore<BudgetCondition[]>;
-  warnings: ReadonlyStore<string[]>;
 }
 
 export async function loadDataBudget(context: AppContext): Promise<DataBudget> {
@@ -72,16 +71,6 @@ export async function loadDataBudget(context: AppContext): Promise<DataBudget> {
     return enabledTypes.flatMap(listAllowanceConditions);
   }
 
-  function listWarnings(): string[] {
-    return listConditions()
-      .filter(({ code }) => code !== 'allowanceNearlyUsed')
-      .map((condition) =>
-        condition.code === 'linksOff'
-          ? 'Every available link is off. Turn one on under Settings > Links and data.'
-          : `${LINK_LABELS[condition.linkType]} has used up its monthly allowance.`,
-      );
-  }
-
   watchDerived(
     [plan],
     () => plan.getState().modes,
@@ -95,6 +84,5 @@ export async function loadDataBudget(context: AppContext): Promise<DataBudget> {
     },
     usage,
     conditions: createDerivedStore([plan, usage, environment], listConditions),
-    warnings: createDerivedStore([plan, usage, environment], listWarnings),
   };
 }

@@ -13,18 +13,11 @@ const RESUME_INTERVAL_MS = 5000;
 /** The core reports only failures, so a recording counts as resumed once it has run this long. */
 const CONFIRMATION_DELAY_MS = 2000;
 
-const STOP_WARNINGS: Record<RecordingStopReason, string | undefined> = {
-  requested: undefined,
-  lowDiskSpace: 'Recording stopped: storage is almost full. The stream goes on.',
-  writeFailed: 'Recording stopped: the file could not be written. The stream goes on.',
-};
-
 export type RecordingFailure = Exclude<RecordingStopReason, 'requested'>;
 
 export interface RecorderState {
   /** The file being written. */
   activeFileName: string | undefined;
-  warning: string | undefined;
   /** Why the recording has stopped during a stream. It resumes by itself, in a new file. */
   failure: RecordingFailure | undefined;
   /** Newest first. Undefined until `refreshFiles` has run. */
@@ -49,7 +42,6 @@ export function parseRecordingDate(fileName: string): Date {
 export function createRecorder({ core, session, settings, recordingFiles, showToast }: AppContext): Recorder {
   const store = createStore<RecorderState>(() => ({
     activeFileName: undefined,
-    warning: undefined,
     failure: undefined,
     files: undefined,
   }));
@@ -90,12 +82,12 @@ export function createRecorder({ core, session, settings, recordingFiles, showTo
   function handleFailure(failure: RecordingFailure): void {
     clearTimers();
     resumeTimer = setInterval(resumeRecording, RESUME_INTERVAL_MS);
-    store.setState({ activeFileName: undefined, failure, warning: STOP_WARNINGS[failure] });
+    store.setState({ activeFileName: undefined, failure });
   }
 
   function clearFailure(): void {
     clearTimers();
-    store.setState({ failure: undefined, warning: undefined });
+    store.setState({ failure: undefined });
   }
 
   function stopRecording(): void {

@@ -99,6 +99,7 @@ export async function launchTestApp(options: TestAppOptions = {}) {
     },
     recordingFiles: {
       resolvePath: async (fileName) => `/recordings/${fileName}`,
+      getFreeBytes: async () => 64e9,
       listFiles: async () => [],
       shareFile: async () => {},
       deleteFile: async () => {},
