@@ -49,13 +49,13 @@ export function InsetHandles({ size, design, onChange }: InsetHandlesProps): Rea
       .minDistance(0)
       .maxPointers(1)
       .onBegin(chooseDragOperation)
-      .onChange(({ changeX, changeY }) =>
-        onChange(
-          (current) =>
-            dragOperation.current?.(current, changeX / size.width, changeY / size.height) ?? current,
-        ),
-      )
-      .onEnd(() => onChange((current) => (current.snapsToCorners ? snapInset(current) : current))),
+      .onChange(({ changeX, changeY }) => {
+        const applyDrag = dragOperation.current;
+        if (applyDrag) onChange((current) => applyDrag(current, changeX / size.width, changeY / size.height));
+      })
+      .onEnd(() => {
+        if (design.snapsToCorners) onChange(snapInset);
+      }),
     Gesture.Pinch()
       .runOnJS(true)
       .onChange(({ scaleChange }) => onChange((current) => resizeInset(current, current.w * scaleChange))),

@@ -1,4 +1,4 @@
-import { isEqual, omit } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowDownRight from 'lucide-react-native/icons/arrow-down-right';
 import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
@@ -25,6 +25,7 @@ import {
   MAX_INSET_SIZE,
   MIN_INSET_SIZE,
   moveInsetToCorner,
+  type PipLayout,
   resizeInset,
 } from './pip-layout';
 
@@ -36,14 +37,13 @@ const CORNERS = [
 ];
 
 export function PipDesignerScreen(): ReactElement {
-  const { pipLayout, compositor } = useRuntime();
+  const { pipLayout } = useRuntime();
   const isLandscape = useIsLandscape();
-  const [savedDesign] = useState<InsetDesign>(() => omit(pipLayout.getState(), ['enabled', 'mainCamera']));
-  const [design, setDesign] = useState(savedDesign);
+  const design = useStore(pipLayout);
+  const savedDesign = useStore(pipLayout.saved);
   const [isSaved, setSaved] = useState(false);
 
-  useEffect(() => compositor.setInsetDraft(design), [compositor, design]);
-  useEffect(() => () => compositor.setInsetDraft(undefined), [compositor]);
+  useEffect(() => () => pipLayout.discardDraft(), [pipLayout]);
 
   return (
     <FormScreen
@@ -51,7 +51,7 @@ export function PipDesignerScreen(): ReactElement {
       isScrollable={false}
       hasChanges={!isEqual(design, savedDesign)}
       isDone={isSaved}
-      onSave={() => pipLayout.update(design).then(setSaved)}
+      onSave={() => pipLayout.saveDraft().then(setSaved)}
     >
       <View style={[styles.body, isLandscape && styles.landscapeBody]}>
         <PreviewFrame>
@@ -59,16 +59,13 @@ export function PipDesignerScreen(): ReactElement {
             <InsetHandles
               size={size}
               design={design}
-              onChange={(getRect) => setDesign((current) => ({ ...current, ...getRect(current) }))}
+              onChange={(getRect) => pipLayout.updateDraft(getRect(pipLayout.getState()))}
             />
           )}
         </PreviewFrame>
         <View style={isLandscape ? styles.sidePanel : styles.body}>
           <MaxFontScaleContext value={maxFontScales.medium}>
-            <DesignControls
-              design={design}
-              onChange={(changes) => setDesign((current) => ({ ...current, ...changes }))}
-            />
+            <DesignControls design={design} onChange={pipLayout.updateDraft} />
           </MaxFontScaleContext>
         </View>
       </View>
@@ -78,7 +75,7 @@ export function PipDesignerScreen(): ReactElement {
 
 interface DesignControlsProps {
   design: InsetDesign;
-  onChange: (changes: Partial<InsetDesign>) => void;
+  onChange: (changes: Partial<PipLayout>) => void;
 }
 
 function DesignControls({ design, onChange }: DesignControlsProps): ReactElement {
@@ -91,7 +88,7 @@ function DesignControls({ design, onChange }: DesignControlsProps): ReactElement
         hint={isPipSupported ? 'Drag the inset. Pinch to resize.' : PIP_UNSUPPORTED_MESSAGE}
         value={isPipActive}
         disabled={!isPipSupported}
-        onChange={cameraManager.setPipEnabled}
+        onChange={(enabled) => onChange({ enabled })}
       />
       <View style={styles.corners}>
         {CORNERS.map(({ label, icon, ...corner }) => (

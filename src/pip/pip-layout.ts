@@ -31,7 +31,7 @@ const pipLayoutSchema = z
 export type PipLayout = z.infer<typeof pipLayoutSchema>;
 /** Fractions of the frame. Equal `w` and `h` give the inset the frame's aspect ratio. */
 export type InsetRect = Pick<PipLayout, 'x' | 'y' | 'w' | 'h'>;
-/** The part of the layout that the designer edits. */
+/** The inset's geometry and style, which the designer's Reset restores. */
 export type InsetDesign = Omit<PipLayout, 'enabled' | 'mainCamera'>;
 
 export const DEFAULT_INSET_DESIGN: InsetDesign = {
@@ -54,10 +54,17 @@ export function moveInset({ x, y, w, h }: InsetRect, deltaX: number, deltaY: num
   return { x: clamp(x + deltaX, 0, 1 - w), y: clamp(y + deltaY, 0, 1 - h), w, h };
 }
 
-/** Resizes about the inset's centre. */
+/** The fixed point of a resize along one axis: 0 at the near margin, 0.5 in the middle, 1 at the far margin. */
+function getResizeAnchor(position: number, size: number): number {
+  return clamp((position - CORNER_MARGIN) / (1 - 2 * CORNER_MARGIN - size), 0, 1);
+}
+
+/** Keeps the inset's alignment: one in a corner stays in it, and a centred one stays centred. */
 export function resizeInset({ x, y, w, h }: InsetRect, requestedSize: number): InsetRect {
   const size = clamp(requestedSize, MIN_INSET_SIZE, MAX_INSET_SIZE);
-  return moveInset({ x, y, w: size, h: size }, (w - size) / 2, (h - size) / 2);
+  const deltaX = (w - size) * getResizeAnchor(x, w);
+  const deltaY = (h - size) * getResizeAnchor(y, h);
+  return moveInset({ x, y, w: size, h: size }, deltaX, deltaY);
 }
 
 /** Drags the bottom right corner. The top left stays, unless the inset would leave the frame. */

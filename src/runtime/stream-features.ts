@@ -13,12 +13,12 @@ import { startTimelineRecorder } from '../health/timeline-recorder';
 import type { HeatStatus } from '../heat/heat';
 import { createHeatMonitor } from '../heat/heat-monitor';
 import { createMicrophone, type Microphone } from '../microphone/microphone';
-import { PIP_LAYOUT_DOCUMENT, type PipLayout } from '../pip/pip-layout';
+import { loadPipLayout, type PipLayoutStore } from '../pip/pip-layout-store';
 import { createPocketMode, type PocketMode } from '../pocket/pocket-mode';
 import { createPrivacy, type Privacy } from '../privacy/privacy';
 import { createRecorder, type Recorder } from '../recording/recorder';
 import type { ReadonlyStore } from '../state/store';
-import { loadDocument, type StoredDocument } from '../storage/stored-document';
+import { loadDocument } from '../storage/stored-document';
 import { type Broadcast, createBroadcast } from '../stream/broadcast';
 import { type CaptureStatus, createCaptureStatus } from '../stream/capture-status';
 import { type Compositor, createCompositor } from '../stream/compositor';
@@ -45,7 +45,7 @@ export interface StreamFeatures extends AppContext {
   microphone: Microphone;
   notices: Notices;
   onAir: ReadonlyStore<OnAir>;
-  pipLayout: StoredDocument<PipLayout>;
+  pipLayout: PipLayoutStore;
   pocketMode: PocketMode;
   privacy: Privacy;
   recorder: Recorder;
@@ -58,7 +58,7 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
   const [destinations, browserSources, pipLayout, cameraConfig, dataBudget, timeline] = await Promise.all([
     loadDestinations(context),
     loadBrowserSources(context),
-    loadDocument(context, PIP_LAYOUT_DOCUMENT),
+    loadPipLayout(context),
     loadDocument(context, CAMERA_CONFIG_DOCUMENT),
     loadDataBudget(context),
     loadTimeline(context),

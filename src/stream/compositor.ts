@@ -1,9 +1,8 @@
 import { sortBy } from 'es-toolkit';
 import type { CameraFacing, Scene } from 'stream-engine';
-import { createStore } from 'zustand/vanilla';
 import type { CameraManager } from '../cameras/camera-manager';
 import { canCapture } from '../permissions/permissions';
-import type { InsetDesign, PipLayout } from '../pip/pip-layout';
+import type { PipLayout } from '../pip/pip-layout';
 import { PRIVACY_CARD_ID, type PrivacyState } from '../privacy/privacy';
 import type { AppContext } from '../runtime/app-context';
 import { createDerivedStore, type ReadonlyStore, watchDerived } from '../state/store';
@@ -13,8 +12,6 @@ import { createScene, getFullFrame, type SceneCamera, type SceneInputs, type Sce
 
 export interface Compositor {
   scene: ReadonlyStore<Scene>;
-  /** Shows an unsaved design in place of the stored one, until called with undefined. */
-  setInsetDraft(draft: InsetDesign | undefined): void;
 }
 
 interface Dependencies extends AppContext {
@@ -28,7 +25,6 @@ interface Dependencies extends AppContext {
 export function createCompositor(dependencies: Dependencies): Compositor {
   const { device, settings, environment, permissions, pipLayout, privacy, webLayers } = dependencies;
   const { formats, roles, selection } = dependencies.cameraManager;
-  const insetDraft = createStore<InsetDesign | undefined>(() => undefined);
 
   function findCamera(facing: CameraFacing | undefined): SceneCamera | undefined {
     const format = facing && formats.getState()[facing];
@@ -59,25 +55,14 @@ export function createCompositor(dependencies: Dependencies): Compositor {
   }
 
   const scene = createDerivedStore(
-    [
-      settings,
-      environment,
-      permissions,
-      pipLayout,
-      privacy,
-      webLayers,
-      roles,
-      formats,
-      selection,
-      insetDraft,
-    ],
+    [settings, environment, permissions, pipLayout, privacy, webLayers, roles, formats, selection],
     () => {
       const isBlank = !canCapture(permissions.getState());
       return createScene({
         size: getFrameSize(settings.getState()),
         fps: selection.getState().fps,
         cameras: isBlank ? [] : listCameras(),
-        inset: insetDraft.getState() ?? pipLayout.getState(),
+        inset: pipLayout.getState(),
         displayRotationDegrees: environment.getState().displayRotationDegrees,
         mirrorFrontCamera: settings.getState().mirrorFrontCamera,
         overlays: isBlank ? [] : listOverlays(),
@@ -86,5 +71,5 @@ export function createCompositor(dependencies: Dependencies): Compositor {
   );
   watchDerived([scene], scene.getState, (value) => device.setScene(value));
 
-  return { scene, setInsetDraft: (draft) => insetDraft.setState(draft, true) };
+  return { scene };
 }

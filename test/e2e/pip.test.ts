@@ -43,7 +43,9 @@ test('a pinch enlarges the inset, and Reset restores it', async ({ app }) => {
 });
 
 test('leaving the designer unsaved asks, then restores the stored layout', async ({ app, phone }) => {
-  await tapButtons(app, 'Tools', 'PiP Designer', 'Top left', 'Back', 'Discard');
+  await tapButtons(app, 'Tools', 'PiP Designer', 'Top left');
+  await app.getByRole('switch', { name: 'Picture-in-picture' }).click();
+  await tapButtons(app, 'Back', 'Discard');
 
   await expect(app.getByRole('button', { name: 'Go Live' })).toBeVisible();
   await expect.poll(async () => identifyCameras(await phone.capturePreview())).toBe('back,front');
