@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { listFrameRates } from '../cameras/camera-plan';
 import { useRuntime } from '../runtime/use-runtime';
 import { Section } from '../ui/Section';
+import { getFrameRateHint } from './frame-rate-hint';
 import { SettingChoice, SettingNumber, SettingSwitch } from './SettingFields';
 import { RESOLUTIONS } from './settings';
 
@@ -20,6 +21,7 @@ const SAMPLE_RATES = [
 export function VideoSection({ isLocked }: { isLocked: boolean }): ReactElement {
   const { cameraManager, device } = useRuntime();
   const { cameras, fps } = useStore(cameraManager.selection);
+  const capabilities = useStore(cameraManager.capabilities);
   const isHevcSupported = useMemo(() => device.isHevcSupported(), [device]);
   return (
     <Section title="Video">
@@ -33,6 +35,7 @@ export function VideoSection({ isLocked }: { isLocked: boolean }): ReactElement 
       <SettingChoice
         name="fps"
         label="Frames per second"
+        hint={getFrameRateHint(capabilities.cameras, cameras)}
         choices={listFrameRates(cameras).map((value) => ({ value, label: String(value) }))}
         effectiveValue={fps}
         disabled={isLocked}

@@ -4,6 +4,7 @@ import { useRuntime } from '../runtime/use-runtime';
 import { type Choice, ChoiceField } from '../ui/ChoiceField';
 import { NumberField } from '../ui/NumberField';
 import { SwitchRow } from '../ui/SwitchRow';
+import { findBlockedPortError } from './blocked-ports';
 import type { Settings } from './settings';
 
 type SettingName<Value> = {
@@ -32,11 +33,14 @@ export function SettingNumber({
   const { settings } = useRuntime();
   // The whole state, because a field's error can depend on another setting.
   const value = useStore(settings)[name];
+  const findError = (changes: Partial<Settings>): string | undefined =>
+    settings.findError(changes) ?? findBlockedPortError(changes);
   return (
     <NumberField
       {...props}
+      hint={findBlockedPortError({ [name]: value }) ?? props.hint}
       value={value}
-      findError={(nextValue) => settings.findError({ [name]: nextValue })}
+      findError={(nextValue) => findError({ [name]: nextValue })}
       onCommit={(nextValue) => settings.update({ [name]: nextValue })}
     />
   );

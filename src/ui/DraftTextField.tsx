@@ -4,6 +4,7 @@ import { TextField, type TextFieldProps } from './TextField';
 import { showToast } from './toast';
 
 interface DraftTextFieldProps extends Omit<TextFieldProps, 'error' | 'onChangeText' | 'onBlur'> {
+  /** Must validate against current state, not the last render's: it is also called after unmounting. */
   findError: (text: string) => string | undefined;
   onCommit: (text: string) => void;
 }
@@ -13,10 +14,17 @@ export function DraftTextField({ value, findError, onCommit, ...props }: DraftTe
   const [draft, setDraft] = useState<{ text: string; isEditing: boolean }>();
   const error = draft && findError(draft.text);
 
+  function commitOrReject(text: string): void {
+    const finalError = findError(text);
+    if (finalError === undefined) onCommit(text);
+    else showToast(`${props.label} was not changed. ${finalError}`);
+  }
+
   const commitDraft = useEffectEvent(() => {
     if (!draft) return;
-    if (error === undefined) onCommit(draft.text);
-    else showToast(`${props.label} was not changed. ${error}`);
+    if (error === undefined) commitOrReject(draft.text);
+    // A closing screen commits all its fields in one pass, and a later field may make this text valid.
+    else queueMicrotask(() => commitOrReject(draft.text));
     setDraft(undefined);
   });
   // A rejected minimum becomes valid when the maximum is raised, and is committed then.

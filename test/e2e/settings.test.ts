@@ -56,6 +56,37 @@ test('a conflicting threshold shows an error, and is saved once the conflict is 
   await expect.poll(getThreshold).toBe(47.5);
 });
 
+test('both thresholds are saved if Settings closes while the second is being edited', async ({
+  app,
+  phone,
+}) => {
+  await tapButtons(app, 'Settings');
+  await enterNumber(app, 'Warning temperature', '48');
+  await app.getByRole('textbox', { name: 'Critical temperature' }).fill('52');
+
+  // A mouse click would blur the field first, which a phone's Back does not.
+  await app.getByRole('button', { name: 'Back' }).dispatchEvent('click');
+
+  await expect
+    .poll(() => phone.evaluate(({ settings }) => settings.getState()))
+    .toMatchObject({ tempWarnC: 48, tempCritC: 52 });
+});
+
+test('a panel port that browsers block is refused', async ({ app }) => {
+  await tapButtons(app, 'Settings');
+  await app.getByRole('switch', { name: 'Remote control' }).click();
+
+  await enterNumber(app, 'Port', '6000');
+
+  await expect(app.getByRole('alert').filter({ hasText: 'Browsers block port 6000' })).toBeVisible();
+});
+
+test('Settings says why 60 fps is missing with PiP on', async ({ app }) => {
+  await tapButtons(app, 'Settings');
+
+  await expect(app.getByText('For 60 fps, turn PiP off')).toBeVisible();
+});
+
 test('leaving Settings with an invalid number says that it was not saved', async ({ app }) => {
   await tapButtons(app, 'Settings');
   await enterNumber(app, 'Maximum bitrate', '30000');
