@@ -11,8 +11,8 @@ export type SourceContent = { url: string; html?: undefined } | { html: string; 
 export const sourceContentSchema = z.union([z.object({ url: z.string() }), z.object({ html: z.string() })]);
 
 const HTML_TAG = /<(!doctype|!--|[a-z][a-z0-9-]*[\s/>])/i;
-/** What chat apps and mail put around a link. */
-const LINK_WRAPPING = /^[\s"'“‘<]+|[\s"'”’>]+$/g;
+/** What chat apps and mail put around a link. The lookbehind keeps the search linear. */
+const LINK_WRAPPING = /^[\s"'“‘<]+|(?<![\s"'”’>])[\s"'”’>]+$/g;
 /** A colon followed by digits starts a port, not a path. */
 const SCHEME = /^([a-z][a-z0-9+.-]*):(?!\d+([/?#]|$))/i;
 const WEB_URL =

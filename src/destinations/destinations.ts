@@ -1,6 +1,7 @@
 import { omit } from 'es-toolkit';
 import type { ServerConfig } from 'stream-engine';
 import { createStore } from 'zustand/vanilla';
+import { normalizeUnicode } from '../parsing/normalize-unicode';
 import type { AppContext } from '../runtime/app-context';
 import { createSerialQueue } from '../state/serial-queue';
 import { createDerivedStore, type ReadonlyStore } from '../state/store';
@@ -62,7 +63,7 @@ export function createServerConfig(input: DestinationInput): ServerConfig {
 
 /** The form in which names are compared. Those that differ only in case or spacing look alike in the list. */
 export function normalizeName(name: string): string {
-  return name.normalize('NFKC').replace(/\s+/g, ' ').toLowerCase();
+  return normalizeUnicode(name).replace(/\s+/g, ' ').toLowerCase();
 }
 
 function serializeCredentials({ passphrase, streamId }: Credentials): string {

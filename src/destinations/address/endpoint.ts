@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { normalizeUnicode } from '../../parsing/normalize-unicode';
 import type { AddressFailure, Endpoint } from './address';
 
 const MAX_PORT = 65_535;
@@ -23,7 +24,7 @@ export function isLoopbackHost(host: string): boolean {
 /** Reads `host:port`. */
 export function parseEndpoint(text: string): Endpoint | AddressFailure {
   // NFKC converts the full-width digits and punctuation of East Asian keyboards.
-  const authority = text.normalize('NFKC').toLowerCase();
+  const authority = normalizeUnicode(text).toLowerCase();
   if (WILDCARD_AUTHORITY.test(authority)) return { error: 'listener-address' };
   if (authority.includes('@')) return { error: 'login-unsupported' };
   if (UNBRACKETED_IPV6.test(authority)) return { error: 'ipv6-needs-brackets' };
