@@ -14,7 +14,8 @@ import { contentStyle, Screen } from '../ui/Screen';
 import { spacing } from '../ui/theme';
 import { showShareError } from '../ui/toast';
 import { HealthGraphs } from './HealthGraphs';
-import { formatTimeline, type TimelineEntry } from './timeline';
+import type { TimelineEntry } from './timeline-document';
+import { describeEntry, formatTimeline } from './timeline-text';
 
 export function HealthScreen(): ReactElement {
   const { timeline, system } = useRuntime();
@@ -63,7 +64,7 @@ function TimelineRow({ entry }: { entry: TimelineEntry }): ReactElement {
       <AppText variant="caption" tone="textMuted">
         {formatDuration(entry.offsetMs)}
       </AppText>
-      <Notice tone={entry.severity} text={entry.text} isCurrent={false} style={styles.notice} />
+      <Notice {...describeEntry(entry)} isCurrent={false} style={styles.notice} />
     </View>
   );
 }

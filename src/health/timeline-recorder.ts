@@ -1,122 +1,104 @@
-import type { LinkChangeReason } from 'stream-engine';
-import type { CaptureState } from '../cameras/camera-capture';
+import { noop } from 'es-toolkit';
 import type { AppContext } from '../runtime/app-context';
 import type { ReadonlyStore } from '../state/store';
-import type { BitrateReason } from '../stream/bitrate-policy';
-import type { CaptureStatus } from '../stream/capture-status';
-import { FAILURE_MESSAGES, LINK_LABELS } from '../stream/messages';
-import type { Timeline, TimelineEntry } from './timeline';
+import type { Notice } from '../stream/notices/notice';
+import { createNoticeRecorder } from './notice-recorder';
+import type { EntryHandle, Timeline } from './timeline';
+import type { TimelineEvent } from './timeline-events';
 
 /** Bitrate cuts or dropped frames this close together are one incident, and share an entry. */
 const INCIDENT_WINDOW_MS = 10_000;
 /** Smaller cuts are normal adaptation. */
 const MIN_REPORTED_CUT = 0.25;
 
-const LINK_CHANGE_TEXTS: Record<LinkChangeReason, string> = {
-  registered: 'joined',
-  recovered: 'is back',
-  ackTimeout: 'went down: no answer for 2 s',
-  highLoss: 'went down: over 10 % loss',
-  removed: 'went down: network disconnected',
-  disabled: 'was turned off',
-};
-
-const BITRATE_REASON_TEXTS: Record<BitrateReason, string> = {
-  capacityRose: 'the links can carry more',
-  capacityFell: 'the links could carry less',
-  backlog: 'video was queuing up for the links',
-  stillScene: 'the scene was still',
-  settingsChanged: 'the settings changed',
-};
-
-interface Dependencies extends AppContext {
+interface Dependencies extends Pick<AppContext, 'clock' | 'core' | 'environment' | 'session'> {
+  notices: ReadonlyStore<Notice[]>;
   timeline: Timeline;
-  captureStatus: ReadonlyStore<CaptureStatus>;
-  cameraCapture: ReadonlyStore<CaptureState>;
 }
 
+/** Call it after `notices` has subscribed to the session, so that a stream's final failure is recorded. */
 export function startTimelineRecorder(dependencies: Dependencies): void {
-  recordSessionChanges(dependencies);
+  recordSession(dependencies);
   recordLinkChanges(dependencies);
-  recordInterruptions(dependencies);
-  recordEncoderFailures(dependencies);
   recordDroppedFrames(dependencies);
   recordBitrateCuts(dependencies);
 }
 
-function recordSessionChanges({ session, timeline }: Dependencies): void {
-  session.status.subscribe(({ state, cause, isActive }, previous) => {
-    if (state === 'connecting') timeline.startTimeline();
-    if (state === 'live')
-      timeline.addEntry('good', previous.state === 'connecting' ? 'Went live' : 'Stream returned');
-    if (cause && cause !== previous.cause) {
-      timeline.addEntry(
-        'danger',
-        `${isActive ? 'Stream dropped' : 'Stream failed'}. ${FAILURE_MESSAGES[cause]}`,
-      );
+function recordSession(dependencies: Dependencies): void {
+  const { notices, session, timeline } = dependencies;
+  let recordNotices = noop;
+
+  notices.subscribe(() => {
+    if (timeline.getState().isActive && session.status.getState().state !== 'idle') recordNotices();
+  });
+  session.status.subscribe(({ state, isActive }, previous) => {
+    if (isActive && !previous.isActive) {
+      timeline.startTimeline();
+      recordNotices = createNoticeRecorder(dependencies);
+      recordNotices();
+    } else if (!isActive && previous.isActive) {
+      if (state === 'idle') timeline.addEntry({ code: 'stopped', parameters: {} });
+      timeline.endTimeline();
+    } else if (state === 'live' && previous.state === 'connecting') {
+      timeline.addEntry({ code: 'wentLive', parameters: {} });
+      timeline.saveTimeline();
+    } else if (state === 'live' && previous.state !== 'live') {
+      timeline.addEntry({ code: 'streamReturned', parameters: {} });
     }
-    if (state === 'idle' && previous.isActive) timeline.addEntry('good', 'Stopped');
-    if (!isActive) timeline.saveTimeline();
   });
 }
 
-function recordLinkChanges({ core, session, timeline }: Dependencies): void {
-  core.on('linkChanged', ({ linkType, up, reason }) => {
-    if (!session.status.getState().isActive) return;
-    timeline.addEntry(up ? 'good' : 'warning', `${LINK_LABELS[linkType]} ${LINK_CHANGE_TEXTS[reason]}`);
+function recordLinkChanges({ core, environment, timeline }: Dependencies): void {
+  core.on('linkChanged', ({ linkId, linkType, up, reason }) => {
+    // The core also removes a link whose network is still connected, when it moves plain SRT to another route.
+    const isRerouted =
+      reason === 'removed' && environment.getState().networks.some(({ id }) => id === linkId);
+    timeline.addEntry({
+      code: 'linkChanged',
+      parameters: { linkType, up, reason: isRerouted ? 'rerouted' : reason },
+    });
   });
 }
 
-function recordInterruptions({ session, timeline, captureStatus, cameraCapture }: Dependencies): void {
-  function recordChange(isPaused: boolean, wasPaused: boolean, cause: string): void {
-    if (isPaused === wasPaused || !session.status.getState().isActive) return;
-    if (isPaused) timeline.addEntry('warning', `Picture paused: ${cause}`);
-    else timeline.addEntry('good', 'Picture resumed');
-  }
-  captureStatus.subscribe((now, previous) =>
-    recordChange(now.isInterrupted, previous.isInterrupted, 'phone call'),
-  );
-  cameraCapture.subscribe((now, previous) =>
-    recordChange(now.isStalled, previous.isStalled, 'the camera stopped'),
-  );
-}
-
-function recordEncoderFailures({ encoders, timeline }: Dependencies): void {
-  encoders.isRestarting.subscribe((isRestarting) => {
-    if (isRestarting) timeline.addEntry('danger', 'The encoder failed and was restarted');
-  });
-}
-
-function recordDroppedFrames({ core, session, timeline }: Dependencies): void {
-  let incident: { entry: TimelineEntry; frameCount: number; endMs: number } | undefined;
+function recordDroppedFrames({ clock, core, session, timeline }: Dependencies): void {
+  let incident: { entry: EntryHandle; frameCount: number; endMs: number } | undefined;
   session.status.subscribe(() => {
     incident = undefined;
   });
-  core.on('framesDropped', (event) => {
+  core.on('framesDropped', (dropped) => {
     // An outage has its own entry, and drops every frame.
     if (session.status.getState().state !== 'live') return;
-    const ongoing = incident && Date.now() < incident.endMs ? incident : undefined;
-    const frameCount = (ongoing?.frameCount ?? 0) + event.frameCount;
-    const text = `${frameCount} video ${frameCount === 1 ? 'frame' : 'frames'} dropped: the links were too slow`;
-    const entry = ongoing ? timeline.replaceText(ongoing.entry, text) : timeline.addEntry('danger', text);
-    incident = { entry, frameCount, endMs: Date.now() + INCIDENT_WINDOW_MS };
+    const nowMs = clock.getTimeMs();
+    const ongoing = incident && nowMs < incident.endMs ? incident : undefined;
+    const frameCount = (ongoing?.frameCount ?? 0) + dropped.frameCount;
+    const event: TimelineEvent = { code: 'framesDropped', parameters: { frameCount } };
+    ongoing?.entry.replaceEvent(event);
+    incident = {
+      entry: ongoing?.entry ?? timeline.addEntry(event),
+      frameCount,
+      endMs: nowMs + INCIDENT_WINDOW_MS,
+    };
   });
 }
 
-function recordBitrateCuts({ session, timeline }: Dependencies): void {
-  let incident: { entry?: TimelineEntry; fromKbps: number; endMs: number } | undefined;
+function recordBitrateCuts({ clock, session, timeline }: Dependencies): void {
+  let incident: { entry?: EntryHandle; fromKbps: number; endMs: number } | undefined;
   session.status.subscribe(() => {
     incident = undefined;
   });
   session.events.on('bitrateChanged', ({ bitrateKbps, reason }, previousKbps) => {
     if (bitrateKbps >= previousKbps) return;
-    if (!incident || Date.now() >= incident.endMs) {
-      incident = { fromKbps: previousKbps, endMs: Date.now() + INCIDENT_WINDOW_MS };
+    const nowMs = clock.getTimeMs();
+    if (!incident || nowMs >= incident.endMs) {
+      incident = { fromKbps: previousKbps, endMs: nowMs + INCIDENT_WINDOW_MS };
     }
-    if (bitrateKbps > incident.fromKbps * (1 - MIN_REPORTED_CUT)) return;
-    const text = `Bitrate cut from ${incident.fromKbps} to ${bitrateKbps} kbps: ${BITRATE_REASON_TEXTS[reason]}`;
-    incident.entry = incident.entry
-      ? timeline.replaceText(incident.entry, text)
-      : timeline.addEntry('warning', text);
+    const { fromKbps } = incident;
+    if (bitrateKbps > fromKbps * (1 - MIN_REPORTED_CUT)) return;
+    const event: TimelineEvent = {
+      code: 'bitrateCut',
+      parameters: { fromKbps, toKbps: bitrateKbps, reason },
+    };
+    if (incident.entry) incident.entry.replaceEvent(event);
+    else incident.entry = timeline.addEntry(event);
   });
 }

@@ -1,12 +1,19 @@
 import { expect, test, vi } from 'vitest';
 import { launchTestApp } from '../../test/stand-ins/app';
-import { formatTimeline, MAX_TIMELINE_ENTRIES } from './timeline';
+import { launchAppWithAudio } from '../../test/stand-ins/timeline';
+import { MAX_TIMELINE_ENTRIES } from './timeline';
+import { formatTimeline } from './timeline-text';
 
 const WIFI_DOWN = { type: 'linkChanged', linkId: '1', linkType: 'wifi', up: false, reason: 'ackTimeout' };
-const getLines = (runtime) => formatTimeline(runtime.timeline.getState()).split('\n').slice(1);
+
+/** The shared text without its header and clock times. */
+function getLines(runtime) {
+  const [, ...lines] = formatTimeline(runtime.timeline.getState()).split('\n');
+  return lines.map((line) => line.slice('HH:MM:SS  '.length));
+}
 
 test('the timeline says what dropped, when and why, and survives a restart', async () => {
-  const { runtime, core, storage, goLive } = await launchTestApp();
+  const { runtime, core, storage, goLive } = await launchAppWithAudio();
   await goLive();
   await vi.advanceTimersByTimeAsync(65_000);
   core.emitEvent(WIFI_DOWN);
@@ -19,14 +26,14 @@ test('the timeline says what dropped, when and why, and survives a restart', asy
   expect(getLines((await launchTestApp({ storage })).runtime)).toEqual([
     '0:00:00  Went live',
     '0:01:05  Wi-Fi went down: no answer for 2 s',
-    '0:01:05  Stream dropped. No link can reach the server.',
+    '0:01:05  Stream dropped. No link can reach the server. Ended after 0:00:05.',
     '0:01:10  Stream returned',
     '0:01:10  Stopped',
   ]);
 });
 
 test('frames dropped close together share one entry', async () => {
-  const { runtime, core, goLive } = await launchTestApp();
+  const { runtime, core, goLive } = await launchAppWithAudio();
   await goLive();
   core.emitEvent({ type: 'framesDropped', frameCount: 10 });
   core.emitEvent({ type: 'framesDropped', frameCount: 5 });
@@ -34,7 +41,7 @@ test('frames dropped close together share one entry', async () => {
 });
 
 test('frames dropped during an outage are not blamed on slow links', async () => {
-  const { runtime, core, goLive } = await launchTestApp();
+  const { runtime, core, goLive } = await launchAppWithAudio();
   await goLive();
   core.emitEvent({ type: 'disconnected', cause: 'allLinksDown', isRetrying: true });
   core.emitEvent({ type: 'framesDropped', frameCount: 10 });
@@ -42,7 +49,7 @@ test('frames dropped during an outage are not blamed on slow links', async () =>
 });
 
 test('successive bitrate cuts share one entry with their reason', async () => {
-  const { runtime, goLive } = await launchTestApp();
+  const { runtime, goLive } = await launchAppWithAudio();
   await goLive();
   for (const [previousKbps, bitrateKbps] of [
     [6000, 5500],
@@ -57,7 +64,7 @@ test('successive bitrate cuts share one entry with their reason', async () => {
 });
 
 test('entries beyond the limit are counted and the oldest removed', async () => {
-  const { runtime, core, goLive } = await launchTestApp();
+  const { runtime, core, goLive } = await launchAppWithAudio();
   await goLive();
   for (let index = 0; index < MAX_TIMELINE_ENTRIES + 2; index++) core.emitEvent(WIFI_DOWN);
   expect(runtime.timeline.getState()).toMatchObject({

@@ -2,6 +2,7 @@ import { expect, test, vi } from 'vitest';
 import { launchTestApp } from '../../test/stand-ins/app';
 import { createLinkStat } from '../../test/stand-ins/core';
 import { listNoticeTexts } from '../../test/stand-ins/notices';
+import { listTimelineTexts } from '../../test/stand-ins/timeline';
 
 const WIFI = { id: 'wifi', type: 'wifi', isDefault: true };
 const CELLULAR = { id: 'cellular', type: 'cellular', isDefault: false };
@@ -32,9 +33,9 @@ test('stop clears the encoder warning', async () => {
 test('an encoder that keeps failing is one timeline entry', async () => {
   const { runtime } = await launchAppWithFailedEncoder();
   runtime.broadcast.stopStream();
-  expect(runtime.timeline.getState().entries.map(({ text }) => text)).toEqual([
+  expect(listTimelineTexts(runtime)).toEqual([
     'Went live',
-    'The encoder failed and was restarted',
+    expect.stringContaining('The encoder stopped and is restarting.'),
     'Stopped',
   ]);
 });

@@ -84,7 +84,6 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
 
   startSourceLayers(context, browserSources, webLayers);
   startServerProbes(context, webLayers);
-  startTimelineRecorder({ ...context, timeline, captureStatus, cameraCapture: cameraManager.capture });
   startAlerts(context, notices);
   startPowerPolicy(context);
 
@@ -111,5 +110,6 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
     webLayers,
   };
   listNoticeSources(features).forEach(notices.addSource);
+  startTimelineRecorder(features);
   return features;
 }
