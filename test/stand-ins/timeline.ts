@@ -9,6 +9,9 @@ export function listTimelineTexts({ timeline }: Runtime) {
 /** Emits audio levels, so that the timeline of a long test has no entry for a silent microphone. */
 export async function launchAppWithAudio() {
   const app = await launchTestApp();
-  setInterval(() => app.core.emitEvent({ type: 'audioLevel', peakDbfs: -20 }), 1000);
+  setInterval(
+    () => app.core.emitEvent({ type: 'audioLevel', timeMs: performance.now(), peakDbfs: -20 }),
+    1000,
+  );
   return app;
 }
