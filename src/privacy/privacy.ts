@@ -1,4 +1,4 @@
-import { attempt, pick } from 'es-toolkit';
+import { attempt } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import type { CameraCapture } from '../cameras/camera-capture';
 import type { AppContext } from '../runtime/app-context';
@@ -52,6 +52,7 @@ export function createPrivacy(context: AppContext, webLayers: WebLayers, capture
     const changeIndex = ++changeCount;
     privacyTaps.recordTap();
     store.setState({ isEnabled, cause: isEnabled ? cause : undefined, isCardShown: true });
+    saveSwitches();
     if (isEnabled) return;
     await capture.waitForNewFrames();
     if (changeIndex === changeCount) store.setState({ isCardShown: false });
@@ -60,8 +61,10 @@ export function createPrivacy(context: AppContext, webLayers: WebLayers, capture
   function setMuted(isMuted: boolean): void {
     muteTaps.recordTap();
     store.setState({ isMuted });
+    saveSwitches();
   }
 
+  /** Call it after the store's listeners have run, so that a slow disk cannot delay hiding. */
   function saveSwitches(): void {
     const writeState = (): void => writeSwitches(markerFiles, store.getState());
     const [error] = attempt(writeState);
@@ -69,7 +72,7 @@ export function createPrivacy(context: AppContext, webLayers: WebLayers, capture
   }
 
   watchDerived([isOutputMuted], isOutputMuted.getState, (isMuted) => device.setMuted(isMuted));
-  watchDerived([store], () => pick(store.getState(), ['isEnabled', 'isMuted']), saveSwitches);
+  if (store.getState().cause === 'unreadable') saveSwitches();
   // The card is rendered in advance, so it is ready for the frame after the tap.
   watchDerived([settings], () => createCardLayer(PRIVACY_CARD_ID, settings.getState()), webLayers.setLayer);
   session.events.on('longOutage', () => setEnabled(true, 'longOutage'));

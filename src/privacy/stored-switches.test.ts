@@ -71,6 +71,13 @@ test('hiding applies at once when it cannot be stored', async () => {
   expect(getOutput(app)).toEqual(PRIVATE_OUTPUT);
 });
 
+test('the output is hidden before the file system is called', async () => {
+  const app = await launchTestApp();
+  const deleteFile = vi.spyOn(app.storage.markerFiles, 'deleteFile').mockImplementation(() => getOutput(app));
+  app.runtime.privacy.setEnabled(true);
+  expect(deleteFile).toHaveReturnedWith(PRIVATE_OUTPUT);
+});
+
 test('a failed write is retried', async () => {
   const app = await launchTestApp();
   const deleteFile = failMethod(app.storage.markerFiles, 'deleteFile');
