@@ -58,10 +58,12 @@ export function createDevice(core: CoreConnection): BrowserDevice {
       }),
     setVideoBitrate: video.setBitrate,
     openWebLayer: (config) => {
-      closeWebLayer(config.id);
-      const webPage = openWebPage(config, (status) => listener?.onWebLayerStatus(config.id, status));
+      webPages.get(config.id)?.close();
+      const webPage = openWebPage(config, (status) => {
+        if (status === 'loaded') sources.set(config.id, webPage.canvas);
+        listener?.onWebLayerStatus(config.id, status);
+      });
       webPages.set(config.id, webPage);
-      sources.set(config.id, webPage.canvas);
     },
     closeWebLayer,
     runWebLayerScript: (id, script) => webPages.get(id)?.runScript(script),

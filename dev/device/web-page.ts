@@ -1,6 +1,7 @@
 import type { WebLayerConfig, WebLayerStatus } from 'stream-engine';
 import { createSerialQueue } from '../../src/state/serial-queue';
 import { openBackendSocket } from '../backend-client';
+import { watchWorld, worldStore } from '../world/world-store';
 import { createCanvasContext } from './canvas';
 import { unpremultiplyAlpha } from './pixels';
 
@@ -11,30 +12,39 @@ export interface WebPage {
   close(): void;
 }
 
-/** Opens a page in the backend's headless browser. */
+/** Opens a page in the backend's headless browser. As on a phone, it does not render while the screen is locked. */
 export function openWebPage(config: WebLayerConfig, onStatus: (status: WebLayerStatus) => void): WebPage {
   const context = createCanvasContext(config, { willReadFrequently: true });
   context.globalCompositeOperation = 'copy';
   const socket = openBackendSocket('web-layer');
   const runSerially = createSerialQueue();
   let latestPng: ArrayBuffer | undefined;
+  let hasPicture = false;
 
   async function drawFrame(png: ArrayBuffer): Promise<void> {
-    if (png !== latestPng) return;
+    if (png !== latestPng || worldStore.getState().isScreenLocked) return;
     const bitmap = await createImageBitmap(new Blob([png]));
     context.drawImage(bitmap, 0, 0, config.widthPx, config.heightPx);
     bitmap.close();
     const pixels = context.getImageData(0, 0, config.widthPx, config.heightPx);
     unpremultiplyAlpha(pixels.data);
     context.putImageData(pixels, 0, 0);
+    if (!hasPicture && socket.readyState === WebSocket.OPEN) onStatus('loaded');
+    hasPicture = true;
   }
 
+  function drawLatestFrame(): void {
+    const png = latestPng;
+    if (png) void runSerially(() => drawFrame(png));
+  }
+
+  const unwatchLock = watchWorld(({ isScreenLocked }) => isScreenLocked, drawLatestFrame);
   socket.onopen = () => socket.send(JSON.stringify(config));
   socket.onclose = () => onStatus('crashed');
   socket.onmessage = ({ data }: MessageEvent<WebLayerStatus | ArrayBuffer>) => {
     if (typeof data === 'string') return onStatus(data);
     latestPng = data;
-    void runSerially(() => drawFrame(data));
+    drawLatestFrame();
   };
 
   return {
@@ -43,6 +53,7 @@ export function openWebPage(config: WebLayerConfig, onStatus: (status: WebLayerS
       if (socket.readyState === WebSocket.OPEN) socket.send(script);
     },
     close: () => {
+      unwatchLock();
       socket.onclose = null;
       socket.close();
     },

@@ -10,7 +10,7 @@ const MIN_FRAME_INTERVAL_MS = 1000 / 30;
 export interface WebLayerRenderer {
   /**
    * Renders one page until the socket closes. The first message is its `WebLayerConfig`, and each later
-   * one is a script. It sends each `WebLayerStatus` as text, and frames as PNG with premultiplied alpha.
+   * one is a script. It sends `failed` and `crashed` as text, and frames as PNG with premultiplied alpha.
    */
   serveSocket(socket: WebSocket): Promise<void>;
   /** Kills the process of every open page. */
@@ -35,8 +35,8 @@ export function createWebLayerRenderer(
     // Before the load, or the screencast can start with a frame that was painted on white.
     await session.send('Emulation.setDefaultBackgroundColorOverride', { color: { r: 0, g: 0, b: 0, a: 0 } });
     const [error] = await attemptAsync(() => loadPage(page, config));
-    if (!error) await startScreencast(session, (png) => socket.send(png));
-    sendStatus(error ? 'failed' : 'loaded');
+    if (error) sendStatus('failed');
+    else await startScreencast(session, (png) => socket.send(png));
     return page;
   }
 

@@ -13,18 +13,18 @@ const INITIALIZED_MARKER = 'initialized';
 const PRIVACY_OFF_MARKER = 'privacy-off';
 const MUTE_OFF_MARKER = 'mute-off';
 
+function listMarkers(files: MarkerFiles): string[] {
+  return intersection(files.listNames(), [INITIALIZED_MARKER, PRIVACY_OFF_MARKER, MUTE_OFF_MARKER]);
+}
+
 export function readSwitches(files: MarkerFiles): PrivacySwitches {
-  if (files.listNames().length === 0) writeSwitches(files, { isEnabled: false, isMuted: false });
-  const names = files.listNames();
+  if (listMarkers(files).length === 0) writeSwitches(files, { isEnabled: false, isMuted: false });
+  const names = listMarkers(files);
   return { isEnabled: !names.includes(PRIVACY_OFF_MARKER), isMuted: !names.includes(MUTE_OFF_MARKER) };
 }
 
 export function writeSwitches(files: MarkerFiles, { isEnabled, isMuted }: PrivacySwitches): void {
-  const storedNames = intersection(files.listNames(), [
-    INITIALIZED_MARKER,
-    PRIVACY_OFF_MARKER,
-    MUTE_OFF_MARKER,
-  ]);
+  const storedNames = listMarkers(files);
   const names = compact([INITIALIZED_MARKER, !isEnabled && PRIVACY_OFF_MARKER, !isMuted && MUTE_OFF_MARKER]);
   // Deletions come first, because a creation throws on a full disk.
   for (const name of difference(storedNames, names)) files.deleteFile(name);

@@ -15,7 +15,7 @@ import { PinField } from './PinField';
 import { QrCode } from './QrCode';
 
 const PROBLEM_MESSAGES: Record<ListenerProblem, string> = {
-  noPin: 'The saved PIN could not be read. Enter a new one.',
+  noPin: 'The saved PIN could not be read. Unlock the phone. If this stays, enter a new one.',
   noLanAddress: 'Join Wi-Fi or plug in Ethernet. The panel is never served over mobile data.',
   portInUse: 'Another app is using this port. Choose a different one.',
   socketError: 'The panel could not start on this network. Still trying.',

@@ -6,10 +6,14 @@ import { identifyCamera, isCloseColor } from './support/picture';
 const YELLOW = { red: 255, green: 221, blue: 0 };
 const GREEN = { red: 0, green: 255, blue: 0 };
 const GREEN_BOX_HTML = '<div style="position: fixed; inset: 20% 40% 60%; background: #0f0"></div>';
+const MAX_STREAM_DELAY_MS = 4000;
 
-async function addSource(app, content) {
+const hasGreenBox = (frame) => isCloseColor(frame.getColor(0.5, 0.3), GREEN);
+
+async function addSource(app, content, roleLabel?) {
   await tapButtons(app, 'Overlays', 'Add browser source');
   await app.getByRole('textbox', { name: 'URL or HTML' }).fill(content);
+  if (roleLabel) await app.getByRole('radio', { name: roleLabel }).click();
   await tapButtons(app, 'Save');
 }
 
@@ -32,14 +36,42 @@ test('check 11: a browser source is drawn on the output with its transparency', 
   expect(isCloseColor(frame.getColor(0.32, 0.32), halfWhiteOverSky)).toBe(true);
 });
 
-test('pasted HTML returns to the output after its page crashes', async ({
+test('a source is in every frame through a screen lock, a crash and a reload', async ({
+  app,
+  phone,
+  backend,
+  received,
+  world,
+}) => {
+  const getSourceStatus = () =>
+    phone.evaluate(
+      ({ browserSources, webLayers }) => webLayers.getState()[browserSources.getState()[0].id].status,
+    );
+  await addSource(app, GREEN_BOX_HTML);
+  await phone.goLive();
+  const firstFrame = await received.waitForFrame(hasGreenBox);
+  const startedAtMs = performance.now();
+  const uncoveredTimesMs = [];
+  received.onFrame((frame) => hasGreenBox(frame) || uncoveredTimesMs.push(frame.timeMs));
+
+  await world.update({ isScreenLocked: true });
+  backend.crashWebLayers();
+  await expect.poll(getSourceStatus).toBe('failed');
+  await world.update({ isScreenLocked: false });
+  await expect.poll(getSourceStatus).toBe('loaded');
+
+  const endTimeMs = firstFrame.timeMs + performance.now() - startedAtMs + MAX_STREAM_DELAY_MS;
+  await received.waitForFrame(({ timeMs }) => timeMs > endTimeMs);
+  expect(uncoveredTimesMs).toEqual([]);
+});
+
+test('an alert source leaves the output when its page crashes, and then returns', async ({
   app,
   phone,
   backend,
   received,
 }) => {
-  const hasGreenBox = (frame) => isCloseColor(frame.getColor(0.5, 0.3), GREEN);
-  await addSource(app, GREEN_BOX_HTML);
+  await addSource(app, GREEN_BOX_HTML, 'Alert');
   await phone.goLive();
   await received.waitForFrame(hasGreenBox);
   const getStates = await phone.recordStates();
