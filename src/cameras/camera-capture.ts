@@ -5,6 +5,7 @@ import { getBackoffDelayMs } from '../state/backoff';
 import { createSerialQueue } from '../state/serial-queue';
 import type { ReadonlyStore } from '../state/store';
 import type { CameraRequest, CameraService } from './camera-service';
+import { createFrameMonitor, type FrameDelivery } from './frame-monitor';
 
 const OPEN_TIMEOUT_MS = 3000;
 const FIRST_FRAME_POLL_MS = 25;
@@ -22,6 +23,7 @@ export interface CaptureState {
 }
 
 export interface CameraCapture extends ReadonlyStore<CaptureState> {
+  delivery: ReadonlyStore<FrameDelivery>;
   /** Undefined closes the cameras. */
   setRequest(request: CameraRequest | undefined): void;
   /** Resolves once no camera that the scene shows, or is about to show, holds a picture taken before this call. */
@@ -31,6 +33,7 @@ export interface CameraCapture extends ReadonlyStore<CaptureState> {
 /** Keeps the requested cameras delivering. Platforms do not report every stall, so it counts frames. */
 export function createCameraCapture(service: CameraService, device: DeviceLayer): CameraCapture {
   const store = createStore<CaptureState>(() => ({ facings: [], isStalled: false, generation: 0 }));
+  const frameMonitor = createFrameMonitor(device, (facing) => store.getState().facings.includes(facing));
   const runSerially = createSerialQueue();
   let currentRequest: CameraRequest | undefined;
   /** Cameras that are starting already take pictures, but are not yet in `facings`. */
@@ -56,6 +59,7 @@ export function createCameraCapture(service: CameraService, device: DeviceLayer)
   async function runCameras(request: CameraRequest): Promise<boolean> {
     const isCurrent = (): boolean => request === currentRequest;
     const facings = request.cameras.map(({ facing }) => facing);
+    frameMonitor.recordOpening(facings);
     pendingStartCount++;
     await openCameras(request);
 
@@ -68,6 +72,7 @@ export function createCameraCapture(service: CameraService, device: DeviceLayer)
     pendingStartCount--;
     if (!isCurrent() || listDelivering().length === 0) return false;
     store.setState(({ generation }) => ({ facings: listDelivering(), generation: generation + 1 }));
+    frameMonitor.recordFirstFrames(store.getState().facings);
     if (!isDelivering()) return false;
 
     store.setState({ isStalled: false });
@@ -88,13 +93,26 @@ export function createCameraCapture(service: CameraService, device: DeviceLayer)
       const retryDelayMs = getBackoffDelayMs(retryCount);
       await delay(Math.min(retryDelayMs, MAX_TOTAL_STALL_RETRY_MS));
       // A restart also interrupts the camera that still works, so it waits for the whole back-off.
-      const deliveringCount = listDelivering().length;
-      if (deliveringCount > 0 && deliveringCount < request.cameras.length) await delay(retryDelayMs);
+      const isPartlyStalled = (): boolean =>
+        listDelivering().length > 0 && listDelivering().length < request.cameras.length;
+      for (
+        let waitedMs = 0;
+        waitedMs < retryDelayMs && isPartlyStalled();
+        waitedMs += STALL_CHECK_INTERVAL_MS
+      ) {
+        await delay(STALL_CHECK_INTERVAL_MS);
+      }
     }
+  }
+
+  function closeCameras(): void {
+    frameMonitor.recordClosing();
+    void attemptAsync(() => runSerially(() => service.close()));
   }
 
   return {
     ...store,
+    delivery: frameMonitor,
     waitForNewFrames: async () => {
       // A stabilizer delivers frames over a second after it took them, so their arrival proves nothing.
       const startMs = device.getCaptureClockMs();
@@ -109,7 +127,7 @@ export function createCameraCapture(service: CameraService, device: DeviceLayer)
       currentRequest = request && { ...request };
       store.setState({ isStalled: false });
       if (currentRequest) void superviseCameras(currentRequest);
-      else void attemptAsync(() => runSerially(() => service.close()));
+      else closeCameras();
     },
   };
 }

@@ -94,10 +94,10 @@ test('field report 16: a camera that stops without an error is restarted until i
   await vi.advanceTimersByTimeAsync(4000);
   expect(cameras.open).toHaveBeenCalledTimes(2);
   await vi.advanceTimersByTimeAsync(600_000);
-  expect(runtime.cameraManager.capture.getState().isStalled).toBe(true);
+  expect(runtime.cameraManager.delivery.getState().stalledFacings).toEqual(['back', 'front']);
   deviceState.stalledFacings = [];
   await vi.advanceTimersByTimeAsync(5000);
-  expect(runtime.cameraManager.capture.getState().isStalled).toBe(false);
+  expect(runtime.cameraManager.delivery.getState().stalledFacings).toEqual([]);
 });
 
 test('when one of two cameras is lost, the other stays in the scene and restarts become rare', async () => {

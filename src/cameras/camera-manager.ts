@@ -20,7 +20,7 @@ import {
 } from './camera-plan';
 import { type CameraRoles, createCameraRoles } from './camera-roles';
 import type { CameraCapabilities, CameraInfo, CameraRequest } from './camera-service';
-import { createFrameMonitor, type FrameDelivery } from './frame-monitor';
+import type { FrameDelivery } from './frame-monitor';
 
 export const PIP_UNSUPPORTED_MESSAGE = 'PiP is not available. This phone runs one camera at a time.';
 
@@ -35,6 +35,8 @@ export interface CameraSelection {
 export interface CameraManager {
   config: StoredDocument<CameraConfig>;
   capabilities: ReadonlyStore<CameraCapabilities>;
+  /** True while the system fails to list its cameras. */
+  isListingFailed: ReadonlyStore<boolean>;
   selection: ReadonlyStore<CameraSelection>;
   capture: CameraCapture;
   delivery: ReadonlyStore<FrameDelivery>;
@@ -55,9 +57,9 @@ interface Dependencies extends AppContext {
 export function createCameraManager(dependencies: Dependencies): CameraManager {
   const { cameras: service, config, pipLayout, captureStatus, permissions, settings, session } = dependencies;
   const capabilities = createStore<CameraCapabilities>(() => ({ cameras: [], concurrentPairs: [] }));
+  const isListingFailed = createStore(() => false);
   const formats = createStore<Partial<Record<CameraFacing, CameraFormat>>>(() => ({}));
   const capture = createCameraCapture(service, dependencies.device);
-  const frameMonitor = createFrameMonitor(dependencies.device);
   /** The rate that the running encoder was configured for. A lens change must not exceed it. */
   let encoderFps: number | undefined;
 
@@ -92,7 +94,9 @@ export function createCameraManager(dependencies: Dependencies): CameraManager {
     if (!canCapture(permissions.getState())) return;
     try {
       capabilities.setState(await service.getCapabilities());
+      isListingFailed.setState(false);
     } catch {
+      isListingFailed.setState(true);
       await delay(getBackoffDelayMs(retryCount));
       void loadCapabilities(retryCount + 1);
     }
@@ -104,10 +108,7 @@ export function createCameraManager(dependencies: Dependencies): CameraManager {
     () => canCapture(permissions.getState()),
     () => void loadCapabilities(),
   );
-  watchDerived([selection, captureStatus, config, settings], createRequest, (request) => {
-    capture.setRequest(request);
-    frameMonitor.setExpectedFacings(request?.cameras.map(({ facing }) => facing) ?? []);
-  });
+  watchDerived([selection, captureStatus, config, settings], createRequest, capture.setRequest);
   watchDerived(
     [session.status],
     () => session.status.getState().isActive,
@@ -119,9 +120,10 @@ export function createCameraManager(dependencies: Dependencies): CameraManager {
   return {
     config,
     capabilities,
+    isListingFailed,
     selection,
     capture,
-    delivery: frameMonitor,
+    delivery: capture.delivery,
     roles: createCameraRoles(selection, capture),
     formats,
     swapCameras: () =>

@@ -1,13 +1,14 @@
 import type { NoticeSource } from '../stream/notices/notice';
 import type { CameraManager } from './camera-manager';
 
-export function createCameraNotices({ delivery, selection }: CameraManager): NoticeSource {
+export function createCameraNotices({ delivery, isListingFailed, selection }: CameraManager): NoticeSource {
   return {
-    stores: [delivery, selection],
+    stores: [delivery, isListingFailed, selection],
     listConditions: () => {
       const { stalledFacings } = delivery.getState();
       const { mainCamera, isPipActive } = selection.getState();
-      if (mainCamera && stalledFacings.includes(mainCamera.facing)) return [{ code: 'cameraStopped' }];
+      const isMainStalled = mainCamera && stalledFacings.includes(mainCamera.facing);
+      if (isMainStalled || isListingFailed.getState()) return [{ code: 'cameraStopped' }];
       return [isPipActive && stalledFacings.length > 0 && { code: 'insetCameraStopped' }];
     },
   };

@@ -11,54 +11,75 @@ const FIRST_FRAME_TIMEOUT_MS = 4000;
 export interface FrameDelivery {
   /** Includes a camera that is opening and within `FIRST_FRAME_TIMEOUT_MS`. */
   deliveringFacings: CameraFacing[];
-  /** Only a frame ends a stall: neither reopening the camera nor closing all cameras does. */
+  /** Only a frame in the scene ends a stall: neither reopening the camera nor closing all cameras does. */
   stalledFacings: CameraFacing[];
 }
 
 export interface FrameMonitor extends ReadonlyStore<FrameDelivery> {
-  /** Call it each time the cameras are opened or closed. */
-  setExpectedFacings(facings: CameraFacing[]): void;
+  recordOpening(facings: CameraFacing[]): void;
+  recordFirstFrames(facings: CameraFacing[]): void;
+  recordClosing(): void;
+}
+
+interface MonitoredCamera {
+  facing: CameraFacing;
+  frameCount: number;
+  /** Until it counts as stalled. */
+  remainingMs: number;
 }
 
 /** Which cameras really deliver frames to the painter. */
-export function createFrameMonitor(device: DeviceLayer): FrameMonitor {
+export function createFrameMonitor(
+  device: DeviceLayer,
+  isShown: (facing: CameraFacing) => boolean,
+): FrameMonitor {
   const store = createStore<FrameDelivery>(() => ({ deliveringFacings: [], stalledFacings: [] }));
+  const isStalled = (facing: CameraFacing): boolean => store.getState().stalledFacings.includes(facing);
+  let cameras: MonitoredCamera[] = [];
   let timer: ReturnType<typeof setInterval> | undefined;
 
-  function watchFacings(facings: CameraFacing[]): void {
-    const cameras = facings.map((facing) => ({
-      facing,
-      frameCount: device.getCameraFrameCount(facing),
-      remainingMs: store.getState().stalledFacings.includes(facing) ? 0 : FIRST_FRAME_TIMEOUT_MS,
-    }));
+  function publishDelivery(): void {
+    const delivery = {
+      deliveringFacings: cameras.filter(({ remainingMs }) => remainingMs > 0).map(({ facing }) => facing),
+      stalledFacings: cameras.filter(({ remainingMs }) => remainingMs <= 0).map(({ facing }) => facing),
+    };
+    if (!isEqual(delivery, store.getState())) store.setState(delivery);
+  }
 
-    function publishDelivery(): void {
-      const delivery = {
-        deliveringFacings: cameras.filter(({ remainingMs }) => remainingMs > 0).map(({ facing }) => facing),
-        stalledFacings: cameras.filter(({ remainingMs }) => remainingMs <= 0).map(({ facing }) => facing),
-      };
-      if (!isEqual(delivery, store.getState())) store.setState(delivery);
+  function pollFrameCounts(): void {
+    for (const camera of cameras) {
+      const frameCount = device.getCameraFrameCount(camera.facing);
+      const hasNewFrame =
+        frameCount !== camera.frameCount && (isShown(camera.facing) || !isStalled(camera.facing));
+      camera.remainingMs = Math.max(
+        camera.remainingMs - POLL_INTERVAL_MS,
+        hasNewFrame ? FRAME_TIMEOUT_MS : 0,
+      );
+      camera.frameCount = frameCount;
     }
-
-    timer = setInterval(() => {
-      for (const camera of cameras) {
-        const frameCount = device.getCameraFrameCount(camera.facing);
-        camera.remainingMs -= POLL_INTERVAL_MS;
-        if (frameCount !== camera.frameCount)
-          camera.remainingMs = Math.max(camera.remainingMs, FRAME_TIMEOUT_MS);
-        camera.frameCount = frameCount;
-      }
-      publishDelivery();
-    }, POLL_INTERVAL_MS);
     publishDelivery();
   }
 
   return {
     ...store,
-    setExpectedFacings: (facings) => {
+    recordOpening: (facings) => {
+      cameras = facings.map((facing) => ({
+        facing,
+        frameCount: device.getCameraFrameCount(facing),
+        remainingMs: isStalled(facing) ? 0 : FIRST_FRAME_TIMEOUT_MS,
+      }));
       clearInterval(timer);
-      if (facings.length > 0) watchFacings(facings);
-      else store.setState({ deliveringFacings: [] });
+      timer = setInterval(pollFrameCounts, POLL_INTERVAL_MS);
+      publishDelivery();
+    },
+    recordFirstFrames: (facings) => {
+      for (const camera of cameras)
+        if (facings.includes(camera.facing)) camera.remainingMs = FRAME_TIMEOUT_MS;
+      publishDelivery();
+    },
+    recordClosing: () => {
+      clearInterval(timer);
+      store.setState({ deliveringFacings: [] });
     },
   };
 }

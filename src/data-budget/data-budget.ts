@@ -6,6 +6,7 @@ import type { AppContext } from '../runtime/app-context';
 import { createDerivedStore, type ReadonlyStore, watchDerived } from '../state/store';
 import { type DocumentDefinition, loadDocument, type StoredDocument } from '../storage/stored-document';
 import { LINK_TYPES } from '../stream/messages';
+import type { NetworkCounts } from '../stream/notices/session-notices';
 import { type DataUsage, loadDataUsage } from './data-usage';
 
 /** Carriers count decimal gigabytes. */
@@ -41,6 +42,7 @@ export interface DataBudget {
   plan: StoredDocument<LinkPlan>;
   usage: ReadonlyStore<DataUsage>;
   conditions: ReadonlyStore<BudgetCondition[]>;
+  networkCounts: ReadonlyStore<NetworkCounts>;
 }
 
 export async function loadDataBudget(context: AppContext): Promise<DataBudget> {
@@ -50,6 +52,8 @@ export async function loadDataBudget(context: AppContext): Promise<DataBudget> {
     loadDataUsage(context),
   ]);
   const listAvailableTypes = (): LinkType[] => uniq(environment.getState().networks.map(({ type }) => type));
+  const listEnabledTypes = (): LinkType[] =>
+    listAvailableTypes().filter((type) => plan.getState().modes[type] !== 'off');
 
   /** Ethernet counts only while it is plugged in. The schema cannot hold this rule: a stored plan outlasts the cable. */
   function findModesError({ wifi, cellular }: LinkPlan['modes']): string | undefined {
@@ -65,9 +69,8 @@ export async function loadDataBudget(context: AppContext): Promise<DataBudget> {
   }
 
   function listConditions(): BudgetCondition[] {
-    const availableTypes = listAvailableTypes();
-    const enabledTypes = availableTypes.filter((type) => plan.getState().modes[type] !== 'off');
-    if (availableTypes.length > 0 && enabledTypes.length === 0) return [{ code: 'linksOff' }];
+    const enabledTypes = listEnabledTypes();
+    if (listAvailableTypes().length > 0 && enabledTypes.length === 0) return [{ code: 'linksOff' }];
     return enabledTypes.flatMap(listAllowanceConditions);
   }
 
@@ -84,5 +87,9 @@ export async function loadDataBudget(context: AppContext): Promise<DataBudget> {
     },
     usage,
     conditions: createDerivedStore([plan, usage, environment], listConditions),
+    networkCounts: createDerivedStore([plan, environment], () => ({
+      availableCount: listAvailableTypes().length,
+      enabledCount: listEnabledTypes().length,
+    })),
   };
 }

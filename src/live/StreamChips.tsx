@@ -48,14 +48,16 @@ export function StateBadge(): ReactElement {
 }
 
 function ElapsedTime({ color }: { color: string }): ReactElement {
-  const startedAtMs = useStore(useRuntime().session.status, (status) => status.startedAtMs);
-  const [nowMs, setNowMs] = useState(Date.now);
+  const { session } = useRuntime();
+  const hasStarted = useStore(session.status, ({ startedAtMs }) => startedAtMs !== undefined);
+  const [elapsedMs, setElapsedMs] = useState(session.getElapsedMs);
   useEffect(() => {
-    if (startedAtMs === undefined) return undefined;
-    const timer = setInterval(() => setNowMs(Date.now()), 1000);
+    setElapsedMs(session.getElapsedMs());
+    if (!hasStarted) return undefined;
+    const timer = setInterval(() => setElapsedMs(session.getElapsedMs()), 1000);
     return () => clearInterval(timer);
-  }, [startedAtMs]);
-  const text = formatDuration(nowMs - (startedAtMs ?? nowMs));
+  }, [session, hasStarted]);
+  const text = formatDuration(elapsedMs);
   return (
     <AppText variant="smallLabel" aria-label={`Elapsed time: ${text}`} style={{ color }}>
       {text}

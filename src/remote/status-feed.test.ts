@@ -32,6 +32,14 @@ test('while live, each of the core’s samples is sent once, with the elapsed ti
   ]);
 });
 
+test('setting the system clock does not change the elapsed time', async () => {
+  const { connectClient, goLive } = await launchTestPanel();
+  await goLive();
+  await vi.advanceTimersByTimeAsync(2500);
+  vi.setSystemTime(Date.now() - 3_600_000);
+  expect((await connectClient()).getLatest('stats').elapsedMs).toBe(2500);
+});
+
 test('an operator who joins late gets the last two minutes', async () => {
   const { connectClient, core, goLive } = await launchTestPanel();
   await goLive();

@@ -55,12 +55,11 @@ function createSample({ bitrateKbps, links }: SessionStats): StatsSample {
 }
 
 function createStatsMessage({ session, heat, environment }: RemoteDependencies): StatsMessage {
-  const { startedAtMs } = session.status.getState();
   const { battery } = environment.getState();
   return {
     type: 'stats',
     ...createSample(session.stats.getState()),
-    elapsedMs: startedAtMs === undefined ? 0 : Date.now() - startedAtMs,
+    elapsedMs: session.getElapsedMs(),
     heat: pick(heat.getState(), ['severity', 'label', 'temperatureC']),
     battery: { ...pick(battery, ['levelPct', 'isCharging']), isLow: isBatteryLow(battery) },
   };

@@ -4,7 +4,6 @@ import { createCameraNotices } from '../cameras/camera-notices';
 import { createMicrophoneNotices } from '../microphone/microphone-notices';
 import { createPrivacyNotices } from '../privacy/privacy-notices';
 import { createRecordingNotices } from '../recording/recording-notices';
-import { createDerivedStore } from '../state/store';
 import { createStorageNotices } from '../storage/storage-notices';
 import type { NoticeSource } from '../stream/notices/notice';
 import { createSessionNotices } from '../stream/notices/session-notices';
@@ -12,23 +11,15 @@ import type { StreamFeatures } from './stream-features';
 
 /** Notices of one severity are shown in this order. */
 export function listNoticeSources(features: StreamFeatures): NoticeSource[] {
-  const { dataBudget, environment } = features;
-  const areLinksOff = createDerivedStore([dataBudget.conditions], () =>
-    dataBudget.conditions.getState().some(({ code }) => code === 'linksOff'),
-  );
+  const { conditions, networkCounts } = features.dataBudget;
   return [
-    createSessionNotices({
-      status: features.session.status,
-      environment,
-      isEncoderRestarting: features.encoders.isRestarting,
-      areLinksOff,
-    }),
-    { stores: [dataBudget.conditions], listConditions: dataBudget.conditions.getState },
+    createSessionNotices({ ...features, networkCounts }),
     createPrivacyNotices(features.privacy, features.cameraManager.delivery),
     createCameraNotices(features.cameraManager),
     createMicrophoneNotices(features),
     createDeviceNotices(features),
     createRecordingNotices(features.recorder),
+    { stores: [conditions], listConditions: conditions.getState },
     createStorageNotices(features),
     createSourceNotices(features.browserSources, features.webLayers),
   ];

@@ -4,27 +4,28 @@ import type { StreamFeatures } from './stream-features';
 
 type Dependencies = Pick<
   StreamFeatures,
-  'cameraManager' | 'captureStatus' | 'compositor' | 'encoders' | 'microphone' | 'privacy' | 'session'
+  'cameraManager' | 'captureStatus' | 'compositor' | 'microphone' | 'privacy' | 'session'
 >;
 
 /** Collects the features' facts for `getOnAir`. */
 export function createOnAirStore(dependencies: Dependencies): ReadonlyStore<OnAir> {
-  const { captureStatus, encoders, microphone, privacy, session } = dependencies;
+  const { captureStatus, microphone, privacy, session } = dependencies;
   const { delivery } = dependencies.cameraManager;
   const { scene } = dependencies.compositor;
 
   return createDerivedStore(
-    [captureStatus, delivery, encoders.isRestarting, microphone, privacy, scene, session.status],
+    [captureStatus, delivery, microphone, privacy, scene, session.stalledTracks, session.status],
     () => {
       const { isCardShown, isMuted } = privacy.getState();
       const { isSilent } = microphone.getState();
+      const stalledTracks = session.stalledTracks.getState();
       return getOnAir({
         scene: scene.getState(),
         isCardShown,
         deliveringFacings: delivery.getState().deliveringFacings,
         isMicrophoneAudible: !(isMuted || isCardShown || isSilent || captureStatus.getState().isInterrupted),
-        isVideoEncoded: !encoders.isRestarting.getState(),
-        isAudioEncoded: !encoders.isRestarting.getState(),
+        isVideoEncoded: !stalledTracks.includes('video'),
+        isAudioEncoded: !stalledTracks.includes('audio'),
         isAcknowledged: session.status.getState().state === 'live',
       });
     },

@@ -89,7 +89,12 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
 
   const features: StreamFeatures = {
     ...context,
-    broadcast: createBroadcast({ ...context, destinations, scene: compositor.scene }),
+    broadcast: createBroadcast({
+      ...context,
+      destinations,
+      networkCounts: dataBudget.networkCounts,
+      scene: compositor.scene,
+    }),
     browserSources,
     cameraControls: createCameraControls(context.cameras, cameraManager),
     cameraManager,

@@ -45,7 +45,7 @@ export function SettingsScreen(): ReactElement {
         <SettingSwitch
           name="alertsEnabled"
           label="Vibrate"
-          hint="Three pulses when the stream drops, one when it returns, two for heat or low battery"
+          hint="Three pulses when the stream drops, one when it returns, two for a warning such as a stopped camera, heat or low battery"
         />
       </Section>
       <RemoteSection />

@@ -8,6 +8,7 @@ import type { Settings } from '../settings/settings';
 import { createDerivedStore, type ReadonlyStore, watchDerived } from '../state/store';
 import { getAudioFormat } from './audio-format';
 import type { BitrateSettings } from './bitrate-policy';
+import type { NetworkCounts } from './notices/session-notices';
 
 /** A streamer who has been offline this long may no longer expect to be on air. */
 const LONG_OUTAGE_MS = 10 * 60_000;
@@ -25,6 +26,7 @@ export interface Broadcast {
 
 interface Dependencies extends AppContext {
   destinations: Destinations;
+  networkCounts: ReadonlyStore<NetworkCounts>;
   scene: ReadonlyStore<Scene>;
 }
 
@@ -78,8 +80,8 @@ export function createBroadcast(dependencies: Dependencies): Broadcast {
 
   watchDerived([settings], () => getBitrateSettings(settings.getState()), session.setBitrateSettings);
   destinations.active.subscribe(clearFinalError);
-  environment.subscribe(({ networks }, previous) => {
-    const hasNewNetwork = networks.length > previous.networks.length;
+  dependencies.networkCounts.subscribe(({ enabledCount }, previous) => {
+    const hasNewNetwork = enabledCount > previous.enabledCount;
     if (hasNewNetwork && session.status.getState().cause === 'noNetwork') clearFinalError();
   });
 

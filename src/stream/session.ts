@@ -100,11 +100,12 @@ export function createSession(engine: StreamEngine, clock: Clock): Session {
   actor.subscribe(({ value, context: { firstLiveAtMs, cause } }) => {
     const isActive = value !== 'idle' && value !== 'failed';
     const state = value === 'retrying' || value === 'failed' ? 'error' : value;
-    if (policy && !isActive) stopEngine();
     const previous = status.getState();
     if (state === previous.state && isActive === previous.isActive && cause === previous.cause) return;
     const startedAtMs = firstLiveAtMs === undefined ? undefined : (previous.startedAtMs ?? Date.now());
     status.setState({ state, isActive, startedAtMs, cause });
+    // After the status, so that a fault that Stop clears is not reported as a recovery.
+    if (policy && !isActive) stopEngine();
   });
 
   engine.on('connected', () => actor.send({ type: 'connected', nowMs: clock.getTimeMs() }));

@@ -1,34 +1,49 @@
 import type { ReadonlyStore } from '../../state/store';
-import type { SessionStatus } from '../session';
-import type { NoticeSource } from './notice';
+import type { Session } from '../session';
+import type { FailureCause } from '../session-machine';
+import type { NoticeParameters, NoticeSource } from './notice';
 
-interface SessionFacts {
-  status: ReadonlyStore<SessionStatus>;
+export interface NetworkCounts {
+  availableCount: number;
+  /** The available networks that are not turned off in the app. */
+  enabledCount: number;
+}
+
+interface Dependencies {
+  session: Pick<Session, 'status' | 'stalledTracks'>;
+  encoders: { isRestarting: ReadonlyStore<boolean> };
   environment: ReadonlyStore<{ isVisible: boolean }>;
-  isEncoderRestarting: ReadonlyStore<boolean>;
-  /** True if the phone has networks, and the user has turned each of them off in the app. */
-  areLinksOff: ReadonlyStore<boolean>;
+  networkCounts: ReadonlyStore<NetworkCounts>;
+}
+
+/** The core cannot tell a link that is turned off from a missing one, and keeps its cause until the next attempt ends. */
+function resolveCause(
+  cause: FailureCause,
+  { availableCount, enabledCount }: NetworkCounts,
+): NoticeParameters['cause'] {
+  if (cause !== 'noNetwork' && cause !== 'allLinksDown') return cause;
+  if (availableCount === 0) return cause;
+  return enabledCount === 0 ? 'linksOff' : 'allLinksDown';
 }
 
 export function createSessionNotices({
-  status,
+  session,
+  encoders,
   environment,
-  isEncoderRestarting,
-  areLinksOff,
-}: SessionFacts): NoticeSource {
+  networkCounts,
+}: Dependencies): NoticeSource {
   return {
-    stores: [status, environment, isEncoderRestarting, areLinksOff],
+    stores: [session.status, session.stalledTracks, encoders.isRestarting, environment, networkCounts],
     listConditions: () => {
-      const { cause, isActive } = status.getState();
-      // The core reports links that are turned off as missing or down.
-      const isCausedByLinkModes =
-        areLinksOff.getState() && (cause === 'noNetwork' || cause === 'allLinksDown');
+      const { cause, isActive } = session.status.getState();
+      const isEncoderStopped =
+        encoders.isRestarting.getState() || session.stalledTracks.getState().length > 0;
       return [
         cause && {
           code: isActive ? 'streamDropped' : 'streamFailed',
-          cause: isCausedByLinkModes ? 'linksOff' : cause,
+          cause: resolveCause(cause, networkCounts.getState()),
         },
-        isActive && isEncoderRestarting.getState() && { code: 'encoderStopped' },
+        isActive && isEncoderStopped && { code: 'encoderStopped' },
         !isActive && !environment.getState().isVisible && { code: 'appNotVisible' },
       ];
     },
