@@ -26,6 +26,7 @@ export function NoticeList({ maxCount }: { maxCount: number }): ReactNode {
     const { label, route } = action;
     return {
       label,
+      accessibilityLabel: route && `Open ${label}`,
       onPress: () => {
         setSheetOpen(false);
         if (route) router.navigate(route);

@@ -39,6 +39,7 @@ export function startAlerts({ session, settings, system, showToast }: AppContext
 
   notices.events.on('started', (notice) => {
     const { isActive } = session.status.getState();
+    if (notice.alert === 'toast') showToast(notice.text);
     if (notice.alert === 'repeating' || (notice.alert === 'once' && isActive)) raiseWarning(notice);
   });
   notices.subscribe((current, previous) => {

@@ -3,10 +3,10 @@ import { listAwaitedIds, type WebLayers } from '../web-layers/web-layers';
 import type { BrowserSource, BrowserSources } from './browser-sources';
 
 export function createSourceNotices(sources: BrowserSources, webLayers: WebLayers): NoticeSource {
-  function listSourceConditions({ id, name, enabled, content }: BrowserSource): (NoticeCondition | false)[] {
+  function listSourceConditions({ id, name }: BrowserSource): (NoticeCondition | false)[] {
     const layers = webLayers.getState();
     return [
-      enabled && (!content || layers[id]?.status === 'failed') && { code: 'sourceFailed', name },
+      layers[id]?.status === 'failed' && { code: 'sourceFailed', name },
       listAwaitedIds(layers).includes(id) && { code: 'sourceAwaited', name },
     ];
   }

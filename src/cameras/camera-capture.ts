@@ -7,7 +7,6 @@ import type { ReadonlyStore } from '../state/store';
 import type { CameraRequest, CameraService } from './camera-service';
 import { createFrameMonitor, type FrameDelivery } from './frame-monitor';
 
-const OPEN_TIMEOUT_MS = 3000;
 const FIRST_FRAME_POLL_MS = 25;
 const FIRST_FRAME_TIMEOUT_MS = 3000;
 const STALL_CHECK_INTERVAL_MS = 1500;
@@ -17,7 +16,6 @@ const MAX_TOTAL_STALL_RETRY_MS = 2000;
 export interface CaptureState {
   /** The cameras whose pictures the scene shows. Unchanged while closed or stalled, which holds the still frame. */
   facings: CameraFacing[];
-  isStalled: boolean;
   /** Increases each time the cameras are opened. */
   generation: number;
 }
@@ -46,13 +44,8 @@ export function createCameraCapture(service: CameraService, device: DeviceLayer)
   }
 
   async function openCameras(request: CameraRequest): Promise<void> {
-    // On iOS, opening waits until the app is visible.
-    const stallTimer = setTimeout(() => {
-      if (request === currentRequest) store.setState({ isStalled: true });
-    }, OPEN_TIMEOUT_MS);
     // A failed open delivers no frames, and is retried like a stall.
     await attemptAsync(() => runSerially(async () => request === currentRequest && service.open(request)));
-    clearTimeout(stallTimer);
   }
 
   /** Opens the cameras and returns when one stalls or the request is replaced. True if all delivered. */
@@ -75,7 +68,6 @@ export function createCameraCapture(service: CameraService, device: DeviceLayer)
     frameMonitor.recordFirstFrames(store.getState().facings);
     if (!isDelivering()) return false;
 
-    store.setState({ isStalled: false });
     while (isCurrent() && isDelivering()) {
       listDelivering = trackDelivery(facings);
       await delay(STALL_CHECK_INTERVAL_MS);
@@ -87,7 +79,6 @@ export function createCameraCapture(service: CameraService, device: DeviceLayer)
     for (let retryCount = 0; request === currentRequest; retryCount++) {
       if (await runCameras(request)) retryCount = 0;
       if (request !== currentRequest) return;
-      store.setState({ isStalled: true });
 
       const listDelivering = trackDelivery(request.cameras.map(({ facing }) => facing));
       const retryDelayMs = getBackoffDelayMs(retryCount);
@@ -125,7 +116,6 @@ export function createCameraCapture(service: CameraService, device: DeviceLayer)
     setRequest: (request) => {
       // A copy gives each call an identity of its own, which ends the previous call's loop.
       currentRequest = request && { ...request };
-      store.setState({ isStalled: false });
       if (currentRequest) void superviseCameras(currentRequest);
       else closeCameras();
     },

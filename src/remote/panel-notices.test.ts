@@ -1,6 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { createTestChatNetwork } from '../../test/stand-ins/chat-network';
-import { launchTestPanel } from '../../test/stand-ins/panel';
+import { listNoticeCodes } from '../../test/stand-ins/notices';
+import { launchTestPanel, WIFI } from '../../test/stand-ins/panel';
 
 test('`error` and `warnings` hold the texts of the failure and of the other problems', async () => {
   const { connectClient, runtime, core, goLive, setBattery } = await launchTestPanel();
@@ -36,4 +37,17 @@ test('offline chat is reported until it reconnects', async () => {
     ['Twitch chat is offline.'],
     [],
   ]);
+});
+
+test('the action of the paused panel’s notice serves it on the new address', async () => {
+  const { runtime, core } = await launchTestPanel();
+  core.emitEvent({ type: 'networks', networks: [{ ...WIFI, localAddress: '10.0.0.77' }] });
+  runtime.notices.runAction('panelPaused');
+  expect(JSON.stringify(core.getCommands('startPanel').at(-1))).toContain('10.0.0.77');
+});
+
+test('wrong PINs that lock the panel give a notice', async () => {
+  const { runtime, connectClient } = await launchTestPanel();
+  for (let index = 0; index < 5; index++) await connectClient({ pin: '0000' });
+  expect(listNoticeCodes(runtime)).toEqual(['panelLocked']);
 });

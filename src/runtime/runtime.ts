@@ -1,6 +1,7 @@
 import { createDeviceEvents } from 'stream-engine';
 import { type Chat, loadChat } from '../chat/chat';
 import { loadRemote, type Remote } from '../remote/remote';
+import { createRemoteNotices } from '../remote/remote-notices';
 import type { Services } from '../services';
 import { type CommonServices, loadAppContext } from './app-context';
 import { startShownMarkers } from './shown-markers';
@@ -21,5 +22,6 @@ export async function loadRuntime(services: Services & CommonServices): Promise<
   const chat = await loadChat(features);
   startShownMarkers(features, chat);
   const remote = await loadRemote({ ...features, chat });
+  features.notices.addSource(createRemoteNotices(remote));
   return { ...features, chat, remote };
 }

@@ -5,12 +5,10 @@ import { migrateDatabase, readSchemaVersion } from './migrations';
 import { createRetryQueue, type RetryQueue } from './retry-queue';
 import type { SecretStore } from './secret-store';
 import type { Sql } from './sql';
-import { SAVE_FAILED_MESSAGE } from './stored-document';
 import { runTransaction } from './transaction';
 
 interface StorageDependencies extends Pick<Services, 'secrets' | 'system'> {
   sql: Sql;
-  showToast(message: string): void;
 }
 
 export interface AppStorage {
@@ -32,20 +30,12 @@ async function initializeDatabase(sql: Sql, secrets: SecretStore): Promise<void>
   });
 }
 
-export async function loadStorage({
-  sql,
-  secrets,
-  system,
-  showToast,
-}: StorageDependencies): Promise<AppStorage> {
+export async function loadStorage({ sql, secrets, system }: StorageDependencies): Promise<AppStorage> {
   if ((await readSchemaVersion(sql)) === 0) await initializeDatabase(sql, secrets);
   else await migrateDatabase(sql);
 
   const databaseWrites = createRetryQueue();
   const keychainReads = createRetryQueue();
-  databaseWrites.isFailing.subscribe((isFailing) => {
-    if (isFailing) showToast(SAVE_FAILED_MESSAGE);
-  });
   // The user may have unlocked the phone or freed storage, or be about to close the app.
   system.watchVisibility(() => {
     void databaseWrites.retryTasks();

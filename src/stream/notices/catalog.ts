@@ -120,10 +120,23 @@ const DEFINITIONS = {
     action: OPEN_OVERLAYS,
   },
 
+  panelLocked: {
+    severity: 'warning',
+    summary: 'Wrong PINs have locked the remote panel for a minute.',
+    action: { label: 'Settings', route: '/settings' },
+    alert: 'once',
+  },
+  panelPaused: {
+    severity: 'info',
+    summary: 'The remote panel is paused on this new network.',
+    action: { label: 'Resume' },
+  },
+
   saveFailing: {
     severity: 'warning',
-    summary: 'Your changes are not saved yet.',
-    advice: 'Free up some storage.',
+    summary: 'Could not save yet.',
+    advice: 'Free some storage.',
+    alert: 'toast',
   },
   keychainLocked: {
     severity: 'warning',
@@ -132,7 +145,7 @@ const DEFINITIONS = {
   },
   dataDamaged: {
     severity: 'warning',
-    summary: 'Some saved data was damaged and has been set aside.',
+    summary: 'Some saved data was damaged or missing.',
     advice: 'Check your settings, destinations and overlays.',
     action: { label: 'Dismiss' },
   },

@@ -31,10 +31,10 @@ export interface NoticeDefinition {
   advice?: string;
   action?: NoticeAction;
   /**
-   * How a streamer who is not looking is told. `outage`: at its start and at the recovery. `once`: at its start,
-   * during a stream. `repeating`: for as long as it lasts.
+   * `outage` vibrates at its start and at the recovery. `once` vibrates at its start, during a stream.
+   * `repeating` vibrates and shows a toast for as long as it lasts. `toast` shows one at its start.
    */
-  alert?: 'outage' | 'once' | 'repeating';
+  alert?: 'outage' | 'once' | 'repeating' | 'toast';
 }
 
 /** Something that holds now. One notice lasts while a source lists the same code, name and link type. */
