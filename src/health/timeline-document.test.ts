@@ -25,7 +25,7 @@ test('after a crash, the timeline is that of the stream that crashed', async () 
 
   expect(await getTextsAfterRestart(storage)).toEqual([
     'Went live',
-    'The app closed some time after this, without stopping the stream',
+    'The app closed unexpectedly, at this time or later',
   ]);
 });
 

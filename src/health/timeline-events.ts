@@ -32,7 +32,7 @@ export const TIMELINE_EVENTS = {
   wentLive: defineFixedEvent('good', 'Went live'),
   streamReturned: defineFixedEvent('good', 'Stream returned'),
   stopped: defineFixedEvent('good', 'Stopped'),
-  appClosed: defineFixedEvent('danger', 'The app closed some time after this, without stopping the stream'),
+  appClosed: defineFixedEvent('danger', 'The app closed unexpectedly, at this time or later'),
 
   notice: defineEvent(noticeRecordSchema, describeNotice),
   causeChanged: defineEvent(noticeRecordSchema, (notice) => ({
@@ -60,7 +60,7 @@ export const TIMELINE_EVENTS = {
   ),
   framesDropped: defineEvent(z.object({ frameCount: z.number() }), ({ frameCount }) => ({
     tone: 'danger',
-    text: `${frameCount} video ${frameCount === 1 ? 'frame' : 'frames'} dropped: the links were too slow`,
+    text: `${frameCount} video ${frameCount === 1 ? 'frame' : 'frames'} dropped: the links were too slow or silent`,
   })),
 };
 

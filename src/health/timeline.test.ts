@@ -37,7 +37,9 @@ test('frames dropped close together share one entry', async () => {
   await goLive();
   core.emitEvent({ type: 'framesDropped', frameCount: 10 });
   core.emitEvent({ type: 'framesDropped', frameCount: 5 });
-  expect(getLines(runtime).slice(1)).toEqual(['0:00:00  15 video frames dropped: the links were too slow']);
+  expect(getLines(runtime).slice(1)).toEqual([
+    '0:00:00  15 video frames dropped: the links were too slow or silent',
+  ]);
 });
 
 test('frames dropped during an outage are not blamed on slow links', async () => {
