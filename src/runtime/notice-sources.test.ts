@@ -3,6 +3,7 @@ import { launchTestApp } from '../../test/stand-ins/app';
 import { createLinkStat } from '../../test/stand-ins/core';
 import { listNoticeTexts } from '../../test/stand-ins/notices';
 import { listTimelineTexts } from '../../test/stand-ins/timeline';
+import { PRIVACY_CARD_ID } from '../privacy/privacy';
 
 const WIFI = { id: 'wifi', type: 'wifi', isDefault: true };
 const CELLULAR = { id: 'cellular', type: 'cellular', isDefault: false };
@@ -71,6 +72,7 @@ test.each([
 test('ending privacy while the camera is stopped warns that the card stays', async () => {
   const { runtime, deviceState, goLive } = await launchTestApp();
   await goLive();
+  deviceState.listener.onWebLayerStatus(PRIVACY_CARD_ID, 'loaded');
   runtime.privacy.setEnabled(true);
   deviceState.stalledFacings = ['back', 'front'];
   await vi.advanceTimersByTimeAsync(5000);

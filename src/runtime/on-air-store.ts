@@ -1,3 +1,4 @@
+import { PRIVACY_CARD_ID } from '../privacy/privacy';
 import { createDerivedStore, type ReadonlyStore } from '../state/store';
 import { getOnAir, type OnAir } from '../stream/on-air/on-air';
 import type { StreamFeatures } from './stream-features';
@@ -21,7 +22,7 @@ export function createOnAirStore(dependencies: Dependencies): ReadonlyStore<OnAi
       const stalledTracks = session.stalledTracks.getState();
       return getOnAir({
         scene: scene.getState(),
-        isCardShown,
+        cardSourceId: PRIVACY_CARD_ID,
         deliveringFacings: delivery.getState().deliveringFacings,
         isMicrophoneAudible: !(isMuted || isCardShown || isSilent || captureStatus.getState().isInterrupted),
         isVideoEncoded: !stalledTracks.includes('video'),

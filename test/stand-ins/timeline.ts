@@ -1,6 +1,7 @@
 import { describeEntry } from '../../src/health/timeline-text';
 import type { Runtime } from '../../src/runtime/runtime';
 import { launchTestApp } from './app';
+import { startAudioLevels } from './notices';
 
 export function listTimelineTexts({ timeline }: Runtime) {
   return timeline.getState().entries.map((entry) => describeEntry(entry).text);
@@ -9,9 +10,6 @@ export function listTimelineTexts({ timeline }: Runtime) {
 /** Emits audio levels, so that the timeline of a long test has no entry for a silent microphone. */
 export async function launchAppWithAudio() {
   const app = await launchTestApp();
-  setInterval(
-    () => app.core.emitEvent({ type: 'audioLevel', timeMs: performance.now(), peakDbfs: -20 }),
-    1000,
-  );
+  startAudioLevels(app.core);
   return app;
 }

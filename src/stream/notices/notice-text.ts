@@ -17,10 +17,15 @@ export function getNoticeSummary(condition: NoticeCondition): string {
   return typeof summary === 'string' ? summary : summary(condition);
 }
 
-function getPicturePhrase({ picture, inset }: OnAir): string | undefined {
+function getCameraPhrase({ picture, inset }: OnAir): string | undefined {
   if (picture === 'black' && inset !== 'none') return 'see the inset on black';
   if (picture === 'stillFrame' && inset === 'camera') return 'see the inset on a still frame';
   return PICTURE_PHRASES[picture];
+}
+
+function getPicturePhrase(onAir: OnAir): string | undefined {
+  const phrase = getCameraPhrase(onAir);
+  return phrase && onAir.overlayIds.length > 0 ? `${phrase} under your overlays` : phrase;
 }
 
 /** The app's only statement about viewers. Undefined if there are none, or they get the tracks as usual. */

@@ -4,7 +4,7 @@ import { findCameraLayers } from '../scene';
 export interface OnAirFacts {
   /** The scene that the device layer paints. */
   scene: Scene;
-  isCardShown: boolean;
+  cardSourceId: string;
   /** The cameras that deliver frames. The painter holds the last picture of any other. */
   deliveringFacings: CameraFacing[];
   /** False while the microphone is muted, held by a call or silent. */
@@ -24,6 +24,8 @@ export interface OnAir {
   /** What fills the frame, below the inset and the overlays. */
   picture: CameraPicture | 'card' | 'black' | 'none';
   inset: CameraPicture | 'none';
+  /** Browser sources and chat, bottom first. They may cover the picture. */
+  overlayIds: string[];
   sound: 'microphone' | 'silence' | 'none';
 }
 
@@ -31,12 +33,19 @@ function getCameraPicture({ sourceId }: SceneLayer, { deliveringFacings }: OnAir
   return deliveringFacings.some((facing) => facing === sourceId) ? 'camera' : 'stillFrame';
 }
 
-function getVideo(facts: OnAirFacts): Pick<OnAir, 'picture' | 'inset'> {
-  if (!facts.isAcknowledged || !facts.isVideoEncoded) return { picture: 'none', inset: 'none' };
+function getVideo(facts: OnAirFacts): Pick<OnAir, 'picture' | 'inset' | 'overlayIds'> {
+  if (!facts.isAcknowledged || !facts.isVideoEncoded)
+    return { picture: 'none', inset: 'none', overlayIds: [] };
   const { mainLayer, insetLayer } = findCameraLayers(facts.scene);
-  const inset = insetLayer ? getCameraPicture(insetLayer, facts) : 'none';
-  if (mainLayer) return { picture: getCameraPicture(mainLayer, facts), inset };
-  return { picture: facts.isCardShown ? 'card' : 'black', inset };
+  const pageIds = facts.scene.layers
+    .filter((layer) => layer !== mainLayer && layer !== insetLayer)
+    .map(({ sourceId }) => sourceId);
+  if (pageIds.includes(facts.cardSourceId)) return { picture: 'card', inset: 'none', overlayIds: [] };
+  return {
+    picture: mainLayer ? getCameraPicture(mainLayer, facts) : 'black',
+    inset: insetLayer ? getCameraPicture(insetLayer, facts) : 'none',
+    overlayIds: pageIds,
+  };
 }
 
 function getSound(facts: OnAirFacts): OnAir['sound'] {
