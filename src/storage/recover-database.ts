@@ -30,6 +30,7 @@ async function readColumn(sql: Sql, statement: string): Promise<SqlValue[] | und
 async function isDatabaseIntact(sql: Sql): Promise<boolean> {
   const results = await readColumn(sql, 'PRAGMA integrity_check(1)');
   if (results?.[0] !== 'ok') return false;
+  if ((await readSchemaVersion(sql)) === 0) return true;
   // A file that is truncated inside its last page passes that check. Reading a long value there fails.
   const [error] = await attemptAsync(() => sql.executeQuery('SELECT length(json) FROM documents'));
   return !error;

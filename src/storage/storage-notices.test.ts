@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
-import { launchTestApp, TEST_DESTINATION } from '../../test/stand-ins/app';
+import { createTestStorage, launchTestApp, TEST_DESTINATION } from '../../test/stand-ins/app';
 import { listNoticeCodes } from '../../test/stand-ins/notices';
-import { createTestSql } from '../../test/stand-ins/sql';
+import { createTestDatabaseDirectory, createTestSql } from '../../test/stand-ins/sql';
 
 test('a failed write is reported until it is saved', async () => {
   const { runtime, storage } = await launchTestApp();
@@ -28,4 +28,10 @@ test('lost data is reported until the user dismisses the notice', async () => {
   expect(listNoticeCodes(runtime)).toEqual(['dataDamaged']);
   runtime.notices.runAction('dataDamaged');
   expect(listNoticeCodes(runtime)).toEqual([]);
+});
+
+test('a first launch reports no damage', async () => {
+  const directory = await createTestDatabaseDirectory(new Uint8Array());
+  const storage = { ...(await createTestStorage()), sql: await directory.openDatabase() };
+  expect(listNoticeCodes((await launchTestApp({ storage })).runtime)).toEqual([]);
 });

@@ -7,7 +7,13 @@ import { createNotices } from './notices';
 function createTestNotices() {
   vi.useFakeTimers({ now: 1000 });
   onTestFinished(() => void vi.useRealTimers());
-  const onAir = createStore(() => ({ isLive: true, picture: 'camera', inset: 'none', sound: 'microphone' }));
+  const onAir = createStore(() => ({
+    isLive: true,
+    picture: 'camera',
+    inset: 'none',
+    overlayIds: [],
+    sound: 'microphone',
+  }));
   const conditions = createStore(() => []);
   const notices = createNotices(onAir);
   notices.addSource({ stores: [conditions], listConditions: conditions.getState });
