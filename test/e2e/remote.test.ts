@@ -119,6 +119,7 @@ test('remote panel: it is set up in Settings, resumes after a Wi-Fi drop, and si
   await section.getByLabel('Port').fill(url.port);
   await section.getByLabel('Port').blur();
   await world.update({ wifi: 'up' });
+  await section.getByRole('button', { name: 'Use this network' }).click();
   await expect(section.getByRole('alert')).toContainText('Another app is using this port');
   otherServer.close();
   await expect(section.getByText(url.origin)).toBeVisible();
