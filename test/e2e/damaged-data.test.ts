@@ -9,6 +9,7 @@ const DAMAGE_SCRIPT = `PRAGMA writable_schema = ON;
 test('expo-sqlite opens a database with a damaged table, and the other tables are kept', async ({
   phone,
 }) => {
+  expect(await phone.evaluate(({ damageLog }) => damageLog.hasAnyDamage())).toBe(false);
   await phone.addLocalReceiver({ name: 'Relay' });
   await phone.evaluate(({ sql }, script) => sql.executeScript(script), DAMAGE_SCRIPT);
 
