@@ -101,6 +101,14 @@ test('an unreadable stored state turns Privacy and Mute on', async () => {
   expect(getOutput(app)).toEqual(PRIVATE_OUTPUT);
 });
 
+test('hiding is stored while the files cannot be listed', async () => {
+  const app = await launchTestApp();
+  const listNames = failMethod(app.storage.markerFiles, 'listNames');
+  app.runtime.privacy.setEnabled(true);
+  listNames.mockRestore();
+  expect(getOutput(await restartApp(app))).toEqual(PRIVATE_OUTPUT);
+});
+
 test.each([
   [['initialized'], { isEnabled: true, isMuted: true, cause: 'restored' }],
   [['initialized', 'mute-off'], { isEnabled: true, isMuted: false, cause: 'restored' }],

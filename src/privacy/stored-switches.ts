@@ -1,4 +1,4 @@
-import { compact, difference, intersection } from 'es-toolkit';
+import { attempt, compact, difference, intersection } from 'es-toolkit';
 import type { MarkerFiles } from './marker-files';
 
 export interface PrivacySwitches {
@@ -24,6 +24,9 @@ export function readSwitches(files: MarkerFiles): PrivacySwitches {
 }
 
 export function writeSwitches(files: MarkerFiles, { isEnabled, isMuted }: PrivacySwitches): void {
+  // Hiding must not depend on a listing that can fail. The loop below reports a deletion that failed here.
+  if (isEnabled) attempt(() => files.deleteFile(PRIVACY_OFF_MARKER));
+  if (isMuted) attempt(() => files.deleteFile(MUTE_OFF_MARKER));
   const storedNames = listMarkers(files);
   const names = compact([INITIALIZED_MARKER, !isEnabled && PRIVACY_OFF_MARKER, !isMuted && MUTE_OFF_MARKER]);
   // Deletions come first, because a creation throws on a full disk.
