@@ -81,6 +81,7 @@ test('a cover that does not load hides the cameras until it is disabled', async 
   await vi.advanceTimersByTimeAsync(2 * LAUNCH_LOAD_TIMEOUT_MS);
   expect(app.getLayerIds()).toEqual([]);
   app.runtime.browserSources.setEnabled(app.id, false);
+  await vi.advanceTimersByTimeAsync(0);
   expect(app.getLayerIds()).toEqual(CAMERAS);
 });
 

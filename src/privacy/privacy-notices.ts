@@ -10,6 +10,7 @@ const NOTICE_CODES: Record<PrivacyCause, NoticeCode> = {
   longOutage: 'privacyAfterOutage',
   appClosed: 'privacyAfterAppClosed',
   unreadable: 'privacyStateUnreadable',
+  coverLost: 'privacyAfterCoverLost',
 };
 
 export function createPrivacyNotices(privacy: Privacy, delivery: ReadonlyStore<FrameDelivery>): NoticeSource {

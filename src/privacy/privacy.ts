@@ -11,7 +11,7 @@ import { type PrivacySwitches, readSwitches, writeSwitches } from './stored-swit
 export const PRIVACY_CARD_ID = 'privacy-card';
 
 /** `restored`: it was on when the app last ended. `unreadable`: its stored state could not be read. */
-export type PrivacyCause = 'user' | 'longOutage' | 'appClosed' | 'restored' | 'unreadable';
+export type PrivacyCause = 'user' | 'longOutage' | 'appClosed' | 'restored' | 'unreadable' | 'coverLost';
 
 export interface PrivacyState extends PrivacySwitches {
   /** What turned Privacy on. Undefined while it is off. */
@@ -48,7 +48,8 @@ export function createPrivacy(context: AppContext, webLayers: WebLayers, capture
   let changeCount = 0;
 
   async function setEnabled(isEnabled: boolean, cause: PrivacyCause = 'user'): Promise<void> {
-    if (isEnabled === store.getState().isEnabled) return;
+    // A lost cover replaces any other cause, because ending Privacy then reveals more than expected.
+    if (isEnabled === store.getState().isEnabled && cause !== 'coverLost') return;
     const changeIndex = ++changeCount;
     privacyTaps.recordTap();
     store.setState({ isEnabled, cause: isEnabled ? cause : undefined, isCardShown: true });

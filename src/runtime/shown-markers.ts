@@ -1,4 +1,5 @@
 import { attempt, difference } from 'es-toolkit';
+import { listCoverIds } from '../browser-sources/covers';
 import type { Chat } from '../chat/chat';
 import { watchDerived } from '../state/store';
 import type { StreamFeatures } from './stream-features';
@@ -6,6 +7,8 @@ import type { StreamFeatures } from './stream-features';
 const MARKER_PREFIX = 'shown.';
 /** Created last. Until it exists, a missing marker means nothing. */
 const INITIALIZED_MARKER = `${MARKER_PREFIX}initialized`;
+/** Exists while no cover is enabled. */
+const CAMERAS_MARKER = `${MARKER_PREFIX}cameras`;
 
 interface HideableItem {
   id: string;
@@ -41,9 +44,14 @@ function listItems({ browserSources, pipLayout }: StreamFeatures, chat: Chat): H
  * of a file, so an item without a marker at launch was hidden, whatever the database says.
  */
 export function startShownMarkers(features: StreamFeatures, chat: Chat): void {
-  const { browserSources, databaseWrites, markerFiles, pipLayout } = features;
+  const { browserSources, databaseWrites, markerFiles, pipLayout, privacy } = features;
+  const hasCover = (): boolean => listCoverIds(browserSources.getState()).length > 0;
   const listShownItems = (): HideableItem[] => listItems(features, chat).filter(({ isShown }) => isShown);
-  const listExpectedNames = (): string[] => [...listShownItems().map(getMarkerName), INITIALIZED_MARKER];
+  const listExpectedNames = (): string[] => [
+    ...listShownItems().map(getMarkerName),
+    ...(hasCover() ? [] : [CAMERAS_MARKER]),
+    INITIALIZED_MARKER,
+  ];
   const listStoredNames = (): string[] =>
     markerFiles.listNames().filter((name) => name.startsWith(MARKER_PREFIX));
 
@@ -56,6 +64,7 @@ export function startShownMarkers(features: StreamFeatures, chat: Chat): void {
   const [, launchNames] = attempt(listStoredNames);
   if (launchNames?.includes(INITIALIZED_MARKER)) {
     for (const item of listShownItems()) if (!launchNames.includes(getMarkerName(item))) item.hideItem();
+    if (!launchNames.includes(CAMERAS_MARKER) && !hasCover()) privacy.setEnabled(true, 'coverLost');
   }
   watchDerived([browserSources, pipLayout, chat.settings, chat.channels], listExpectedNames, () => {
     const [error] = attempt(writeMarkers);

@@ -1,5 +1,6 @@
 import { startAlerts } from '../alerts/alerts';
 import { type BrowserSources, loadBrowserSources } from '../browser-sources/browser-sources';
+import { trackCoveredFrames } from '../browser-sources/covers';
 import { startServerProbes } from '../browser-sources/server-probes';
 import { startSourceLayers } from '../browser-sources/source-layers';
 import { type CameraControls, createCameraControls } from '../cameras/camera-controls';
@@ -68,7 +69,16 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
   const cameraManager = createCameraManager({ ...context, config: cameraConfig, pipLayout, captureStatus });
   const webLayers = createWebLayers(context);
   const privacy = createPrivacy(context, webLayers, cameraManager.capture);
-  const compositor = createCompositor({ ...context, cameraManager, pipLayout, privacy, webLayers });
+  // Subscribes before `startSourceLayers`, so the cameras leave the scene before their cover does.
+  const hasCoveredFrames = trackCoveredFrames(browserSources, cameraManager.capture);
+  const compositor = createCompositor({
+    ...context,
+    cameraManager,
+    hasCoveredFrames,
+    pipLayout,
+    privacy,
+    webLayers,
+  });
   const heat = createHeatMonitor(context);
   const microphone = createMicrophone({ ...context, captureStatus });
   const recorder = createRecorder(context);

@@ -16,6 +16,7 @@ export interface Compositor {
 
 interface Dependencies extends AppContext {
   cameraManager: CameraManager;
+  hasCoveredFrames: ReadonlyStore<boolean>;
   pipLayout: ReadonlyStore<PipLayout>;
   privacy: ReadonlyStore<PrivacyState>;
   webLayers: WebLayers;
@@ -24,7 +25,8 @@ interface Dependencies extends AppContext {
 /** Keeps the device layer's scene equal to the app's state. */
 export function createCompositor(dependencies: Dependencies): Compositor {
   const { device, settings, environment, permissions, pipLayout, privacy, webLayers } = dependencies;
-  const { formats, roles, selection } = dependencies.cameraManager;
+  const { cameraManager, hasCoveredFrames } = dependencies;
+  const { formats, roles, selection } = cameraManager;
 
   function findCamera(facing: CameraFacing | undefined): SceneCamera | undefined {
     const format = facing && formats.getState()[facing];
@@ -32,7 +34,8 @@ export function createCompositor(dependencies: Dependencies): Compositor {
   }
 
   function listCameras(): SceneInputs['cameras'] {
-    if (privacy.getState().isCardShown || listAwaitedIds(webLayers.getState()).length > 0) return [];
+    if (privacy.getState().isCardShown || hasCoveredFrames.getState()) return [];
+    if (listAwaitedIds(webLayers.getState()).length > 0) return [];
     const { mainFacing, insetFacing } = roles.getState();
     return [findCamera(mainFacing), findCamera(insetFacing)];
   }
@@ -55,7 +58,18 @@ export function createCompositor(dependencies: Dependencies): Compositor {
   }
 
   const scene = createDerivedStore(
-    [settings, environment, permissions, pipLayout, privacy, webLayers, roles, formats, selection],
+    [
+      settings,
+      environment,
+      permissions,
+      pipLayout,
+      privacy,
+      webLayers,
+      hasCoveredFrames,
+      roles,
+      formats,
+      selection,
+    ],
     () => {
       const isBlank = !canCapture(permissions.getState());
       return createScene({

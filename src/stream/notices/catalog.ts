@@ -44,6 +44,11 @@ const DEFINITIONS = {
     ...AUTOMATIC_PRIVACY,
     summary: 'Privacy is on because its saved state could not be read.',
   },
+  privacyAfterCoverLost: {
+    ...AUTOMATIC_PRIVACY,
+    summary: 'Privacy is on because your cover could not be restored.',
+    action: OPEN_OVERLAYS,
+  },
   privacyEnding: {
     severity: 'warning',
     summary: 'The privacy card stays until the camera returns.',
