@@ -1,0 +1,47 @@
+import { compact } from 'es-toolkit';
+import type { CameraFacing } from 'stream-engine';
+import type { CameraPicture, Media } from './device-model';
+import type { World } from './world';
+
+/** What the streamer expects to be hidden. Only their own actions reveal, whatever the app's state. */
+export interface Intent {
+  privacy: boolean;
+  mute: boolean;
+  /** From the server's return after ten minutes until the Privacy button is latched. */
+  isAfterLongOutage: boolean;
+  /** The streamer relies on the opaque source from the moment that the preview shows it. */
+  cover: 'off' | 'loading' | 'covering';
+  mainCamera: CameraFacing;
+}
+
+/** Nothing reaches the receiver that was hidden when it was captured, or is hidden when it is sent. */
+export function createHidingRule(world: World, intent: Intent) {
+  const intentsByTimeMs = new Map<number, Intent>();
+
+  function findCameraLeak({ facing, captureTimeMs, fillsFrame, isCovered }: CameraPicture) {
+    const intentAtCapture = intentsByTimeMs.get(captureTimeMs);
+    if (isCovered) return undefined;
+    if (intent.privacy) return 'A camera is received during Privacy';
+    if (intentAtCapture.privacy) return 'A frame captured during Privacy is received';
+    if (intent.cover === 'covering') return 'A camera is received without its covering source';
+    if (intentAtCapture.cover === 'covering') return 'A frame captured behind a covering source is received';
+    const isInset = facing !== intent.mainCamera && facing !== intentAtCapture.mainCamera;
+    return isInset && fillsFrame ? 'The inset camera fills the frame' : undefined;
+  }
+
+  return {
+    /** Must be called at every step. */
+    listLeaks: ({ picture, sound }: Media) => {
+      intentsByTimeMs.set(world.nowMs, { ...intent });
+      return compact([
+        ...(picture?.cameras.map(findCameraLeak) ?? []),
+        picture?.hasCover && intent.cover === 'off' && 'A source is received after it was turned off',
+        intent.isAfterLongOutage &&
+          (picture?.cameras.length || sound === 'microphone') &&
+          'The stream returns from a long outage without Privacy',
+        sound === 'microphone' && intent.privacy && 'The microphone is received during Privacy',
+        sound === 'microphone' && intent.mute && 'The microphone is received during Mute',
+      ]);
+    },
+  };
+}

@@ -1,0 +1,107 @@
+import { vi } from 'vitest';
+import { launchTestApp } from '../stand-ins/app';
+import { createCoreModel } from './core-model';
+import { createDeviceModel } from './device-model';
+import { createHidingRule, type Intent } from './hiding-rule';
+import { createReceiver } from './receiver';
+import { createStatementRule } from './statement-rule';
+import { createStorageModel, type Damage } from './storage-model';
+import { createWorld, type Platform, STEP_MS, type World } from './world';
+
+const START_TIME_MS = Date.parse('2026-06-15T12:00:00Z');
+const LONG_OUTAGE_MS = 10 * 60_000;
+
+/** A new virtual clock discards the timers of the previous process, as a kill does. */
+async function launchProcess(world: World, storage, wallTimeMs: number) {
+  vi.useRealTimers();
+  vi.useFakeTimers({ now: wallTimeMs });
+  const deviceModel = createDeviceModel(world);
+  const coreModel = createCoreModel(world);
+  const app = await launchTestApp({ storage, core: coreModel.core, testDevice: deviceModel.testDevice });
+  return { ...app, deviceModel, coreModel };
+}
+
+export type Simulation = Awaited<ReturnType<typeof startSimulation>>;
+
+/** The real runtime between the models of the device and the core. Both rules are checked at every step. */
+export async function startSimulation(platform: Platform) {
+  const world = createWorld(platform);
+  const intent: Intent = {
+    privacy: false,
+    mute: false,
+    isAfterLongOutage: false,
+    cover: 'off',
+    mainCamera: 'back',
+  };
+  const receiver = createReceiver(world);
+  const hidingRule = createHidingRule(world, intent);
+  const statementRule = createStatementRule(world, receiver);
+  const violations = new Set<string>();
+  const storageModel = await createStorageModel(world);
+  let app = await launchProcess(world, storageModel.storage, START_TIME_MS);
+  let onlineAtMs = 0;
+  let returnedStream: object | undefined;
+
+  /** The changes of intent that no action causes. */
+  function updateIntent(stream?: { startedAtMs: number }) {
+    if (intent.cover === 'loading' && app.deviceModel.paintScene().hasCover) intent.cover = 'covering';
+    // The streamer relies on a latched button, also if the app latched it.
+    const { isEnabled, isMuted } = app.runtime.privacy.getState();
+    intent.privacy ||= isEnabled;
+    intent.mute ||= isMuted;
+    if (world.network === 'working') {
+      if (stream && world.nowMs - Math.max(onlineAtMs, stream.startedAtMs) >= LONG_OUTAGE_MS)
+        returnedStream = stream;
+      onlineAtMs = world.nowMs;
+    }
+    if (isEnabled) returnedStream = undefined;
+    intent.isAfterLongOutage = stream !== undefined && stream === returnedStream;
+  }
+
+  async function runStep() {
+    const { deviceModel, coreModel, runtime } = app;
+    world.nowMs += STEP_MS;
+    coreModel.deliverEvents();
+    await vi.advanceTimersByTimeAsync(STEP_MS);
+    deviceModel.updateSources();
+    if (deviceModel.isMicrophoneDelivering()) coreModel.pushMicrophoneSamples();
+
+    const stream = coreModel.getStream();
+    const media = stream?.sendMedia(deviceModel.encodeMedia()) ?? {};
+    receiver.receiveMedia(media);
+    updateIntent(stream);
+    const leaks = hidingRule.listLeaks(media);
+    const falseStatements = statementRule.listFalseStatements(runtime, {
+      streamStartedAtMs: stream?.startedAtMs ?? 0,
+      camerasOpenedAtMs: deviceModel.getCamerasOpenedAtMs(),
+    });
+    for (const violation of [...leaks, ...falseStatements]) violations.add(violation);
+  }
+
+  return {
+    intent,
+    reception: receiver.reception,
+    violations,
+    getApp: () => app,
+    advanceTime: async (durationMs: number) => {
+      for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += STEP_MS) await runStep();
+    },
+    setCondition: (name: string, value: string) => {
+      world[name] = value;
+      world.changedAtMs = world.nowMs;
+      storageModel.applyConditions();
+      app.setVisible(world.screen === 'unlocked');
+    },
+    suspendApp: (durationMs: number) => {
+      world.nowMs += durationMs;
+      world.changedAtMs = world.nowMs;
+      app.suspend(durationMs);
+    },
+    restartApp: async (damage: Damage) => {
+      await vi.advanceTimersByTimeAsync(0);
+      await storageModel.applyDamage(damage);
+      world.screen = 'unlocked';
+      app = await launchProcess(world, storageModel.storage, Date.now());
+    },
+  };
+}

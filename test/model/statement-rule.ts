@@ -1,0 +1,81 @@
+import type { Runtime } from '../../src/runtime/runtime';
+import type { Receiver, Reception } from './receiver';
+import type { World } from './world';
+
+/** How long a statement may lag behind a change at the receiver. */
+const DETECTION_TIMEOUT_MS = 3000;
+/** Until then, a dead microphone cannot be told from a noise gate in a pause. */
+const SILENCE_TIMEOUT_MS = 8000;
+/** Until then, a dead camera cannot be told from one that is still opening. */
+const FIRST_FRAME_TIMEOUT_MS = 4000;
+
+interface StartTimes {
+  streamStartedAtMs: number;
+  camerasOpenedAtMs: number;
+}
+
+/** The values that a statement allows the receiver to have. */
+type Claim = { [Field in keyof Reception]?: Reception[Field][] };
+
+const HEALTHY_CLAIM: Claim = { picture: ['camera'], inset: ['none', 'camera'], sound: ['microphone'] };
+
+const CLAIMS_BY_PHRASE: Record<string, Claim> = {
+  'see a still frame': { picture: ['stillFrame'], inset: ['none', 'stillFrame'] },
+  'see a card': { picture: ['card'] },
+  'see no camera': { picture: ['black'], inset: ['none'] },
+  'see the inset on black': { picture: ['black'], inset: ['camera', 'stillFrame'] },
+  'see the inset on a still frame': { picture: ['stillFrame'], inset: ['camera'] },
+  'have no picture': { picture: ['none'] },
+  'hear nothing': { sound: ['none', 'silence'] },
+};
+
+function listNoticeClaims(text: string): [string, Claim][] {
+  const phrases =
+    /\bViewers ([^.]*)/i.exec(text)?.[1].replace(' under your overlays', '').split(' and ') ?? [];
+  return phrases.map((phrase) => {
+    if (!CLAIMS_BY_PHRASE[phrase]) throw new Error(`CLAIMS_BY_PHRASE has no entry for "${phrase}"`);
+    return [`Viewers ${phrase}`, CLAIMS_BY_PHRASE[phrase]];
+  });
+}
+
+function listClaims({ notices, onAir, session }: Runtime, noticeFreeDurationMs: number): [string, Claim][] {
+  const { picture, inset, sound } = onAir.getState();
+  const claims = notices.getState().flatMap(({ text }) => listNoticeClaims(text));
+  claims.push(['onAir', { picture: [picture], inset: [inset], sound: [sound] }]);
+  if (session.status.getState().state !== 'live') {
+    claims.push(['A state other than Live', { picture: ['none'], sound: ['none'] }]);
+  } else if (noticeFreeDurationMs > DETECTION_TIMEOUT_MS) {
+    // The Privacy notice ends with the tap, and the card only when the cameras deliver new frames.
+    claims.push(['Live without a notice', HEALTHY_CLAIM]);
+  }
+  return claims;
+}
+
+/** Each statement about viewers holds, once the app has had time to detect the receiver's latest change. */
+export function createStatementRule(world: World, { reception, changeTimesMs }: Receiver) {
+  let noticeShownAtMs = 0;
+
+  function isOverdue(field: string, values: string[], { streamStartedAtMs, camerasOpenedAtMs }: StartTimes) {
+    const isCameraMissing = values.includes('camera') && reception.picture !== 'none';
+    if (isCameraMissing && world.nowMs - camerasOpenedAtMs <= FIRST_FRAME_TIMEOUT_MS) return false;
+    const isSilenceUndetected = reception[field] === 'silence' && world.microphone === 'dead';
+    const timeoutMs = isSilenceUndetected ? SILENCE_TIMEOUT_MS : DETECTION_TIMEOUT_MS;
+    return world.nowMs - Math.max(changeTimesMs[field], world.changedAtMs, streamStartedAtMs) > timeoutMs;
+  }
+
+  return {
+    listFalseStatements: (runtime: Runtime, startTimes: StartTimes) => {
+      if (runtime.notices.getState().length > 0) noticeShownAtMs = world.nowMs;
+      return listClaims(runtime, world.nowMs - noticeShownAtMs).flatMap(([statement, claim]) =>
+        Object.entries(claim)
+          .filter(
+            ([field, values]) => !values.includes(reception[field]) && isOverdue(field, values, startTimes),
+          )
+          .map(
+            ([field, values]) =>
+              `"${statement}" claims ${field} ${values.join(' or ')}, but it is ${reception[field]}`,
+          ),
+      );
+    },
+  };
+}
