@@ -23,7 +23,7 @@ export function CameraTools(): ReactNode {
           onChange={(id) => cameraControls.selectLens({ id, facing: mainCamera.facing })}
         />
       )}
-      {isStalled && <Notice tone="textMuted" text="Zoom and focus are back when the camera is." />}
+      {isStalled && <Notice tone="textMuted" text="Zoom returns with the camera." />}
       {!isStalled && mainCamera.maxZoom > mainCamera.minZoom && (
         <SliderField
           label="Zoom"

@@ -27,5 +27,5 @@ export function LiveNotices(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { alignItems: 'center', gap: spacing.xs, pointerEvents: 'box-none' },
+  list: { alignSelf: 'center', maxWidth: '100%', gap: spacing.xs, pointerEvents: 'box-none' },
 });

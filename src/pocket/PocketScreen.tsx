@@ -81,8 +81,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.black,
   },
   // Many notices must not push the slider off the screen.
-  notices: { alignSelf: 'stretch', flexGrow: 0 },
-  noticeList: { alignItems: 'center', gap: spacing.xs },
+  notices: { width: '100%', maxWidth: sizes.contentMaxWidth, flexGrow: 0 },
+  noticeList: { gap: spacing.xs },
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',

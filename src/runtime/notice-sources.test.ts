@@ -36,7 +36,7 @@ test('an encoder that keeps failing is one timeline entry', async () => {
   runtime.broadcast.stopStream();
   expect(listTimelineTexts(runtime)).toEqual([
     'Went live',
-    expect.stringContaining('The encoder stopped and is restarting.'),
+    'The encoder stopped and is restarting.',
     'Stopped',
   ]);
 });
