@@ -9,10 +9,14 @@ import {
 } from './udp';
 
 const NAT_TIMEOUT_MS = 60_000;
+/** In the first byte of every SRT control packet and SRTLA packet. */
+const CONTROL_FLAG = 0x80;
 
 export interface LinkConditions {
   isUplinkCut: boolean;
   isDownlinkCut: boolean;
+  /** The uplink passes only control packets. */
+  isDataBlocked: boolean;
   /** The uplink's capacity, above zero. The downlink is unlimited. */
   rateKbps: number;
   /** In each direction. */
@@ -24,6 +28,7 @@ export interface LinkConditions {
 export const IDEAL_CONDITIONS: LinkConditions = {
   isUplinkCut: false,
   isDownlinkCut: false,
+  isDataBlocked: false,
   rateKbps: Number.POSITIVE_INFINITY,
   delayMs: 0,
   lossPct: 0,
@@ -121,7 +126,10 @@ function createEmulatedLink(server: UdpServer, upstream: Endpoint): EmulatedLink
 
   return {
     conditions,
-    send: (datagram, source) => uplink.transmit(datagram.length, () => forwardUpstream(datagram, source)),
+    send: (datagram, source) => {
+      if (conditions.isDataBlocked && !((datagram[0] ?? 0) & CONTROL_FLAG)) return;
+      uplink.transmit(datagram.length, () => forwardUpstream(datagram, source));
+    },
     rebind,
     close: () => {
       uplink.close();

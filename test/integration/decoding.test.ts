@@ -72,8 +72,10 @@ describe.concurrent('ffmpeg decodes what the listener receives', () => {
     } finally {
       process.kill(core.pid, 'SIGCONT');
     }
-    await core.waitForEvent('connected', 1);
+    await waitFor(() => expect(listener.connectionChanges).toEqual([true, false, true]));
+    await core.waitForEvent('capacity', core.getEvents('capacity').length);
     loopClip(clip);
+    await core.waitForEvent('connected', 1);
 
     expect(await decodePixelHashes(await listener.waitForFrames(32))).toEqual(clip.pixelHashes.slice(0, 32));
   });
