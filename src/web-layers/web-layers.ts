@@ -53,9 +53,10 @@ export function listAwaitedIds(layers: Record<string, WebLayerState>): string[] 
 }
 
 export function createWebLayers({
+  clock,
   device,
   deviceEvents,
-}: Pick<AppContext, 'device' | 'deviceEvents'>): WebLayers {
+}: Pick<AppContext, 'clock' | 'device' | 'deviceEvents'>): WebLayers {
   const store = createStore<Record<string, WebLayerState>>(() => ({}));
   const retries = new Map<string, RetryState>();
 
@@ -78,9 +79,9 @@ export function createWebLayers({
 
   function reportFailure(id: string): void {
     const layer = store.getState()[id];
-    const { retryCount = 0, loadedAtMs = Date.now(), timer } = retries.get(id) ?? {};
+    const { retryCount = 0, loadedAtMs = clock.getTimeMs(), timer } = retries.get(id) ?? {};
     if (!layer || timer !== undefined) return;
-    const previousRetryCount = Date.now() - loadedAtMs >= STABLE_AFTER_MS ? 0 : retryCount;
+    const previousRetryCount = clock.getTimeMs() - loadedAtMs >= STABLE_AFTER_MS ? 0 : retryCount;
     retries.set(id, {
       retryCount: previousRetryCount,
       timer: setTimeout(() => {
@@ -96,7 +97,7 @@ export function createWebLayers({
     const { retryCount = 0, timer } = retries.get(id) ?? {};
     // A web view may report its own error page as loaded, after the failure.
     if (!layer || timer !== undefined) return;
-    retries.set(id, { retryCount, loadedAtMs: Date.now() });
+    retries.set(id, { retryCount, loadedAtMs: clock.getTimeMs() });
     store.setState({ [id]: { ...layer, status: 'loaded', hasPicture: true } });
   }
 

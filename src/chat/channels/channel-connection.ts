@@ -36,7 +36,7 @@ export function openChannelConnection(
   };
   const source =
     platform === 'twitch'
-      ? createTwitchSource(network, listener)
+      ? createTwitchSource(dependencies, listener)
       : createKickSource(dependencies, kickIdCache, listener);
   source.connect(name);
 

@@ -1,4 +1,4 @@
-import type { NetworkService } from '../../services';
+import type { Services } from '../../services';
 import type { ChatEvent, FeedEvent } from '../chat-events';
 
 /** For each of: opening the socket, joining the channel, and answering a ping. */
@@ -6,6 +6,7 @@ export const RESPONSE_TIMEOUT_MS = 10_000;
 /** Desktop clients wait up to 60 s, but a moving phone loses its socket far more often. */
 export const IDLE_BEFORE_PING_MS = 15_000;
 
+export type SocketServices = Pick<Services, 'clock' | 'network'>;
 export type FailureStatus = 'offline' | 'not-found' | 'blocked';
 export type CloseReason = FailureStatus | 'reconnect-requested';
 
@@ -25,7 +26,7 @@ export interface ChatEndpoint {
 export interface ChatSocketListener {
   onJoin(roomId: string): void;
   onEvent(event: FeedEvent): void;
-  /** Called at most once, and not after `close`. `lastFrameAtMs` is on the `Date.now` clock. */
+  /** Called at most once, and not after `close`. `lastFrameAtMs` is a time of `clock`. */
   onClose(reason: CloseReason, lastFrameAtMs: number): void;
 }
 
@@ -37,14 +38,14 @@ export interface ChatSocket {
 
 /** One connection, from opening to its first failure. */
 export function openChatSocket(
-  network: NetworkService,
+  { clock, network }: SocketServices,
   endpoint: ChatEndpoint,
   listener: ChatSocketListener,
 ): ChatSocket {
   const socket = network.openWebSocket(endpoint.url);
   let state: 'joining' | 'joined' | 'closed' = 'joining';
   let isPingPending = false;
-  let lastFrameAtMs = Date.now();
+  let lastFrameAtMs = clock.getTimeMs();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function restartTimer(callback: () => void, delayMs: number): void {
@@ -72,7 +73,7 @@ export function openChatSocket(
 
   // Frames only record their time: restarting a native timer for each one is costly in a raid.
   function pingWhenIdle(): void {
-    const idleMs = Math.max(0, Date.now() - lastFrameAtMs);
+    const idleMs = clock.getTimeMs() - lastFrameAtMs;
     if (idleMs >= IDLE_BEFORE_PING_MS) sendPing(RESPONSE_TIMEOUT_MS);
     else restartTimer(pingWhenIdle, IDLE_BEFORE_PING_MS - idleMs);
   }
@@ -102,7 +103,7 @@ export function openChatSocket(
     for (const frame of endpoint.openingFrames) socket.send(frame);
   };
   socket.onmessage = ({ data }) => {
-    lastFrameAtMs = Date.now();
+    lastFrameAtMs = clock.getTimeMs();
     if (typeof data === 'string') endpoint.decodeFrame(data).forEach(handleEvent);
     if (!isPingPending) return;
     isPingPending = false;

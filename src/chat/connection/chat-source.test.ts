@@ -120,6 +120,16 @@ test.each([
   expect(await waitForTexts()).toEqual(expectedTexts);
 });
 
+test('setting the time back during a long outage still clears the lines', async () => {
+  const { core, network, waitForTexts } = await launchConnectedApp('twitch');
+  network.twitch.postMessage({ author: 'viewer', text: 'earlier' });
+  await waitForTexts();
+  await dropNetwork(network, MAX_UNMODERATED_GAP_MS);
+  vi.setSystemTime(Date.now() - 3_600_000);
+  core.emitEvent(CELLULAR_ONLY);
+  expect(await waitForTexts()).toEqual([]);
+});
+
 test('Twitch is joined anonymously, with tags and commands', async () => {
   const { network } = await launchConnectedApp('twitch');
   expect(network.sockets[0]).toMatchObject({

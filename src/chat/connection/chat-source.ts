@@ -1,4 +1,3 @@
-import type { NetworkService } from '../../services';
 import { getBackoffDelayMs } from '../../state/backoff';
 import type { FeedEvent } from '../chat-events';
 import {
@@ -7,6 +6,7 @@ import {
   type CloseReason,
   type FailureStatus,
   openChatSocket,
+  type SocketServices,
 } from './chat-socket';
 
 /** After a network change the socket is probably dead, so its ping gets less time than usual. */
@@ -46,10 +46,11 @@ interface Attempt {
 }
 
 export function createChatSource(
-  network: NetworkService,
+  services: SocketServices,
   listener: ChatSourceListener,
   resolveEndpoint: ResolveEndpoint,
 ): ChatSource {
+  const { clock } = services;
   let currentAttempt: Attempt | undefined;
   let retryCount = 0;
   let gapStartedAtMs: number | undefined;
@@ -72,18 +73,18 @@ export function createChatSource(
     const endpoint = await resolveEndpoint(attempt.channelName, attempt.controller.signal);
     if (attempt !== currentAttempt) return;
     if (typeof endpoint === 'string') return scheduleRetry(attempt, endpoint);
-    attempt.socket = openChatSocket(network, endpoint, {
+    attempt.socket = openChatSocket(services, endpoint, {
       onEvent: listener.onEvent,
       onJoin: (roomId) => {
-        attempt.joinedAtMs = Date.now();
-        const gapMs = gapStartedAtMs === undefined ? 0 : Date.now() - gapStartedAtMs;
+        attempt.joinedAtMs = clock.getTimeMs();
+        const gapMs = gapStartedAtMs === undefined ? 0 : clock.getTimeMs() - gapStartedAtMs;
         if (gapMs > MAX_UNMODERATED_GAP_MS) listener.onEvent({ type: 'clear' });
         listener.onStatus('connected');
         listener.onJoin(endpoint.getEmoteOwnerId(roomId));
       },
       onClose: (reason, lastFrameAtMs) => {
         if (attempt.joinedAtMs !== undefined) {
-          if (Date.now() - attempt.joinedAtMs >= STABLE_AFTER_MS) retryCount = 0;
+          if (clock.getTimeMs() - attempt.joinedAtMs >= STABLE_AFTER_MS) retryCount = 0;
           gapStartedAtMs = lastFrameAtMs;
           attempt.joinedAtMs = undefined;
         }

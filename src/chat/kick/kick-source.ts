@@ -8,7 +8,7 @@ import { lookUpKickIds } from './channel-lookup';
 import { decodeKickFrame, encodePusherFrame, isImmediateRetryCode } from './decode-kick-frame';
 import { getPusherUrl, type PusherCredentials, requestPusherCredentials } from './pusher-credentials';
 
-export interface KickDependencies extends Pick<AppContext, 'network' | 'createUuid'> {
+export interface KickDependencies extends Pick<AppContext, 'clock' | 'network' | 'createUuid'> {
   pusherCredentials: StoredDocument<PusherCredentials>;
 }
 
@@ -55,5 +55,5 @@ export function createKickSource(
     };
   }
 
-  return createChatSource(network, listener, resolveEndpoint);
+  return createChatSource(dependencies, listener, resolveEndpoint);
 }

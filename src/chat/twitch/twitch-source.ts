@@ -1,11 +1,11 @@
 import { randomInt } from 'es-toolkit';
-import type { NetworkService } from '../../services';
+import type { SocketServices } from '../connection/chat-socket';
 import { type ChatSource, type ChatSourceListener, createChatSource } from '../connection/chat-source';
 import { decodeTwitchFrame } from './decode-twitch-frame';
 
 /** Reads a channel over anonymous IRC. */
-export function createTwitchSource(network: NetworkService, listener: ChatSourceListener): ChatSource {
-  return createChatSource(network, listener, async (channelName) => ({
+export function createTwitchSource(services: SocketServices, listener: ChatSourceListener): ChatSource {
+  return createChatSource(services, listener, async (channelName) => ({
     url: 'wss://irc-ws.chat.twitch.tv:443',
     openingFrames: [
       'CAP REQ :twitch.tv/tags twitch.tv/commands',
