@@ -97,3 +97,17 @@ test.each([
   await vi.advanceTimersByTimeAsync(4000);
   expect(listNoticeTexts(runtime)).toEqual(['The camera stopped and is restarting. Viewers see no camera.']);
 });
+
+test('a main camera that dies while the inset’s camera is reopening is noticed within 4 s', async () => {
+  const { runtime, cameras, deviceState, goLive } = await launchTestApp();
+  await goLive();
+  deviceState.stalledFacings = ['front'];
+  cameras.open.mockClear();
+  while (cameras.open.mock.calls.length === 0) await vi.advanceTimersToNextTimerAsync();
+  await vi.advanceTimersByTimeAsync(100);
+
+  deviceState.stalledFacings = ['front', 'back'];
+  await vi.advanceTimersByTimeAsync(4000);
+
+  expect(runtime.onAir.getState().picture).toBe('stillFrame');
+});

@@ -73,8 +73,11 @@ export function createFrameMonitor(
       publishDelivery();
     },
     recordFirstFrames: (facings) => {
-      for (const camera of cameras)
-        if (facings.includes(camera.facing)) camera.remainingMs = FRAME_TIMEOUT_MS;
+      for (const camera of cameras.filter(({ facing }) => facings.includes(facing))) {
+        // The frames are seconds old if the other camera never delivered, so they do not extend a running timeout.
+        const isRunning = camera.remainingMs > 0;
+        camera.remainingMs = isRunning ? Math.min(camera.remainingMs, FRAME_TIMEOUT_MS) : FRAME_TIMEOUT_MS;
+      }
       publishDelivery();
     },
     recordClosing: () => {
