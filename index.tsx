@@ -1,7 +1,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
-import { App } from './src/App';
 import { createPhoneServices } from './src/phone/phone-services';
+import { App } from './src/shell/App';
 
 const services = createPhoneServices();
 

@@ -2,7 +2,7 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 
 import { join } from 'node:path';
 import { buildSync } from 'esbuild';
 
-const SOURCE_DIRECTORY = join(__dirname, '..', 'src');
+const FEATURES_DIRECTORY = join(__dirname, '..', 'src', 'features');
 
 function bundleFile(path: string): string {
   const { outputFiles } = buildSync({
@@ -30,10 +30,10 @@ function buildPage(pageDirectory: string): string {
 }
 
 // The output is committed, because `npm ci` compiles nothing. `--check` fails if it is stale.
-for (const feature of readdirSync(SOURCE_DIRECTORY)) {
-  const pageDirectory = join(SOURCE_DIRECTORY, feature, 'page');
+for (const feature of readdirSync(FEATURES_DIRECTORY)) {
+  const pageDirectory = join(FEATURES_DIRECTORY, feature, 'page');
   if (!existsSync(pageDirectory)) continue;
-  const outputDirectory = join(SOURCE_DIRECTORY, feature, 'generated');
+  const outputDirectory = join(FEATURES_DIRECTORY, feature, 'generated');
   const outputPath = join(outputDirectory, 'page.json');
   const output = `${JSON.stringify({ html: buildPage(pageDirectory) })}\n`;
   if (!process.argv.includes('--check')) {

@@ -1,4 +1,4 @@
-import { EMOTE_URL_PREFIXES } from '../../src/chat/emotes/emote';
+import { EMOTE_URL_PREFIXES } from '../../src/features/chat/emotes/emote';
 
 /** The one emote of each platform's own. */
 export const PLATFORM_EMOTE = { id: '1', pattern: /(?<!\S)irlSmile(?!\S)/g };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { WebSocket } from 'ws';
 import { z } from 'zod';
-import { parseJson } from '../../src/parsing/parse-json';
+import { parseJson } from '../../src/lib/parsing/parse-json';
 import { type ChatRoom, getNumericId, type RoomTarget } from './chat-room';
 import { PLATFORM_EMOTE } from './emote-services';
 import { getKickIds, type KickState } from './kick-api';

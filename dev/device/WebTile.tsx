@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import type { WebTileProps } from '../../src/services';
+import type { WebTileProps } from '../../src/services/services';
 import { CanvasView } from './CanvasView';
 import { openWebPage } from './web-page';
 

@@ -1,6 +1,6 @@
 import type { DeviceLayer, DeviceListener } from 'stream-engine';
-import type { CameraService } from '../../src/cameras/camera-service';
-import { createSerialQueue } from '../../src/state/serial-queue';
+import { createSerialQueue } from '../../src/lib/state/serial-queue';
+import type { CameraService } from '../../src/services/camera-service';
 import type { CoreConnection } from '../core/core-connection';
 import { watchWorld, worldStore } from '../world/world-store';
 import { createAudioPipeline } from './audio/audio-pipeline';

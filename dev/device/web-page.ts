@@ -1,5 +1,5 @@
 import type { WebLayerConfig, WebLayerStatus } from 'stream-engine';
-import { createSerialQueue } from '../../src/state/serial-queue';
+import { createSerialQueue } from '../../src/lib/state/serial-queue';
 import { openBackendSocket } from '../backend-client';
 import { watchWorld, worldStore } from '../world/world-store';
 import { createCanvasContext } from './canvas';

@@ -1,8 +1,8 @@
 import './phone.css';
 import { Toaster } from 'burnt/web';
 import { type ReactElement, useEffect, useState } from 'react';
-import { App } from '../../src/App';
-import type { Services } from '../../src/services';
+import type { Services } from '../../src/services/services';
+import { App } from '../../src/shell/App';
 import { loadServices } from '../services/load-services';
 import { publishPhoneHandle } from './publish-handle';
 import { SafeAreaStyle } from './SafeAreaStyle';

@@ -1,6 +1,6 @@
-import type { DestinationInput } from '../../src/destinations/destinations';
-import type { Runtime } from '../../src/runtime/runtime';
-import type { ReadonlyStore } from '../../src/state/store';
+import type { DestinationInput } from '../../src/features/destinations/destinations';
+import type { ReadonlyStore } from '../../src/lib/state/store';
+import type { Runtime } from '../../src/shell/runtime/runtime';
 import type { PhoneActivity } from '../services/phone-activity';
 import type { World } from '../world/world';
 

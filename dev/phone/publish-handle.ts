@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { Runtime } from '../../src/runtime/runtime';
+import type { Runtime } from '../../src/shell/runtime/runtime';
 import { activityStore } from '../services/phone-activity';
 import { pressBackButton } from '../services/system';
 import { LOCAL_DESTINATION } from '../world/local-receiver';

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { json } from 'node:stream/consumers';
 import type { Browser } from 'playwright-core';
 import { createStore } from 'zustand/vanilla';
-import { CHAT_LAYER_ID } from '../../src/chat/overlay/stream-layer';
+import { CHAT_LAYER_ID } from '../../src/features/chat/overlay/stream-layer';
 import { SAMPLE_SOURCE_PATH } from '../backend-protocol';
 import { type ChatServers, startChatServers } from '../chat/servers';
 import { findInternetLink } from '../world/networks';

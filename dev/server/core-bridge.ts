@@ -2,7 +2,7 @@ import { Mutex } from 'es-toolkit';
 import type { CoreCommand } from 'stream-engine';
 import type { WebSocket } from 'ws';
 import type { StoreApi } from 'zustand/vanilla';
-import { createSerialQueue } from '../../src/state/serial-queue';
+import { createSerialQueue } from '../../src/lib/state/serial-queue';
 import { CORE_BUSY_MESSAGE, CORE_READY_MESSAGE } from '../backend-protocol';
 import { startCoreProcess } from '../core/core-process';
 import { KEYFRAME_REQUEST_LINE } from '../core/framing';

@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import type { RecordingFile } from '../../src/recording/recording-files';
+import type { RecordingFile } from '../../src/services/recording-files';
 import { getParameter, type Routes, sendJson } from './routes';
 
 export function createRecordingRoutes(directory: string): Routes['requests'] {

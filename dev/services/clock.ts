@@ -1,4 +1,4 @@
-import type { Clock } from '../../src/services';
+import type { Clock } from '../../src/services/services';
 
 /**
  * Counts a frozen tab or a stopped process. A browser has no monotonic clock that counts the computer's sleep

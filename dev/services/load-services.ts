@@ -1,5 +1,5 @@
 import { once } from 'es-toolkit';
-import type { Services } from '../../src/services';
+import type { Services } from '../../src/services/services';
 import { createDevice } from '../device/device';
 import { Preview } from '../device/Preview';
 import { WebTile } from '../device/WebTile';

@@ -1,4 +1,4 @@
-import type { MarkerFiles } from '../../src/privacy/marker-files';
+import type { MarkerFiles } from '../../src/services/marker-files';
 
 const KEY_PREFIX = 'marker:';
 

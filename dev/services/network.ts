@@ -1,4 +1,4 @@
-import type { NetworkService } from '../../src/services';
+import type { NetworkService } from '../../src/services/services';
 import { openBackendSocket, requestBackend } from '../backend-client';
 
 export const network: NetworkService = {

@@ -1,9 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type {
-  Permission,
-  PermissionService,
-  PermissionStatus,
-} from '../../src/permissions/permission-service';
+import type { Permission, PermissionService, PermissionStatus } from '../../src/services/permission-service';
 import { updateWorld, worldStore } from '../world/world-store';
 import { activityStore } from './phone-activity';
 

@@ -1,4 +1,4 @@
-import type { RecordingFiles } from '../../src/recording/recording-files';
+import type { RecordingFiles } from '../../src/services/recording-files';
 import { getBackendUrl, requestBackend } from '../backend-client';
 import { recordShare } from './phone-activity';
 

@@ -1,6 +1,6 @@
 import { pick, pull } from 'es-toolkit';
 import { router } from 'expo-router';
-import type { SystemService } from '../../src/services';
+import type { SystemService } from '../../src/services/services';
 import { getDisplayRotationDegrees } from '../world/world';
 import { watchWorld } from '../world/world-store';
 import { activityStore, recordShare } from './phone-activity';

@@ -1,4 +1,4 @@
-import type { DestinationInput } from '../../src/destinations/destinations';
+import type { DestinationInput } from '../../src/features/destinations/destinations';
 
 /** The backend maps this reserved name to its ephemeral ports, so a saved destination stays valid. */
 export const LOCAL_RECEIVER = { host: 'receiver.test', srtlaPort: 5000, srtPort: 4000 } as const;

@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit';
 import type { Unsubscribe } from 'nanoevents';
 import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
-import { createSerialQueue } from '../../src/state/serial-queue';
+import { createSerialQueue } from '../../src/lib/state/serial-queue';
 import { requestBackend } from '../backend-client';
 import { DEFAULT_WORLD, WORLD_STORAGE_KEY, type World } from './world';
 

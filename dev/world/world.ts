@@ -1,6 +1,6 @@
 import type { CameraFacing, HeatReading } from 'stream-engine';
-import type { Permission, PermissionStatus } from '../../src/permissions/permission-service';
-import type { BatteryStatus } from '../../src/services';
+import type { Permission, PermissionStatus } from '../../src/services/permission-service';
+import type { BatteryStatus } from '../../src/services/services';
 
 /** `cut` loses every packet while the system still lists the network. `off` removes the network. */
 export type LinkState = 'up' | 'cut' | 'off';

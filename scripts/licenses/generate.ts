@@ -2,6 +2,6 @@ import { writeFileSync } from 'node:fs';
 import { collectNotices } from './notices';
 
 writeFileSync(
-  'src/licenses/generated/notices.json',
+  'src/shell/licenses/generated/notices.json',
   `${JSON.stringify(collectNotices(process.cwd()), null, 2)}\n`,
 );

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import notices from '../../src/licenses/generated/notices.json';
+import notices from '../../src/shell/licenses/generated/notices.json';
 import { collectNotices } from './notices';
 
 const getText = (name) => notices.texts[notices.libraries.find((library) => library.name === name).textIndex];

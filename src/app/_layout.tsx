@@ -2,7 +2,7 @@ import { DarkTheme, type ErrorBoundaryProps, Stack, ThemeProvider } from 'expo-r
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { NoticeList } from '../alerts/NoticeList';
+import { NoticeList } from '../features/alerts/NoticeList';
 import { Button } from '../ui/Button';
 import { ErrorScreen } from '../ui/ErrorScreen';
 import { ScreenBannersContext } from '../ui/Screen';

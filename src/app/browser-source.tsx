@@ -1,1 +1,1 @@
-export { SourceEditScreen as default } from '../browser-sources/SourceEditScreen';
+export { SourceEditScreen as default } from '../features/browser-sources/SourceEditScreen';

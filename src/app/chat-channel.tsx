@@ -1,1 +1,1 @@
-export { ChannelEditScreen as default } from '../chat/ChannelEditScreen';
+export { ChannelEditScreen as default } from '../features/chat/ChannelEditScreen';

@@ -1,1 +1,1 @@
-export { DataBudgetScreen as default } from '../data-budget/DataBudgetScreen';
+export { DataBudgetScreen as default } from '../features/links/DataBudgetScreen';

@@ -1,1 +1,1 @@
-export { LiveScreen as default } from '../live/LiveScreen';
+export { LiveScreen as default } from '../shell/live/LiveScreen';

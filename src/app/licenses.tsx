@@ -1,1 +1,1 @@
-export { LicensesScreen as default } from '../licenses/LicensesScreen';
+export { LicensesScreen as default } from '../shell/licenses/LicensesScreen';

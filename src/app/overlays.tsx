@@ -1,1 +1,1 @@
-export { OverlaysScreen as default } from '../overlays/OverlaysScreen';
+export { OverlaysScreen as default } from '../shell/overlays/OverlaysScreen';

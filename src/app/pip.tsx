@@ -1,1 +1,1 @@
-export { PipDesignerScreen as default } from '../pip/PipDesignerScreen';
+export { PipDesignerScreen as default } from '../features/cameras/pip/PipDesignerScreen';

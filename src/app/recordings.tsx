@@ -1,1 +1,1 @@
-export { RecordingsScreen as default } from '../recording/RecordingsScreen';
+export { RecordingsScreen as default } from '../features/recording/RecordingsScreen';

@@ -1,5 +1,5 @@
 import { delay } from 'es-toolkit';
-import type { PermissionStatus } from '../permissions/permission-service';
+import type { PermissionStatus } from '../services/permission-service';
 
 const POLL_INTERVAL_MS = 500;
 

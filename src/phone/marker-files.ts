@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import type { MarkerFiles } from '../privacy/marker-files';
+import type { MarkerFiles } from '../services/marker-files';
 
 const directory = new Directory(Paths.document, 'markers');
 

@@ -1,7 +1,7 @@
 import { AppState, Linking, Settings } from 'react-native';
 import { type PermissionStatus as CaptureStatus, VisionCamera } from 'react-native-vision-camera';
 import { createIosPrivacy } from 'stream-engine/native';
-import type { Permission, PermissionService, PermissionStatus } from '../permissions/permission-service';
+import type { Permission, PermissionService, PermissionStatus } from '../services/permission-service';
 import { createLocalNetworkPermission, type SinglePermission } from './local-network';
 import { platform } from './platform';
 

@@ -1,6 +1,6 @@
 import { VisionCamera } from 'react-native-vision-camera';
 import { createIosPrivacy } from 'stream-engine/native';
-import type { Services } from '../services';
+import type { Services } from '../services/services';
 import { createPhoneCameras } from './cameras/phone-cameras';
 import { engine } from './engine';
 import { keychain } from './keychain';

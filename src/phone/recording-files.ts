@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { RecordingFiles } from '../recording/recording-files';
+import type { RecordingFiles } from '../services/recording-files';
 
 const directory = new Directory(Paths.document, 'recordings');
 

@@ -1,14 +1,14 @@
 import { attemptAsync } from 'es-toolkit';
 import type { DeviceLayer, Scene, StreamVideoCodec } from 'stream-engine';
 import { createStore } from 'zustand/vanilla';
-import { createServerConfig, type Destinations } from '../destinations/destinations';
-import { canCapture } from '../permissions/permissions';
-import type { AppContext } from '../runtime/app-context';
-import type { Settings } from '../settings/settings';
-import { createDerivedStore, type ReadonlyStore, watchDerived } from '../state/store';
+import { createServerConfig, type Destinations } from '../features/destinations/destinations';
+import { canCapture } from '../features/permissions/permissions';
+import { createDerivedStore, type ReadonlyStore, watchDerived } from '../lib/state/store';
+import type { AppContext } from '../shell/runtime/app-context';
 import { getAudioFormat } from './audio-format';
 import type { BitrateSettings } from './bitrate-policy';
 import type { NetworkCounts } from './notices/session-notices';
+import type { Settings } from './settings';
 
 /** A streamer who has been offline this long may no longer expect to be on air. */
 const LONG_OUTAGE_MS = 10 * 60_000;

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import { canCapture } from '../permissions/permissions';
-import type { AppContext } from '../runtime/app-context';
-import { type ReadonlyStore, watchDerived } from '../state/store';
+import { canCapture } from '../features/permissions/permissions';
+import { type ReadonlyStore, watchDerived } from '../lib/state/store';
+import type { AppContext } from '../shell/runtime/app-context';
 
 export interface CaptureStatus {
   /** The cameras and microphone run while the app is visible or streaming. */

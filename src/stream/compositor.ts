@@ -1,14 +1,14 @@
 import { sortBy } from 'es-toolkit';
 import type { CameraFacing, Scene } from 'stream-engine';
-import type { CameraManager } from '../cameras/camera-manager';
-import { canCapture } from '../permissions/permissions';
-import type { PipLayout } from '../pip/pip-layout';
-import { PRIVACY_CARD_ID, type PrivacyState } from '../privacy/privacy';
-import type { AppContext } from '../runtime/app-context';
-import { createDerivedStore, type ReadonlyStore, watchDerived } from '../state/store';
-import { listAwaitedIds, type WebLayerState, type WebLayers } from '../web-layers/web-layers';
+import type { CameraManager } from '../features/cameras/camera-manager';
+import type { PipLayout } from '../features/cameras/pip/pip-layout';
+import { canCapture } from '../features/permissions/permissions';
+import { PRIVACY_CARD_ID, type PrivacyState } from '../features/privacy/privacy';
+import { createDerivedStore, type ReadonlyStore, watchDerived } from '../lib/state/store';
+import type { AppContext } from '../shell/runtime/app-context';
 import { getFrameSize } from './frame-size';
 import { createScene, getFullFrame, type SceneCamera, type SceneInputs, type SceneOverlay } from './scene';
+import { listAwaitedIds, type WebLayerState, type WebLayers } from './web-layers';
 
 export interface Compositor {
   scene: ReadonlyStore<Scene>;

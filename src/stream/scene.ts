@@ -1,7 +1,7 @@
 import { isEqual, partition } from 'es-toolkit';
 import type { CameraFacing, CameraFormat, LayerRect, RgbColor, Scene, SceneLayer } from 'stream-engine';
-import type { Point } from '../cameras/camera-service';
-import type { InsetDesign } from '../pip/pip-layout';
+import type { InsetDesign } from '../features/cameras/pip/pip-layout';
+import type { Point } from '../services/camera-service';
 import type { FrameSize } from './frame-size';
 
 const REFERENCE_SHORT_EDGE_PX = 1080;

@@ -2,7 +2,7 @@ import { createNanoEvents, type Emitter } from 'nanoevents';
 import type { LinkStat, StreamConfig, StreamEngine, Track } from 'stream-engine';
 import { createActor } from 'xstate';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Clock } from '../services';
+import type { Clock } from '../services/services';
 import {
   type BitrateDecision,
   type BitratePolicy,

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { useRuntime } from '../runtime/use-runtime';
+import { useRuntime } from '../shell/runtime/use-runtime';
 
 export function useIsStreaming(): boolean {
   return useStore(useRuntime().session.status, (status) => status.isActive);

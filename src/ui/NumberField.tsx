@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { parseNumber } from '../parsing/parse-number';
+import { parseNumber } from '../lib/parsing/parse-number';
 import { DraftTextField } from './DraftTextField';
 
 interface NumberFieldProps {

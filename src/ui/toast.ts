@@ -1,6 +1,6 @@
 import { toast } from 'burnt';
 import { Platform } from 'react-native';
-import { SAVE_FAILED_MESSAGE } from '../storage/stored-document';
+import { SAVE_FAILED_MESSAGE } from '../lib/storage/stored-document';
 
 export function showToast(text: string): void {
   // The iOS toast fits one short sentence on each of its two lines; Android's shows only the title.

@@ -1,6 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
-import type { ChatLine } from '../../src/chat/overlay/chat-line';
-import { createPageConfig, createRenderScript } from '../../src/chat/overlay/chat-page';
+import type { ChatLine } from '../../src/features/chat/overlay/chat-line';
+import { createPageConfig, createRenderScript } from '../../src/features/chat/overlay/chat-page';
 
 const FRAME = { x: 0, y: 0, width: 320, height: 240 };
 const FONT_SIZE_PX = 16;

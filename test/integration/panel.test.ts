@@ -4,7 +4,7 @@ import { range } from 'es-toolkit';
 import { createCoreClient } from 'stream-engine';
 import { expect, onTestFinished, test } from 'vitest';
 import { startCoreProcess } from '../../dev/core/core-process';
-import page from '../../src/remote/generated/page.json';
+import page from '../../src/features/remote/generated/page.json';
 import { openSocket, PANEL_PIN, signInOperator, startBarePanel, waitForMessage } from './support/panel';
 import { CELLULAR_ADDRESS, WIFI_ADDRESS } from './support/test-core';
 

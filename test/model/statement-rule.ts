@@ -1,4 +1,4 @@
-import type { Runtime } from '../../src/runtime/runtime';
+import type { Runtime } from '../../src/shell/runtime/runtime';
 import type { Receiver, Reception } from './receiver';
 import type { World } from './world';
 

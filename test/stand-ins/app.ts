@@ -1,11 +1,11 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { onTestFinished, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
-import type { CameraCapabilities } from '../../src/cameras/camera-service';
-import type { DestinationInput } from '../../src/destinations/destinations';
-import type { PermissionStatuses } from '../../src/permissions/permissions';
-import { loadRuntime } from '../../src/runtime/runtime';
-import type { BatteryStatus, NetworkService, SystemService } from '../../src/services';
+import type { DestinationInput } from '../../src/features/destinations/destinations';
+import type { PermissionStatuses } from '../../src/features/permissions/permissions';
+import type { CameraCapabilities } from '../../src/services/camera-service';
+import type { BatteryStatus, NetworkService, SystemService } from '../../src/services/services';
+import { loadRuntime } from '../../src/shell/runtime/runtime';
 import { createTestClock } from './clock';
 import { createTestCore } from './core';
 import { createTestDevice, DUAL_CAMERA_PHONE } from './device';

@@ -1,7 +1,7 @@
 import { vi } from 'vitest';
-import type { ChannelInput } from '../../src/chat/channels/channel-form';
-import type { Platform } from '../../src/chat/chat-events';
-import { MAX_COOLDOWN_MS } from '../../src/chat/overlay/chat-feed';
+import type { ChannelInput } from '../../src/features/chat/channels/channel-form';
+import type { Platform } from '../../src/features/chat/chat-events';
+import { MAX_COOLDOWN_MS } from '../../src/features/chat/overlay/chat-feed';
 import { type createTestStorage, launchTestApp } from './app';
 import { createTestChatNetwork } from './chat-network';
 

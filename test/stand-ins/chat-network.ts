@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 import type { WebSocket as ServerSocket } from 'ws';
 import { createChatServices } from '../../dev/chat/services';
-import type { NetworkService } from '../../src/services';
+import type { NetworkService } from '../../src/services/services';
 
 /** Both ends of an in-memory WebSocket. */
 function createSocketPair(url: string) {

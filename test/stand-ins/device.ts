@@ -5,7 +5,7 @@ import type {
   CameraInfo,
   CameraRequest,
   CameraService,
-} from '../../src/cameras/camera-service';
+} from '../../src/services/camera-service';
 
 const CAMERA: Omit<CameraInfo, 'id' | 'facing' | 'name'> = {
   supportedFps: [24, 30],

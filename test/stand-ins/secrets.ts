@@ -1,4 +1,4 @@
-import type { SecretStore } from '../../src/storage/secret-store';
+import type { SecretStore } from '../../src/lib/storage/secret-store';
 
 export function createTestSecrets() {
   const entries = new Map<string, string>();

@@ -1,6 +1,6 @@
 import initSqlJs from 'sql.js';
-import { openIntactDatabase } from '../../src/storage/recover-database';
-import type { Sql } from '../../src/storage/sql';
+import { openIntactDatabase } from '../../src/lib/storage/recover-database';
+import type { Sql } from '../../src/lib/storage/sql';
 
 export interface TestSql extends Sql {
   /** The content of the database file. */

@@ -1,5 +1,5 @@
-import { describeEntry } from '../../src/health/timeline-text';
-import type { Runtime } from '../../src/runtime/runtime';
+import { describeEntry } from '../../src/features/health/timeline-text';
+import type { Runtime } from '../../src/shell/runtime/runtime';
 import { launchTestApp } from './app';
 import { startAudioLevels } from './notices';
 

@@ -1,5 +1,5 @@
 import type { CameraFacing } from 'stream-engine';
-import type { Point } from '../../../src/cameras/camera-service';
+import type { Point } from '../../../src/services/camera-service';
 import type { World } from '../../world/world';
 import { drawNoise } from './noise';
 import { drawQrCode } from './qr-code';

@@ -1,6 +1,6 @@
 import { isEqual, noop, remove } from 'es-toolkit';
 import type { CameraFacing, CameraFormat, DeviceListener } from 'stream-engine';
-import type { CameraService } from '../../../src/cameras/camera-service';
+import type { CameraService } from '../../../src/services/camera-service';
 import { getDisplayRotationDegrees, type World } from '../../world/world';
 import { watchWorld, worldStore } from '../../world/world-store';
 import { createCanvasContext } from '../canvas';

@@ -1,4 +1,4 @@
-import type { CameraCapabilities, CameraInfo } from '../../../src/cameras/camera-service';
+import type { CameraCapabilities, CameraInfo } from '../../../src/services/camera-service';
 import type { World } from '../../world/world';
 
 const CAMERAS: CameraInfo[] = [

@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
 import type { CameraFacing } from 'stream-engine';
-import type { CameraRequest } from '../../../src/cameras/camera-service';
+import type { CameraRequest } from '../../../src/services/camera-service';
 
 const DEVICE_INDEXES: Record<CameraFacing, number> = { back: 0, front: 1 };
 

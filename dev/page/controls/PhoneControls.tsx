@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { PERMISSIONS } from '../../../src/permissions/permissions';
+import { PERMISSIONS } from '../../../src/features/permissions/permissions';
 import { PERMISSION_LABELS, setPermission } from '../../services/permissions';
 import { updateWorld, worldStore } from '../../world/world-store';
 import { HeatControls } from './HeatControls';

@@ -1,1 +1,1 @@
-export { DestinationEditScreen as default } from '../../destinations/edit/DestinationEditScreen';
+export { DestinationEditScreen as default } from '../../features/destinations/edit/DestinationEditScreen';

@@ -1,1 +1,1 @@
-export { ImportScreen as default } from '../../destinations/import/ImportScreen';
+export { ImportScreen as default } from '../../features/destinations/import/ImportScreen';

@@ -1,1 +1,1 @@
-export { DestinationsScreen as default } from '../../destinations/DestinationsScreen';
+export { DestinationsScreen as default } from '../../features/destinations/DestinationsScreen';

@@ -1,8 +1,8 @@
 import { clamp, sortBy, uniqBy } from 'es-toolkit';
 import type { CameraDevice, DeviceType } from 'react-native-vision-camera';
 import type { CameraFacing, Stabilization } from 'stream-engine';
-import type { CameraCapabilities, CameraInfo, CameraPair } from '../../cameras/camera-service';
-import { FRAME_RATES } from '../../settings/settings';
+import type { CameraCapabilities, CameraInfo, CameraPair } from '../../services/camera-service';
+import { FRAME_RATES } from '../../stream/settings';
 import type { PlatformName } from '../platform';
 
 /** iOS offers digital zoom beyond 100, which only magnifies noise. */

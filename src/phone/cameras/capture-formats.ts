@@ -1,6 +1,6 @@
 import { isEqual, uniqWith } from 'es-toolkit';
 import type { CameraOutput, Constraint } from 'react-native-vision-camera';
-import type { CameraRequest } from '../../cameras/camera-service';
+import type { CameraRequest } from '../../services/camera-service';
 import type { PlatformName } from '../platform';
 
 /** What every phone that runs two cameras can deliver from both. */

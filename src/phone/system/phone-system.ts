@@ -3,7 +3,7 @@ import { addOrientationChangeListener } from 'expo-screen-orientation';
 import { AppState, BackHandler, Share, Vibration } from 'react-native';
 import { VisionCamera } from 'react-native-vision-camera';
 import { createAndroidPower } from 'stream-engine/native';
-import type { SystemService } from '../../services';
+import type { SystemService } from '../../services/services';
 import { platform } from '../platform';
 import { createScreenSwitch } from './app-state';
 import { createAsyncSwitch } from './async-switch';

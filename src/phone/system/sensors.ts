@@ -6,7 +6,7 @@ import {
 } from 'expo-battery';
 import type { Unsubscribe } from 'nanoevents';
 import { AppState } from 'react-native';
-import type { BatteryStatus } from '../../services';
+import type { BatteryStatus } from '../../services/services';
 import { isAppVisible } from './app-state';
 import { watchReading } from './readings';
 

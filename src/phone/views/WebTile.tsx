@@ -1,7 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
-import type { WebTileProps } from '../../services';
+import type { WebTileProps } from '../../services/services';
 import { platform } from '../platform';
 import { createTileSource, createViewportScript, isAllowedUrl } from './tile-page';
 

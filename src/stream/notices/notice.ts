@@ -1,5 +1,5 @@
 import type { LinkType } from 'stream-engine';
-import type { ReadonlyStore } from '../../state/store';
+import type { ReadonlyStore } from '../../lib/state/store';
 import type { FailureCause } from '../session-machine';
 import type { NoticeCode } from './catalog';
 

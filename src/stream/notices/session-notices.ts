@@ -1,4 +1,4 @@
-import type { ReadonlyStore } from '../../state/store';
+import type { ReadonlyStore } from '../../lib/state/store';
 import type { Session } from '../session';
 import type { FailureCause } from '../session-machine';
 import type { NoticeParameters, NoticeSource } from './notice';

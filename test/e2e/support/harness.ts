@@ -7,7 +7,7 @@ import { type Backend, startBackend } from '../../../dev/server/backend';
 import { getLaunchOptions } from '../../../dev/server/chromium';
 import { serveExportedBuild } from '../../../dev/server/exported-build';
 import { WORLD_STORAGE_KEY, type World } from '../../../dev/world/world';
-import type { Settings } from '../../../src/settings/settings';
+import type { Settings } from '../../../src/stream/settings';
 import prepareBuilds from './global-setup';
 import { createPhoneDriver, type PhoneDriver } from './phone-driver';
 import { decodeReceivedStream, type ReceivedStream } from './received-stream';

@@ -1,9 +1,9 @@
 import { expect, type Frame, type Page } from '@playwright/test';
 import { PHONE_FRAME_NAME } from '../../../dev/phone/phone-handle';
-import type { DestinationInput } from '../../../src/destinations/destinations';
-import type { Runtime } from '../../../src/runtime/runtime';
-import type { Settings } from '../../../src/settings/settings';
+import type { DestinationInput } from '../../../src/features/destinations/destinations';
+import type { Runtime } from '../../../src/shell/runtime/runtime';
 import type { SessionState } from '../../../src/stream/session-machine';
+import type { Settings } from '../../../src/stream/settings';
 import { createRgbaPicture } from './picture';
 import { captureScreenshot, type ScreenshotOptions } from './screenshot';
 

@@ -3,10 +3,10 @@ import { once } from 'node:events';
 import type { CoreClient } from 'stream-engine';
 import { type ClientOptions, WebSocket } from 'ws';
 import { clock } from '../../../dev/services/clock';
-import { createAuthenticator } from '../../../src/remote/authenticator';
-import page from '../../../src/remote/generated/page.json';
-import { createOperators } from '../../../src/remote/operators';
-import type { PanelMessage } from '../../../src/remote/protocol';
+import { createAuthenticator } from '../../../src/features/remote/authenticator';
+import page from '../../../src/features/remote/generated/page.json';
+import { createOperators } from '../../../src/features/remote/operators';
+import type { PanelMessage } from '../../../src/features/remote/protocol';
 
 export const PANEL_PIN = '482916';
 

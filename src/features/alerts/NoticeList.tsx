@@ -1,0 +1,75 @@
+import { compact } from 'es-toolkit';
+import { router, useIsFocused, usePathname } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../shell/runtime/use-runtime';
+import { NOTICE_TONES } from '../../stream/messages';
+import type { Notice } from '../../stream/notices/notice';
+import { Banner, type BannerAction } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Dialog } from '../../ui/Dialog';
+import { spacing } from '../../ui/theme';
+
+/** The first `maxCount` notices as banners. The last one has a button that opens the whole list. */
+export function NoticeList({ maxCount }: { maxCount: number }): ReactNode {
+  const { notices } = useRuntime();
+  const currentNotices = useStore(notices);
+  const pathname = usePathname();
+  const isFocused = useIsFocused();
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  const hiddenCount = currentNotices.length - maxCount;
+
+  function createAction({ id, action }: Notice): BannerAction | undefined {
+    if (!action || action.route === pathname) return undefined;
+    const { label, route } = action;
+    return {
+      label,
+      accessibilityLabel: route && `Open ${label}`,
+      onPress: () => {
+        setSheetOpen(false);
+        if (route) router.navigate(route);
+        else notices.runAction(id);
+      },
+    };
+  }
+
+  function renderBanner(notice: Notice, extraAction?: BannerAction | false): ReactNode {
+    const actions = compact([createAction(notice), extraAction]);
+    return (
+      <Banner key={notice.id} tone={NOTICE_TONES[notice.severity]} text={notice.text} actions={actions} />
+    );
+  }
+
+  // A screen lower in the stack would have the screen reader announce each notice again.
+  if (!isFocused) return null;
+  const openSheet = hiddenCount > 0 && {
+    label: `+${hiddenCount}`,
+    accessibilityLabel: `Show all ${currentNotices.length} notices`,
+    onPress: () => setSheetOpen(true),
+  };
+  const closeSheet = (): void => setSheetOpen(false);
+  return (
+    <>
+      {currentNotices
+        .slice(0, maxCount)
+        .map((notice, index) => renderBanner(notice, index === maxCount - 1 && openSheet))}
+      {isSheetOpen && (
+        <Dialog
+          isSheet
+          title="Notices"
+          onClose={closeSheet}
+          action={<Button label="Close" icon={X} layout="icon" onPress={closeSheet} />}
+        >
+          <View style={styles.sheetList}>
+            {currentNotices.map((notice) => renderBanner(notice))}
+            {currentNotices.length === 0 && <Banner tone="good" text="Nothing needs your attention." />}
+          </View>
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ sheetList: { gap: spacing.sm } });

@@ -1,0 +1,66 @@
+import { expect, test, vi } from 'vitest';
+import { launchTestApp } from '../../../test/stand-ins/app';
+import { listNoticeCodes } from '../../../test/stand-ins/notices';
+import { createTestSql } from '../../../test/stand-ins/sql';
+
+const COVER_ID = 'cover';
+
+async function launchWithCover() {
+  const app = await launchTestApp();
+  await app.runtime.browserSources.saveSource(
+    { name: 'Break', role: 'cover', content: { html: '<p>Break' } },
+    COVER_ID,
+  );
+  app.deviceState.listener.onWebLayerStatus(COVER_ID, 'loaded');
+  await vi.advanceTimersByTimeAsync(2000);
+  return app;
+}
+
+test('frames that a late camera took behind a cover are not painted', async () => {
+  const { runtime, deviceState, getLayerIds } = await launchWithCover();
+  deviceState.cameraDelayMs = 1600;
+
+  runtime.browserSources.setEnabled(COVER_ID, false);
+  await vi.advanceTimersByTimeAsync(1500);
+  expect(getLayerIds()).toEqual([]);
+
+  await vi.advanceTimersByTimeAsync(200);
+  expect(getLayerIds()).toEqual(['back', 'front']);
+});
+
+test('a launch that has lost its cover to damage starts in Privacy', async () => {
+  const { storage } = await launchWithCover();
+
+  const { runtime } = await launchTestApp({ storage: { ...storage, sql: await createTestSql() } });
+
+  expect(listNoticeCodes(runtime)).toContain('privacyAfterCoverLost');
+});
+
+test('a lost cover is reported when Privacy was already on', async () => {
+  const { runtime, storage } = await launchWithCover();
+  runtime.privacy.setEnabled(true);
+
+  const restarted = await launchTestApp({ storage: { ...storage, sql: await createTestSql() } });
+
+  expect(listNoticeCodes(restarted.runtime)).toContain('privacyAfterCoverLost');
+});
+
+test('a launch starts in Privacy if a full disk could not store that the cover is on', async () => {
+  const { runtime, storage } = await launchWithCover();
+  runtime.browserSources.setEnabled(COVER_ID, false);
+  await vi.advanceTimersByTimeAsync(0);
+  storage.sql.setReadOnly(true);
+  runtime.browserSources.setEnabled(COVER_ID, true);
+
+  const restarted = await launchTestApp({ storage });
+
+  expect(restarted.runtime.privacy.getState().isEnabled).toBe(true);
+});
+
+test('a launch that still has its cover starts without Privacy', async () => {
+  const { storage } = await launchWithCover();
+
+  const { runtime } = await launchTestApp({ storage });
+
+  expect(runtime.privacy.getState().isEnabled).toBe(false);
+});

@@ -1,0 +1,137 @@
+import { delay } from 'es-toolkit';
+import type { CameraFacing, CameraFormat } from 'stream-engine';
+import { createStore } from 'zustand/vanilla';
+import { getBackoffDelayMs } from '../../lib/state/backoff';
+import { createDerivedStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
+import type { StoredDocument } from '../../lib/storage/stored-document';
+import type { CameraCapabilities, CameraInfo, CameraRequest } from '../../services/camera-service';
+import type { AppContext } from '../../shell/runtime/app-context';
+import type { CaptureStatus } from '../../stream/capture-status';
+import { getFrameSize } from '../../stream/frame-size';
+import type { Settings } from '../../stream/settings';
+import { canCapture } from '../permissions/permissions';
+import { type CameraCapture, createCameraCapture } from './camera-capture';
+import {
+  type CameraConfig,
+  getOppositeFacing,
+  resolveFrameRate,
+  resolveStabilization,
+  selectCameras,
+} from './camera-plan';
+import { type CameraRoles, createCameraRoles } from './camera-roles';
+import type { FrameDelivery } from './frame-monitor';
+import type { PipLayout } from './pip/pip-layout';
+
+export const PIP_UNSUPPORTED_MESSAGE = 'PiP is not available. This phone runs one camera at a time.';
+
+export interface CameraSelection {
+  cameras: CameraInfo[];
+  mainCamera: CameraInfo | undefined;
+  fps: Settings['fps'];
+  isPipSupported: boolean;
+  isPipActive: boolean;
+}
+
+export interface CameraManager {
+  config: StoredDocument<CameraConfig>;
+  capabilities: ReadonlyStore<CameraCapabilities>;
+  /** True while the system fails to list its cameras. */
+  isListingFailed: ReadonlyStore<boolean>;
+  selection: ReadonlyStore<CameraSelection>;
+  capture: CameraCapture;
+  delivery: ReadonlyStore<FrameDelivery>;
+  roles: ReadonlyStore<CameraRoles>;
+  formats: ReadonlyStore<Partial<Record<CameraFacing, CameraFormat>>>;
+  swapCameras(): void;
+  /** Returns a message for the user if the phone cannot do it. */
+  setPipEnabled(enabled: boolean): string | undefined;
+}
+
+interface Dependencies extends AppContext {
+  config: StoredDocument<CameraConfig>;
+  pipLayout: StoredDocument<PipLayout>;
+  captureStatus: ReadonlyStore<CaptureStatus>;
+}
+
+/** Decides which cameras run, from the settings and what the device supports. */
+export function createCameraManager(dependencies: Dependencies): CameraManager {
+  const { cameras: service, config, pipLayout, captureStatus, permissions, settings, session } = dependencies;
+  const capabilities = createStore<CameraCapabilities>(() => ({ cameras: [], concurrentPairs: [] }));
+  const isListingFailed = createStore(() => false);
+  const formats = createStore<Partial<Record<CameraFacing, CameraFormat>>>(() => ({}));
+  const capture = createCameraCapture(service, dependencies.device);
+  /** The rate that the running encoder was configured for. A lens change must not exceed it. */
+  let encoderFps: number | undefined;
+
+  const selection = createDerivedStore([capabilities, config, pipLayout, settings, session.status], () => {
+    const cameras = selectCameras(capabilities.getState(), config.getState(), pipLayout.getState());
+    const lockedFps = session.status.getState().isActive ? encoderFps : undefined;
+    return {
+      cameras,
+      mainCamera: cameras.find(({ facing }) => facing === pipLayout.getState().mainCamera) ?? cameras[0],
+      fps: resolveFrameRate(cameras, lockedFps ?? settings.getState().fps),
+      isPipSupported: capabilities.getState().concurrentPairs.length > 0,
+      isPipActive: cameras.length > 1,
+    };
+  });
+
+  function createRequest(): CameraRequest | undefined {
+    const { cameras, fps } = selection.getState();
+    const { isEnabled, isInterrupted } = captureStatus.getState();
+    if (!isEnabled || isInterrupted || cameras.length === 0) return undefined;
+    return {
+      ...getFrameSize({ resolution: settings.getState().resolution, orientation: 'landscape' }),
+      fps,
+      cameras: cameras.map((camera) => ({
+        id: camera.id,
+        facing: camera.facing,
+        stabilization: resolveStabilization(camera, config.getState()),
+      })),
+    };
+  }
+
+  async function loadCapabilities(retryCount = 0): Promise<void> {
+    if (!canCapture(permissions.getState())) return;
+    try {
+      capabilities.setState(await service.getCapabilities());
+      isListingFailed.setState(false);
+    } catch {
+      isListingFailed.setState(true);
+      await delay(getBackoffDelayMs(retryCount));
+      void loadCapabilities(retryCount + 1);
+    }
+  }
+
+  dependencies.deviceEvents.on('onCameraFormat', (facing, format) => formats.setState({ [facing]: format }));
+  watchDerived(
+    [permissions],
+    () => canCapture(permissions.getState()),
+    () => void loadCapabilities(),
+  );
+  watchDerived([selection, captureStatus, config, settings], createRequest, capture.setRequest);
+  watchDerived(
+    [session.status],
+    () => session.status.getState().isActive,
+    (isActive) => {
+      encoderFps = isActive ? selection.getState().fps : undefined;
+    },
+  );
+
+  return {
+    config,
+    capabilities,
+    isListingFailed,
+    selection,
+    capture,
+    delivery: capture.delivery,
+    roles: createCameraRoles(selection, capture),
+    formats,
+    swapCameras: () =>
+      void pipLayout.update({ mainCamera: getOppositeFacing(pipLayout.getState().mainCamera) }),
+    setPipEnabled: (enabled) => {
+      if (enabled && !selection.getState().isPipSupported) return PIP_UNSUPPORTED_MESSAGE;
+      void pipLayout.update({ enabled });
+      return undefined;
+    },
+  };
+}

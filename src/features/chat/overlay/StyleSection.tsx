@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../../shell/runtime/use-runtime';
+import { ChoiceField } from '../../../ui/ChoiceField';
+import { Section } from '../../../ui/Section';
+import { SliderField } from '../../../ui/SliderField';
+import { SwitchRow } from '../../../ui/SwitchRow';
+import { STYLE_RANGES } from '../chat-settings';
+import { StylePreview } from './StylePreview';
+
+const POSITION_CHOICES = [
+  { value: 'left', label: 'Left' },
+  { value: 'bottom', label: 'Bottom' },
+  { value: 'right', label: 'Right' },
+] as const;
+
+export function StyleSection(): ReactElement {
+  const { chat } = useRuntime();
+  const settings = useStore(chat.settings);
+  const geometry = useStore(chat.streamGeometry);
+  return (
+    <Section title="Chat overlay">
+      <SwitchRow
+        label="Show chat on the stream"
+        hint={
+          settings.isOnStream
+            ? 'Viewers see it. Turn this off to read it on your screen only.'
+            : 'Only you see it, on the Live screen.'
+        }
+        value={settings.isOnStream}
+        onChange={chat.setOverlayShown}
+      />
+      {settings.isOnStream && <StylePreview chatStyle={settings} geometry={geometry} />}
+      <SliderField
+        label="Font size"
+        {...STYLE_RANGES.fontSize}
+        value={settings.fontSize}
+        onChange={(fontSize) => chat.settings.update({ fontSize })}
+      />
+      <SliderField
+        label="Width"
+        {...STYLE_RANGES.widthPct}
+        value={settings.widthPct}
+        formatValue={(percent) => `${percent} %`}
+        // A new width reloads the page, so it waits for the end of the drag.
+        onCommit={(widthPct) => chat.settings.update({ widthPct })}
+      />
+      <SliderField
+        label="Maximum lines"
+        {...STYLE_RANGES.maxLines}
+        value={settings.maxLines}
+        onChange={(maxLines) => chat.settings.update({ maxLines })}
+      />
+      <ChoiceField
+        label="Position"
+        choices={POSITION_CHOICES}
+        value={settings.position}
+        onChange={(position) => chat.settings.update({ position })}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,71 @@
+import type { LayerRect } from 'stream-engine';
+import type { FrameSize } from '../../../stream/frame-size';
+import type { InsetRect } from '../../cameras/pip/pip-layout';
+import type { ChatStyle } from '../chat-settings';
+
+const REFERENCE_SHORT_EDGE_PX = 480;
+const REFERENCE_MARGIN_PX = 12;
+/** In the middle of the picture, chat stays below the subject's face. */
+const BOTTOM_POSITION_HEIGHT_FRACTION = 0.5;
+/** The share of the spare width that lies left of the box. */
+const LEFT_SPACE_FRACTIONS = { left: 0, bottom: 0.5, right: 1 };
+const PRIVATE_MIN_WIDTH_DP = 280;
+/** Leaves the top of the Live screen to the status chips. */
+const PRIVATE_HEIGHT_FRACTION = 0.65;
+
+export interface ChatLayout {
+  /** The box that lines fill from the bottom up. */
+  frame: LayerRect;
+  fontSizePx: number;
+  position: ChatStyle['position'];
+}
+
+/** What the box is laid out in: the stream's frame, and its inset while picture-in-picture is on. */
+export interface StreamGeometry {
+  size: FrameSize;
+  inset: InsetRect | undefined;
+}
+
+function roundRect({ x, y, width, height }: LayerRect): LayerRect {
+  return { x: Math.floor(x), y: Math.floor(y), width: Math.round(width), height: Math.round(height) };
+}
+
+/** The top and bottom of the tallest part of a column that the inset leaves free. */
+function findFreeSpan({ size, inset }: StreamGeometry, x: number, width: number): [number, number] {
+  const { widthPx, heightPx } = size;
+  if (!inset || x >= (inset.x + inset.w) * widthPx || x + width <= inset.x * widthPx) return [0, heightPx];
+  const insetTop = inset.y * heightPx;
+  const insetBottom = (inset.y + inset.h) * heightPx;
+  return insetTop > heightPx - insetBottom ? [0, insetTop] : [insetBottom, heightPx];
+}
+
+/** In pixels of the stream. The box never covers the inset. */
+export function getStreamLayout(
+  { fontSize, widthPct, position }: ChatStyle,
+  geometry: StreamGeometry,
+): ChatLayout {
+  const { widthPx, heightPx } = geometry.size;
+  const scale = Math.min(widthPx, heightPx) / REFERENCE_SHORT_EDGE_PX;
+  const margin = REFERENCE_MARGIN_PX * scale;
+  const width = (widthPx * widthPct) / 100;
+  const x = margin + (widthPx - 2 * margin - width) * LEFT_SPACE_FRACTIONS[position];
+  const [top, bottom] = findFreeSpan(geometry, x, width);
+  const maxHeight = position === 'bottom' ? heightPx * BOTTOM_POSITION_HEIGHT_FRACTION : heightPx;
+  const height = Math.min(maxHeight, bottom - top - 2 * margin);
+  return {
+    frame: roundRect({ x, y: bottom - margin - height, width, height }),
+    fontSizePx: fontSize * scale,
+    position,
+  };
+}
+
+/** In density-independent pixels of the screen, so the text is readable however small the preview is. */
+export function getPrivateLayout(
+  { fontSize, widthPct, position }: ChatStyle,
+  area: { width: number; height: number },
+): ChatLayout {
+  const width = Math.min(area.width, Math.max(PRIVATE_MIN_WIDTH_DP, (area.width * widthPct) / 100));
+  const height = area.height * PRIVATE_HEIGHT_FRACTION;
+  const x = (area.width - width) * LEFT_SPACE_FRACTIONS[position];
+  return { frame: roundRect({ x, y: area.height - height, width, height }), fontSizePx: fontSize, position };
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useRuntime } from '../../shell/runtime/use-runtime';
+import { useIsStreaming } from '../../stream/use-is-streaming';
+import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { showSaveError } from '../../ui/toast';
+import type { Destination } from './destinations';
+
+interface DeleteDestinationDialogProps {
+  destination: Destination;
+  onDeleted?: () => void;
+  onClose: () => void;
+}
+
+export function DeleteDestinationDialog({
+  destination,
+  onDeleted,
+  onClose,
+}: DeleteDestinationDialogProps): ReactElement {
+  const { destinations } = useRuntime();
+  const isStreaming = useIsStreaming();
+  return (
+    <ConfirmDialog
+      title={`Delete ${destination.name}?`}
+      message={`Its address and keys are removed from this phone.${isStreaming ? ' Your stream goes on.' : ''}`}
+      confirmLabel="Delete"
+      onConfirm={() => destinations.deleteDestination(destination.id).then(onDeleted, showSaveError)}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { maxBy, sortBy, uniqBy } from 'es-toolkit';
+import type { ConnectionTestStep, ConnectionTestStepEvent, LinkType } from 'stream-engine';
+import { FAILURE_MESSAGES, LINK_LABELS, LINK_TYPES } from '../../../stream/messages';
+import type { Tone } from '../../../ui/theme';
+import type { AbortReason, ConnectionTestReport } from './connection-test';
+
+export const STEP_LABELS: Record<ConnectionTestStep, string> = {
+  lookup: 'Name look-up',
+  registration: 'SRTLA registration',
+  roundTrip: 'Round trip',
+  handshake: 'SRT handshake',
+  passphrase: 'Passphrase',
+  streamId: 'Stream ID',
+};
+
+export const STEP_ORDER = Object.keys(STEP_LABELS) as ConnectionTestStep[];
+
+export const ABORT_MESSAGES: Record<AbortReason, string> = {
+  noNetwork: FAILURE_MESSAGES.noNetwork,
+  streamActive: 'The test is not available while you are live.',
+  tooManyRefusals:
+    'Wait a minute before the next test. Some servers block a phone that they refuse too often.',
+  cancelled: 'The test did not finish. Run it again.',
+};
+
+export interface TestedLink {
+  id: string;
+  type: LinkType;
+  steps: ConnectionTestStepEvent[];
+}
+
+export interface TestSummary {
+  tone: Exclude<Tone, 'text'>;
+  text: string;
+}
+
+/** In the order of the Live screen's chips, whichever link answered first. */
+export function listTestedLinks({ steps }: ConnectionTestReport): TestedLink[] {
+  const links = uniqBy(steps, ({ linkId }) => linkId).map(({ linkId, linkType }) => ({
+    id: linkId,
+    type: linkType,
+    steps: steps.filter((step) => step.linkId === linkId),
+  }));
+  return sortBy(links, [({ type }) => LINK_TYPES.indexOf(type)]);
+}
+
+export function summarizeReport(report: ConnectionTestReport): TestSummary {
+  if (report.status === 'running') return { tone: 'textMuted', text: 'Testing…' };
+  if (report.status !== 'finished') return { tone: 'warning', text: ABORT_MESSAGES[report.status] };
+
+  const failures = report.steps.filter(({ result }) => result === 'failed');
+  // The link that got furthest says most about the server. The others may only lack signal.
+  const failure = maxBy(failures, ({ step }) => STEP_ORDER.indexOf(step));
+  if (!failure) return { tone: 'good', text: 'Ready to stream. The server accepted the connection.' };
+
+  const stepLabel = STEP_LABELS[failure.step];
+  const hasPassingLink = listTestedLinks(report).some(
+    ({ id }) => !failures.some(({ linkId }) => linkId === id),
+  );
+  if (!hasPassingLink) {
+    return {
+      tone: 'danger',
+      text: `${stepLabel} failed. ${FAILURE_MESSAGES[failure.cause ?? 'noResponse']}`,
+    };
+  }
+  return {
+    tone: 'warning',
+    text: `${stepLabel} failed on ${LINK_LABELS[failure.linkType]}. You can stream without it. Check its signal, and that it has internet access.`,
+  };
+}

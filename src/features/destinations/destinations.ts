@@ -1,0 +1,160 @@
+import { omit } from 'es-toolkit';
+import type { ServerConfig } from 'stream-engine';
+import { createStore } from 'zustand/vanilla';
+import { normalizeUnicode } from '../../lib/parsing/normalize-unicode';
+import { createSerialQueue } from '../../lib/state/serial-queue';
+import { createDerivedStore, type ReadonlyStore } from '../../lib/state/store';
+import { createSecretVault } from '../../lib/storage/secret-vault';
+import type { AppContext } from '../../shell/runtime/app-context';
+import { deleteDestinationRow, readDestinationRows, writeDestinationRows } from './destination-rows';
+import { type KeyLengthBytes, MAX_DESTINATION_COUNT } from './limits';
+
+export interface Destination {
+  id: string;
+  name: string;
+  /** Only the scheme, host and port. */
+  url: string;
+  latencyMs: number;
+  bonding: boolean;
+  keyLengthBytes: KeyLengthBytes | null;
+  /** The key of its `Credentials` in secure storage. */
+  credentialsRef: string;
+  createdAt: string;
+  updatedAt: string;
+}
+
+/** On most relays the stream id is the key, so it is kept with the passphrase. Empty means none. */
+export interface Credentials {
+  passphrase: string;
+  streamId: string;
+}
+
+export type DestinationInput = Pick<
+  Destination,
+  'name' | 'url' | 'latencyMs' | 'bonding' | 'keyLengthBytes'
+> &
+  Credentials;
+
+export interface Destinations extends ReadonlyStore<Destination[]> {
+  active: ReadonlyStore<Destination | undefined>;
+  /** Adds a destination, or replaces the one with `id`. It becomes active if none is. Returns its id. */
+  saveDestination(input: DestinationInput, id?: string): Promise<string>;
+  /** Adds all or none. Rejects if `isCancelled` returns true just before the commit. */
+  addDestinations(inputs: DestinationInput[], isCancelled: () => boolean): Promise<void>;
+  deleteDestination(id: string): Promise<void>;
+  activateDestination(id: string): Promise<unknown>;
+  /** Rejects if secure storage no longer has them, so a stream never goes out unencrypted by accident. */
+  readCredentials(destination: Destination): Promise<Credentials>;
+}
+
+export function createServerConfig(input: DestinationInput): ServerConfig {
+  const authority = input.url.slice(input.url.indexOf('://') + '://'.length);
+  const portIndex = authority.lastIndexOf(':');
+  return {
+    host: authority.slice(0, portIndex).replace(/^\[|\]$/g, ''),
+    port: Number(authority.slice(portIndex + 1)),
+    bonding: input.bonding,
+    latencyMs: input.latencyMs,
+    passphrase: input.passphrase || undefined,
+    keyLengthBytes: input.keyLengthBytes ?? undefined,
+    streamId: input.streamId || undefined,
+  };
+}
+
+/** The form in which names are compared. Those that differ only in case or spacing look alike in the list. */
+export function normalizeName(name: string): string {
+  return normalizeUnicode(name).replace(/\s+/g, ' ').toLowerCase();
+}
+
+function serializeCredentials({ passphrase, streamId }: Credentials): string {
+  return JSON.stringify({ passphrase, streamId });
+}
+
+export async function loadDestinations(context: AppContext): Promise<Destinations> {
+  const { sql, settings, createUuid } = context;
+  const vault = createSecretVault(context, 'destination');
+  const rows = await readDestinationRows(sql);
+  const store = createStore(() => rows);
+  const runSerially = createSerialQueue();
+  const findDestination = (id: string | null): Destination | undefined =>
+    store.getState().find((destination) => destination.id === id);
+  const active = createDerivedStore([store, settings], () =>
+    findDestination(settings.getState().activeDestinationId),
+  );
+
+  async function commitDestinations(changed: Destination[]): Promise<void> {
+    await writeDestinationRows(sql, changed);
+    const byId = new Map(
+      [...store.getState(), ...changed].map((destination) => [destination.id, destination]),
+    );
+    store.setState([...byId.values()], true);
+  }
+
+  function createDestination(input: DestinationInput, id: string, credentialsRef: string): Destination {
+    const updatedAt = new Date().toISOString();
+    const createdAt = findDestination(id)?.createdAt ?? updatedAt;
+    return { ...omit(input, ['passphrase', 'streamId']), id, credentialsRef, createdAt, updatedAt };
+  }
+
+  function assertCapacity(addedCount: number): void {
+    if (store.getState().length + addedCount > MAX_DESTINATION_COUNT) {
+      throw new RangeError(`The destination count is limited to ${MAX_DESTINATION_COUNT}`);
+    }
+  }
+
+  async function saveDestination(input: DestinationInput, id: string): Promise<string> {
+    if (!findDestination(id)) assertCapacity(1);
+    await vault.replaceSecret(
+      findDestination(id)?.credentialsRef,
+      serializeCredentials(input),
+      (credentialsRef) => commitDestinations([createDestination(input, id, credentialsRef)]),
+    );
+    if (!active.getState()) await settings.update({ activeDestinationId: id });
+    return id;
+  }
+
+  async function addDestinations(inputs: DestinationInput[], isCancelled: () => boolean): Promise<void> {
+    assertCapacity(inputs.length);
+    await vault.runTransaction(async (writeSecret) => {
+      const added: Destination[] = [];
+      for (const input of inputs) {
+        added.push(createDestination(input, createUuid(), await writeSecret(serializeCredentials(input))));
+      }
+      if (isCancelled()) throw new Error('addDestinations was cancelled before its commit');
+      await commitDestinations(added);
+    });
+  }
+
+  async function clearDanglingActiveId(): Promise<void> {
+    if (settings.getState().activeDestinationId !== null && !active.getState()) {
+      await settings.update({ activeDestinationId: null });
+    }
+  }
+
+  async function deleteDestination(id: string): Promise<void> {
+    const destination = findDestination(id);
+    if (!destination) return;
+    await deleteDestinationRow(sql, id);
+    store.setState((list) => list.filter((other) => other.id !== id), true);
+    await vault.discardSecret(destination.credentialsRef);
+    await clearDanglingActiveId();
+  }
+
+  // Both finish a save or a delete that a crash interrupted.
+  await vault.deleteUnreferenced(rows.map(({ credentialsRef }) => credentialsRef));
+  await clearDanglingActiveId();
+
+  return {
+    ...store,
+    active,
+    saveDestination: (input, id = createUuid()) => runSerially(() => saveDestination(input, id)),
+    addDestinations: (inputs, isCancelled) => runSerially(() => addDestinations(inputs, isCancelled)),
+    deleteDestination: (id) => runSerially(() => deleteDestination(id)),
+    activateDestination: (id) => settings.update({ activeDestinationId: id }),
+    readCredentials: async ({ credentialsRef }) => {
+      const json = await vault.readSecret(credentialsRef);
+      if (json === undefined) throw new Error(`Secure storage has no entry for ${credentialsRef}`);
+      return JSON.parse(json);
+    },
+  };
+}

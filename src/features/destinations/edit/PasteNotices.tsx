@@ -1,0 +1,45 @@
+import { intersection } from 'es-toolkit';
+import { type ReactElement, useState } from 'react';
+import { Button } from '../../../ui/Button';
+import { Notice } from '../../../ui/Notice';
+import type { ParseWarning } from '../address/address';
+import { describeSkippedEntries, WARNING_MESSAGES } from '../address/messages';
+import { ImportDialog } from '../import/ImportDialog';
+import type { ParsedAddress } from '../parse-address';
+
+/** The other warnings are shown beside their fields, where they follow each edit. */
+const PARSE_WARNINGS: ParseWarning[] = ['latency-converted', 'unknown-parameter', 'text-ignored'];
+
+interface PasteNoticesProps {
+  address: ParsedAddress;
+  onImported: () => void;
+}
+
+/** What the last paste held that the fields do not show. */
+export function PasteNotices({ address, onImported }: PasteNoticesProps): ReactElement {
+  const [isImporting, setImporting] = useState(false);
+  const addressCount = 1 + address.otherAddresses.length;
+  const warningTexts = [
+    ...intersection(address.warnings, PARSE_WARNINGS).map((warning) => WARNING_MESSAGES[warning]),
+    ...describeSkippedEntries(address.skippedEntries),
+  ];
+  return (
+    <>
+      {warningTexts.map((text) => (
+        <Notice key={text} tone="warning" text={text} />
+      ))}
+      {addressCount > 1 && (
+        <>
+          <Notice
+            tone="textMuted"
+            text={`You pasted ${addressCount} destinations. This form shows one of them.`}
+          />
+          <Button label={`Review all ${addressCount}`} onPress={() => setImporting(true)} />
+        </>
+      )}
+      {isImporting && (
+        <ImportDialog parsed={address} onImported={onImported} onClose={() => setImporting(false)} />
+      )}
+    </>
+  );
+}

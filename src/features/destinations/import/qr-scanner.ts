@@ -1,0 +1,26 @@
+import type { Unsubscribe } from 'nanoevents';
+import type { AppContext } from '../../../shell/runtime/app-context';
+
+/** Scans only between streams. It stops the moment one starts, without waiting for a render. */
+export function watchQrCodesWhileIdle(
+  { cameras, session }: Pick<AppContext, 'cameras' | 'session'>,
+  listener: (text: string) => void,
+): Unsubscribe {
+  let stopScanning: Unsubscribe | undefined;
+
+  function setScanning(isEnabled: boolean): void {
+    if (isEnabled) {
+      stopScanning ??= cameras.watchQrCodes(listener);
+    } else {
+      stopScanning?.();
+      stopScanning = undefined;
+    }
+  }
+
+  setScanning(!session.status.getState().isActive);
+  const unsubscribe = session.status.subscribe(({ isActive }) => setScanning(!isActive));
+  return () => {
+    unsubscribe();
+    setScanning(false);
+  };
+}

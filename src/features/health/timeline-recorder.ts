@@ -1,0 +1,104 @@
+import { noop } from 'es-toolkit';
+import type { ReadonlyStore } from '../../lib/state/store';
+import type { AppContext } from '../../shell/runtime/app-context';
+import type { Notice } from '../../stream/notices/notice';
+import { createNoticeRecorder } from './notice-recorder';
+import type { EntryHandle, Timeline } from './timeline';
+import type { TimelineEvent } from './timeline-events';
+
+/** Bitrate cuts or dropped frames this close together are one incident, and share an entry. */
+const INCIDENT_WINDOW_MS = 10_000;
+/** Smaller cuts are normal adaptation. */
+const MIN_REPORTED_CUT = 0.25;
+
+interface Dependencies extends Pick<AppContext, 'clock' | 'core' | 'environment' | 'session'> {
+  notices: ReadonlyStore<Notice[]>;
+  timeline: Timeline;
+}
+
+/** Call it after `notices` has subscribed to the session, so that a stream's final failure is recorded. */
+export function startTimelineRecorder(dependencies: Dependencies): void {
+  recordSession(dependencies);
+  recordLinkChanges(dependencies);
+  recordDroppedFrames(dependencies);
+  recordBitrateCuts(dependencies);
+}
+
+function recordSession(dependencies: Dependencies): void {
+  const { notices, session, timeline } = dependencies;
+  let recordNotices = noop;
+
+  notices.subscribe(() => {
+    if (timeline.getState().isActive && session.status.getState().state !== 'idle') recordNotices();
+  });
+  session.status.subscribe(({ state, isActive }, previous) => {
+    if (isActive && !previous.isActive) {
+      timeline.startTimeline();
+      recordNotices = createNoticeRecorder(dependencies);
+      recordNotices();
+    } else if (!isActive && previous.isActive) {
+      if (state === 'idle') timeline.addEntry({ code: 'stopped', parameters: {} });
+      timeline.endTimeline();
+    } else if (state === 'live' && previous.state === 'connecting') {
+      timeline.addEntry({ code: 'wentLive', parameters: {} });
+      timeline.saveTimeline();
+    } else if (state === 'live' && previous.state !== 'live') {
+      timeline.addEntry({ code: 'streamReturned', parameters: {} });
+    }
+  });
+}
+
+function recordLinkChanges({ core, environment, timeline }: Dependencies): void {
+  core.on('linkChanged', ({ linkId, linkType, up, reason }) => {
+    // The core also removes a link whose network is still connected, when it moves plain SRT to another route.
+    const isRerouted =
+      reason === 'removed' && environment.getState().networks.some(({ id }) => id === linkId);
+    timeline.addEntry({
+      code: 'linkChanged',
+      parameters: { linkType, up, reason: isRerouted ? 'rerouted' : reason },
+    });
+  });
+}
+
+function recordDroppedFrames({ clock, core, session, timeline }: Dependencies): void {
+  let incident: { entry: EntryHandle; frameCount: number; endMs: number } | undefined;
+  session.status.subscribe(() => {
+    incident = undefined;
+  });
+  core.on('framesDropped', (dropped) => {
+    // An outage has its own entry, and drops every frame.
+    if (session.status.getState().state !== 'live') return;
+    const nowMs = clock.getTimeMs();
+    const ongoing = incident && nowMs < incident.endMs ? incident : undefined;
+    const frameCount = (ongoing?.frameCount ?? 0) + dropped.frameCount;
+    const event: TimelineEvent = { code: 'framesDropped', parameters: { frameCount } };
+    ongoing?.entry.replaceEvent(event);
+    incident = {
+      entry: ongoing?.entry ?? timeline.addEntry(event),
+      frameCount,
+      endMs: nowMs + INCIDENT_WINDOW_MS,
+    };
+  });
+}
+
+function recordBitrateCuts({ clock, session, timeline }: Dependencies): void {
+  let incident: { entry?: EntryHandle; fromKbps: number; endMs: number } | undefined;
+  session.status.subscribe(() => {
+    incident = undefined;
+  });
+  session.events.on('bitrateChanged', ({ bitrateKbps, reason }, previousKbps) => {
+    if (bitrateKbps >= previousKbps) return;
+    const nowMs = clock.getTimeMs();
+    if (!incident || nowMs >= incident.endMs) {
+      incident = { fromKbps: previousKbps, endMs: nowMs + INCIDENT_WINDOW_MS };
+    }
+    const { fromKbps } = incident;
+    if (bitrateKbps > fromKbps * (1 - MIN_REPORTED_CUT)) return;
+    const event: TimelineEvent = {
+      code: 'bitrateCut',
+      parameters: { fromKbps, toKbps: bitrateKbps, reason },
+    };
+    if (incident.entry) incident.entry.replaceEvent(event);
+    else incident.entry = timeline.addEntry(event);
+  });
+}

@@ -1,0 +1,89 @@
+import { attempt } from 'es-toolkit';
+import { createStore } from 'zustand/vanilla';
+import { createDerivedStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
+import type { AppContext } from '../../shell/runtime/app-context';
+import type { WebLayers } from '../../stream/web-layers';
+import { createDoubleTapDetector } from '../../ui/double-tap';
+import type { CameraCapture } from '../cameras/camera-capture';
+import { createCardLayer } from './privacy-card';
+import { type PrivacySwitches, readSwitches, writeSwitches } from './stored-switches';
+
+export const PRIVACY_CARD_ID = 'privacy-card';
+
+/** `restored`: it was on when the app last ended. `unreadable`: its stored state could not be read. */
+export type PrivacyCause = 'user' | 'longOutage' | 'appClosed' | 'restored' | 'unreadable' | 'coverLost';
+
+export interface PrivacyState extends PrivacySwitches {
+  /** What turned Privacy on. Undefined while it is off. */
+  cause: PrivacyCause | undefined;
+  /** Outlasts `isEnabled` while a camera still holds a picture that it took behind the card. */
+  isCardShown: boolean;
+}
+
+/** Owns Privacy and Mute. While the card is shown, the scene holds nothing else and the output is muted. */
+export interface Privacy extends ReadonlyStore<PrivacyState> {
+  isOutputMuted: ReadonlyStore<boolean>;
+  setEnabled(isEnabled: boolean, cause?: PrivacyCause): void;
+  setMuted(isMuted: boolean): void;
+  /** A tap on the button. It always hides, but does not reveal right after another tap or an automatic hide. */
+  toggleEnabled(): void;
+  toggleMuted(): void;
+}
+
+function loadState({ markerFiles }: AppContext): PrivacyState {
+  const [, switches] = attempt(() => readSwitches(markerFiles));
+  if (!switches) return { isEnabled: true, isMuted: true, cause: 'unreadable', isCardShown: true };
+  return { ...switches, cause: switches.isEnabled ? 'restored' : undefined, isCardShown: switches.isEnabled };
+}
+
+export function createPrivacy(context: AppContext, webLayers: WebLayers, capture: CameraCapture): Privacy {
+  const { databaseWrites, device, markerFiles, session, settings } = context;
+  const store = createStore(() => loadState(context));
+  const isOutputMuted = createDerivedStore(
+    [store],
+    () => store.getState().isMuted || store.getState().isCardShown,
+  );
+  const privacyTaps = createDoubleTapDetector();
+  const muteTaps = createDoubleTapDetector();
+  let changeCount = 0;
+
+  async function setEnabled(isEnabled: boolean, cause: PrivacyCause = 'user'): Promise<void> {
+    // A lost cover replaces any other cause, because ending Privacy then reveals more than expected.
+    if (isEnabled === store.getState().isEnabled && cause !== 'coverLost') return;
+    const changeIndex = ++changeCount;
+    privacyTaps.recordTap();
+    store.setState({ isEnabled, cause: isEnabled ? cause : undefined, isCardShown: true });
+    saveSwitches();
+    if (isEnabled) return;
+    await capture.waitForNewFrames();
+    if (changeIndex === changeCount) store.setState({ isCardShown: false });
+  }
+
+  function setMuted(isMuted: boolean): void {
+    muteTaps.recordTap();
+    store.setState({ isMuted });
+    saveSwitches();
+  }
+
+  /** Call it after the store's listeners have run, so that a slow disk cannot delay hiding. */
+  function saveSwitches(): void {
+    const writeState = (): void => writeSwitches(markerFiles, store.getState());
+    const [error] = attempt(writeState);
+    if (error) void databaseWrites.runTask('privacy', async () => writeState());
+  }
+
+  watchDerived([isOutputMuted], isOutputMuted.getState, (isMuted) => device.setMuted(isMuted));
+  if (store.getState().cause === 'unreadable') saveSwitches();
+  // The card is rendered in advance, so it is ready for the frame after the tap.
+  watchDerived([settings], () => createCardLayer(PRIVACY_CARD_ID, settings.getState()), webLayers.setLayer);
+  session.events.on('longOutage', () => setEnabled(true, 'longOutage'));
+
+  return {
+    ...store,
+    isOutputMuted,
+    setEnabled,
+    setMuted,
+    toggleEnabled: () => setEnabled(privacyTaps.recordTap() || !store.getState().isEnabled),
+    toggleMuted: () => setMuted(muteTaps.recordTap() || !store.getState().isMuted),
+  };
+}

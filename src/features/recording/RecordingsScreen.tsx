@@ -1,0 +1,76 @@
+import { unionBy } from 'es-toolkit';
+import Film from 'lucide-react-native/icons/film';
+import Share from 'lucide-react-native/icons/share';
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { RecordingFile } from '../../services/recording-files';
+import { useRuntime } from '../../shell/runtime/use-runtime';
+import { SettingSwitch } from '../../shell/settings/SettingFields';
+import { Button } from '../../ui/Button';
+import { DeleteButton } from '../../ui/DeleteButton';
+import { EmptyState } from '../../ui/EmptyState';
+import { formatBytes, formatDateTime } from '../../ui/format';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { spacing } from '../../ui/theme';
+import { showShareError } from '../../ui/toast';
+import { MIN_FREE_BYTES, parseRecordingDate } from './recorder';
+
+export function RecordingsScreen(): ReactElement {
+  const { recorder } = useRuntime();
+  const { files: listedFiles, activeFileName } = useStore(recorder);
+  useEffect(() => void recorder.refreshFiles(), [recorder]);
+  // A recording that starts while this screen is open is not listed yet.
+  const activeFiles = activeFileName ? [{ fileName: activeFileName, sizeBytes: 0 }] : [];
+  const files = listedFiles && unionBy(activeFiles, listedFiles, ({ fileName }) => fileName);
+
+  return (
+    <Screen title="Recordings">
+      <Section
+        note={`The copy has the stream’s quality, and no gap when the network has one. It stops when ${MIN_FREE_BYTES / 1e6} MB of storage is left, and starts again when there is room.`}
+      >
+        <SettingSwitch name="recordingEnabled" label="Record a local copy" />
+      </Section>
+      {files?.length === 0 && (
+        <EmptyState icon={Film} title="No recordings yet" message="Turn recording on, then go live." />
+      )}
+      {files && files.length > 0 && (
+        <Section title="On this phone">
+          {files.map((file) => (
+            <RecordingRow key={file.fileName} file={file} isActive={file.fileName === activeFileName} />
+          ))}
+        </Section>
+      )}
+    </Screen>
+  );
+}
+
+function RecordingRow({ file, isActive }: { file: RecordingFile; isActive: boolean }): ReactElement {
+  const { recorder, recordingFiles, showToast } = useRuntime();
+  const name = formatDateTime(parseRecordingDate(file.fileName));
+  return (
+    <Row label={name} hint={isActive ? 'Recording now' : formatBytes(file.sizeBytes)}>
+      <View style={styles.actions}>
+        <Button
+          label={`Share ${name}`}
+          icon={Share}
+          layout="icon"
+          disabled={isActive}
+          onPress={() => recordingFiles.shareFile(file.fileName).catch(showShareError)}
+        />
+        <DeleteButton
+          name={name}
+          message="This recording is removed from the phone for good."
+          disabled={isActive}
+          onDelete={() =>
+            recorder.deleteFile(file.fileName).catch(() => showToast('Could not delete. Try again.'))
+          }
+        />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { flexDirection: 'row', gap: spacing.md } });

@@ -1,0 +1,16 @@
+import { colors } from '../../../ui/theme';
+import { createPanelConnection } from './connection';
+import { mountControls } from './controls';
+import { mountDashboard } from './dashboard';
+import { mountLinkCards } from './link-cards';
+import { mountSignInForm } from './sign-in-form';
+
+for (const [name, color] of Object.entries(colors)) {
+  document.documentElement.style.setProperty(`--${name}`, color);
+}
+
+const connection = createPanelConnection(() => new WebSocket(`ws://${location.host}/`), sessionStorage);
+mountSignInForm(connection);
+mountDashboard(connection);
+mountControls(connection);
+mountLinkCards(connection);

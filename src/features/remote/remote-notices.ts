@@ -1,0 +1,12 @@
+import type { NoticeSource } from '../../stream/notices/notice';
+import type { Remote } from './remote';
+
+export function createRemoteNotices({ status, isPinLocked, approveAddress }: Remote): NoticeSource {
+  return {
+    stores: [status, isPinLocked],
+    listConditions: () => [
+      isPinLocked.getState() && { code: 'panelLocked' },
+      status.getState().state === 'awaitingApproval' && { code: 'panelPaused', onAction: approveAddress },
+    ],
+  };
+}

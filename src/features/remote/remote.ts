@@ -1,0 +1,64 @@
+import { type ReadonlyStore, watchDerived } from '../../lib/state/store';
+import { createAuthenticator } from './authenticator';
+import { createCommandRunner } from './commands';
+import type { RemoteDependencies } from './dependencies';
+import { findLanAddress, type ListenerStatus, startListener } from './listener';
+import { createOperators } from './operators';
+import { createSnapshot, startIdleStats, startStatusFeed } from './status-feed';
+import { loadStoredPin, type StoredPin } from './stored-pin';
+
+/** The control panel that the phone serves to other devices on its network. */
+export interface Remote {
+  status: ReadonlyStore<ListenerStatus>;
+  operatorCount: ReadonlyStore<number>;
+  /** True while wrong PINs have locked the sign-in. */
+  isPinLocked: ReadonlyStore<boolean>;
+  pin: StoredPin;
+  /** Enabling approves the current LAN address. It saves a random PIN if there is none, and rejects if that fails. */
+  setEnabled(isEnabled: boolean): Promise<void>;
+  /** Allows the panel on the current LAN address, in place of the previous one. */
+  approveAddress(): void;
+}
+
+export async function loadRemote(dependencies: RemoteDependencies): Promise<Remote> {
+  const { clock, core, environment, settings, createUuid } = dependencies;
+  const pin = await loadStoredPin(dependencies);
+  const operators = createOperators({
+    clock,
+    core,
+    runCommand: createCommandRunner(dependencies),
+    createSnapshot: () => createSnapshot(dependencies),
+  });
+  const getLanAddress = (): string | null => findLanAddress(environment.getState().networks) ?? null;
+  let stopIdleStats: (() => void) | undefined;
+
+  startStatusFeed(dependencies, operators.publish);
+  watchDerived(
+    [operators.count],
+    () => operators.count.getState() > 0,
+    (hasOperators) => {
+      stopIdleStats?.();
+      if (hasOperators) stopIdleStats = startIdleStats(dependencies, operators.publish);
+    },
+  );
+  // Subscribed before the listener, so operators are told that they are signed out before the server stops.
+  watchDerived(
+    [settings, pin],
+    () => (settings.getState().remoteEnabled ? pin.getState() : undefined),
+    (activePin) =>
+      operators.setAuthenticator(activePin ? createAuthenticator(activePin, createUuid()) : undefined),
+  );
+
+  return {
+    status: startListener(dependencies, pin),
+    operatorCount: operators.count,
+    isPinLocked: operators.isPinLocked,
+    pin,
+    approveAddress: () => void settings.update({ remoteApprovedAddress: getLanAddress() }),
+    setEnabled: async (isEnabled) => {
+      const remoteApprovedAddress = isEnabled ? getLanAddress() : null;
+      if (isEnabled) await pin.ensurePin();
+      await settings.update({ remoteEnabled: isEnabled, remoteApprovedAddress });
+    },
+  };
+}

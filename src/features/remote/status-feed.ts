@@ -1,0 +1,113 @@
+import { pick, round, uniq } from 'es-toolkit';
+import { watchDerived } from '../../lib/state/store';
+import type { SessionStats } from '../../stream/session';
+import { isBatteryLow } from '../alerts/device-notices';
+import type { RemoteDependencies } from './dependencies';
+import { listOverlays } from './overlays';
+import {
+  type PanelMessage,
+  STATS_INTERVAL_MS,
+  type StateMessage,
+  type StatsMessage,
+  type StatsSample,
+} from './protocol';
+
+// Each field is copied by name, so a secret added to a store cannot reach an operator.
+
+function createStateMessage(dependencies: RemoteDependencies): StateMessage {
+  const { session, environment, cameraManager } = dependencies;
+  const status = session.status.getState();
+  const notices = dependencies.notices.getState();
+  const failure = notices.find(({ cause }) => cause !== undefined);
+  const { networks } = environment.getState();
+  const { modes } = dependencies.dataBudget.plan.getState();
+  return {
+    type: 'state',
+    state: status.state,
+    isActive: status.isActive,
+    destination: dependencies.broadcast.destinationName.getState(),
+    onAir: dependencies.onAir.getState(),
+    notices: notices.map((notice) => pick(notice, ['code', 'severity', 'text', 'startedAtMs'])),
+    error: failure?.text,
+    warnings: notices
+      .filter((notice) => notice !== failure && notice.severity !== 'info')
+      .map(({ text }) => text),
+    mainCamera: dependencies.pipLayout.getState().mainCamera,
+    isMuted: dependencies.privacy.getState().isMuted,
+    isPipActive: cameraManager.selection.getState().isPipActive,
+    isPrivate: dependencies.privacy.getState().isEnabled,
+    overlays: listOverlays(dependencies),
+    networks: uniq(networks.map(({ type }) => type)).map((type) => ({ type, mode: modes[type] })),
+  };
+}
+
+function createSample({ bitrateKbps, links }: SessionStats): StatsSample {
+  return {
+    bitrateKbps: round(bitrateKbps),
+    links: links.map(({ type, up, rttMs, sendKbps, lossPct }) => ({
+      type,
+      up,
+      rttMs: round(rttMs),
+      sendKbps: round(sendKbps),
+      lossPct: round(lossPct, 1),
+    })),
+  };
+}
+
+function createStatsMessage({ session, heat, environment }: RemoteDependencies): StatsMessage {
+  const { battery } = environment.getState();
+  return {
+    type: 'stats',
+    ...createSample(session.stats.getState()),
+    elapsedMs: session.getElapsedMs(),
+    heat: pick(heat.getState(), ['severity', 'label', 'temperatureC']),
+    battery: { ...pick(battery, ['levelPct', 'isCharging']), isLow: isBatteryLow(battery) },
+  };
+}
+
+/** Everything that an operator who has just signed in needs. */
+export function createSnapshot(dependencies: RemoteDependencies): PanelMessage[] {
+  return [
+    createStateMessage(dependencies),
+    createStatsMessage(dependencies),
+    // Last, because it ends with the sample above and replaces what the client has collected.
+    { type: 'history', samples: dependencies.statsHistory.getState().map(createSample) },
+  ];
+}
+
+/** Publishes the state on each change, and the stats of a running stream as they arrive. */
+export function startStatusFeed(
+  dependencies: RemoteDependencies,
+  publish: (message: PanelMessage) => void,
+): void {
+  const { session, cameraManager } = dependencies;
+  watchDerived(
+    [
+      session.status,
+      cameraManager.selection,
+      dependencies.broadcast.destinationName,
+      dependencies.browserSources,
+      dependencies.chat.overlay,
+      dependencies.dataBudget.plan,
+      dependencies.environment,
+      dependencies.notices,
+      dependencies.onAir,
+      dependencies.pipLayout,
+      dependencies.privacy,
+    ],
+    () => createStateMessage(dependencies),
+    publish,
+  );
+  session.stats.subscribe(() => publish(createStatsMessage(dependencies)));
+}
+
+/** Publishes stats between streams too, so that silence always means a stale connection. Returns a stop function. */
+export function startIdleStats(
+  dependencies: RemoteDependencies,
+  publish: (message: PanelMessage) => void,
+): () => void {
+  const timer = setInterval(() => {
+    if (!dependencies.session.status.getState().isActive) publish(createStatsMessage(dependencies));
+  }, STATS_INTERVAL_MS);
+  return () => clearInterval(timer);
+}

@@ -1,0 +1,72 @@
+import type { Unsubscribe } from 'nanoevents';
+import type { ComponentType } from 'react';
+import type { CoreChannel, DeviceLayer, WebLayerConfig } from 'stream-engine';
+import type { SecretStore } from '../lib/storage/secret-store';
+import type { CameraService } from './camera-service';
+import type { MarkerFiles } from './marker-files';
+import type { PermissionService } from './permission-service';
+import type { RecordingFiles } from './recording-files';
+
+export interface BatteryStatus {
+  /** Absent if the device reports no level. */
+  levelPct?: number;
+  isCharging: boolean;
+}
+
+/** Measures durations. `Date` jumps when the time is set, and `performance.now` stops while a phone sleeps. */
+export interface Clock {
+  /** Monotonic, and counts suspension. The origin is arbitrary, so a value must not be stored. */
+  getTimeMs(): number;
+}
+
+/** Each `watch` method reports the current value first, then every change. */
+export interface SystemService {
+  watchBattery(listener: (status: BatteryStatus) => void): Unsubscribe;
+  /** 0 in portrait, 90 with the phone turned counterclockwise, 180, or 270. */
+  watchDisplayRotation(listener: (rotationDegrees: number) => void): Unsubscribe;
+  /** False while the app is in the background or the screen is locked. */
+  watchVisibility(listener: (isVisible: boolean) => void): Unsubscribe;
+  /** Calls the handler instead of leaving the screen when the system's Back button is pressed. */
+  interceptBackButton(handler: () => void): Unsubscribe;
+  setKeepAwake(isEnabled: boolean): void;
+  setScreenDimmed(isDimmed: boolean): void;
+  /** Keeps capture, sockets and JavaScript running while the app is not visible. */
+  setBackgroundStreaming(isEnabled: boolean): void;
+  vibrate(pulseCount: number): void;
+  shareText(text: string): Promise<void>;
+}
+
+/** TypeScript makes every request through this, with the services' real URLs. */
+export interface NetworkService {
+  fetch(url: string, init?: RequestInit): Promise<Response>;
+  openWebSocket(url: string): WebSocket;
+}
+
+export interface WebTileProps {
+  page: WebLayerConfig;
+  /** Called after each load. Only the app's bundled pages are sent scripts. */
+  onLoad?: (runScript: (script: string) => void) => void;
+}
+
+/** Each view fills its parent and takes no touches. */
+export interface Views {
+  /** The painted frame. At most one is mounted, in a parent of the scene's aspect ratio. With none, no preview is drawn. */
+  Preview: ComponentType;
+  /** A page laid out at `widthPx` by `heightPx`, scaled to fit, silent and transparent. */
+  WebTile: ComponentType<WebTileProps>;
+}
+
+/** Everything that differs between a phone and a computer. The entry hands it to `<App>`. */
+export interface Services {
+  clock: Clock;
+  core: CoreChannel;
+  device: DeviceLayer;
+  cameras: CameraService;
+  permissions: PermissionService;
+  secrets: SecretStore;
+  markerFiles: MarkerFiles;
+  recordingFiles: RecordingFiles;
+  system: SystemService;
+  network: NetworkService;
+  views: Views;
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { NoticeList } from '../../features/alerts/NoticeList';
+import { useIsStreaming } from '../../stream/use-is-streaming';
+import { Banner } from '../../ui/Banner';
+import { spacing } from '../../ui/theme';
+import { useIsLandscape } from '../../ui/use-is-landscape';
+import { useRuntime } from '../runtime/use-runtime';
+
+/** More would cover the picture on a small phone. */
+const MAX_BANNER_COUNT = 3;
+
+export function LiveNotices(): ReactElement {
+  const isStreaming = useIsStreaming();
+  const orientation = useStore(useRuntime().settings, (state) => state.orientation);
+  const isCropped = useIsLandscape() !== (orientation === 'landscape');
+
+  return (
+    <View style={styles.list}>
+      <NoticeList maxCount={MAX_BANNER_COUNT} />
+      {isCropped && !isStreaming && (
+        <Banner tone="textMuted" text={`The stream is ${orientation}. Turn the phone for the widest view.`} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { alignSelf: 'center', maxWidth: '100%', gap: spacing.xs, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,44 @@
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { colors } from '../../ui/theme';
+import { useRuntime } from '../runtime/use-runtime';
+
+/** In density-independent pixels. */
+export interface PreviewSize {
+  width: number;
+  height: number;
+}
+
+/** The whole outgoing frame, as large as fits. The children are laid over it. */
+export function PreviewFrame({ children }: { children?: (size: PreviewSize) => ReactNode }): ReactElement {
+  const { views, compositor } = useRuntime();
+  const aspectRatio = useStore(compositor.scene, (scene) => scene.widthPx / scene.heightPx);
+  // Screens below the top one stay mounted, and the device layer draws to one preview.
+  const isFocused = useIsFocused();
+  const [available, setAvailable] = useState<PreviewSize>({ width: 0, height: 0 });
+  const width = Math.min(available.width, available.height * aspectRatio);
+  const size = { width, height: width / aspectRatio };
+
+  return (
+    <View style={styles.container} onLayout={(event) => setAvailable(event.nativeEvent.layout)}>
+      {width > 0 && (
+        <View style={size}>
+          {isFocused && <views.Preview />}
+          {children?.(size)}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.black,
+  },
+});

@@ -1,0 +1,83 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+import type { Point } from '../../services/camera-service';
+import { findCameraLayers, mapPointToSource } from '../../stream/scene';
+import { colors, radii } from '../../ui/theme';
+import { useRuntime } from '../runtime/use-runtime';
+import type { PreviewSize } from './PreviewFrame';
+
+const FOCUS_MARKER_SIZE = 64;
+const FOCUS_MARKER_DURATION_MS = 1200;
+
+/** Pinch to zoom, tap to focus, and tap the inset to swap. */
+export function PreviewGestures({ size }: { size: PreviewSize }): ReactElement {
+  const { compositor, cameraControls, cameraManager } = useRuntime();
+  const scene = useStore(compositor.scene);
+  const { mainLayer, insetLayer } = findCameraLayers(scene);
+  const [focusPoint, setFocusPoint] = useState<Point>();
+  const scale = size.width / scene.widthPx;
+
+  useEffect(() => {
+    const timer = focusPoint && setTimeout(() => setFocusPoint(undefined), FOCUS_MARKER_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [focusPoint]);
+
+  function focusAt({ x, y }: Point): void {
+    const { mainCamera, isStalled } = cameraControls.getState();
+    if (!mainLayer || !mainCamera?.supportsFocus || isStalled) return;
+    setFocusPoint({ x, y });
+    cameraControls.focusAt(mapPointToSource(mainLayer, { x: x / size.width, y: y / size.height }));
+  }
+
+  const gesture = Gesture.Race(
+    Gesture.Pinch()
+      .runOnJS(true)
+      .onChange(({ scaleChange }) =>
+        cameraControls.setZoom(cameraControls.getState().zoomFactor * scaleChange),
+      ),
+    Gesture.Tap().runOnJS(true).onStart(focusAt),
+  );
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      </GestureDetector>
+      {focusPoint && <View style={[styles.focusMarker, { left: focusPoint.x, top: focusPoint.y }]} />}
+      {insetLayer && (
+        // On Android a Pressable with no background would lose the tap to the gesture below it.
+        <GestureDetector gesture={Gesture.Tap().runOnJS(true).onStart(cameraManager.swapCameras)}>
+          <View
+            accessible
+            role="button"
+            aria-label="Make the inset the main camera"
+            accessibilityActions={[{ name: 'activate' }]}
+            onAccessibilityAction={cameraManager.swapCameras}
+            style={{
+              position: 'absolute',
+              left: insetLayer.frame.x * scale,
+              top: insetLayer.frame.y * scale,
+              width: insetLayer.frame.width * scale,
+              height: insetLayer.frame.height * scale,
+            }}
+          />
+        </GestureDetector>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  focusMarker: {
+    position: 'absolute',
+    width: FOCUS_MARKER_SIZE,
+    height: FOCUS_MARKER_SIZE,
+    margin: -FOCUS_MARKER_SIZE / 2,
+    borderRadius: radii.button,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,77 @@
+import { type Href, router } from 'expo-router';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useFontScale } from '../../ui/font-scale';
+import { getPressedStyle } from '../../ui/Row';
+import { colors, maxFontScales, radii, sizes, spacing } from '../../ui/theme';
+import { useIsLandscape } from '../../ui/use-is-landscape';
+import { BatteryChip, HeatChip } from './DeviceChips';
+import { LinkChip } from './LinkChip';
+import { BitrateChip, DestinationChip, StateBadge } from './StreamChips';
+
+/** At font scale 1. The readings wrap to a second row before the widest badge can hide the destination. */
+const STATE_CELL_MIN_WIDTH = 210;
+
+/** Each chip subscribes to its own text, so a stats event renders only the chips that change. */
+export function TopBar(): ReactElement {
+  const isLandscape = useIsLandscape();
+  const fontScale = Math.min(useFontScale(), maxFontScales.compact);
+  return (
+    <View style={[styles.bar, isLandscape && styles.landscapeBar]}>
+      <View
+        style={isLandscape && [styles.landscapeStateCell, { flexBasis: STATE_CELL_MIN_WIDTH * fontScale }]}
+      >
+        <View style={[styles.panel, styles.shrinking]}>
+          <StateBadge />
+          <ChipLink href="/destinations" hint="Opens the destinations" style={styles.shrinking}>
+            <DestinationChip />
+          </ChipLink>
+        </View>
+      </View>
+      <View style={[styles.panel, styles.wrapping]}>
+        <ChipLink href="/health" hint="Opens the stream health graphs">
+          <BitrateChip />
+          <LinkChip type="wifi" />
+          <LinkChip type="cellular" />
+          <LinkChip type="ethernet" />
+        </ChipLink>
+        <HeatChip />
+        <BatteryChip />
+      </View>
+    </View>
+  );
+}
+
+interface ChipLinkProps extends PropsWithChildren {
+  href: Href;
+  hint: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+function ChipLink({ href, hint, style, children }: ChipLinkProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      accessibilityHint={hint}
+      onPress={() => router.navigate(href)}
+      style={(state) => [styles.link, style, getPressedStyle(state)]}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: spacing.xs, pointerEvents: 'box-none' },
+  landscapeBar: { flexDirection: 'row', flexWrap: 'wrap' },
+  landscapeStateCell: { flexGrow: 1, flexDirection: 'row', pointerEvents: 'box-none' },
+  panel: {
+    flexDirection: 'row',
+    paddingRight: spacing.sm,
+    borderRadius: radii.button,
+    backgroundColor: colors.scrim,
+  },
+  wrapping: { flexWrap: 'wrap' },
+  link: { minHeight: sizes.touchTarget, flexGrow: 3, flexDirection: 'row' },
+  shrinking: { flexShrink: 1 },
+});

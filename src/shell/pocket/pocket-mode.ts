@@ -1,0 +1,19 @@
+import { createStore } from 'zustand/vanilla';
+import type { ReadonlyStore } from '../../lib/state/store';
+import type { SystemService } from '../../services/services';
+
+/** A black, touch-locked screen. Unlike the lock screen, it keeps the cameras and web layers running. */
+export interface PocketMode extends ReadonlyStore<{ isEnabled: boolean }> {
+  setEnabled(isEnabled: boolean): void;
+}
+
+export function createPocketMode(system: SystemService): PocketMode {
+  const store = createStore(() => ({ isEnabled: false }));
+  return {
+    ...store,
+    setEnabled: (isEnabled) => {
+      store.setState({ isEnabled });
+      system.setScreenDimmed(isEnabled);
+    },
+  };
+}

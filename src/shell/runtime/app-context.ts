@@ -1,0 +1,59 @@
+import { type CoreClient, createCoreClient, createStreamEngine, type DeviceEvents } from 'stream-engine';
+import { loadPermissions, type Permissions } from '../../features/permissions/permissions';
+import type { ReadonlyStore } from '../../lib/state/store';
+import type { Sql } from '../../lib/storage/sql';
+import { type AppStorage, loadStorage } from '../../lib/storage/storage';
+import { loadDocument, type StoredDocument } from '../../lib/storage/stored-document';
+import type { Services } from '../../services/services';
+import { createDeviceEncoders, type DeviceEncoders } from '../../stream/device-encoders';
+import { superviseEncoders } from '../../stream/encoder-supervisor';
+import { createEnvironment, type Environment } from '../../stream/environment';
+import { createSession, type Session } from '../../stream/session';
+import { SETTINGS_DOCUMENT, type Settings } from '../../stream/settings';
+
+/** Libraries that run on every entry but cannot be imported under Node. */
+export interface CommonServices {
+  sql: Sql;
+  showToast(message: string): void;
+  /** Both come from the system's secure random source. */
+  createUuid(): string;
+  getRandomBytes(byteCount: number): Uint8Array;
+}
+
+/** What any feature may depend on. Each one picks the members that it uses. */
+export interface AppContext extends Omit<Services, 'core' | 'permissions'>, CommonServices, AppStorage {
+  core: CoreClient;
+  deviceEvents: DeviceEvents;
+  environment: ReadonlyStore<Environment>;
+  permissions: Permissions;
+  settings: StoredDocument<Settings>;
+  encoders: DeviceEncoders;
+  session: Session;
+}
+
+export async function loadAppContext(
+  services: Services & CommonServices,
+  deviceEvents: DeviceEvents,
+): Promise<AppContext> {
+  const core = createCoreClient(services.core);
+  const environment = createEnvironment(services.system, core);
+  const storage = await loadStorage(services);
+  const [permissions, settings] = await Promise.all([
+    loadPermissions(services.permissions, environment),
+    loadDocument(storage, SETTINGS_DOCUMENT),
+  ]);
+  const encoders = createDeviceEncoders(services.device, deviceEvents);
+  const session = createSession(createStreamEngine(core, encoders), services.clock);
+  superviseEncoders(session, encoders, core);
+  return {
+    ...services,
+    ...storage,
+    core,
+    deviceEvents,
+    environment,
+    permissions,
+    settings,
+    encoders,
+    session,
+  };
+}

@@ -1,0 +1,26 @@
+import { createDeviceNotices } from '../../features/alerts/device-notices';
+import { createMicrophoneNotices } from '../../features/audio/microphone-notices';
+import { createSourceNotices } from '../../features/browser-sources/source-notices';
+import { createCameraNotices } from '../../features/cameras/camera-notices';
+import { createPrivacyNotices } from '../../features/privacy/privacy-notices';
+import { createRecordingNotices } from '../../features/recording/recording-notices';
+import { createStorageNotices } from '../../lib/storage/storage-notices';
+import type { NoticeSource } from '../../stream/notices/notice';
+import { createSessionNotices } from '../../stream/notices/session-notices';
+import type { StreamFeatures } from './stream-features';
+
+/** Notices of one severity are shown in this order. */
+export function listNoticeSources(features: StreamFeatures): NoticeSource[] {
+  const { conditions, networkCounts } = features.dataBudget;
+  return [
+    createSessionNotices({ ...features, networkCounts }),
+    createPrivacyNotices(features.privacy, features.cameraManager.delivery),
+    createCameraNotices(features.cameraManager),
+    createMicrophoneNotices(features),
+    createDeviceNotices(features),
+    createRecordingNotices(features.recorder),
+    { stores: [conditions], listConditions: conditions.getState },
+    createStorageNotices(features),
+    createSourceNotices(features.browserSources, features.webLayers),
+  ];
+}

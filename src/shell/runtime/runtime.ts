@@ -1,0 +1,27 @@
+import { createDeviceEvents } from 'stream-engine';
+import { type Chat, loadChat } from '../../features/chat/chat';
+import { loadRemote, type Remote } from '../../features/remote/remote';
+import { createRemoteNotices } from '../../features/remote/remote-notices';
+import type { Services } from '../../services/services';
+import { type CommonServices, loadAppContext } from './app-context';
+import { startShownMarkers } from './shown-markers';
+import { loadStreamFeatures, type StreamFeatures } from './stream-features';
+
+/** The whole app without its screens. It lives as long as the process, so no screen can end a stream. */
+export interface Runtime extends StreamFeatures {
+  chat: Chat;
+  remote: Remote;
+}
+
+export async function loadRuntime(services: Services & CommonServices): Promise<Runtime> {
+  const { events, listener } = createDeviceEvents();
+  const features = await loadStreamFeatures(await loadAppContext(services, events));
+  // The device layer reports its current state to a new listener, so the features subscribe first.
+  // They also start the cameras and pages, so nothing slow may be awaited before the listener is set.
+  services.device.setListener(listener);
+  const chat = await loadChat(features);
+  startShownMarkers(features, chat);
+  const remote = await loadRemote({ ...features, chat });
+  features.notices.addSource(createRemoteNotices(remote));
+  return { ...features, chat, remote };
+}

@@ -1,0 +1,130 @@
+import { startAlerts } from '../../features/alerts/alerts';
+import { createMicrophone, type Microphone } from '../../features/audio/microphone';
+import { type BrowserSources, loadBrowserSources } from '../../features/browser-sources/browser-sources';
+import { trackCoveredFrames } from '../../features/browser-sources/covers';
+import { startServerProbes } from '../../features/browser-sources/server-probes';
+import { startSourceLayers } from '../../features/browser-sources/source-layers';
+import { type CameraControls, createCameraControls } from '../../features/cameras/camera-controls';
+import { type CameraManager, createCameraManager } from '../../features/cameras/camera-manager';
+import { CAMERA_CONFIG_DOCUMENT } from '../../features/cameras/camera-plan';
+import { loadPipLayout, type PipLayoutStore } from '../../features/cameras/pip/pip-layout-store';
+import { type Destinations, loadDestinations } from '../../features/destinations/destinations';
+import { createStatsHistory } from '../../features/health/stats-history';
+import { loadTimeline, type Timeline } from '../../features/health/timeline';
+import { startTimelineRecorder } from '../../features/health/timeline-recorder';
+import type { HeatStatus } from '../../features/heat/heat';
+import { createHeatMonitor } from '../../features/heat/heat-monitor';
+import { type DataBudget, loadDataBudget } from '../../features/links/data-budget';
+import { createPrivacy, type Privacy } from '../../features/privacy/privacy';
+import { createRecorder, type Recorder } from '../../features/recording/recorder';
+import type { ReadonlyStore } from '../../lib/state/store';
+import { loadDocument } from '../../lib/storage/stored-document';
+import { type Broadcast, createBroadcast } from '../../stream/broadcast';
+import { type CaptureStatus, createCaptureStatus } from '../../stream/capture-status';
+import { type Compositor, createCompositor } from '../../stream/compositor';
+import { createNotices, type Notices } from '../../stream/notices/notices';
+import type { OnAir } from '../../stream/on-air/on-air';
+import type { SessionStats } from '../../stream/session';
+import { createWebLayers, type WebLayers } from '../../stream/web-layers';
+import { createPocketMode, type PocketMode } from '../pocket/pocket-mode';
+import type { AppContext } from './app-context';
+import { listNoticeSources } from './notice-sources';
+import { createOnAirStore } from './on-air-store';
+import { startPowerPolicy } from './power-policy';
+
+/** Everything that makes, sends and monitors the stream. Chat and the remote panel build on it. */
+export interface StreamFeatures extends AppContext {
+  broadcast: Broadcast;
+  browserSources: BrowserSources;
+  cameraControls: CameraControls;
+  cameraManager: CameraManager;
+  captureStatus: ReadonlyStore<CaptureStatus>;
+  compositor: Compositor;
+  dataBudget: DataBudget;
+  destinations: Destinations;
+  heat: ReadonlyStore<HeatStatus>;
+  microphone: Microphone;
+  notices: Notices;
+  onAir: ReadonlyStore<OnAir>;
+  pipLayout: PipLayoutStore;
+  pocketMode: PocketMode;
+  privacy: Privacy;
+  recorder: Recorder;
+  statsHistory: ReadonlyStore<SessionStats[]>;
+  timeline: Timeline;
+  webLayers: WebLayers;
+}
+
+export async function loadStreamFeatures(context: AppContext): Promise<StreamFeatures> {
+  const [destinations, browserSources, pipLayout, cameraConfig, dataBudget, timeline] = await Promise.all([
+    loadDestinations(context),
+    loadBrowserSources(context),
+    loadPipLayout(context),
+    loadDocument(context, CAMERA_CONFIG_DOCUMENT),
+    loadDataBudget(context),
+    loadTimeline(context),
+  ]);
+
+  const captureStatus = createCaptureStatus(context);
+  const cameraManager = createCameraManager({ ...context, config: cameraConfig, pipLayout, captureStatus });
+  const webLayers = createWebLayers(context);
+  const privacy = createPrivacy(context, webLayers, cameraManager.capture);
+  // Subscribes before `startSourceLayers`, so the cameras leave the scene before their cover does.
+  const hasCoveredFrames = trackCoveredFrames(browserSources, cameraManager.capture);
+  const compositor = createCompositor({
+    ...context,
+    cameraManager,
+    hasCoveredFrames,
+    pipLayout,
+    privacy,
+    webLayers,
+  });
+  const heat = createHeatMonitor(context);
+  const microphone = createMicrophone({ ...context, captureStatus });
+  const recorder = createRecorder(context);
+  const onAir = createOnAirStore({
+    ...context,
+    cameraManager,
+    captureStatus,
+    compositor,
+    microphone,
+    privacy,
+  });
+  const notices = createNotices(onAir);
+
+  startSourceLayers(context, browserSources, webLayers);
+  startServerProbes(context, webLayers);
+  startAlerts(context, notices);
+  startPowerPolicy(context);
+
+  const features: StreamFeatures = {
+    ...context,
+    broadcast: createBroadcast({
+      ...context,
+      destinations,
+      networkCounts: dataBudget.networkCounts,
+      scene: compositor.scene,
+    }),
+    browserSources,
+    cameraControls: createCameraControls(context.cameras, cameraManager),
+    cameraManager,
+    captureStatus,
+    compositor,
+    dataBudget,
+    destinations,
+    heat,
+    microphone,
+    notices,
+    onAir,
+    pipLayout,
+    pocketMode: createPocketMode(context.system),
+    privacy,
+    recorder,
+    statsHistory: createStatsHistory(context.session),
+    timeline,
+    webLayers,
+  };
+  listNoticeSources(features).forEach(notices.addSource);
+  startTimelineRecorder(features);
+  return features;
+}

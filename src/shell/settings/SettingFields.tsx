@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { findBlockedPortError } from '../../features/remote/blocked-ports';
+import type { Settings } from '../../stream/settings';
+import { type Choice, ChoiceField } from '../../ui/ChoiceField';
+import { NumberField } from '../../ui/NumberField';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { useRuntime } from '../runtime/use-runtime';
+
+type SettingName<Value> = {
+  [Name in keyof Settings]: Settings[Name] extends Value ? Name : never;
+}[keyof Settings];
+
+interface SettingProps<Name> {
+  name: Name;
+  label: string;
+  hint?: string;
+  disabled?: boolean;
+}
+
+export function SettingSwitch({ name, ...props }: SettingProps<SettingName<boolean>>): ReactElement {
+  const { settings } = useRuntime();
+  const value = useStore(settings, (state) => state[name]);
+  return (
+    <SwitchRow {...props} value={value} onChange={(nextValue) => settings.update({ [name]: nextValue })} />
+  );
+}
+
+export function SettingNumber({
+  name,
+  ...props
+}: SettingProps<SettingName<number>> & { unit?: string }): ReactElement {
+  const { settings } = useRuntime();
+  // The whole state, because a field's error can depend on another setting.
+  const value = useStore(settings)[name];
+  const findError = (changes: Partial<Settings>): string | undefined =>
+    settings.findError(changes) ?? findBlockedPortError(changes);
+  return (
+    <NumberField
+      {...props}
+      hint={findBlockedPortError({ [name]: value }) ?? props.hint}
+      value={value}
+      findError={(nextValue) => findError({ [name]: nextValue })}
+      onCommit={(nextValue) => settings.update({ [name]: nextValue })}
+    />
+  );
+}
+
+interface SettingChoiceProps<Name extends keyof Settings> extends SettingProps<Name> {
+  choices: readonly Choice<Settings[Name]>[];
+  /** The value in use, where the device may not support the stored one. */
+  effectiveValue?: Settings[Name];
+}
+
+export function SettingChoice<Name extends SettingName<string | number>>({
+  name,
+  effectiveValue,
+  ...props
+}: SettingChoiceProps<Name>): ReactElement {
+  const { settings } = useRuntime();
+  const value = useStore(settings, (state) => state[name]);
+  return (
+    <ChoiceField
+      {...props}
+      value={effectiveValue ?? value}
+      onChange={(nextValue) => settings.update({ [name]: nextValue })}
+    />
+  );
+}

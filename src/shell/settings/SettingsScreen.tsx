@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { CameraSettingsSection } from '../../features/cameras/CameraSettingsSection';
+import { ChatSettingsSection } from '../../features/chat/ChatSettingsSection';
+import { RemoteSection } from '../../features/remote/RemoteSection';
+import { useIsStreaming } from '../../stream/use-is-streaming';
+import { Notice } from '../../ui/Notice';
+import { LinkRow } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { AudioSection, BitrateSection, VideoSection } from './EncodingSections';
+import { SettingNumber, SettingSwitch } from './SettingFields';
+
+export function SettingsScreen(): ReactElement {
+  const isStreaming = useIsStreaming();
+  return (
+    <Screen title="Settings">
+      {isStreaming && (
+        <Notice tone="textMuted" text="The video and sound formats are locked while you are live." />
+      )}
+      <Section>
+        <LinkRow
+          label="Destinations"
+          hint="Where the stream goes"
+          onPress={() => router.navigate('/destinations')}
+        />
+        <LinkRow
+          label="Links and data"
+          hint="Backup links, usage and allowances"
+          onPress={() => router.navigate('/data-budget')}
+        />
+        <LinkRow
+          label="Recordings"
+          hint="Local copies of your streams"
+          onPress={() => router.navigate('/recordings')}
+        />
+      </Section>
+      <BitrateSection />
+      <VideoSection isLocked={isStreaming} />
+      <AudioSection isLocked={isStreaming} />
+      <CameraSettingsSection />
+      <Section title="Heat and alerts">
+        <SettingNumber name="tempWarnC" label="Warning temperature" unit="°C" />
+        <SettingNumber name="tempCritC" label="Critical temperature" unit="°C" />
+        <SettingSwitch
+          name="alertsEnabled"
+          label="Vibrate"
+          hint="Three pulses when the stream drops, one when it returns, two for a warning such as a stopped camera, heat or low battery"
+        />
+      </Section>
+      <RemoteSection />
+      <ChatSettingsSection />
+      <Section>
+        <LinkRow label="Open-source licences" onPress={() => router.navigate('/licenses')} />
+      </Section>
+    </Screen>
+  );
+}
