@@ -22,7 +22,7 @@ function listItems({ browserSources, pipLayout }: StreamFeatures, chat: Chat): H
   return [
     {
       id: 'pip',
-      isShown: pipLayout.getState().enabled,
+      isShown: pipLayout.saved.getState().enabled,
       hideItem: () => pipLayout.update({ enabled: false }),
     },
     { id: 'chat', isShown: chat.settings.getState().isOnStream, hideItem: () => chat.setOverlayShown(false) },
@@ -66,7 +66,7 @@ export function startShownMarkers(features: StreamFeatures, chat: Chat): void {
     for (const item of listShownItems()) if (!launchNames.includes(getMarkerName(item))) item.hideItem();
     if (!launchNames.includes(CAMERAS_MARKER) && !hasCover()) privacy.setEnabled(true, 'coverLost');
   }
-  watchDerived([browserSources, pipLayout, chat.settings, chat.channels], listExpectedNames, () => {
+  watchDerived([browserSources, pipLayout.saved, chat.settings, chat.channels], listExpectedNames, () => {
     const [error] = attempt(writeMarkers);
     if (error) void databaseWrites.runTask('shownMarkers', async () => writeMarkers());
   });
