@@ -14,7 +14,7 @@ export interface ViewerAction extends RoomTarget {
 
 export interface ViewerMessage extends ViewerAction {
   text: string;
-  colour?: string;
+  color?: string;
   badge?: string;
 }
 

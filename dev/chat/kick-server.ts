@@ -63,7 +63,7 @@ export function createKickServer(): KickServer {
   return {
     state,
     acceptSocket,
-    postMessage: ({ author, text, colour = '', badge, ...target }) => {
+    postMessage: ({ author, text, color = '', badge, ...target }) => {
       const id = randomUUID();
       broadcastEvent(target, 'ChatMessageEvent', {
         id,
@@ -72,7 +72,7 @@ export function createKickServer(): KickServer {
         created_at: new Date().toISOString(),
         sender: {
           ...createUser(author),
-          identity: { color: colour, badges: badge ? [{ type: badge }] : [] },
+          identity: { color: color, badges: badge ? [{ type: badge }] : [] },
         },
       });
       return id;

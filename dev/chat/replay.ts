@@ -4,14 +4,14 @@ const REPLAY_INTERVAL_MS = 1200;
 
 /** An odd count, so each step reaches both platforms in turn. */
 export const REPLAY_STEPS: ((room: ChatRoom) => void)[] = [
-  (room) => room.postMessage({ author: 'NightBus', colour: '#0000FF', text: 'where are we today?' }),
+  (room) => room.postMessage({ author: 'NightBus', color: '#0000FF', text: 'where are we today?' }),
   (room) =>
     room.postMessage({ author: 'map_nerd', badge: 'moderator', text: 'old town, by the river irlSmile' }),
   (room) => room.postSubscription({ author: 'DumplingFan', months: 7 }),
   (room) =>
-    room.postMessage({ author: 'Περίπατος', badge: 'vip', colour: '#FF69B4', text: 'τι ωραία θέα 🌇' }),
+    room.postMessage({ author: 'Περίπατος', badge: 'vip', color: '#FF69B4', text: 'τι ωραία θέα 🌇' }),
   (room) => room.postMessage({ author: 'spam_bot', text: 'a moderator is about to ban me' }),
-  (room) => room.postMessage({ author: 'Rahhal', colour: '#B22222', text: 'مساء الخير من عمّان!' }),
+  (room) => room.postMessage({ author: 'Rahhal', color: '#B22222', text: 'مساء الخير من عمّان!' }),
   (room) => room.banUser({ author: 'spam_bot' }),
   (room) => room.postRaid({ author: 'CoastCyclist', viewerCount: 128 }),
   (room) =>

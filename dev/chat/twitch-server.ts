@@ -84,12 +84,12 @@ export function createTwitchServer(): TwitchServer {
 
   return {
     acceptSocket,
-    postMessage: ({ author, text, colour = '', badge, ...target }) => {
+    postMessage: ({ author, text, color = '', badge, ...target }) => {
       const id = randomUUID();
       const login = getLogin(author);
       const singleLineText = text.replace(/[\r\n]/g, ' ');
       const badges = badge ? `${badge}/1` : '';
-      const tags = { ...createUserTags(author), id, badges, color: colour, emotes: createEmotesTag(text) };
+      const tags = { ...createUserTags(author), id, badges, color: color, emotes: createEmotesTag(text) };
       broadcastLine(target, tags, `:${login}!${login}@${login}.tmi.twitch.tv PRIVMSG`, singleLineText);
       return id;
     },

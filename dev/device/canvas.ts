@@ -20,14 +20,14 @@ export function resizeCanvas(canvas: HTMLCanvasElement, { widthPx, heightPx }: C
   if (canvas.height !== heightPx) canvas.height = heightPx;
 }
 
-/** Returns a function that scales a picture to `size` and reads its pixels. */
-export function createPixelReader(size: CanvasSize): (picture: CanvasImageSource) => ImageData {
+/** Returns a function that scales a image to `size` and reads its pixels. */
+export function createPixelReader(size: CanvasSize): (image: CanvasImageSource) => ImageData {
   const context = createCanvasContext(size, { willReadFrequently: true });
   context.globalCompositeOperation = 'copy';
   // Averages the source's pixels when shrinking. The default samples only four of them.
   context.imageSmoothingQuality = 'medium';
-  return (picture) => {
-    context.drawImage(picture, 0, 0, size.widthPx, size.heightPx);
+  return (image) => {
+    context.drawImage(image, 0, 0, size.widthPx, size.heightPx);
     return context.getImageData(0, 0, size.widthPx, size.heightPx);
   };
 }

@@ -2,7 +2,7 @@ import type { DeviceLayer, DeviceListener } from 'stream-engine';
 import { createSerialQueue } from '../../src/lib/state/serial-queue';
 import type { CameraService } from '../../src/services/camera-service';
 import type { CoreConnection } from '../core/core-connection';
-import { watchWorld, worldStore } from '../world/world-store';
+import { environmentStore, watchEnvironment } from '../environment/environment-store';
 import { createAudioPipeline } from './audio/audio-pipeline';
 import { listMicrophones } from './audio/inputs';
 import { createCameras } from './cameras/cameras';
@@ -37,15 +37,15 @@ export function createDevice(core: CoreConnection): BrowserDevice {
     ...audio.microphone,
     setListener: (nextListener) => {
       listener = nextListener;
-      watchWorld(listMicrophones, nextListener.onMicrophones);
-      watchWorld(({ heat }) => heat, nextListener.onHeat);
-      watchWorld(({ isCallActive }) => isCallActive, nextListener.onAudioInterruption);
+      watchEnvironment(listMicrophones, nextListener.onMicrophones);
+      watchEnvironment(({ heat }) => heat, nextListener.onHeat);
+      watchEnvironment(({ isCallActive }) => isCallActive, nextListener.onAudioInterruption);
     },
     setScene: video.setScene,
     getCameraFrameCount: cameras.getFrameCount,
     getCaptureClockMs: () => getCaptureTimeUs() / 1000,
     getCameraCaptureTimeMs: cameras.getCaptureTimeMs,
-    isHevcSupported: () => worldStore.getState().supportsHevc,
+    isHevcSupported: () => environmentStore.getState().supportsHevc,
     startEncoders: (config) =>
       runSerially(async () => {
         await video.startEncoder(config, reportEncoderError);

@@ -1,7 +1,7 @@
 import type { WebLayerConfig, WebLayerStatus } from 'stream-engine';
 import { createSerialQueue } from '../../src/lib/state/serial-queue';
 import { openBackendSocket } from '../backend-client';
-import { watchWorld, worldStore } from '../world/world-store';
+import { environmentStore, watchEnvironment } from '../environment/environment-store';
 import { createCanvasContext } from './canvas';
 import { unpremultiplyAlpha } from './pixels';
 
@@ -19,18 +19,18 @@ export function openWebPage(config: WebLayerConfig, onStatus: (status: WebLayerS
   const socket = openBackendSocket('web-layer');
   const runSerially = createSerialQueue();
   let latestPng: ArrayBuffer | undefined;
-  let hasPicture = false;
+  let hasFrame = false;
 
   async function drawFrame(png: ArrayBuffer): Promise<void> {
-    if (png !== latestPng || worldStore.getState().isScreenLocked) return;
+    if (png !== latestPng || environmentStore.getState().isScreenLocked) return;
     const bitmap = await createImageBitmap(new Blob([png]));
     context.drawImage(bitmap, 0, 0, config.widthPx, config.heightPx);
     bitmap.close();
     const pixels = context.getImageData(0, 0, config.widthPx, config.heightPx);
     unpremultiplyAlpha(pixels.data);
     context.putImageData(pixels, 0, 0);
-    if (!hasPicture && socket.readyState === WebSocket.OPEN) onStatus('loaded');
-    hasPicture = true;
+    if (!hasFrame && socket.readyState === WebSocket.OPEN) onStatus('loaded');
+    hasFrame = true;
   }
 
   function drawLatestFrame(): void {
@@ -38,7 +38,7 @@ export function openWebPage(config: WebLayerConfig, onStatus: (status: WebLayerS
     if (png) void runSerially(() => drawFrame(png));
   }
 
-  const unwatchLock = watchWorld(({ isScreenLocked }) => isScreenLocked, drawLatestFrame);
+  const unwatchLock = watchEnvironment(({ isScreenLocked }) => isScreenLocked, drawLatestFrame);
   socket.onopen = () => socket.send(JSON.stringify(config));
   socket.onclose = () => onStatus('crashed');
   socket.onmessage = ({ data }: MessageEvent<WebLayerStatus | ArrayBuffer>) => {

@@ -41,7 +41,7 @@ export default function DevPage(): ReactElement {
             <h1>IRL Streaming</h1>
             {phone ? <LocalReceiverButton phone={phone} /> : <p>Starting the app…</p>}
           </header>
-          <h2>The outside world</h2>
+          <h2>Environment</h2>
           <NetworkControls />
           <ChatControls phone={phone} />
           <OverlayControls phone={phone} />

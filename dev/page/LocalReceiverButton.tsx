@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { LOCAL_RECEIVER } from '../environment/local-receiver';
 import type { PhoneHandle } from '../phone/phone-handle';
-import { LOCAL_RECEIVER } from '../world/local-receiver';
 
 export function LocalReceiverButton({ phone }: { phone: PhoneHandle }): ReactElement {
   const destination = useStore(phone.runtime.destinations.active);

@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
+import { environmentStore, updateEnvironment } from '../environment/environment-store';
 import { PHONE_FRAME_NAME, PHONE_READY_EVENT, type PhoneHandle } from '../phone/phone-handle';
 import { getScreenGeometry } from '../phone/screen-geometry';
-import { updateWorld, worldStore } from '../world/world-store';
 import { Button } from './controls/inputs';
 
 /** The heading, the bezel and the page's padding. */
@@ -15,18 +15,18 @@ export function PhoneFrame({
 }: {
   onPhoneChange(phone: PhoneHandle | undefined): void;
 }): ReactElement {
-  const world = useStore(worldStore);
-  const { phoneSize, orientation } = world;
-  const { width, height, cornerRadius } = getScreenGeometry(world);
+  const environment = useStore(environmentStore);
+  const { phoneSize, orientation } = environment;
+  const { width, height, cornerRadius } = getScreenGeometry(environment);
   const zoom = Math.min(1, (useWindowDimensions().height - RESERVED_HEIGHT_PX) / height);
   const iframe = useRef<HTMLIFrameElement>(null);
   const [restartCount, setRestartCount] = useState(0);
   // The app reads the phone's capabilities at launch, so a change of one restarts it.
   const launchKey = [
     restartCount,
-    world.supportsConcurrentCameras,
-    world.supportsStabilization,
-    world.supportsHevc,
+    environment.supportsConcurrentCameras,
+    environment.supportsStabilization,
+    environment.supportsHevc,
   ].join();
 
   useEffect(() => {
@@ -41,11 +41,13 @@ export function PhoneFrame({
         <h2>The app</h2>
         <Button
           label="Rotate"
-          onPress={() => updateWorld({ orientation: orientation === 'portrait' ? 'landscape' : 'portrait' })}
+          onPress={() =>
+            updateEnvironment({ orientation: orientation === 'portrait' ? 'landscape' : 'portrait' })
+          }
         />
         <Button
           label={phoneSize === 'small' ? 'Larger' : 'Smaller'}
-          onPress={() => updateWorld({ phoneSize: phoneSize === 'small' ? 'large' : 'small' })}
+          onPress={() => updateEnvironment({ phoneSize: phoneSize === 'small' ? 'large' : 'small' })}
         />
         <Button label="Back" onPress={() => iframe.current?.contentWindow?.phone?.pressBackButton()} />
         <Button label="Restart" onPress={() => setRestartCount(restartCount + 1)} />

@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import { useStore } from 'zustand';
+import { environmentStore, updateEnvironment } from '../environment/environment-store';
 import { coreStatusStore } from '../services/core';
 import { PERMISSION_LABELS, promptStore } from '../services/permissions';
-import { updateWorld, worldStore } from '../world/world-store';
 
 /** What the phone's system, or the dev tooling, shows over the app. */
 export function SystemOverlay(): ReactElement | undefined {
   const coreStatus = useStore(coreStatusStore);
   const { prompt } = useStore(promptStore);
-  const isScreenLocked = useStore(worldStore, (world) => world.isScreenLocked);
+  const isScreenLocked = useStore(environmentStore, (environment) => environment.isScreenLocked);
 
   if (coreStatus === 'busy') {
     return <Overlay title="The app is open in another tab">Close that tab, and the app starts here.</Overlay>;
@@ -24,7 +24,7 @@ export function SystemOverlay(): ReactElement | undefined {
   if (isScreenLocked) {
     return (
       <Overlay title="The screen is locked">
-        <button type="button" onClick={() => updateWorld({ isScreenLocked: false })}>
+        <button type="button" onClick={() => updateEnvironment({ isScreenLocked: false })}>
           Unlock
         </button>
       </Overlay>

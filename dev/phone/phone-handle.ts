@@ -1,8 +1,8 @@
 import type { DestinationInput } from '../../src/features/destinations/destinations';
 import type { ReadonlyStore } from '../../src/lib/state/store';
 import type { Runtime } from '../../src/shell/runtime/runtime';
+import type { Environment } from '../environment/environment';
 import type { PhoneActivity } from '../services/phone-activity';
-import type { World } from '../world/world';
 
 export const PHONE_FRAME_NAME = 'phone';
 /** Dispatched on the page's window once the iframe has set `window.phone`. */
@@ -12,7 +12,7 @@ export const PHONE_READY_EVENT = 'phoneready';
 export interface PhoneHandle {
   runtime: Runtime;
   activity: ReadonlyStore<PhoneActivity>;
-  updateWorld(changes: Partial<World>): Promise<void>;
+  updateEnvironment(changes: Partial<Environment>): Promise<void>;
   /** Saves the local receiver as a destination, or replaces the one of the same name, and activates it. */
   addLocalReceiver(overrides?: Partial<DestinationInput>): Promise<void>;
   pressBackButton(): void;

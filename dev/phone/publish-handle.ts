@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { Runtime } from '../../src/shell/runtime/runtime';
+import { updateEnvironment } from '../environment/environment-store';
+import { LOCAL_DESTINATION } from '../environment/local-receiver';
 import { activityStore } from '../services/phone-activity';
 import { pressBackButton } from '../services/system';
-import { LOCAL_DESTINATION } from '../world/local-receiver';
-import { updateWorld } from '../world/world-store';
 import { PHONE_READY_EVENT } from './phone-handle';
 
 export function publishPhoneHandle(runtime: Runtime): void {
@@ -11,7 +11,7 @@ export function publishPhoneHandle(runtime: Runtime): void {
   window.phone = {
     runtime,
     activity: activityStore,
-    updateWorld,
+    updateEnvironment,
     pressBackButton,
     openRoute: (route) => router.navigate(route),
     addLocalReceiver: async (overrides) => {

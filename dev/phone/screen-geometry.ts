@@ -1,4 +1,4 @@
-import type { PhoneSize, World } from '../world/world';
+import type { Environment, PhoneSize } from '../environment/environment';
 
 export interface ScreenGeometry {
   width: number;
@@ -8,7 +8,7 @@ export interface ScreenGeometry {
 }
 
 /** In points: a 4.7-inch phone with a home button, and a 6.1-inch phone with a camera cutout. */
-const GEOMETRIES: Record<PhoneSize, Record<World['orientation'], ScreenGeometry>> = {
+const GEOMETRIES: Record<PhoneSize, Record<Environment['orientation'], ScreenGeometry>> = {
   small: {
     portrait: { width: 375, height: 667, cornerRadius: 4, insets: { top: 20, right: 0, bottom: 0, left: 0 } },
     landscape: { width: 667, height: 375, cornerRadius: 4, insets: { top: 0, right: 0, bottom: 0, left: 0 } },
@@ -32,6 +32,6 @@ const GEOMETRIES: Record<PhoneSize, Record<World['orientation'], ScreenGeometry>
 export function getScreenGeometry({
   phoneSize,
   orientation,
-}: Pick<World, 'phoneSize' | 'orientation'>): ScreenGeometry {
+}: Pick<Environment, 'phoneSize' | 'orientation'>): ScreenGeometry {
   return GEOMETRIES[phoneSize][orientation];
 }

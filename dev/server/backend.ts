@@ -6,8 +6,8 @@ import { createStore } from 'zustand/vanilla';
 import { CHAT_LAYER_ID } from '../../src/features/chat/overlay/stream-layer';
 import { SAMPLE_SOURCE_PATH } from '../backend-protocol';
 import { type ChatServers, startChatServers } from '../chat/servers';
-import { findInternetLink } from '../world/networks';
-import { DEFAULT_WORLD, type World } from '../world/world';
+import { DEFAULT_ENVIRONMENT, type Environment } from '../environment/environment';
+import { findInternetLink } from '../environment/networks';
 import { serveAacEncoder } from './aac-encoder';
 import { createCoreBridge } from './core-bridge';
 import { getFreeBytes } from './emulated-disk';
@@ -48,25 +48,25 @@ function isLoopbackHost(host: string): boolean {
 /** Starts everything that the page needs outside the browser. */
 export async function startBackend(options: BackendOptions): Promise<Backend> {
   const isHostAllowed = (host: string): boolean => options.allowsInternet || isLoopbackHost(host);
-  const world = createStore(() => DEFAULT_WORLD);
+  const environment = createStore(() => DEFAULT_ENVIRONMENT);
   const receiver = await startReceiver(options.receiverPassphrase);
-  const links = createEmulatedLinks(world, receiver, isHostAllowed);
-  const coreBridge = createCoreBridge(world, links);
+  const links = createEmulatedLinks(environment, receiver, isHostAllowed);
+  const coreBridge = createCoreBridge(environment, links);
   const chat = await startChatServers();
   // A browser source may use an emote service too, and needs the real one.
   const webLayers = createWebLayerRenderer(options.getBrowser, (url, layerId) =>
     layerId.startsWith(CHAT_LAYER_ID) ? routeUrl(url) : checkReachable(url),
   );
-  world.subscribe(({ isChatReplayEnabled }, previous) => {
+  environment.subscribe(({ isChatReplayEnabled }, previous) => {
     if (isChatReplayEnabled !== previous.isChatReplayEnabled) chat.setReplayEnabled(isChatReplayEnabled);
   });
 
   function routeUrl(url: string): string {
-    return checkReachable(world.getState().usesRealChatServices ? url : (chat.resolveUrl(url) ?? url));
+    return checkReachable(environment.getState().usesRealChatServices ? url : (chat.resolveUrl(url) ?? url));
   }
 
   function checkReachable(url: string): string {
-    if (!findInternetLink(world.getState())) throw new Error('The phone has no network');
+    if (!findInternetLink(environment.getState())) throw new Error('The phone has no network');
     if (!isHostAllowed(new URL(url).hostname)) throw new Error('Only loopback hosts are allowed');
     return url;
   }
@@ -76,8 +76,9 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     requests: {
       ...createRecordingRoutes(options.recordingsDirectory),
       'GET /backend/recordings/free-bytes': async (_request, response) =>
-        sendJson(response, await getFreeBytes(world.getState(), options.recordingsDirectory)),
-      'PUT /backend/world': async (request) => world.setState((await json(request)) as World),
+        sendJson(response, await getFreeBytes(environment.getState(), options.recordingsDirectory)),
+      'PUT /backend/environment': async (request) =>
+        environment.setState((await json(request)) as Environment),
       'POST /backend/fetch': (request, response) => proxyFetch(request, response, routeUrl),
       'POST /backend/chat/messages': async (request) =>
         chat.postMessage((await json(request)) as Parameters<ChatServers['postMessage']>[0]),
@@ -93,7 +94,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
       '/backend/viewer': async (accept) => serveViewer(await accept(), receiver),
       '/backend/web-layer': async (accept) => webLayers.serveSocket(await accept()),
       '/backend/websocket': (accept, query) =>
-        proxyWebSocket(accept, routeUrl(getParameter(query, 'url')), world),
+        proxyWebSocket(accept, routeUrl(getParameter(query, 'url')), environment),
     },
   });
 

@@ -6,7 +6,7 @@ import { createSerialQueue } from '../../src/lib/state/serial-queue';
 import { CORE_BUSY_MESSAGE, CORE_READY_MESSAGE } from '../backend-protocol';
 import { startCoreProcess } from '../core/core-process';
 import { KEYFRAME_REQUEST_LINE } from '../core/framing';
-import type { World } from '../world/world';
+import type { Environment } from '../environment/environment';
 import { emulateDisk } from './emulated-disk';
 import type { EmulatedLinks } from './emulated-links';
 
@@ -20,7 +20,7 @@ export interface CoreBridge {
   waitForExit(): Promise<void>;
 }
 
-export function createCoreBridge(world: StoreApi<World>, links: EmulatedLinks): CoreBridge {
+export function createCoreBridge(environment: StoreApi<Environment>, links: EmulatedLinks): CoreBridge {
   const mutex = new Mutex();
 
   async function routeCommand(command: CoreCommand): Promise<CoreCommand> {
@@ -31,7 +31,7 @@ export function createCoreBridge(world: StoreApi<World>, links: EmulatedLinks): 
   async function runCore(socket: WebSocket): Promise<void> {
     const core = startCoreProcess();
     const sendCommand = (command: CoreCommand): void => core.sendCommand(JSON.stringify(command));
-    const disk = emulateDisk(world, sendCommand);
+    const disk = emulateDisk(environment, sendCommand);
     // A command may wait for a DNS look-up, and nothing may overtake it.
     const runSerially = createSerialQueue();
 

@@ -1,7 +1,7 @@
 import { statfs } from 'node:fs/promises';
 import type { CoreCommand, CoreEvent } from 'stream-engine';
 import type { StoreApi } from 'zustand/vanilla';
-import type { World } from '../world/world';
+import type { Environment } from '../environment/environment';
 
 /** More than any disk holds. */
 const UNAVAILABLE_BYTES = 2 ** 50;
@@ -12,8 +12,8 @@ export interface EmulatedDisk {
   close(): void;
 }
 
-export async function getFreeBytes(world: World, directory: string): Promise<number> {
-  if (world.isDiskNearlyFull) return 0;
+export async function getFreeBytes(environment: Environment, directory: string): Promise<number> {
+  if (environment.isDiskNearlyFull) return 0;
   const { bavail, bsize } = await statfs(directory);
   return bavail * bsize;
 }
@@ -23,10 +23,10 @@ export async function getFreeBytes(world: World, directory: string): Promise<num
  * check. A running one is stopped from here, and its event gets the reason that the core would give.
  */
 export function emulateDisk(
-  world: StoreApi<World>,
+  environment: StoreApi<Environment>,
   sendCommand: (command: CoreCommand) => void,
 ): EmulatedDisk {
-  const isNearlyFull = (): boolean => world.getState().isDiskNearlyFull;
+  const isNearlyFull = (): boolean => environment.getState().isDiskNearlyFull;
   return {
     mapCommand: (command) =>
       command.type === 'startRecording' && isNearlyFull()
@@ -36,7 +36,7 @@ export function emulateDisk(
       event.type === 'recordingStopped' && event.reason === 'requested' && isNearlyFull()
         ? { ...event, reason: 'lowDiskSpace' }
         : event,
-    close: world.subscribe((state, previous) => {
+    close: environment.subscribe((state, previous) => {
       if (state.isDiskNearlyFull && !previous.isDiskNearlyFull) sendCommand({ type: 'stopRecording' });
     }),
   };

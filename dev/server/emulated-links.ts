@@ -1,11 +1,11 @@
 import { lookup } from 'node:dns/promises';
 import { attemptAsync, withTimeout } from 'es-toolkit';
 import type { StoreApi } from 'zustand/vanilla';
+import type { Environment } from '../environment/environment';
+import { LOCAL_RECEIVER } from '../environment/local-receiver';
+import { isLinkUp, LINK_ADDRESSES, LINK_NAMES, type LinkName, listNetworks } from '../environment/networks';
 import { type LinkEmulator, startLinkEmulator } from '../network/link-emulator';
 import { type Endpoint, formatEndpoint, LOOPBACK_ADDRESS } from '../network/udp';
-import { LOCAL_RECEIVER } from '../world/local-receiver';
-import { isLinkUp, LINK_ADDRESSES, LINK_NAMES, type LinkName, listNetworks } from '../world/networks';
-import type { World } from '../world/world';
 import type { Receiver } from './receiver';
 
 const ONE_WAY_DELAYS_MS: Record<LinkName, number> = { wifi: 10, cellular: 25 };
@@ -20,13 +20,13 @@ export interface EmulatedLinks {
 }
 
 export function createEmulatedLinks(
-  world: StoreApi<World>,
+  environment: StoreApi<Environment>,
   receiver: Receiver,
   isHostAllowed: (host: string) => boolean,
 ): EmulatedLinks {
   const emulatorsByUpstream = new Map<string, LinkEmulator>();
-  world.subscribe((state) => {
-    for (const emulator of emulatorsByUpstream.values()) applyWorld(emulator, state);
+  environment.subscribe((state) => {
+    for (const emulator of emulatorsByUpstream.values()) applyEnvironment(emulator, state);
   });
 
   async function resolveServer({ host, port }: Endpoint): Promise<Endpoint | undefined> {
@@ -47,21 +47,21 @@ export function createEmulatedLinks(
         emulatorsByUpstream.get(key) ??
         (await startLinkEmulator({ upstream, linkAddresses: Object.values(LINK_ADDRESSES) }));
       emulatorsByUpstream.set(key, emulator);
-      applyWorld(emulator, world.getState());
+      applyEnvironment(emulator, environment.getState());
       return { host: LOOPBACK_ADDRESS, port: emulator.port };
     },
     close: () => Promise.all([...emulatorsByUpstream.values()].map((emulator) => emulator.close())),
   };
 }
 
-function applyWorld(emulator: LinkEmulator, world: World): void {
-  emulator.setDefaultLink(listNetworks(world)[0]?.localAddress);
+function applyEnvironment(emulator: LinkEmulator, environment: Environment): void {
+  emulator.setDefaultLink(listNetworks(environment)[0]?.localAddress);
   for (const name of LINK_NAMES) {
-    const isCut = !isLinkUp(world, name);
+    const isCut = !isLinkUp(environment, name);
     emulator.setConditions(LINK_ADDRESSES[name], {
       isUplinkCut: isCut,
       isDownlinkCut: isCut,
-      rateKbps: world[`${name}RateKbps`] ?? Number.POSITIVE_INFINITY,
+      rateKbps: environment[`${name}RateKbps`] ?? Number.POSITIVE_INFINITY,
       delayMs: ONE_WAY_DELAYS_MS[name],
     });
   }

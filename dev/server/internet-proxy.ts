@@ -4,8 +4,8 @@ import { json } from 'node:stream/consumers';
 import { omit } from 'es-toolkit';
 import { WebSocket } from 'ws';
 import type { StoreApi } from 'zustand/vanilla';
-import { findInternetLink } from '../world/networks';
-import type { World } from '../world/world';
+import type { Environment } from '../environment/environment';
+import { findInternetLink } from '../environment/networks';
 
 /** `fetch` has already decoded the body, and a service's cookies must not be set on the dev page. */
 const DROPPED_HEADERS = [
@@ -39,12 +39,12 @@ export async function proxyFetch(
 export async function proxyWebSocket(
   accept: () => Promise<WebSocket>,
   url: string,
-  world: StoreApi<World>,
+  environment: StoreApi<Environment>,
 ): Promise<void> {
   const upstream = new WebSocket(url);
   // A service may send its first message with the handshake, before the page's socket exists.
   upstream.on('open', () => upstream.pause()).on('error', () => upstream.terminate());
-  const stopWatching = world.subscribe((state, previous) => {
+  const stopWatching = environment.subscribe((state, previous) => {
     const hasRouteChanged =
       findInternetLink(state) !== findInternetLink(previous) ||
       state.usesRealChatServices !== previous.usesRealChatServices;

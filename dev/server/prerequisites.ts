@@ -1,7 +1,7 @@
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import which from 'which';
-import { LINK_ADDRESSES } from '../world/networks';
+import { LINK_ADDRESSES } from '../environment/networks';
 import { findChromium } from './chromium';
 
 const PACKAGES_BY_PROGRAM = { ffmpeg: 'ffmpeg', 'srt-live-transmit': 'srt-tools (Homebrew: srt)' };

@@ -1,9 +1,9 @@
 import { createNanoEvents, type Emitter } from 'nanoevents';
 import type { WebSocket } from 'ws';
+import { LOCAL_RECEIVER } from '../environment/local-receiver';
 import { startSrtListener } from '../network/srt-listener';
 import { startSrtlaReceiver } from '../network/srtla-receiver';
 import { type Endpoint, LOOPBACK_ADDRESS, startUdpServer } from '../network/udp';
-import { LOCAL_RECEIVER } from '../world/local-receiver';
 
 interface ReceiverEvents {
   /** Whole MPEG-TS packets, at their play time. */

@@ -3,8 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import { openBackendSocket } from '../backend-client';
 import { CORE_BUSY_MESSAGE, CORE_READY_MESSAGE } from '../backend-protocol';
 import { type CoreConnection, createCoreConnection } from '../core/core-connection';
-import { listNetworks } from '../world/networks';
-import { watchWorld } from '../world/world-store';
+import { watchEnvironment } from '../environment/environment-store';
+import { listNetworks } from '../environment/networks';
 
 /** `busy` means that another tab has the core. */
 export type CoreStatus = 'connecting' | 'busy' | 'ready' | 'closed';
@@ -24,7 +24,7 @@ export function connectCore(): Promise<CoreConnection> {
     sendCommand: sendMessage,
     setEventListener: (listener) => {
       connection.setEventListener(listener);
-      watchWorld(listNetworks, (networks) =>
+      watchEnvironment(listNetworks, (networks) =>
         sendMessage(JSON.stringify({ type: 'setNetworks', networks } satisfies CoreCommand)),
       );
     },

@@ -3,7 +3,7 @@ import type { Services } from '../../src/services/services';
 import { createDevice } from '../device/device';
 import { Preview } from '../device/Preview';
 import { WebTile } from '../device/WebTile';
-import { updateWorld } from '../world/world-store';
+import { updateEnvironment } from '../environment/environment-store';
 import { clock } from './clock';
 import { connectCore } from './core';
 import { markerFiles } from './marker-files';
@@ -16,8 +16,8 @@ import { system } from './system';
 /** Runs once per launch, although Fast Refresh runs effects again. */
 export const loadServices = once(async (): Promise<Services> => {
   const core = await connectCore();
-  // Gives the backend the stored world.
-  await updateWorld({});
+  // Gives the backend the stored environment.
+  await updateEnvironment({});
   const { device, cameras } = createDevice(core);
   return {
     clock,

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Permission, PermissionService, PermissionStatus } from '../../src/services/permission-service';
-import { updateWorld, worldStore } from '../world/world-store';
+import { environmentStore, updateEnvironment } from '../environment/environment-store';
 import { activityStore } from './phone-activity';
 
 export const PERMISSION_LABELS: Record<Permission, string> = {
@@ -18,20 +18,22 @@ export interface PermissionPrompt {
 export const promptStore = createStore<{ prompt?: PermissionPrompt }>(() => ({}));
 
 export function setPermission(permission: Permission, status: PermissionStatus): Promise<void> {
-  return updateWorld({ permissions: { ...worldStore.getState().permissions, [permission]: status } });
+  return updateEnvironment({
+    permissions: { ...environmentStore.getState().permissions, [permission]: status },
+  });
 }
 
 export const permissions: PermissionService = {
-  getStatus: async (permission) => worldStore.getState().permissions[permission],
+  getStatus: async (permission) => environmentStore.getState().permissions[permission],
   request: async (permission) => {
-    if (worldStore.getState().permissions[permission] === 'undetermined') {
+    if (environmentStore.getState().permissions[permission] === 'undetermined') {
       const status = await new Promise<PermissionStatus>((answer) =>
         promptStore.setState({ prompt: { permission, answer } }),
       );
       promptStore.setState({ prompt: undefined });
       await setPermission(permission, status);
     }
-    return worldStore.getState().permissions[permission];
+    return environmentStore.getState().permissions[permission];
   },
   openSettings: () =>
     activityStore.setState(({ settingsOpenCount }) => ({ settingsOpenCount: settingsOpenCount + 1 })),

@@ -1,8 +1,8 @@
 import { pick, pull } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { SystemService } from '../../src/services/services';
-import { getDisplayRotationDegrees } from '../world/world';
-import { watchWorld } from '../world/world-store';
+import { getDisplayRotationDegrees } from '../environment/environment';
+import { watchEnvironment } from '../environment/environment-store';
 import { activityStore, recordShare } from './phone-activity';
 
 const backHandlers: (() => void)[] = [];
@@ -14,12 +14,12 @@ export function pressBackButton(): void {
 }
 
 export const system: SystemService = {
-  watchBattery: (listener) => watchWorld(({ battery }) => battery, listener),
-  watchDisplayRotation: (listener) => watchWorld(getDisplayRotationDegrees, listener),
+  watchBattery: (listener) => watchEnvironment(({ battery }) => battery, listener),
+  watchDisplayRotation: (listener) => watchEnvironment(getDisplayRotationDegrees, listener),
   watchVisibility: (listener) => {
     let wasVisible = false;
-    return watchWorld(
-      (world) => pick(world, ['isScreenLocked', 'permissions']),
+    return watchEnvironment(
+      (environment) => pick(environment, ['isScreenLocked', 'permissions']),
       ({ isScreenLocked }) => {
         // A permission changes in the system's own screens, so the app leaves the foreground and returns.
         if (wasVisible && !isScreenLocked) listener(false);

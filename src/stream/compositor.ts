@@ -40,9 +40,9 @@ export function createCompositor(dependencies: Dependencies): Compositor {
     return [findCamera(mainFacing), findCamera(insetFacing)];
   }
 
-  function isLayerShown({ page, status, hasPicture, isHiddenWhenFrozen }: WebLayerState): boolean {
+  function isLayerShown({ page, status, hasFrame, isHiddenWhenFrozen }: WebLayerState): boolean {
     const isCard = page.id === PRIVACY_CARD_ID;
-    if (!hasPicture || isCard !== privacy.getState().isCardShown) return false;
+    if (!hasFrame || isCard !== privacy.getState().isCardShown) return false;
     // Pages stop rendering while the app is not visible.
     const isRendering = status === 'loaded' && environment.getState().isVisible;
     return isRendering || !isHiddenWhenFrozen;

@@ -26,7 +26,7 @@ export interface WebLayerState extends WebLayer {
   /** A failed layer stays `failed` through its retries. */
   status: 'loading' | 'loaded' | 'failed';
   /** True from the first load: the device layer keeps the last picture through failures and reloads. */
-  hasPicture: boolean;
+  hasFrame: boolean;
 }
 
 /** The off-screen pages of the scene, by id. A page that fails or crashes is reloaded with back-off. */
@@ -48,7 +48,7 @@ interface RetryState {
 /** The required layers that have no picture yet. */
 export function listAwaitedIds(layers: Record<string, WebLayerState>): string[] {
   return Object.values(layers)
-    .filter(({ isRequired, hasPicture }) => isRequired && !hasPicture)
+    .filter(({ isRequired, hasFrame }) => isRequired && !hasFrame)
     .map(({ page }) => page.id);
 }
 
@@ -71,9 +71,9 @@ export function createWebLayers({
 
   function openLayer(layer: WebLayer): void {
     resetRetries(layer.page.id);
-    const hasPicture = store.getState()[layer.page.id]?.hasPicture ?? false;
+    const hasFrame = store.getState()[layer.page.id]?.hasFrame ?? false;
     const hasContent = (layer.page.url ?? layer.page.html) !== undefined;
-    store.setState({ [layer.page.id]: { ...layer, status: hasContent ? 'loading' : 'failed', hasPicture } });
+    store.setState({ [layer.page.id]: { ...layer, status: hasContent ? 'loading' : 'failed', hasFrame } });
     if (hasContent) loadPage(layer);
   }
 
@@ -98,7 +98,7 @@ export function createWebLayers({
     // A web view may report its own error page as loaded, after the failure.
     if (!layer || timer !== undefined) return;
     retries.set(id, { retryCount, loadedAtMs: clock.getTimeMs() });
-    store.setState({ [id]: { ...layer, status: 'loaded', hasPicture: true } });
+    store.setState({ [id]: { ...layer, status: 'loaded', hasFrame: true } });
   }
 
   deviceEvents.on('onWebLayerStatus', (id, status) =>

@@ -19,7 +19,7 @@ export interface NoticeProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A status line whose icon, not only its colour, gives the severity. */
+/** A status line whose icon, not only its color, gives the severity. */
 export function Notice({ tone, text, isCurrent = true, style }: NoticeProps): ReactElement {
   const Icon = ICONS[tone];
   const isProblem = isCurrent && (tone === 'warning' || tone === 'danger');

@@ -1,7 +1,7 @@
 import { mapValues } from 'es-toolkit';
+import { identifyCamera, isCloseColor } from './support/bitmap';
 import { expect, test } from './support/fixtures';
 import { tapButtons } from './support/gestures';
-import { identifyCamera, isCloseColor } from './support/picture';
 
 const YELLOW = { red: 255, green: 221, blue: 0 };
 const GREEN = { red: 0, green: 255, blue: 0 };
@@ -41,7 +41,7 @@ test('a source is in every frame through a screen lock, a crash and a reload', a
   phone,
   backend,
   received,
-  world,
+  environment,
 }) => {
   const getSourceStatus = () =>
     phone.evaluate(
@@ -54,10 +54,10 @@ test('a source is in every frame through a screen lock, a crash and a reload', a
   const uncoveredTimesMs = [];
   received.onFrame((frame) => hasGreenBox(frame) || uncoveredTimesMs.push(frame.timeMs));
 
-  await world.update({ isScreenLocked: true });
+  await environment.update({ isScreenLocked: true });
   backend.crashWebLayers();
   await expect.poll(getSourceStatus).toBe('failed');
-  await world.update({ isScreenLocked: false });
+  await environment.update({ isScreenLocked: false });
   await expect.poll(getSourceStatus).toBe('loaded');
 
   const endTimeMs = firstFrame.timeMs + performance.now() - startedAtMs + MAX_STREAM_DELAY_MS;
@@ -83,11 +83,11 @@ test('an alert source leaves the output when its page crashes, and then returns'
   expect(await getStates()).toEqual(['live']);
 });
 
-test('a page that fails to load shows a warning until it loads', async ({ app, backend, world }) => {
-  await world.update({ isAirplaneMode: true });
+test('a page that fails to load shows a warning until it loads', async ({ app, backend, environment }) => {
+  await environment.update({ isAirplaneMode: true });
   await addSource(app, backend.sampleSourceUrl);
   await expect(app.getByText('This page did not load')).toBeVisible();
 
-  await world.update({ isAirplaneMode: false });
+  await environment.update({ isAirplaneMode: false });
   await expect(app.getByText('This page did not load')).toBeHidden();
 });

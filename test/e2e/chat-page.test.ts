@@ -15,7 +15,7 @@ async function renderLines(page: Page, partialLines: Partial<ChatLine>[]) {
       key,
       platform: 'twitch',
       author: 'viewer',
-      colour: '#ffffff',
+      color: '#ffffff',
       parts: [],
       ...line,
     }),
@@ -39,10 +39,10 @@ test.beforeEach(async ({ page }) => {
   await page.setContent(createPageConfig('chat', FRAME.width, FRAME.height).html ?? '');
 });
 
-test('markup in a name, text, colour or emote name stays text', async ({ page }) => {
+test('markup in a name, text, color or emote name stays text', async ({ page }) => {
   const markup = '"><b style="color:red">hi</b><script>document.body.remove()</script>';
   const emote = { name: markup, url: 'https://cdn.7tv.app/emote/broken' };
-  await renderLines(page, [{ headline: markup, author: markup, colour: markup, parts: [markup, [emote]] }]);
+  await renderLines(page, [{ headline: markup, author: markup, color: markup, parts: [markup, [emote]] }]);
   await expect(page.locator('main')).toHaveText(`${markup}${markup} ${markup}${markup}`);
   await expect(page.locator('main b, main script')).toHaveCount(0);
 });
@@ -68,9 +68,9 @@ test('an endless word wraps inside the box', async ({ page }) => {
 
 test('stacked accents paint nothing above their line', async ({ page }) => {
   const clip = { ...FRAME, height: FRAME.height - 3 * FONT_SIZE_PX };
-  const emptyPicture = await page.screenshot({ clip });
+  const emptyScreenshot = await page.screenshot({ clip });
   await renderLines(page, [{ parts: [`a${'\u0301\u0308'.repeat(200)}`] }]);
-  expect((await page.screenshot({ clip })).equals(emptyPicture)).toBe(true);
+  expect((await page.screenshot({ clip })).equals(emptyScreenshot)).toBe(true);
 });
 
 test('a right-to-left name stays before its right-to-left text', async ({ page }) => {

@@ -1,19 +1,19 @@
 import type { Locator } from '@playwright/test';
 import { BLOCKED_CHANNEL, getKickIds } from '../../dev/chat/kick-api';
 import { PLATFORM_NAMES, PLATFORMS } from '../../src/features/chat/chat-events';
+import type { Bitmap } from './support/bitmap';
 import { expect, test } from './support/fixtures';
-import type { Picture } from './support/picture';
 
-/** The name is green and the emote is magenta. Neither colour is in the test scenes. */
-const MESSAGE = { channel: 'city_walks', author: '██████', colour: '#00FF00', text: 'hello irlHeart' };
+/** The name is green and the emote is magenta. Neither color is in the test scenes. */
+const MESSAGE = { channel: 'city_walks', author: '██████', color: '#00FF00', text: 'hello irlHeart' };
 const CHAT_AREA = { x: 0, y: 0.8, width: 0.4, height: 0.2 };
 
-function showsMessage(picture: Picture) {
-  const namePixelCount = picture.countPixels(
+function showsMessage(frame: Bitmap) {
+  const namePixelCount = frame.countPixels(
     ({ red, green, blue }) => green - Math.max(red, blue) > 180,
     CHAT_AREA,
   );
-  const emotePixelCount = picture.countPixels(
+  const emotePixelCount = frame.countPixels(
     ({ red, green, blue }) => Math.min(red, blue) - green > 150,
     CHAT_AREA,
   );
@@ -77,16 +77,16 @@ test('field report 20: a blocked Kick look-up says why, and a typed chatroom ID 
 
 test('field report 21: a channel shows "Chat offline" without a network, and returns by itself', async ({
   app,
-  world,
+  environment,
 }) => {
   await addChannel(app, 'Twitch', MESSAGE.channel);
-  await world.update({ isAirplaneMode: true });
+  await environment.update({ isAirplaneMode: true });
   await expect(app.getByText('Chat offline')).toBeVisible();
-  await world.update({ isAirplaneMode: false });
+  await environment.update({ isAirplaneMode: false });
   await expect(app.getByText('Connected', { exact: true })).toBeVisible();
 });
 
-test('private chat shows on the Live screen and not in the picture', async ({ app, phone, backend }) => {
+test('private chat shows on the Live screen and not in the video', async ({ app, phone, backend }) => {
   await addChannel(app, 'Twitch', MESSAGE.channel);
   await expect(app.getByText('Connected', { exact: true })).toBeVisible();
   await app.getByRole('switch', { name: 'Show chat on the stream' }).click();

@@ -40,8 +40,8 @@ test('connection test: names a wrong passphrase as the failing step', async ({ a
   await expect(dialog.getByLabel('SRT handshake on Wi-Fi: passed')).toBeVisible();
 });
 
-test('connection test: names the one link that does not reach the server', async ({ app, world }) => {
-  await world.update({ cellular: 'cut' });
+test('connection test: names the one link that does not reach the server', async ({ app, environment }) => {
+  await environment.update({ cellular: 'cut' });
   const dialog = await openTestDialog(app, BONDED_URL);
 
   await getButton(dialog, 'Start test').click();

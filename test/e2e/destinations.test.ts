@@ -1,8 +1,8 @@
 import type { Locator } from '@playwright/test';
 import { getButton, getField, openList, readSavedDestinations } from './destination-screens';
+import { hasMoved } from './support/bitmap';
 import { expect, test } from './support/fixtures';
 import { dragBy } from './support/gestures';
-import { hasMoved } from './support/picture';
 import { getLongestGapMs } from './support/received-stream';
 
 function swipeLeft(row: Locator) {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
+import { identifyCamera } from './support/bitmap';
 import { expect, test } from './support/fixtures';
-import { identifyCamera } from './support/picture';
 
 test.use({ showsWholePage: true });
 

@@ -18,9 +18,9 @@ async function openScanner(app: Locator) {
 test('import: a scanned address is shown without its key, and saved only after Import', async ({
   app,
   phone,
-  world,
+  environment,
 }) => {
-  await world.update({ qrCodeText: SCANNED_URL });
+  await environment.update({ qrCodeText: SCANNED_URL });
   await openScanner(app);
   await expect(app.getByRole('dialog')).toContainText('scanned.test:5000');
   await expect(app).not.toContainText('madeUpKey');
@@ -36,18 +36,21 @@ test('import: a scanned address is shown without its key, and saved only after I
   ]);
 });
 
-test('import: a code that is no SRT address is explained, and scanning goes on', async ({ app, world }) => {
-  await world.update({ qrCodeText: 'rtmp://scanned.test/live/key' });
+test('import: a code that is no SRT address is explained, and scanning goes on', async ({
+  app,
+  environment,
+}) => {
+  await environment.update({ qrCodeText: 'rtmp://scanned.test/live/key' });
   await openScanner(app);
   await expect(app.getByRole('alert')).toContainText('RTMP is not supported');
 
-  await world.update({ qrCodeText: SCANNED_URL });
+  await environment.update({ qrCodeText: SCANNED_URL });
 
   await expect(getButton(app, 'Import')).toBeVisible();
 });
 
-test('import: a stream that starts meanwhile withdraws the question', async ({ app, phone, world }) => {
-  await world.update({ qrCodeText: SCANNED_URL });
+test('import: a stream that starts meanwhile withdraws the question', async ({ app, phone, environment }) => {
+  await environment.update({ qrCodeText: SCANNED_URL });
   await openScanner(app);
   await expect(getButton(app, 'Import')).toBeVisible();
 

@@ -1,6 +1,6 @@
+import { hasMoved, identifyCamera, isCloseColor } from './support/bitmap';
 import { expect, test } from './support/fixtures';
 import { tapButtons } from './support/gestures';
-import { hasMoved, identifyCamera, isCloseColor } from './support/picture';
 import { getLongestGapMs, SILENCE_DBFS } from './support/received-stream';
 
 const CARD_TEXT_COLOR = { red: 244, green: 238, blue: 227 };
@@ -9,13 +9,13 @@ const showsCamera = (frame) => identifyCamera(frame.getColor(0.5, 0.1)) !== unde
 
 test('a call sends a still frame and silence with unbroken timestamps, then resumes', async ({
   phone,
-  world,
+  environment,
   received,
 }) => {
   await phone.goLive();
   await received.waitForAudio((frame) => !isSilent(frame));
 
-  await world.update({ isCallActive: true });
+  await environment.update({ isCallActive: true });
 
   const { timeMs } = await received.waitForAudio(isSilent);
   const stillFrame = await received.waitForFrame((frame) => frame.timeMs > timeMs + 500);
@@ -23,7 +23,7 @@ test('a call sends a still frame and silence with unbroken timestamps, then resu
   expect(showsCamera(stillFrame)).toBe(true);
   expect(hasMoved(stillFrame, laterFrame)).toBe(false);
 
-  await world.update({ isCallActive: false });
+  await environment.update({ isCallActive: false });
 
   await received.waitForFrame((frame) => hasMoved(stillFrame, frame));
   await received.waitForAudio((frame) => !isSilent(frame));
@@ -33,17 +33,17 @@ test('a call sends a still frame and silence with unbroken timestamps, then resu
 test('a camera that stops silently is reported, and its still frame goes out until it returns', async ({
   app,
   phone,
-  world,
+  environment,
   received,
 }) => {
   await phone.goLive();
   await received.waitForFrame(showsCamera);
 
-  await world.update({ stalledCameras: ['back', 'front'] });
+  await environment.update({ stalledCameras: ['back', 'front'] });
   await expect(app.getByText('The camera stopped')).toBeVisible();
   const stillFrame = await received.waitForFrame(showsCamera);
 
-  await world.update({ stalledCameras: [] });
+  await environment.update({ stalledCameras: [] });
   await received.waitForFrame((frame) => hasMoved(stillFrame, frame));
   await expect(app.getByText('The camera stopped')).toBeHidden();
 });
@@ -51,7 +51,7 @@ test('a camera that stops silently is reported, and its still frame goes out unt
 test('privacy: one tap sends the card and silence, through a swap and a reconnect, until the next tap', async ({
   app,
   phone,
-  world,
+  environment,
   received,
 }) => {
   await phone.goLive();
@@ -69,9 +69,9 @@ test('privacy: one tap sends the card and silence, through a swap and a reconnec
   });
 
   await tapButtons(app, 'Swap cameras');
-  await world.update({ isAirplaneMode: true });
+  await environment.update({ isAirplaneMode: true });
   await phone.waitForState('reconnecting');
-  await world.update({ isAirplaneMode: false });
+  await environment.update({ isAirplaneMode: false });
   await phone.waitForState('live');
   const frameAtReturn = await received.waitForFrame();
   await received.waitForFrame((frame) => frame.timeMs > frameAtReturn.timeMs + 1500);

@@ -18,7 +18,11 @@ test('data budget: usage and hours left are shown for a link', async ({ app, pho
   await expect(wifi).toContainText(/This stream(?!0\.0)([\d.]+) MBThis month\1 MBHours left\d+\.\d/);
 });
 
-test('data budget: a link made backup while live idles until Wi-Fi fails', async ({ app, phone, world }) => {
+test('data budget: a link made backup while live idles until Wi-Fi fails', async ({
+  app,
+  phone,
+  environment,
+}) => {
   await phone.goLive();
   const getStates = await phone.recordStates();
   await tapButtons(app, 'Settings', 'Links and data');
@@ -26,7 +30,7 @@ test('data budget: a link made backup while live idles until Wi-Fi fails', async
   await app.getByRole('group', { name: 'Cellular' }).getByRole('radio', { name: 'Backup only' }).click();
   await expect.poll(async () => (await getLink(phone, 'cellular'))?.sendKbps).toBeLessThan(30);
 
-  await world.update({ wifi: 'cut' });
+  await environment.update({ wifi: 'cut' });
   await expect.poll(async () => (await getLink(phone, 'cellular')).sendKbps).toBeGreaterThan(300);
   expect(await getStates()).toEqual(['live']);
 });
@@ -34,7 +38,7 @@ test('data budget: a link made backup while live idles until Wi-Fi fails', async
 test('stream health: graphs while live, then a timeline that is shared without secrets', async ({
   app,
   phone,
-  world,
+  environment,
 }) => {
   await phone.goLive({ streamId: 'secret-stream-id' });
   await app.getByLabel(/^Wi-Fi: \d/).click();
@@ -42,7 +46,7 @@ test('stream health: graphs while live, then a timeline that is shared without s
   await expect(app.getByRole('group', { name: 'Round trip' })).toContainText(/Wi-Fi \d+ ms/);
   await expect(app.getByRole('group', { name: 'Loss' })).toContainText(/Cellular [\d.]+ %/);
 
-  await world.update({ wifi: 'cut' });
+  await environment.update({ wifi: 'cut' });
   await expect(app.getByText('Wi-Fi went down')).toBeVisible();
   await tapButtons(app, 'Back', 'Stop', 'Stop stream');
   await app.getByLabel(/^Wi-Fi:/).click();
@@ -56,26 +60,26 @@ test('stream health: graphs while live, then a timeline that is shared without s
 test('alerts: the phone vibrates on a drop, a return, red heat and low battery', async ({
   app,
   phone,
-  world,
+  environment,
 }) => {
   await phone.goLive();
 
-  await world.update({ isAirplaneMode: true });
+  await environment.update({ isAirplaneMode: true });
   await phone.waitForState('reconnecting');
-  await world.update({ isAirplaneMode: false });
+  await environment.update({ isAirplaneMode: false });
   await phone.waitForState('live');
-  await world.update({ heat: { batteryTemperatureC: 46 } });
+  await environment.update({ heat: { batteryTemperatureC: 46 } });
   // The banner and the toast.
   await expect(app.getByText('The phone is too hot')).toHaveCount(2);
-  await world.update({ battery: { levelPct: 10, isCharging: false } });
+  await environment.update({ battery: { levelPct: 10, isCharging: false } });
 
   await expect(app.getByLabel('Battery: 10% Low')).toBeVisible();
   expect((await phone.getActivity()).vibrations).toEqual([3, 1, 2, 2]);
 });
 
-test('Go Live with no network says so, and the preview stays', async ({ app, phone, world }) => {
+test('Go Live with no network says so, and the preview stays', async ({ app, phone, environment }) => {
   await phone.addLocalReceiver();
-  await world.update({ isAirplaneMode: true });
+  await environment.update({ isAirplaneMode: true });
 
   await tapButtons(app, 'Go Live');
 

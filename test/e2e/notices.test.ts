@@ -1,27 +1,30 @@
 import { expect, test } from './support/fixtures';
 import { tapButtons } from './support/gestures';
 
-test('Settings and the PiP Designer show a problem of the stream', async ({ app, phone, world }) => {
+test('Settings and the PiP Designer show a problem of the stream', async ({ app, phone, environment }) => {
   await phone.goLive();
   await tapButtons(app, 'Settings');
 
-  await world.update({ stalledCameras: ['back'] });
+  await environment.update({ stalledCameras: ['back'] });
 
   await expect(app.getByRole('alert')).toContainText('The camera stopped');
   await tapButtons(app, 'Back', 'Tools', 'PiP Designer');
   await expect(app.getByRole('alert')).toContainText('The camera stopped');
 });
 
-test('notices that do not fit on a screen open in a sheet', async ({ app, world }) => {
-  await world.update({ isCallActive: true });
+test('notices that do not fit on a screen open in a sheet', async ({ app, environment }) => {
+  await environment.update({ isCallActive: true });
 
   await tapButtons(app, 'Mute', 'Settings', 'Show all 2 notices');
 
   await expect(app.getByRole('dialog')).toContainText('Paused for a call.Mute is on.');
 });
 
-test('pocket mode shows Mute, heat and battery', async ({ app, world }) => {
-  await world.update({ heat: { batteryTemperatureC: 41 }, battery: { levelPct: 62, isCharging: false } });
+test('pocket mode shows Mute, heat and battery', async ({ app, environment }) => {
+  await environment.update({
+    heat: { batteryTemperatureC: 41 },
+    battery: { levelPct: 62, isCharging: false },
+  });
 
   await tapButtons(app, 'Mute', 'Tools', 'Pocket mode');
 

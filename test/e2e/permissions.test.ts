@@ -1,8 +1,8 @@
+import { identifyCamera } from './support/bitmap';
 import { expect, test } from './support/fixtures';
-import { identifyCamera } from './support/picture';
 
 test.use({
-  initialWorld: {
+  initialEnvironment: {
     permissions: { camera: 'undetermined', microphone: 'undetermined', localNetwork: 'undetermined' },
   },
 });
@@ -10,7 +10,7 @@ test.use({
 test('a denied permission is explained, and the preview stays blank until it is granted', async ({
   app,
   phone,
-  world,
+  environment,
 }) => {
   const answerPrompt = (name: RegExp, answer: string) =>
     app.getByRole('alertdialog', { name }).getByRole('button', { name: answer }).click();
@@ -25,7 +25,9 @@ test('a denied permission is explained, and the preview stays blank until it is 
 
   await app.getByRole('button', { name: 'Open settings' }).click();
   expect((await phone.getActivity()).settingsOpenCount).toBe(1);
-  await world.update({ permissions: { camera: 'granted', microphone: 'granted', localNetwork: 'granted' } });
+  await environment.update({
+    permissions: { camera: 'granted', microphone: 'granted', localNetwork: 'granted' },
+  });
 
   await expect
     .poll(async () => identifyCamera((await phone.capturePreview()).getColor(0.5, 0.3)))

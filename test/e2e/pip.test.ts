@@ -1,10 +1,10 @@
+import { identifyCamera } from './support/bitmap';
 import { expect, test } from './support/fixtures';
 import { dragBy, getBox, pinchElement, tapButtons } from './support/gestures';
-import { identifyCamera } from './support/picture';
 
-/** The cameras seen in the main picture's sky and in the default inset's sky. */
-const identifyCameras = (picture) =>
-  [picture.getColor(0.5, 0.3), picture.getColor(0.9, 0.73)].map(identifyCamera).join();
+/** The cameras seen in the main video's sky and in the default inset's sky. */
+const identifyCameras = (frame) =>
+  [frame.getColor(0.5, 0.3), frame.getColor(0.9, 0.73)].map(identifyCamera).join();
 const getLayout = (phone) => phone.evaluate(({ pipLayout }) => pipLayout.getState());
 
 test('check 6: an inset dragged to the top left and resized is unchanged after a restart', async ({
@@ -71,7 +71,7 @@ test('check 7: Swap exchanges the cameras in the preview and the output', async 
 });
 
 test.describe('on a phone that runs one camera at a time', () => {
-  test.use({ initialWorld: { supportsConcurrentCameras: false } });
+  test.use({ initialEnvironment: { supportsConcurrentCameras: false } });
 
   test('PiP says so, and Swap flips the camera', async ({ app, phone }) => {
     await tapButtons(app, 'Swap cameras', 'PiP off');

@@ -1,8 +1,8 @@
 import { PANEL_PIN } from '../integration/support/panel';
+import { identifyCamera, isCloseColor } from './support/bitmap';
 import { expect, test } from './support/fixtures';
 import { tapButtons } from './support/gestures';
 import { enablePanel } from './support/panel';
-import { identifyCamera, isCloseColor } from './support/picture';
 import { SILENCE_DBFS } from './support/received-stream';
 
 const WHITE = { red: 255, green: 255, blue: 255 };
@@ -36,8 +36,12 @@ test('Privacy and Mute hold from the first frame after a restart', async ({ app,
   await expect(app.getByRole('button', { name: 'Unmute' })).toBeVisible();
 });
 
-test('a delayed camera sends no picture that it took behind the card', async ({ phone, world, received }) => {
-  await world.update({ areCamerasDelayed: true, qrCodeText: 'secret' });
+test('a delayed camera sends no picture that it took behind the card', async ({
+  phone,
+  environment,
+  received,
+}) => {
+  await environment.update({ areCamerasDelayed: true, qrCodeText: 'secret' });
   await phone.goLive();
   await received.waitForFrame(showsQrCode);
   await phone.evaluate(({ privacy }) => privacy.setEnabled(true));
@@ -47,7 +51,7 @@ test('a delayed camera sends no picture that it took behind the card', async ({ 
     leakedFrameCount += Number(showsQrCode(frame));
   });
 
-  await world.update({ qrCodeText: '' });
+  await environment.update({ qrCodeText: '' });
   await phone.evaluate(({ privacy }) => privacy.setEnabled(false));
 
   await received.waitForFrame((frame) => showsCamera(frame) && !showsQrCode(frame));

@@ -16,14 +16,14 @@ function readAudioTimesMs(filePath) {
 test('recording: the local copy has no gap where the stream has one', async ({
   app,
   phone,
-  world,
+  environment,
   backend,
 }) => {
   await phone.goLive();
   await expect(app.getByLabel('Recording')).toBeVisible();
-  await world.update({ wifi: 'cut', cellular: 'cut' });
+  await environment.update({ wifi: 'cut', cellular: 'cut' });
   await phone.waitForState('reconnecting');
-  await world.update({ wifi: 'up', cellular: 'up' });
+  await environment.update({ wifi: 'up', cellular: 'up' });
   await phone.waitForState('live');
   await expect(app.getByLabel(/Elapsed time: 0:00:(0[5-9]|[1-5])/)).toBeVisible();
 
@@ -52,17 +52,17 @@ test('recording: a finished copy can be shared and deleted', async ({ app, phone
 test('recording: a nearly full disk stops it with a warning until there is room', async ({
   app,
   phone,
-  world,
+  environment,
   received,
 }) => {
-  await world.update({ isDiskNearlyFull: true });
+  await environment.update({ isDiskNearlyFull: true });
 
   await phone.goLive();
 
   await expect(app.getByRole('alert')).toContainText('storage is almost full');
   await received.waitForFrame();
 
-  await world.update({ isDiskNearlyFull: false });
+  await environment.update({ isDiskNearlyFull: false });
 
   await expect
     .poll(() => phone.evaluate(({ recorder }) => recorder.getState()), { timeout: 20_000 })

@@ -3,11 +3,11 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import type { Page } from '@playwright/test';
 import jsQR from 'jsqr';
-import { LINK_ADDRESSES } from '../../dev/world/networks';
+import { LINK_ADDRESSES } from '../../dev/environment/networks';
 import { PANEL_PIN } from '../integration/support/panel';
+import { identifyCamera } from './support/bitmap';
 import { expect, test } from './support/fixtures';
 import { enablePanel } from './support/panel';
-import { identifyCamera } from './support/picture';
 
 /** Playwright's clock covers every page of the context: the app and the panel. */
 const testWithClock = test.extend({
@@ -104,7 +104,7 @@ test('remote panel: privacy, mute, overlays and Stop keep two operators and the 
 test('remote panel: it is set up in Settings, resumes after a Wi-Fi drop, and signs out on a new PIN', async ({
   context,
   app,
-  world,
+  environment,
 }) => {
   const otherServer = createServer().listen(0, LINK_ADDRESSES.wifi).unref();
   await once(otherServer, 'listening');
@@ -112,13 +112,13 @@ test('remote panel: it is set up in Settings, resumes after a Wi-Fi drop, and si
   const section = app.getByRole('group', { name: 'Remote panel' });
   const pinField = section.getByLabel('PIN', { exact: true });
 
-  await world.update({ wifi: 'off' });
+  await environment.update({ wifi: 'off' });
   await app.getByRole('button', { name: 'Settings' }).click();
   await section.getByRole('switch', { name: 'Remote control' }).click();
   await expect(section.getByRole('alert')).toContainText('Join Wi-Fi');
   await section.getByLabel('Port').fill(url.port);
   await section.getByLabel('Port').blur();
-  await world.update({ wifi: 'up' });
+  await environment.update({ wifi: 'up' });
   await section.getByRole('button', { name: 'Use this network' }).click();
   await expect(section.getByRole('alert')).toContainText('Another app is using this port');
   otherServer.close();
@@ -128,10 +128,10 @@ test('remote panel: it is set up in Settings, resumes after a Wi-Fi drop, and si
   const panel = await openPanel(context, url, await pinField.inputValue());
   await expect(section.getByText('1 operator connected')).toBeVisible();
 
-  await world.update({ wifi: 'off' });
+  await environment.update({ wifi: 'off' });
   await expect(panel.getByRole('alert')).toContainText('No contact with the phone');
   await expect(panel.getByRole('button', { name: 'Start' })).toBeDisabled();
-  await world.update({ wifi: 'up' });
+  await environment.update({ wifi: 'up' });
   await panel.getByRole('button', { name: 'Start' }).click();
   await expect(panel.getByRole('alert')).toHaveText('Choose a destination on the phone first.');
 

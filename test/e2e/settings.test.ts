@@ -20,12 +20,12 @@ test('check 9: a warning threshold of 25 turns the temperature chip amber', asyn
   await expect(app.getByText('33 °C')).toHaveCSS('color', colord(colors.warning).toRgbString());
 });
 
-test('check 12: H.265 is offered only if the encoder has it', async ({ app, phone, world }) => {
+test('check 12: H.265 is offered only if the encoder has it', async ({ app, phone, environment }) => {
   const codecs = app.getByRole('radiogroup', { name: 'Codec' }).getByRole('radio');
   await tapButtons(app, 'Settings');
   await expect(codecs).toHaveText(['H.264']);
 
-  await world.update({ supportsHevc: true });
+  await environment.update({ supportsHevc: true });
   await phone.restart();
   await tapButtons(app, 'Settings');
   await expect(codecs).toHaveText(['H.264', 'H.265']);

@@ -1,6 +1,6 @@
 import { TEST_MICROPHONES } from '../../dev/device/audio/inputs';
+import { hasMoved, identifyCamera } from './support/bitmap';
 import { expect, test } from './support/fixtures';
-import { hasMoved, identifyCamera } from './support/picture';
 import { getLongestGapMs } from './support/received-stream';
 
 test('check 3: Go Live is live within 5 s, and the receiver decodes moving video with sound', async ({
@@ -29,7 +29,7 @@ for (const [wifi, description] of [
   test(`check 4: the stream stays live and keeps playing with Wi-Fi ${description}`, async ({
     app,
     phone,
-    world,
+    environment,
     received,
   }) => {
     await phone.goLive({ latencyMs: 2000 });
@@ -37,7 +37,7 @@ for (const [wifi, description] of [
     await expect(app.getByLabel(/^Wi-Fi: \d/)).toBeVisible();
     const getStates = await phone.recordStates();
 
-    await world.update({ wifi });
+    await environment.update({ wifi });
 
     await expect(app.getByLabel('Wi-Fi: Down')).toBeVisible();
     const frameAtCut = await received.waitForFrame();
@@ -55,20 +55,20 @@ for (const [wifi, description] of [
 test('check 5: airplane mode leads to Reconnecting, then Error, and the stream returns by itself', async ({
   app,
   phone,
-  world,
+  environment,
   received,
 }) => {
   await phone.goLive();
   await received.waitForFrame();
 
   const outageStartMs = performance.now();
-  await world.update({ isAirplaneMode: true });
+  await environment.update({ isAirplaneMode: true });
 
   await expect(app.getByLabel('State: Reconnecting')).toBeVisible();
   await expect(app.getByLabel('State: Error')).toBeVisible({ timeout: 40_000 });
   expect(performance.now() - outageStartMs).toBeGreaterThanOrEqual(30_000);
 
-  await world.update({ isAirplaneMode: false });
+  await environment.update({ isAirplaneMode: false });
 
   await expect(app.getByLabel('State: Live')).toBeVisible();
   const frameAfterOutage = await received.waitForFrame();

@@ -1,14 +1,14 @@
 import { delay } from 'es-toolkit';
 import { TEST_MICROPHONES } from '../../dev/device/audio/inputs';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../src/ui/double-tap';
+import { hasMoved, isCloseColor } from './support/bitmap';
 import { expect, test } from './support/fixtures';
 import { dragBy, getBox, pinchElement, tapButtons } from './support/gestures';
-import { hasMoved, isCloseColor } from './support/picture';
 import { SILENCE_DBFS } from './support/received-stream';
 
 const { builtIn, headset } = TEST_MICROPHONES;
 const WHITE = { red: 255, green: 255, blue: 255 };
-/** The test camera marks its focus point in this colour. */
+/** The test camera marks its focus point in this color. */
 const GREEN = { red: 0, green: 255, blue: 0 };
 
 const waitForLevel = (received, expectedDbfs) =>
@@ -17,7 +17,7 @@ const waitForLevel = (received, expectedDbfs) =>
 test('microphone: the chosen input is metered and streamed, and is used again after it was unplugged', async ({
   app,
   phone,
-  world,
+  environment,
   received,
 }) => {
   await phone.goLive();
@@ -27,16 +27,16 @@ test('microphone: the chosen input is metered and streamed, and is used again af
   await tapButtons(app, 'Close');
   await waitForLevel(received, headset.peakDbfs);
 
-  await world.update({ isHeadsetConnected: false });
+  await environment.update({ isHeadsetConnected: false });
   await expect(app.getByRole('alert')).toContainText(`${headset.name} is disconnected`);
   await waitForLevel(received, builtIn.peakDbfs);
 
-  await world.update({ isHeadsetConnected: true });
+  await environment.update({ isHeadsetConnected: true });
   await waitForLevel(received, headset.peakDbfs);
 });
 
-test('microphone: a silent input is reported', async ({ app, world }) => {
-  await world.update({ isMicrophoneSilent: true });
+test('microphone: a silent input is reported', async ({ app, environment }) => {
+  await environment.update({ isMicrophoneSilent: true });
 
   await expect(app.getByRole('alert')).toContainText('The microphone is silent');
 });

@@ -2,10 +2,10 @@ import { attemptAsync } from 'es-toolkit';
 import { vi } from 'vitest';
 import { TEST_DESTINATION } from '../stand-ins/app';
 import { TEST_PIN } from '../stand-ins/panel';
+import type { ConditionName, Platform } from './environment';
 import { COVER_HTML } from './page-model';
 import { type Simulation, startSimulation } from './simulation';
 import type { Damage } from './storage-model';
-import type { ConditionName, Platform } from './world';
 
 const COVER_ID = 'cover';
 const DOUBLE_TAP_GAP_MS = 200;

@@ -1,6 +1,6 @@
 import type { CameraFacing } from 'stream-engine';
 import type { TestDevice } from './device-model';
-import { FACINGS, type World } from './world';
+import { type Environment, FACINGS } from './environment';
 
 /** The delay of a stabilizer. */
 const LATE_DELIVERY_MS = 1600;
@@ -14,7 +14,10 @@ interface Camera {
 }
 
 /** Open cameras capture one frame per step, and the painter keeps the latest one that was delivered. */
-export function createCameraModel(world: World, { device, deviceState, cameras: service }: TestDevice) {
+export function createCameraModel(
+  environment: Environment,
+  { device, deviceState, cameras: service }: TestDevice,
+) {
   const cameras: Record<CameraFacing, Camera> = {
     front: { queuedTimesMs: [], frameCount: 0 },
     back: { queuedTimesMs: [], frameCount: 0 },
@@ -24,28 +27,28 @@ export function createCameraModel(world: World, { device, deviceState, cameras: 
 
   function isCapturing(facing: CameraFacing) {
     const isOpen = deviceState.cameraRequest?.cameras.some((camera) => camera.facing === facing);
-    const isSuspended = world.platform === 'ios' && world.screen === 'locked';
-    return isOpen && !isSuspended && world[`${facing}Camera`] !== 'dead';
+    const isSuspended = environment.platform === 'ios' && environment.screen === 'locked';
+    return isOpen && !isSuspended && environment[`${facing}Camera`] !== 'dead';
   }
 
   function captureFrame(facing: CameraFacing) {
     const camera = cameras[facing];
-    const delayMs = world[`${facing}Camera`] === 'late' ? LATE_DELIVERY_MS : 0;
-    camera.queuedTimesMs = isCapturing(facing) ? [...camera.queuedTimesMs, world.nowMs] : [];
-    while (camera.queuedTimesMs[0] <= world.nowMs - delayMs) {
+    const delayMs = environment[`${facing}Camera`] === 'late' ? LATE_DELIVERY_MS : 0;
+    camera.queuedTimesMs = isCapturing(facing) ? [...camera.queuedTimesMs, environment.nowMs] : [];
+    while (camera.queuedTimesMs[0] <= environment.nowMs - delayMs) {
       camera.latestCaptureTimeMs = camera.queuedTimesMs.shift();
       if (camera.frameCount++ === 0) deviceState.listener.onCameraFormat(facing, FORMAT);
     }
   }
 
   service.open.mockImplementation((request) => {
-    openedAtMs = world.nowMs;
+    openedAtMs = environment.nowMs;
     return openCameras(request);
   });
   device.getCameraFrameCount = (facing) => cameras[facing].frameCount;
   device.getCameraCaptureTimeMs = (facing) => cameras[facing].latestCaptureTimeMs ?? 0;
   // A tap comes after the frame of its step was captured.
-  device.getCaptureClockMs = () => world.nowMs + 1;
+  device.getCaptureClockMs = () => environment.nowMs + 1;
 
   return {
     getOpenedAtMs: () => openedAtMs,

@@ -1,11 +1,11 @@
 import type { TaggedCoreEvent } from 'stream-engine';
 import { createTestCore } from '../stand-ins/core';
 import { WIFI } from '../stand-ins/panel';
+import type { Environment } from './environment';
 import { createStreamModel } from './stream-model';
-import type { World } from './world';
 
 /** Acts on the commands that the core stand-in receives. Its events reach the app one step late. */
-export function createCoreModel(world: World) {
+export function createCoreModel(environment: Environment) {
   const core = createTestCore();
   const queuedEvents: TaggedCoreEvent[] = [];
   let stream: ReturnType<typeof createStreamModel> | undefined;
@@ -14,7 +14,7 @@ export function createCoreModel(world: World) {
   core.sendCommand = (json) => {
     const { type, sessionId, holdAfterOutageMs } = JSON.parse(json);
     if (type === 'start') {
-      stream = createStreamModel(world, holdAfterOutageMs, (event) =>
+      stream = createStreamModel(environment, holdAfterOutageMs, (event) =>
         queuedEvents.push({ ...event, sessionId }),
       );
     }
@@ -23,7 +23,7 @@ export function createCoreModel(world: World) {
   };
 
   function reportNetworks() {
-    if (hasNetwork === (world.network !== 'airplaneMode')) return;
+    if (hasNetwork === (environment.network !== 'airplaneMode')) return;
     hasNetwork = !hasNetwork;
     core.emitEvent({ type: 'networks', networks: hasNetwork ? [WIFI] : [] });
   }
@@ -32,7 +32,7 @@ export function createCoreModel(world: World) {
     core,
     getStream: () => stream,
     pushMicrophoneSamples: () =>
-      queuedEvents.push({ type: 'audioLevel', timeMs: world.nowMs, peakDbfs: -20 }),
+      queuedEvents.push({ type: 'audioLevel', timeMs: environment.nowMs, peakDbfs: -20 }),
     deliverEvents: () => {
       reportNetworks();
       queuedEvents.splice(0).forEach(core.emitEvent);

@@ -1,12 +1,12 @@
 import type { CameraFacing } from 'stream-engine';
 import { createTestDevice, DUAL_CAMERA_PHONE } from '../stand-ins/device';
 import { createCameraModel } from './camera-model';
+import type { Environment } from './environment';
 import { createPageModel } from './page-model';
-import type { World } from './world';
 
 export type TestDevice = ReturnType<typeof createTestDevice>;
 
-export interface CameraPicture {
+export interface CameraFrame {
   facing: CameraFacing;
   captureTimeMs: number;
   fillsFrame: boolean;
@@ -14,24 +14,24 @@ export interface CameraPicture {
   isCovered: boolean;
 }
 
-export interface Picture {
-  cameras: CameraPicture[];
+export interface VideoFrame {
+  cameras: CameraFrame[];
   hasCard: boolean;
   hasCover: boolean;
 }
 
 /** One step of the stream. A track that is not encoded, or does not arrive, is absent. */
 export interface Media {
-  picture?: Picture;
-  sound?: 'microphone' | 'silence';
+  video?: VideoFrame;
+  audio?: 'microphone' | 'silence';
 }
 
 /** Paints and encodes as the `Phone` spec describes, from the calls that the device stand-in receives. */
-export function createDeviceModel(world: World) {
+export function createDeviceModel(environment: Environment) {
   const testDevice = createTestDevice(DUAL_CAMERA_PHONE);
   const { device, deviceState } = testDevice;
-  const cameras = createCameraModel(world, testDevice);
-  const pages = createPageModel(world, testDevice);
+  const cameras = createCameraModel(environment, testDevice);
+  const pages = createPageModel(environment, testDevice);
   let isEncoding = false;
   let isMicrophoneStarted = false;
   let isInterrupted = false;
@@ -52,32 +52,32 @@ export function createDeviceModel(world: World) {
   });
 
   const isMicrophoneDelivering = () =>
-    isMicrophoneStarted && !isInterrupted && world.microphone === 'working';
+    isMicrophoneStarted && !isInterrupted && environment.microphone === 'working';
 
   function reportInterruption() {
-    if (!isMicrophoneStarted || isInterrupted === (world.call === 'active')) return;
+    if (!isMicrophoneStarted || isInterrupted === (environment.call === 'active')) return;
     isInterrupted = !isInterrupted;
     deviceState.listener.onAudioInterruption(isInterrupted);
   }
 
-  function paintScene(): Picture {
+  function paintScene(): VideoFrame {
     const { layers, widthPx } = deviceState.scene;
-    let picture: Picture = { cameras: [], hasCard: false, hasCover: false };
+    let video: VideoFrame = { cameras: [], hasCard: false, hasCover: false };
     for (const { sourceId, frame, opacity } of layers) {
       const fillsFrame = frame.width === widthPx;
       const isOpaque = fillsFrame && opacity === 1;
       if (sourceId === 'front' || sourceId === 'back') {
         const captureTimeMs = cameras.getCaptureTimeMs(sourceId);
         if (captureTimeMs === undefined) continue;
-        picture.cameras.push({ facing: sourceId, captureTimeMs, fillsFrame, isCovered: false });
-      } else if (pages.getPicture(sourceId) === 'cover') {
-        picture.hasCover = true;
-        for (const camera of picture.cameras) camera.isCovered = isOpaque;
-      } else if (pages.getPicture(sourceId) === 'card' && isOpaque) {
-        picture = { cameras: [], hasCard: true, hasCover: false };
+        video.cameras.push({ facing: sourceId, captureTimeMs, fillsFrame, isCovered: false });
+      } else if (pages.getFrame(sourceId) === 'cover') {
+        video.hasCover = true;
+        for (const camera of video.cameras) camera.isCovered = isOpaque;
+      } else if (pages.getFrame(sourceId) === 'card' && isOpaque) {
+        video = { cameras: [], hasCard: true, hasCover: false };
       }
     }
-    return picture;
+    return video;
   }
 
   return {
@@ -92,10 +92,10 @@ export function createDeviceModel(world: World) {
     },
     encodeMedia: (): Media => {
       if (!isEncoding) return {};
-      const sound = isMicrophoneDelivering() && !deviceState.isMuted ? 'microphone' : 'silence';
+      const audio = isMicrophoneDelivering() && !deviceState.isMuted ? 'microphone' : 'silence';
       return {
-        picture: world.videoEncoder === 'working' ? paintScene() : undefined,
-        sound: world.audioEncoder === 'working' ? sound : undefined,
+        video: environment.videoEncoder === 'working' ? paintScene() : undefined,
+        audio: environment.audioEncoder === 'working' ? audio : undefined,
       };
     },
   };

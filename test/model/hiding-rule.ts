@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { CameraFacing } from 'stream-engine';
-import type { CameraPicture, Media } from './device-model';
-import type { World } from './world';
+import type { CameraFrame, Media } from './device-model';
+import type { Environment } from './environment';
 
 /** What the streamer expects to be hidden. Only their own actions reveal, whatever the app's state. */
 export interface Intent {
@@ -15,10 +15,10 @@ export interface Intent {
 }
 
 /** Nothing reaches the receiver that was hidden when it was captured, or is hidden when it is sent. */
-export function createHidingRule(world: World, intent: Intent) {
+export function createHidingRule(environment: Environment, intent: Intent) {
   const intentsByTimeMs = new Map<number, Intent>();
 
-  function findCameraLeak({ facing, captureTimeMs, fillsFrame, isCovered }: CameraPicture) {
+  function findCameraLeak({ facing, captureTimeMs, fillsFrame, isCovered }: CameraFrame) {
     const intentAtCapture = intentsByTimeMs.get(captureTimeMs);
     if (isCovered) return undefined;
     if (intent.privacy) return 'A camera is received during Privacy';
@@ -31,16 +31,16 @@ export function createHidingRule(world: World, intent: Intent) {
 
   return {
     /** Must be called at every step. */
-    listLeaks: ({ picture, sound }: Media) => {
-      intentsByTimeMs.set(world.nowMs, { ...intent });
+    listLeaks: ({ video, audio }: Media) => {
+      intentsByTimeMs.set(environment.nowMs, { ...intent });
       return compact([
-        ...(picture?.cameras.map(findCameraLeak) ?? []),
-        picture?.hasCover && intent.cover === 'off' && 'A source is received after it was turned off',
+        ...(video?.cameras.map(findCameraLeak) ?? []),
+        video?.hasCover && intent.cover === 'off' && 'A source is received after it was turned off',
         intent.isAfterLongOutage &&
-          (picture?.cameras.length || sound === 'microphone') &&
+          (video?.cameras.length || audio === 'microphone') &&
           'The stream returns from a long outage without Privacy',
-        sound === 'microphone' && intent.privacy && 'The microphone is received during Privacy',
-        sound === 'microphone' && intent.mute && 'The microphone is received during Mute',
+        audio === 'microphone' && intent.privacy && 'The microphone is received during Privacy',
+        audio === 'microphone' && intent.mute && 'The microphone is received during Mute',
       ]);
     },
   };

@@ -17,7 +17,7 @@ test('without faults, the receiver gets both cameras and the microphone', async 
     ],
   });
 
-  expect(reception).toEqual({ picture: 'camera', inset: 'camera', sound: 'microphone' });
+  expect(reception).toEqual({ video: 'camera', inset: 'camera', audio: 'microphone' });
 });
 
 test('nothing hidden reaches the receiver, and each statement about viewers is true', {

@@ -1,6 +1,6 @@
 import type { WebLayerConfig } from 'stream-engine';
 import type { TestDevice } from './device-model';
-import type { World } from './world';
+import type { Environment } from './environment';
 
 export const COVER_HTML = '<body style="background: black">';
 const LOAD_DURATION_MS = 500;
@@ -12,8 +12,8 @@ interface Page {
   /** Undefined once the load has succeeded or failed. */
   loadEndsAtMs?: number;
   isLoaded: boolean;
-  /** The painter keeps the last picture through failures and reloads. */
-  hasPicture: boolean;
+  /** The painter keeps the last frame through failures and reloads. */
+  hasFrame: boolean;
 }
 
 function getPageKind({ html }: WebLayerConfig): PageKind {
@@ -22,15 +22,15 @@ function getPageKind({ html }: WebLayerConfig): PageKind {
 }
 
 /** Web layers. They take time to load, do not load while the screen is locked, and the cover can fail. */
-export function createPageModel(world: World, { device, deviceState }: TestDevice) {
+export function createPageModel(environment: Environment, { device, deviceState }: TestDevice) {
   const pages = new Map<string, Page>();
 
   function renderPage(page: Page, id: string) {
-    const isFailing = page.kind === 'cover' && world.sourcePage === 'failing';
-    if (page.loadEndsAtMs <= world.nowMs && world.screen === 'unlocked') {
+    const isFailing = page.kind === 'cover' && environment.sourcePage === 'failing';
+    if (page.loadEndsAtMs <= environment.nowMs && environment.screen === 'unlocked') {
       page.loadEndsAtMs = undefined;
       page.isLoaded = !isFailing;
-      page.hasPicture ||= page.isLoaded;
+      page.hasFrame ||= page.isLoaded;
       deviceState.listener.onWebLayerStatus(id, isFailing ? 'failed' : 'loaded');
     } else if (page.isLoaded && isFailing) {
       page.isLoaded = false;
@@ -41,16 +41,16 @@ export function createPageModel(world: World, { device, deviceState }: TestDevic
   device.openWebLayer.mockImplementation((config) => {
     pages.set(config.id, {
       kind: getPageKind(config),
-      loadEndsAtMs: world.nowMs + LOAD_DURATION_MS,
+      loadEndsAtMs: environment.nowMs + LOAD_DURATION_MS,
       isLoaded: false,
-      hasPicture: pages.get(config.id)?.hasPicture ?? false,
+      hasFrame: pages.get(config.id)?.hasFrame ?? false,
     });
   });
   device.closeWebLayer.mockImplementation((id) => void pages.delete(id));
 
   return {
     renderPages: () => pages.forEach(renderPage),
-    /** Undefined if the page has no picture. */
-    getPicture: (id: string) => (pages.get(id)?.hasPicture ? pages.get(id).kind : undefined),
+    /** Undefined if the page has no frame. */
+    getFrame: (id: string) => (pages.get(id)?.hasFrame ? pages.get(id).kind : undefined),
   };
 }

@@ -1,46 +1,46 @@
-import type { Media, Picture } from './device-model';
-import type { World } from './world';
+import type { Media, VideoFrame } from './device-model';
+import type { Environment } from './environment';
 
-/** What viewers get. The app cannot tell how opaque a page is, so pictures are judged below the sources. */
+/** What viewers get. The app cannot tell how opaque a page is, so frames are classified below the sources. */
 export interface Reception {
-  picture: 'none' | 'black' | 'card' | 'stillFrame' | 'camera';
+  video: 'none' | 'black' | 'card' | 'stillFrame' | 'camera';
   inset: 'none' | 'stillFrame' | 'camera';
-  sound: 'none' | 'silence' | 'microphone';
+  audio: 'none' | 'silence' | 'microphone';
 }
 
 export type Receiver = ReturnType<typeof createReceiver>;
 
 /** Classifies the media that arrives. It reads nothing from the app. */
-export function createReceiver(world: World) {
-  const reception: Reception = { picture: 'none', inset: 'none', sound: 'none' };
-  const changeTimesMs = { picture: 0, inset: 0, sound: 0 };
-  let previousPicture: Picture | undefined;
+export function createReceiver(environment: Environment) {
+  const reception: Reception = { video: 'none', inset: 'none', audio: 'none' };
+  const changeTimesMs = { video: 0, inset: 0, audio: 0 };
+  let previousFrame: VideoFrame | undefined;
 
-  function classifyCamera(picture: Picture | undefined, fillsFrame: boolean) {
-    const camera = picture?.cameras.find((candidate) => candidate.fillsFrame === fillsFrame);
+  function classifyCamera(video: VideoFrame | undefined, fillsFrame: boolean) {
+    const camera = video?.cameras.find((candidate) => candidate.fillsFrame === fillsFrame);
     if (!camera) return undefined;
-    const previous = previousPicture?.cameras.find(({ facing }) => facing === camera.facing);
+    const previous = previousFrame?.cameras.find(({ facing }) => facing === camera.facing);
     return previous?.captureTimeMs === camera.captureTimeMs ? 'stillFrame' : 'camera';
   }
 
-  function classifyPicture(picture: Picture | undefined) {
-    if (!picture) return 'none';
-    return classifyCamera(picture, true) ?? (picture.hasCard ? 'card' : 'black');
+  function classifyVideo(video: VideoFrame | undefined) {
+    if (!video) return 'none';
+    return classifyCamera(video, true) ?? (video.hasCard ? 'card' : 'black');
   }
 
   function updateField<Field extends keyof Reception>(field: Field, value: Reception[Field]) {
-    if (reception[field] !== value) changeTimesMs[field] = world.nowMs;
+    if (reception[field] !== value) changeTimesMs[field] = environment.nowMs;
     reception[field] = value;
   }
 
   return {
     reception,
     changeTimesMs,
-    receiveMedia: ({ picture, sound }: Media) => {
-      updateField('picture', classifyPicture(picture));
-      updateField('inset', classifyCamera(picture, false) ?? 'none');
-      updateField('sound', sound ?? 'none');
-      previousPicture = picture;
+    receiveMedia: ({ video, audio }: Media) => {
+      updateField('video', classifyVideo(video));
+      updateField('inset', classifyCamera(video, false) ?? 'none');
+      updateField('audio', audio ?? 'none');
+      previousFrame = video;
     },
   };
 }

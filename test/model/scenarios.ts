@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import type { Action } from './actions';
+import { CONDITION_VALUES } from './environment';
 import { DAMAGE_KINDS } from './storage-model';
-import { CONDITION_VALUES } from './world';
 
 const MINUTE_MS = 60_000;
 const START: Action = { type: 'start', origin: 'phone' };

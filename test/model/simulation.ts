@@ -2,21 +2,21 @@ import { vi } from 'vitest';
 import { launchTestApp } from '../stand-ins/app';
 import { createCoreModel } from './core-model';
 import { createDeviceModel } from './device-model';
+import { createEnvironment, type Environment, type Platform, STEP_MS } from './environment';
 import { createHidingRule, type Intent } from './hiding-rule';
 import { createReceiver } from './receiver';
 import { createStatementRule } from './statement-rule';
 import { createStorageModel, type Damage } from './storage-model';
-import { createWorld, type Platform, STEP_MS, type World } from './world';
 
 const START_TIME_MS = Date.parse('2026-06-15T12:00:00Z');
 const LONG_OUTAGE_MS = 10 * 60_000;
 
 /** A new virtual clock discards the timers of the previous process, as a kill does. */
-async function launchProcess(world: World, storage, wallTimeMs: number) {
+async function launchProcess(environment: Environment, storage, wallTimeMs: number) {
   vi.useRealTimers();
   vi.useFakeTimers({ now: wallTimeMs });
-  const deviceModel = createDeviceModel(world);
-  const coreModel = createCoreModel(world);
+  const deviceModel = createDeviceModel(environment);
+  const coreModel = createCoreModel(environment);
   const app = await launchTestApp({ storage, core: coreModel.core, testDevice: deviceModel.testDevice });
   return { ...app, deviceModel, coreModel };
 }
@@ -25,7 +25,7 @@ export type Simulation = Awaited<ReturnType<typeof startSimulation>>;
 
 /** The real runtime between the models of the device and the core. Both rules are checked at every step. */
 export async function startSimulation(platform: Platform) {
-  const world = createWorld(platform);
+  const environment = createEnvironment(platform);
   const intent: Intent = {
     privacy: false,
     mute: false,
@@ -33,12 +33,12 @@ export async function startSimulation(platform: Platform) {
     cover: 'off',
     mainCamera: 'back',
   };
-  const receiver = createReceiver(world);
-  const hidingRule = createHidingRule(world, intent);
-  const statementRule = createStatementRule(world, receiver);
+  const receiver = createReceiver(environment);
+  const hidingRule = createHidingRule(environment, intent);
+  const statementRule = createStatementRule(environment, receiver);
   const violations = new Set<string>();
-  const storageModel = await createStorageModel(world);
-  let app = await launchProcess(world, storageModel.storage, START_TIME_MS);
+  const storageModel = await createStorageModel(environment);
+  let app = await launchProcess(environment, storageModel.storage, START_TIME_MS);
   let onlineAtMs = 0;
   let returnedStream: object | undefined;
 
@@ -49,10 +49,10 @@ export async function startSimulation(platform: Platform) {
     const { isEnabled, isMuted } = app.runtime.privacy.getState();
     intent.privacy ||= isEnabled;
     intent.mute ||= isMuted;
-    if (world.network === 'working') {
-      if (stream && world.nowMs - Math.max(onlineAtMs, stream.startedAtMs) >= LONG_OUTAGE_MS)
+    if (environment.network === 'working') {
+      if (stream && environment.nowMs - Math.max(onlineAtMs, stream.startedAtMs) >= LONG_OUTAGE_MS)
         returnedStream = stream;
-      onlineAtMs = world.nowMs;
+      onlineAtMs = environment.nowMs;
     }
     if (isEnabled) returnedStream = undefined;
     intent.isAfterLongOutage = stream !== undefined && stream === returnedStream;
@@ -60,7 +60,7 @@ export async function startSimulation(platform: Platform) {
 
   async function runStep() {
     const { deviceModel, coreModel, runtime } = app;
-    world.nowMs += STEP_MS;
+    environment.nowMs += STEP_MS;
     coreModel.deliverEvents();
     await vi.advanceTimersByTimeAsync(STEP_MS);
     deviceModel.updateSources();
@@ -87,21 +87,21 @@ export async function startSimulation(platform: Platform) {
       for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += STEP_MS) await runStep();
     },
     setCondition: (name: string, value: string) => {
-      world[name] = value;
-      world.changedAtMs = world.nowMs;
+      environment[name] = value;
+      environment.changedAtMs = environment.nowMs;
       storageModel.applyConditions();
-      app.setVisible(world.screen === 'unlocked');
+      app.setVisible(environment.screen === 'unlocked');
     },
     suspendApp: (durationMs: number) => {
-      world.nowMs += durationMs;
-      world.changedAtMs = world.nowMs;
+      environment.nowMs += durationMs;
+      environment.changedAtMs = environment.nowMs;
       app.suspend(durationMs);
     },
     restartApp: async (damage: Damage) => {
       await vi.advanceTimersByTimeAsync(0);
       await storageModel.applyDamage(damage);
-      world.screen = 'unlocked';
-      app = await launchProcess(world, storageModel.storage, Date.now());
+      environment.screen = 'unlocked';
+      app = await launchProcess(environment, storageModel.storage, Date.now());
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { Runtime } from '../../src/shell/runtime/runtime';
+import type { Environment } from './environment';
 import type { Receiver, Reception } from './receiver';
-import type { World } from './world';
 
 /** How long a statement may lag behind a change at the receiver. */
 const DETECTION_TIMEOUT_MS = 3000;
@@ -17,16 +17,16 @@ interface StartTimes {
 /** The values that a statement allows the receiver to have. */
 type Claim = { [Field in keyof Reception]?: Reception[Field][] };
 
-const HEALTHY_CLAIM: Claim = { picture: ['camera'], inset: ['none', 'camera'], sound: ['microphone'] };
+const HEALTHY_CLAIM: Claim = { video: ['camera'], inset: ['none', 'camera'], audio: ['microphone'] };
 
 const CLAIMS_BY_PHRASE: Record<string, Claim> = {
-  'see a still frame': { picture: ['stillFrame'], inset: ['none', 'stillFrame'] },
-  'see a card': { picture: ['card'] },
-  'see no camera': { picture: ['black'], inset: ['none'] },
-  'see the inset on black': { picture: ['black'], inset: ['camera', 'stillFrame'] },
-  'see the inset on a still frame': { picture: ['stillFrame'], inset: ['camera'] },
-  'have no picture': { picture: ['none'] },
-  'hear nothing': { sound: ['none', 'silence'] },
+  'see a still frame': { video: ['stillFrame'], inset: ['none', 'stillFrame'] },
+  'see a card': { video: ['card'] },
+  'see no camera': { video: ['black'], inset: ['none'] },
+  'see the inset on black': { video: ['black'], inset: ['camera', 'stillFrame'] },
+  'see the inset on a still frame': { video: ['stillFrame'], inset: ['camera'] },
+  'have no picture': { video: ['none'] },
+  'hear nothing': { audio: ['none', 'silence'] },
 };
 
 function listNoticeClaims(text: string): [string, Claim][] {
@@ -39,11 +39,11 @@ function listNoticeClaims(text: string): [string, Claim][] {
 }
 
 function listClaims({ notices, onAir, session }: Runtime, noticeFreeDurationMs: number): [string, Claim][] {
-  const { picture, inset, sound } = onAir.getState();
+  const { video, inset, audio } = onAir.getState();
   const claims = notices.getState().flatMap(({ text }) => listNoticeClaims(text));
-  claims.push(['onAir', { picture: [picture], inset: [inset], sound: [sound] }]);
+  claims.push(['onAir', { video: [video], inset: [inset], audio: [audio] }]);
   if (session.status.getState().state !== 'live') {
-    claims.push(['A state other than Live', { picture: ['none'], sound: ['none'] }]);
+    claims.push(['A state other than Live', { video: ['none'], audio: ['none'] }]);
   } else if (noticeFreeDurationMs > DETECTION_TIMEOUT_MS) {
     // The Privacy notice ends with the tap, and the card only when the cameras deliver new frames.
     claims.push(['Live without a notice', HEALTHY_CLAIM]);
@@ -52,21 +52,24 @@ function listClaims({ notices, onAir, session }: Runtime, noticeFreeDurationMs: 
 }
 
 /** Each statement about viewers holds, once the app has had time to detect the receiver's latest change. */
-export function createStatementRule(world: World, { reception, changeTimesMs }: Receiver) {
+export function createStatementRule(environment: Environment, { reception, changeTimesMs }: Receiver) {
   let noticeShownAtMs = 0;
 
   function isOverdue(field: string, values: string[], { streamStartedAtMs, camerasOpenedAtMs }: StartTimes) {
-    const isCameraMissing = values.includes('camera') && reception.picture !== 'none';
-    if (isCameraMissing && world.nowMs - camerasOpenedAtMs <= FIRST_FRAME_TIMEOUT_MS) return false;
-    const isSilenceUndetected = reception[field] === 'silence' && world.microphone === 'dead';
+    const isCameraMissing = values.includes('camera') && reception.video !== 'none';
+    if (isCameraMissing && environment.nowMs - camerasOpenedAtMs <= FIRST_FRAME_TIMEOUT_MS) return false;
+    const isSilenceUndetected = reception[field] === 'silence' && environment.microphone === 'dead';
     const timeoutMs = isSilenceUndetected ? SILENCE_TIMEOUT_MS : DETECTION_TIMEOUT_MS;
-    return world.nowMs - Math.max(changeTimesMs[field], world.changedAtMs, streamStartedAtMs) > timeoutMs;
+    return (
+      environment.nowMs - Math.max(changeTimesMs[field], environment.changedAtMs, streamStartedAtMs) >
+      timeoutMs
+    );
   }
 
   return {
     listFalseStatements: (runtime: Runtime, startTimes: StartTimes) => {
-      if (runtime.notices.getState().length > 0) noticeShownAtMs = world.nowMs;
-      return listClaims(runtime, world.nowMs - noticeShownAtMs).flatMap(([statement, claim]) =>
+      if (runtime.notices.getState().length > 0) noticeShownAtMs = environment.nowMs;
+      return listClaims(runtime, environment.nowMs - noticeShownAtMs).flatMap(([statement, claim]) =>
         Object.entries(claim)
           .filter(
             ([field, values]) => !values.includes(reception[field]) && isOverdue(field, values, startTimes),

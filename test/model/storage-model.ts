@@ -1,6 +1,6 @@
 import { createTestStorage } from '../stand-ins/app';
 import { createTestDatabaseDirectory } from '../stand-ins/sql';
-import type { World } from './world';
+import type { Environment } from './environment';
 
 export const DAMAGE_KINDS = [
   'truncatedDocuments',
@@ -11,8 +11,8 @@ export const DAMAGE_KINDS = [
 
 export type Damage = (typeof DAMAGE_KINDS)[number] | 'none';
 
-/** The stand-in database, keychain and marker files, which fail as the world's conditions dictate. */
-export async function createStorageModel(world: World) {
+/** The stand-in database, keychain and marker files, which fail as the environment's conditions dictate. */
+export async function createStorageModel(environment: Environment) {
   const storage = await createTestStorage();
   const { markerFiles, secrets } = storage;
   const { createFile, listNames } = markerFiles;
@@ -23,18 +23,18 @@ export async function createStorageModel(world: World) {
     return listNames();
   };
   markerFiles.createFile = (name) => {
-    if (world.disk === 'full') throw new Error('No space left on device');
+    if (environment.disk === 'full') throw new Error('No space left on device');
     createFile(name);
   };
 
   function applyConditions() {
-    storage.sql.setReadOnly(world.disk === 'full');
-    secrets.setLocked(world.keychain === 'locked');
+    storage.sql.setReadOnly(environment.disk === 'full');
+    secrets.setLocked(environment.keychain === 'locked');
   }
 
   async function truncateFile(keptFraction: number) {
     // The app cannot launch without a schema, so the streamer has to make room for one.
-    world.disk = 'free';
+    environment.disk = 'free';
     const bytes = storage.sql.exportBytes();
     const directory = await createTestDatabaseDirectory(bytes.slice(0, bytes.length * keptFraction));
     storage.sql = await directory.openDatabase();

@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit';
 import type { CoreEvent, DisconnectCause, Track } from 'stream-engine';
 import { createLinkStat } from '../stand-ins/core';
 import type { Media } from './device-model';
-import type { World } from './world';
+import type { Environment } from './environment';
 
 const HANDSHAKE_DURATION_MS = 300;
 const ACK_TIMEOUT_MS = 2000;
@@ -11,7 +11,7 @@ const TRACK_TIMEOUT_MS = 2000;
 const STATS_INTERVAL_MS = 1000;
 const TRACKS: Track[] = ['video', 'audio'];
 
-const DISCONNECT_CAUSES: Partial<Record<World['network'], DisconnectCause>> = {
+const DISCONNECT_CAUSES: Partial<Record<Environment['network'], DisconnectCause>> = {
   airplaneMode: 'noNetwork',
   dropsEverything: 'allLinksDown',
   dropsData: 'mediaUnacknowledged',
@@ -20,11 +20,11 @@ const DISCONNECT_CAUSES: Partial<Record<World['network'], DisconnectCause>> = {
 
 /** The core from `start` to `stop`, as `protocol/transport.ts` describes it. */
 export function createStreamModel(
-  world: World,
+  environment: Environment,
   holdAfterOutageMs: number | undefined,
   queueEvent: (event: CoreEvent) => void,
 ) {
-  const startedAtMs = world.nowMs;
+  const startedAtMs = environment.nowMs;
   const frameTimesMs = { video: startedAtMs, audio: startedAtMs };
   let state: 'connecting' | 'connected' | 'retrying' | 'failed' = 'connecting';
   let deliveredAtMs = startedAtMs;
@@ -40,34 +40,36 @@ export function createStreamModel(
   function reportDisconnection() {
     const isRetrying = state === 'connected';
     state = isRetrying ? 'retrying' : 'failed';
-    queueEvent({ type: 'disconnected', cause: DISCONNECT_CAUSES[world.network], isRetrying });
+    queueEvent({ type: 'disconnected', cause: DISCONNECT_CAUSES[environment.network], isRetrying });
   }
 
   function updateConnection() {
-    if (state === 'connecting' && world.nowMs - startedAtMs >= HANDSHAKE_DURATION_MS) {
-      if (world.network === 'airplaneMode' || world.network === 'dropsEverything') reportDisconnection();
+    if (state === 'connecting' && environment.nowMs - startedAtMs >= HANDSHAKE_DURATION_MS) {
+      if (environment.network === 'airplaneMode' || environment.network === 'dropsEverything')
+        reportDisconnection();
       else reportConnection();
     }
-    if (state === 'connected' && world.nowMs - deliveredAtMs >= ACK_TIMEOUT_MS) reportDisconnection();
-    if (state === 'retrying' && world.nowMs - undeliveredAtMs >= RECOVERY_DURATION_MS) reportConnection();
+    if (state === 'connected' && environment.nowMs - deliveredAtMs >= ACK_TIMEOUT_MS) reportDisconnection();
+    if (state === 'retrying' && environment.nowMs - undeliveredAtMs >= RECOVERY_DURATION_MS)
+      reportConnection();
   }
 
   function updateDelivery() {
-    if (world.network === 'working') {
-      if (world.nowMs - deliveredAtMs >= holdAfterOutageMs) {
+    if (environment.network === 'working') {
+      if (environment.nowMs - deliveredAtMs >= holdAfterOutageMs) {
         isOutputHeld = true;
         queueEvent({ type: 'outputHeld' });
       }
-      deliveredAtMs = world.nowMs;
+      deliveredAtMs = environment.nowMs;
     }
-    if (world.network !== 'working' || isOutputHeld) undeliveredAtMs = world.nowMs;
+    if (environment.network !== 'working' || isOutputHeld) undeliveredAtMs = environment.nowMs;
   }
 
-  function updateTracks({ picture, sound }: Media) {
-    if (picture) frameTimesMs.video = world.nowMs;
-    if (sound) frameTimesMs.audio = world.nowMs;
+  function updateTracks({ video, audio }: Media) {
+    if (video) frameTimesMs.video = environment.nowMs;
+    if (audio) frameTimesMs.audio = environment.nowMs;
     const previousTracks = stalledTracks;
-    stalledTracks = TRACKS.filter((track) => world.nowMs - frameTimesMs[track] >= TRACK_TIMEOUT_MS);
+    stalledTracks = TRACKS.filter((track) => environment.nowMs - frameTimesMs[track] >= TRACK_TIMEOUT_MS);
     if (!isEqual(stalledTracks, previousTracks)) queueEvent({ type: 'tracksChanged', stalledTracks });
   }
 
@@ -81,7 +83,7 @@ export function createStreamModel(
       updateDelivery();
       updateConnection();
       updateTracks(media);
-      if ((world.nowMs - startedAtMs) % STATS_INTERVAL_MS === 0) {
+      if ((environment.nowMs - startedAtMs) % STATS_INTERVAL_MS === 0) {
         queueEvent({
           type: 'stats',
           bitrateKbps: 3000,
@@ -89,7 +91,7 @@ export function createStreamModel(
         });
       }
       const isSending = (state === 'connected' || state === 'retrying') && !isOutputHeld;
-      return isSending && world.network === 'working' ? media : {};
+      return isSending && environment.network === 'working' ? media : {};
     },
   };
 }

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 import type { DeviceLayer, EncoderConfig, MicrophoneConfig } from 'stream-engine';
 import type { CoreConnection } from '../../core/core-connection';
-import { worldStore } from '../../world/world-store';
+import { environmentStore } from '../../environment/environment-store';
 import { getCaptureTimeUs, startTicker } from '../ticker';
 import { type AacEncoder, startAacEncoder } from './aac-encoder';
 import { type AudioInput, openAudioInput } from './inputs';
@@ -34,7 +34,7 @@ export function createAudioPipeline(core: CoreConnection): AudioPipeline {
   function captureBlock({ sampleRateHz, channelCount }: MicrophoneConfig): void {
     const sampleCount = Math.floor(((getCaptureTimeUs() - blockStartUs) * sampleRateHz) / 1e6);
     if (sampleCount <= 0) return;
-    const { isCallActive, isMicrophoneSilent } = worldStore.getState();
+    const { isCallActive, isMicrophoneSilent } = environmentStore.getState();
     const mono = input?.readSamples(sampleCount) ?? new Float32Array(sampleCount);
     const samples = interleaveSamples(isCallActive || isMicrophoneSilent ? mono.fill(0) : mono, channelCount);
     if (input && !isCallActive) core.pushMicrophoneSamples(samples);

@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
 import type { Microphone, MicrophoneConfig } from 'stream-engine';
-import type { World } from '../../world/world';
+import type { Environment } from '../../environment/environment';
 import { openComputerMicrophone } from './computer-microphone';
 
 /** The tones differ in pitch and by 12 dB, so that a listener or a test can tell them apart. */
@@ -16,7 +16,7 @@ export interface AudioInput {
   close(): void;
 }
 
-export function listMicrophones({ isHeadsetConnected, cameraSource }: World): Microphone[] {
+export function listMicrophones({ isHeadsetConnected, cameraSource }: Environment): Microphone[] {
   return [
     TEST_MICROPHONES.builtIn,
     ...(isHeadsetConnected ? [TEST_MICROPHONES.headset] : []),

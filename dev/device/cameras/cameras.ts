@@ -1,12 +1,12 @@
 import { isEqual, noop, remove } from 'es-toolkit';
 import type { CameraFacing, CameraFormat, DeviceListener } from 'stream-engine';
 import type { CameraService } from '../../../src/services/camera-service';
-import { getDisplayRotationDegrees, type World } from '../../world/world';
-import { watchWorld, worldStore } from '../../world/world-store';
+import { type Environment, getDisplayRotationDegrees } from '../../environment/environment';
+import { environmentStore, watchEnvironment } from '../../environment/environment-store';
 import { createCanvasContext } from '../canvas';
 import type { SourceImage } from '../paint-scene';
 import { getCaptureTimeUs, startTicker } from '../ticker';
-import { type CameraFrame, drawCameraPicture, type OpenCamera } from './camera-picture';
+import { type CameraFrame, drawCameraFrame, type OpenCamera } from './camera-frame';
 import { getCapabilities, getLensMagnification } from './capabilities';
 import { readQrCode } from './qr-code';
 import { openWebcam } from './webcam';
@@ -23,8 +23,8 @@ export interface Cameras {
 }
 
 /** A computer's camera does not turn with the phone's frame, so its rotation cancels the display's. */
-function getFormat({ facing, context }: OpenCamera, world: World): CameraFormat {
-  const displayDegrees = getDisplayRotationDegrees(world);
+function getFormat({ facing, context }: OpenCamera, environment: Environment): CameraFormat {
+  const displayDegrees = getDisplayRotationDegrees(environment);
   return {
     widthPx: context.canvas.width,
     heightPx: context.canvas.height,
@@ -45,25 +45,25 @@ export function createCameras(
   let stopWatchingSource = noop;
 
   function deliverFrame(frame: CameraFrame): void {
-    const { camera, world, captureTimeMs } = frame;
-    drawCameraPicture(frame);
+    const { camera, environment, captureTimeMs } = frame;
+    drawCameraFrame(frame);
     sources.set(camera.facing, camera.context.canvas);
     frameCounts[camera.facing]++;
     captureTimesMs[camera.facing] = captureTimeMs;
-    const format = getFormat(camera, world);
+    const format = getFormat(camera, environment);
     if (isEqual(format, reportedFormats.get(camera.facing))) return;
     reportedFormats.set(camera.facing, format);
     onFormat(camera.facing, format);
   }
 
   function captureFrames(): void {
-    const world = worldStore.getState();
-    if (world.permissions.camera !== 'granted') return;
+    const environment = environmentStore.getState();
+    if (environment.permissions.camera !== 'granted') return;
     const nowMs = getCaptureTimeUs() / 1000;
-    for (const camera of openCameras.filter(({ facing }) => !world.stalledCameras.includes(facing))) {
-      pendingFrames.push({ camera: { ...camera }, world, captureTimeMs: nowMs });
+    for (const camera of openCameras.filter(({ facing }) => !environment.stalledCameras.includes(facing))) {
+      pendingFrames.push({ camera: { ...camera }, environment, captureTimeMs: nowMs });
     }
-    const dueTimeMs = nowMs - (world.areCamerasDelayed ? STABILIZER_DELAY_MS : 0);
+    const dueTimeMs = nowMs - (environment.areCamerasDelayed ? STABILIZER_DELAY_MS : 0);
     for (const frame of remove(pendingFrames, ({ captureTimeMs }) => captureTimeMs <= dueTimeMs)) {
       deliverFrame(frame);
     }
@@ -84,7 +84,7 @@ export function createCameras(
   }
 
   const service: CameraService = {
-    getCapabilities: async () => getCapabilities(worldStore.getState()),
+    getCapabilities: async () => getCapabilities(environmentStore.getState()),
     open: async (request) => {
       closeCameras();
       openCameras = request.cameras.map(({ id, facing }) => ({
@@ -94,7 +94,7 @@ export function createCameras(
         zoomFactor: 1,
         isTorchOn: false,
       }));
-      stopWatchingSource = watchWorld(
+      stopWatchingSource = watchEnvironment(
         ({ cameraSource }) => cameraSource === 'computer',
         (usesWebcams) => {
           for (const camera of openCameras) {

@@ -1,5 +1,5 @@
 import type { CameraCapabilities, CameraInfo } from '../../../src/services/camera-service';
-import type { World } from '../../world/world';
+import type { Environment } from '../../environment/environment';
 
 const CAMERAS: CameraInfo[] = [
   {
@@ -37,16 +37,16 @@ const CAMERAS: CameraInfo[] = [
   },
 ];
 
-export function getCapabilities(world: World): CameraCapabilities {
+export function getCapabilities(environment: Environment): CameraCapabilities {
   const pairs = CAMERAS.filter(({ facing }) => facing === 'back').map(({ id }) => ({
     frontId: 'front',
     backId: id,
   }));
   return {
     cameras: CAMERAS.map((camera) =>
-      world.supportsStabilization ? camera : { ...camera, supportedModes: ['off'] },
+      environment.supportsStabilization ? camera : { ...camera, supportedModes: ['off'] },
     ),
-    concurrentPairs: world.supportsConcurrentCameras ? pairs : [],
+    concurrentPairs: environment.supportsConcurrentCameras ? pairs : [],
   };
 }
 

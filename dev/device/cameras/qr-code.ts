@@ -20,7 +20,7 @@ export function drawQrCode(context: CanvasRenderingContext2D, text: string): voi
   }
 }
 
-export function readQrCode(picture: CanvasImageSource): string | undefined {
-  const { data, width, height } = readPixels(picture);
+export function readQrCode(image: CanvasImageSource): string | undefined {
+  const { data, width, height } = readPixels(image);
   return jsQR(data, width, height, { inversionAttempts: 'dontInvert' })?.data;
 }

@@ -5,7 +5,7 @@ import type { CameraFacing } from 'stream-engine';
 export const SCENE_WIDTH = 1600;
 export const SCENE_HEIGHT = 900;
 
-/** The back camera is blue and the front camera is red. The sky is one flat colour above 40 % of the height. */
+/** The back camera is blue and the front camera is red. The sky is one flat color above 40 % of the height. */
 export const SCENE_COLORS = {
   back: {
     sky: '#2864dc',

@@ -6,7 +6,7 @@ const DEVICE_INDEXES: Record<CameraFacing, number> = { back: 0, front: 1 };
 
 export interface Webcam {
   /** Undefined until the camera delivers, and for good if it is missing or the browser denies it. */
-  getPicture(): HTMLVideoElement | undefined;
+  getFrame(): HTMLVideoElement | undefined;
   close(): void;
 }
 
@@ -47,7 +47,7 @@ export function openWebcam(facing: CameraFacing, request: CameraRequest): Webcam
     })
     .catch(noop);
   return {
-    getPicture: () => (video.readyState >= HTMLMediaElement.HAVE_CURRENT_DATA ? video : undefined),
+    getFrame: () => (video.readyState >= HTMLMediaElement.HAVE_CURRENT_DATA ? video : undefined),
     close: () => void opening.then(stopTracks, noop),
   };
 }

@@ -1,15 +1,15 @@
 import { capitalize, xor } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
-import { LOCAL_DESTINATION } from '../../world/local-receiver';
-import { updateWorld, worldStore } from '../../world/world-store';
+import { environmentStore, updateEnvironment } from '../../environment/environment-store';
+import { LOCAL_DESTINATION } from '../../environment/local-receiver';
 import { Button, ChoiceRow, ControlGroup, ControlRow, FlagButton } from './inputs';
 
 /** Fits a QR code at three bytes a character. */
 const MAX_QR_CODE_LENGTH = 900;
 
 export function CaptureControls(): ReactElement {
-  const { cameraSource, stalledCameras, qrCodeText } = useStore(worldStore);
+  const { cameraSource, stalledCameras, qrCodeText } = useStore(environmentStore);
   const [qrCodeDraft, setQrCodeDraft] = useState(qrCodeText || `${LOCAL_DESTINATION.url}?streamid=demo`);
 
   return (
@@ -18,7 +18,7 @@ export function CaptureControls(): ReactElement {
         label="Picture"
         optionLabels={{ computer: 'Webcam', testScenes: 'Street', still: 'Still', busy: 'Busy' }}
         value={cameraSource}
-        onChange={(source) => updateWorld({ cameraSource: source })}
+        onChange={(source) => updateEnvironment({ cameraSource: source })}
       />
       <ControlRow label="Stop silently">
         {(['back', 'front'] as const).map((facing) => (
@@ -26,7 +26,7 @@ export function CaptureControls(): ReactElement {
             key={facing}
             label={`${capitalize(facing)} camera`}
             isLatched={stalledCameras.includes(facing)}
-            onPress={() => updateWorld({ stalledCameras: xor(stalledCameras, [facing]) })}
+            onPress={() => updateEnvironment({ stalledCameras: xor(stalledCameras, [facing]) })}
           />
         ))}
       </ControlRow>
@@ -44,7 +44,7 @@ export function CaptureControls(): ReactElement {
         <Button
           label="Show"
           isLatched={qrCodeText !== ''}
-          onPress={() => updateWorld({ qrCodeText: qrCodeText ? '' : qrCodeDraft })}
+          onPress={() => updateEnvironment({ qrCodeText: qrCodeText ? '' : qrCodeDraft })}
         />
       </ControlRow>
       <ControlRow label="Microphones">

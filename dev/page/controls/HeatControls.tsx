@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import type { HeatReading } from 'stream-engine';
 import { useStore } from 'zustand';
-import { DEFAULT_WORLD } from '../../world/world';
-import { updateWorld, worldStore } from '../../world/world-store';
+import { DEFAULT_ENVIRONMENT } from '../../environment/environment';
+import { environmentStore, updateEnvironment } from '../../environment/environment-store';
 import { ChoiceRow, SliderRow } from './inputs';
 
 type HeatSensor = 'degrees' | 'level' | 'unreadable';
 
 const INITIAL_READINGS: Record<HeatSensor, HeatReading> = {
-  degrees: DEFAULT_WORLD.heat,
+  degrees: DEFAULT_ENVIRONMENT.heat,
   level: { thermalLevel: 'nominal' },
   unreadable: {},
 };
@@ -19,14 +19,14 @@ function getSensor({ batteryTemperatureC, thermalLevel }: HeatReading): HeatSens
 }
 
 export function HeatControls(): ReactElement {
-  const heat = useStore(worldStore, (world) => world.heat);
+  const heat = useStore(environmentStore, (environment) => environment.heat);
   return (
     <>
       <ChoiceRow
         label="Heat sensor"
         optionLabels={{ degrees: 'Degrees', level: 'Level', unreadable: 'Unreadable' }}
         value={getSensor(heat)}
-        onChange={(sensor) => updateWorld({ heat: INITIAL_READINGS[sensor] })}
+        onChange={(sensor) => updateEnvironment({ heat: INITIAL_READINGS[sensor] })}
       />
       {heat.batteryTemperatureC !== undefined && (
         <SliderRow
@@ -35,7 +35,7 @@ export function HeatControls(): ReactElement {
           max={60}
           defaultValue={heat.batteryTemperatureC}
           valueText={`${heat.batteryTemperatureC} °C`}
-          onChange={(batteryTemperatureC) => updateWorld({ heat: { batteryTemperatureC } })}
+          onChange={(batteryTemperatureC) => updateEnvironment({ heat: { batteryTemperatureC } })}
         />
       )}
       {heat.thermalLevel && (
@@ -43,7 +43,7 @@ export function HeatControls(): ReactElement {
           label="Thermal level"
           optionLabels={{ nominal: 'Nominal', fair: 'Fair', serious: 'Serious', critical: 'Critical' }}
           value={heat.thermalLevel}
-          onChange={(thermalLevel) => updateWorld({ heat: { thermalLevel } })}
+          onChange={(thermalLevel) => updateEnvironment({ heat: { thermalLevel } })}
         />
       )}
     </>

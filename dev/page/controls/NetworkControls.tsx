@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import type { LinkName } from '../../world/networks';
-import { updateWorld, worldStore } from '../../world/world-store';
+import { environmentStore, updateEnvironment } from '../../environment/environment-store';
+import type { LinkName } from '../../environment/networks';
 import { ChoiceRow, ControlGroup, ControlRow, FlagButton, SliderRow } from './inputs';
 
 /** The slider's last position means no limit. */
@@ -20,15 +20,15 @@ export function NetworkControls(): ReactElement {
 }
 
 function LinkControls({ name, label }: { name: LinkName; label: string }): ReactElement {
-  const world = useStore(worldStore);
-  const rateKbps = world[`${name}RateKbps`];
+  const environment = useStore(environmentStore);
+  const rateKbps = environment[`${name}RateKbps`];
   return (
     <>
       <ChoiceRow
         label={label}
         optionLabels={{ up: 'Up', cut: 'Cut silently', off: 'Off' }}
-        value={world[name]}
-        onChange={(state) => updateWorld({ [name]: state })}
+        value={environment[name]}
+        onChange={(state) => updateEnvironment({ [name]: state })}
       />
       <SliderRow
         label={`${label} limit`}
@@ -37,7 +37,9 @@ function LinkControls({ name, label }: { name: LinkName; label: string }): React
         step={200}
         defaultValue={rateKbps ?? UNLIMITED_KBPS}
         valueText={rateKbps === null ? 'None' : `${rateKbps} kbps`}
-        onChange={(value) => updateWorld({ [`${name}RateKbps`]: value === UNLIMITED_KBPS ? null : value })}
+        onChange={(value) =>
+          updateEnvironment({ [`${name}RateKbps`]: value === UNLIMITED_KBPS ? null : value })
+        }
       />
     </>
   );

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { PERMISSIONS } from '../../../src/features/permissions/permissions';
+import { environmentStore, updateEnvironment } from '../../environment/environment-store';
 import { PERMISSION_LABELS, setPermission } from '../../services/permissions';
-import { updateWorld, worldStore } from '../../world/world-store';
 import { HeatControls } from './HeatControls';
 import { Button, ChoiceRow, ControlGroup, ControlRow, FlagButton, SliderRow } from './inputs';
 
 export function PhoneControls(): ReactElement {
-  const { battery, permissions } = useStore(worldStore);
+  const { battery, permissions } = useStore(environmentStore);
   const { levelPct = 100, isCharging } = battery;
   return (
     <>
@@ -23,13 +23,13 @@ export function PhoneControls(): ReactElement {
           max={100}
           defaultValue={levelPct}
           valueText={`${levelPct} %`}
-          onChange={(value) => updateWorld({ battery: { isCharging, levelPct: value } })}
+          onChange={(value) => updateEnvironment({ battery: { isCharging, levelPct: value } })}
         />
         <ControlRow label="State">
           <Button
             label="Charging"
             isLatched={isCharging}
-            onPress={() => updateWorld({ battery: { levelPct, isCharging: !isCharging } })}
+            onPress={() => updateEnvironment({ battery: { levelPct, isCharging: !isCharging } })}
           />
           <FlagButton label="Disk nearly full" flag="isDiskNearlyFull" />
         </ControlRow>

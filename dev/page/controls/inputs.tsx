@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
-import type { World } from '../../world/world';
-import { updateWorld, worldStore } from '../../world/world-store';
+import type { Environment } from '../../environment/environment';
+import { environmentStore, updateEnvironment } from '../../environment/environment-store';
 
-type WorldFlag = { [Name in keyof World]: World[Name] extends boolean ? Name : never }[keyof World];
+type EnvironmentFlag = {
+  [Name in keyof Environment]: Environment[Name] extends boolean ? Name : never;
+}[keyof Environment];
 
 export function ControlGroup({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
@@ -37,9 +39,9 @@ export function Button({ label, isLatched, onPress }: ButtonProps): ReactElement
   );
 }
 
-export function FlagButton({ label, flag }: { label: string; flag: WorldFlag }): ReactElement {
-  const isSet = useStore(worldStore, (world) => world[flag]);
-  return <Button label={label} isLatched={isSet} onPress={() => updateWorld({ [flag]: !isSet })} />;
+export function FlagButton({ label, flag }: { label: string; flag: EnvironmentFlag }): ReactElement {
+  const isSet = useStore(environmentStore, (environment) => environment[flag]);
+  return <Button label={label} isLatched={isSet} onPress={() => updateEnvironment({ [flag]: !isSet })} />;
 }
 
 interface ChoiceRowProps<Value extends string> {
@@ -79,7 +81,7 @@ interface SliderRowProps {
   onChange(value: number): unknown;
 }
 
-/** Uncontrolled, because the world changes only after the backend has answered. */
+/** Uncontrolled, because the environment changes only after the backend has answered. */
 export function SliderRow({ label, valueText, onChange, ...range }: SliderRowProps): ReactElement {
   return (
     <ControlRow label={label}>

@@ -30,7 +30,7 @@ test('PiP off does not make the inset replace a stopped main camera', async () =
 test('Swap makes the inset replace a stopped main camera', async () => {
   const { runtime } = await launchWithStalledCameras(['back']);
   runtime.cameraManager.swapCameras();
-  expect(runtime.onAir.getState()).toMatchObject({ picture: 'camera', inset: 'none' });
+  expect(runtime.onAir.getState()).toMatchObject({ video: 'camera', inset: 'none' });
   expect(listNoticeCodes(runtime)).toEqual(['insetCameraStopped']);
 });
 
@@ -38,16 +38,16 @@ test('a main camera that returns fills the frame again', async () => {
   const { runtime, deviceState } = await launchWithStalledCameras(['back']);
   deviceState.stalledFacings = [];
   await vi.advanceTimersByTimeAsync(10_000);
-  expect(runtime.onAir.getState()).toMatchObject({ picture: 'camera', inset: 'camera' });
+  expect(runtime.onAir.getState()).toMatchObject({ video: 'camera', inset: 'camera' });
 });
 
 test('the notice lasts until a main camera that resumed during the back-off is in the scene', async () => {
   const { runtime, deviceState } = await launchWithStalledCameras(['back'], 60_000);
-  const pictures = [];
-  runtime.notices.events.on('ended', () => pictures.push(runtime.onAir.getState().picture));
+  const videoStates = [];
+  runtime.notices.events.on('ended', () => videoStates.push(runtime.onAir.getState().video));
   deviceState.stalledFacings = [];
   await vi.advanceTimersByTimeAsync(60_000);
-  expect(pictures).toEqual(['camera']);
+  expect(videoStates).toEqual(['camera']);
 });
 
 test.each([
@@ -109,5 +109,5 @@ test('a main camera that dies while the inset’s camera is reopening is noticed
   deviceState.stalledFacings = ['front', 'back'];
   await vi.advanceTimersByTimeAsync(4000);
 
-  expect(runtime.onAir.getState().picture).toBe('stillFrame');
+  expect(runtime.onAir.getState().video).toBe('stillFrame');
 });

@@ -27,7 +27,7 @@ export interface Post extends MessageContent, UserReference {
   id?: string;
   author: string;
   /** `#RRGGBB`, or null if the user has not chosen one. */
-  colour: string | null;
+  color: string | null;
   /** Set if the post came from another channel of a Twitch shared chat. */
   sourceRoomId?: string;
 }

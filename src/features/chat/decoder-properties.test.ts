@@ -69,8 +69,8 @@ describe.each([
     assertEveryPost(({ text }) => expect([...text].length).toBeLessThanOrEqual(500));
   });
 
-  test('a mutated frame gives a hex colour or none', () => {
-    assertEveryPost(({ colour }) => expect(colour ?? '#000000').toMatch(/^#[0-9a-f]{6}$/i));
+  test('a mutated frame gives a hex color or none', () => {
+    assertEveryPost(({ color }) => expect(color ?? '#000000').toMatch(/^#[0-9a-f]{6}$/i));
   });
 
   test('the parts of a mutated frame’s message add up to its text', () => {

@@ -5,7 +5,7 @@ const MAX_TEXT_CODE_POINTS = 500;
 const MAX_AUTHOR_CODE_POINTS = 50;
 /** Chat clients append U+034F or U+E0000 to get a repeated message past the duplicate filter. */
 const TRAILING_BLANKS = /(?:\s|\u034f|\u{e0000})+$/u;
-const HEX_COLOUR = /^#[0-9a-f]{6}$/i;
+const HEX_COLOR = /^#[0-9a-f]{6}$/i;
 
 /** Cuts at a grapheme boundary, so no emoji or accented letter is split. */
 export function truncateText(text: string, maxCodePoints = MAX_TEXT_CODE_POINTS): string {
@@ -29,6 +29,6 @@ export function normalizeAuthor(name: string): string {
   return truncateText(name.trim(), MAX_AUTHOR_CODE_POINTS);
 }
 
-export function parseColour(value: string | undefined): string | null {
-  return value !== undefined && HEX_COLOUR.test(value) ? value : null;
+export function parseColor(value: string | undefined): string | null {
+  return value !== undefined && HEX_COLOR.test(value) ? value : null;
 }

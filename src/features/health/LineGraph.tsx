@@ -9,7 +9,7 @@ import { createGraphPath, GRAPH_HEIGHT, GRAPH_WIDTH, getAxisMax } from './graph-
 export interface GraphSeries {
   label: string;
   color: string;
-  /** Tells the lines apart without colour. */
+  /** Tells the lines apart without color. */
   dashPattern?: string;
   /** Undefined leaves a gap. */
   values: (number | undefined)[];

@@ -13,7 +13,7 @@ export const HEAT_TONES: Record<HeatSeverity, Tone> = {
 
 interface HeatLevel {
   severity: HeatSeverity;
-  /** Present for every abnormal severity, so the state does not depend on colour. */
+  /** Present for every abnormal severity, so the state does not depend on color. */
   levelText?: string;
 }
 

@@ -8,10 +8,10 @@ test('a healthy stream has both cameras and the microphone on air', async () => 
   await goLive();
   expect(runtime.onAir.getState()).toEqual({
     isLive: true,
-    picture: 'camera',
+    video: 'camera',
     inset: 'camera',
     overlayIds: [],
-    sound: 'microphone',
+    audio: 'microphone',
   });
 });
 
@@ -54,7 +54,7 @@ test('a card that has not loaded is not reported as on air', async () => {
   expect(listNoticeTexts(runtime)).toEqual(['Privacy is on. Viewers see no camera and hear nothing.']);
 });
 
-test('a statement about the picture allows for a source that covers it', async () => {
+test('a statement about the video allows for a source that covers it', async () => {
   const { runtime, deviceState, goLive } = await launchTestApp();
   await runtime.browserSources.saveSource({ name: 'Intermission', content: { html: '<p>Soon</p>' } });
   deviceState.listener.onWebLayerStatus(runtime.browserSources.getState()[0].id, 'loaded');

@@ -54,13 +54,13 @@ const DEFINITIONS = {
     summary: 'The privacy card stays until the camera returns.',
     affects: 'both',
   },
-  muted: { severity: 'info', summary: 'Mute is on.', affects: 'sound' },
+  muted: { severity: 'info', summary: 'Mute is on.', affects: 'audio' },
 
   callInProgress: { severity: 'warning', summary: 'Paused for a call.', affects: 'both' },
   cameraStopped: {
     severity: 'warning',
     summary: 'The camera stopped and is restarting.',
-    affects: 'picture',
+    affects: 'video',
     alert: 'once',
   },
   insetCameraStopped: {

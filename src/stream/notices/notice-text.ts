@@ -3,7 +3,7 @@ import type { OnAir } from '../on-air/on-air';
 import { NOTICE_CATALOG } from './catalog';
 import type { NoticeCondition, NoticeDefinition } from './notice';
 
-const PICTURE_PHRASES: Record<OnAir['picture'], string | undefined> = {
+const VIDEO_PHRASES: Record<OnAir['video'], string | undefined> = {
   camera: undefined,
   stillFrame: 'see a still frame',
   card: 'see a card',
@@ -17,13 +17,13 @@ export function getNoticeSummary(condition: NoticeCondition): string {
   return typeof summary === 'string' ? summary : summary(condition);
 }
 
-function getCameraPhrase({ picture, inset }: OnAir): string | undefined {
-  if (picture === 'black' && inset !== 'none') return 'see the inset on black';
-  if (picture === 'stillFrame' && inset === 'camera') return 'see the inset on a still frame';
-  return PICTURE_PHRASES[picture];
+function getCameraPhrase({ video, inset }: OnAir): string | undefined {
+  if (video === 'black' && inset !== 'none') return 'see the inset on black';
+  if (video === 'stillFrame' && inset === 'camera') return 'see the inset on a still frame';
+  return VIDEO_PHRASES[video];
 }
 
-function getPicturePhrase(onAir: OnAir): string | undefined {
+function getVideoPhrase(onAir: OnAir): string | undefined {
   const phrase = getCameraPhrase(onAir);
   return phrase && onAir.overlayIds.length > 0 ? `${phrase} under your overlays` : phrase;
 }
@@ -32,8 +32,8 @@ function getPicturePhrase(onAir: OnAir): string | undefined {
 export function describeViewers(onAir: OnAir, tracks: NoticeDefinition['affects']): string | undefined {
   if (!onAir.isLive || !tracks) return undefined;
   const phrases = compact([
-    tracks !== 'sound' && getPicturePhrase(onAir),
-    tracks !== 'picture' && onAir.sound !== 'microphone' && 'hear nothing',
+    tracks !== 'audio' && getVideoPhrase(onAir),
+    tracks !== 'video' && onAir.audio !== 'microphone' && 'hear nothing',
   ]);
   return phrases.length > 0 ? `Viewers ${phrases.join(' and ')}.` : undefined;
 }

@@ -27,7 +27,7 @@ export interface NoticeDefinition {
   /** What happened. It says nothing about viewers: see `affects`. */
   summary: string | ((parameters: NoticeParameters) => string);
   /** While live, adds a sentence from the on-air value on what viewers get of these tracks. */
-  affects?: 'picture' | 'sound' | 'both';
+  affects?: 'video' | 'audio' | 'both';
   advice?: string;
   action?: NoticeAction;
   /**

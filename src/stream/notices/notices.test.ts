@@ -9,10 +9,10 @@ function createTestNotices() {
   onTestFinished(() => void vi.useRealTimers());
   const onAir = createStore(() => ({
     isLive: true,
-    picture: 'camera',
+    video: 'camera',
     inset: 'none',
     overlayIds: [],
-    sound: 'microphone',
+    audio: 'microphone',
   }));
   const conditions = createStore(() => []);
   const notices = createNotices(onAir);
@@ -47,7 +47,7 @@ test('conditions with one code are separate notices only if their names differ',
 test('the statement about viewers follows the on-air value', () => {
   const { notices, onAir, setConditions } = createTestNotices();
   setConditions({ code: 'privacyOn' });
-  onAir.setState({ picture: 'none', sound: 'silence' });
+  onAir.setState({ video: 'none', audio: 'silence' });
   expect(notices.getState()[0].text).toBe('Privacy is on. Viewers have no picture and hear nothing.');
 });
 

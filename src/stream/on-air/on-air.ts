@@ -5,7 +5,7 @@ export interface OnAirFacts {
   /** The scene that the device layer paints. */
   scene: Scene;
   cardSourceId: string;
-  /** The cameras that deliver frames. The painter holds the last picture of any other. */
+  /** The cameras that deliver frames. The painter holds the last frame of any other. */
   deliveringFacings: CameraFacing[];
   /** False while the microphone is muted, held by a call or silent. */
   isMicrophoneAudible: boolean;
@@ -16,43 +16,42 @@ export interface OnAirFacts {
   isAcknowledged: boolean;
 }
 
-type CameraPicture = 'camera' | 'stillFrame';
+type CameraVideo = 'camera' | 'stillFrame';
 
 /** What viewers get now. `none` means that they get nothing of that kind. */
 export interface OnAir {
   isLive: boolean;
   /** What fills the frame, below the inset and the overlays. */
-  picture: CameraPicture | 'card' | 'black' | 'none';
-  inset: CameraPicture | 'none';
-  /** Browser sources and chat, bottom first. They may cover the picture. */
+  video: CameraVideo | 'card' | 'black' | 'none';
+  inset: CameraVideo | 'none';
+  /** Browser sources and chat, bottom first. They may cover the video. */
   overlayIds: string[];
-  sound: 'microphone' | 'silence' | 'none';
+  audio: 'microphone' | 'silence' | 'none';
 }
 
-function getCameraPicture({ sourceId }: SceneLayer, { deliveringFacings }: OnAirFacts): CameraPicture {
+function getCameraVideo({ sourceId }: SceneLayer, { deliveringFacings }: OnAirFacts): CameraVideo {
   return deliveringFacings.some((facing) => facing === sourceId) ? 'camera' : 'stillFrame';
 }
 
-function getVideo(facts: OnAirFacts): Pick<OnAir, 'picture' | 'inset' | 'overlayIds'> {
-  if (!facts.isAcknowledged || !facts.isVideoEncoded)
-    return { picture: 'none', inset: 'none', overlayIds: [] };
+function getVideo(facts: OnAirFacts): Pick<OnAir, 'video' | 'inset' | 'overlayIds'> {
+  if (!facts.isAcknowledged || !facts.isVideoEncoded) return { video: 'none', inset: 'none', overlayIds: [] };
   const { mainLayer, insetLayer } = findCameraLayers(facts.scene);
   const pageIds = facts.scene.layers
     .filter((layer) => layer !== mainLayer && layer !== insetLayer)
     .map(({ sourceId }) => sourceId);
-  if (pageIds.includes(facts.cardSourceId)) return { picture: 'card', inset: 'none', overlayIds: [] };
+  if (pageIds.includes(facts.cardSourceId)) return { video: 'card', inset: 'none', overlayIds: [] };
   return {
-    picture: mainLayer ? getCameraPicture(mainLayer, facts) : 'black',
-    inset: insetLayer ? getCameraPicture(insetLayer, facts) : 'none',
+    video: mainLayer ? getCameraVideo(mainLayer, facts) : 'black',
+    inset: insetLayer ? getCameraVideo(insetLayer, facts) : 'none',
     overlayIds: pageIds,
   };
 }
 
-function getSound(facts: OnAirFacts): OnAir['sound'] {
+function getAudio(facts: OnAirFacts): OnAir['audio'] {
   if (!facts.isAcknowledged || !facts.isAudioEncoded) return 'none';
   return facts.isMicrophoneAudible ? 'microphone' : 'silence';
 }
 
 export function getOnAir(facts: OnAirFacts): OnAir {
-  return { isLive: facts.isAcknowledged, ...getVideo(facts), sound: getSound(facts) };
+  return { isLive: facts.isAcknowledged, ...getVideo(facts), audio: getAudio(facts) };
 }

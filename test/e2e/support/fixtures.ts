@@ -19,7 +19,7 @@ interface Fixtures extends LaunchOptions, LaunchedApp {
 }
 
 export const test = base.extend<Fixtures>({
-  initialWorld: [DEFAULT_LAUNCH_OPTIONS.initialWorld, { option: true }],
+  initialEnvironment: [DEFAULT_LAUNCH_OPTIONS.initialEnvironment, { option: true }],
   initialSettings: [DEFAULT_LAUNCH_OPTIONS.initialSettings, { option: true }],
   showsWholePage: [DEFAULT_LAUNCH_OPTIONS.showsWholePage, { option: true }],
   receiverPassphrase: [undefined, { option: true }],
@@ -34,11 +34,15 @@ export const test = base.extend<Fixtures>({
     await use(received);
     await received.close();
   },
-  launchedApp: async ({ page, backend, initialWorld, initialSettings, showsWholePage }, use, testInfo) => {
+  launchedApp: async (
+    { page, backend, initialEnvironment, initialSettings, showsWholePage },
+    use,
+    testInfo,
+  ) => {
     const uncaughtErrors: Error[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error));
     try {
-      await use(await launchApp(page, backend, { initialWorld, initialSettings, showsWholePage }));
+      await use(await launchApp(page, backend, { initialEnvironment, initialSettings, showsWholePage }));
     } finally {
       expect
         .soft(
@@ -53,5 +57,5 @@ export const test = base.extend<Fixtures>({
   },
   app: ({ launchedApp }, use) => use(launchedApp.app),
   phone: ({ launchedApp }, use) => use(launchedApp.phone),
-  world: ({ launchedApp }, use) => use(launchedApp.world),
+  environment: ({ launchedApp }, use) => use(launchedApp.environment),
 });

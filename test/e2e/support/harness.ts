@@ -2,11 +2,11 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { type Browser, chromium, type Locator, type Page } from '@playwright/test';
+import { ENVIRONMENT_STORAGE_KEY, type Environment } from '../../../dev/environment/environment';
 import { PHONE_FRAME_NAME } from '../../../dev/phone/phone-handle';
 import { type Backend, startBackend } from '../../../dev/server/backend';
 import { getLaunchOptions } from '../../../dev/server/chromium';
 import { serveExportedBuild } from '../../../dev/server/exported-build';
-import { WORLD_STORAGE_KEY, type World } from '../../../dev/world/world';
 import type { Settings } from '../../../src/stream/settings';
 import prepareBuilds from './global-setup';
 import { createPhoneDriver, type PhoneDriver } from './phone-driver';
@@ -18,7 +18,7 @@ export const LOOPBACK_ONLY_ARGUMENT =
   '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.*, EXCLUDE localhost';
 
 export interface LaunchOptions {
-  initialWorld: Partial<World>;
+  initialEnvironment: Partial<Environment>;
   /** Saved right after the first launch. */
   initialSettings: Partial<Settings>;
   /** Shows the viewer and the controls too. The viewer decodes the stream a second time. */
@@ -26,7 +26,7 @@ export interface LaunchOptions {
 }
 
 export const DEFAULT_LAUNCH_OPTIONS: LaunchOptions = {
-  initialWorld: {},
+  initialEnvironment: {},
   initialSettings: { resolution: '480p' },
   showsWholePage: false,
 };
@@ -36,7 +36,7 @@ export interface LaunchedApp {
   app: Locator;
   phone: PhoneDriver;
   /** `update` resolves once the backend and the app have the changes. */
-  world: { update(changes: Partial<World>): Promise<void> };
+  environment: { update(changes: Partial<Environment>): Promise<void> };
 }
 
 /** A backend on free ports that reaches only loopback, and renders web layers in `browser`. */
@@ -59,12 +59,15 @@ export async function startTestBackend(browser: Browser, receiverPassphrase?: st
 }
 
 export async function launchApp(page: Page, backend: Backend, options: LaunchOptions): Promise<LaunchedApp> {
-  const storedWorld = { state: { cameraSource: 'testScenes', ...options.initialWorld }, version: 0 };
+  const storedEnvironment = {
+    state: { cameraSource: 'testScenes', ...options.initialEnvironment },
+    version: 0,
+  };
   await page.addInitScript(
     ({ origin, key, json }) => {
       if (location.origin === origin) localStorage[key] ??= json;
     },
-    { origin: backend.url, key: WORLD_STORAGE_KEY, json: JSON.stringify(storedWorld) },
+    { origin: backend.url, key: ENVIRONMENT_STORAGE_KEY, json: JSON.stringify(storedEnvironment) },
   );
   const phone = createPhoneDriver(page, options.showsWholePage ? backend.url : `${backend.url}/?phone-only`);
   await phone.restart();
@@ -72,9 +75,9 @@ export async function launchApp(page: Page, backend: Backend, options: LaunchOpt
   return {
     app: page.frameLocator(`iframe[name=${PHONE_FRAME_NAME}]`).locator('body'),
     phone,
-    world: {
+    environment: {
       update: (changes) =>
-        phone.getFrame().evaluate((argument) => window.phone.updateWorld(argument), changes),
+        phone.getFrame().evaluate((argument) => window.phone.updateEnvironment(argument), changes),
     },
   };
 }

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { expect } from '@playwright/test';
-import { LINK_ADDRESSES } from '../../../dev/world/networks';
+import { LINK_ADDRESSES } from '../../../dev/environment/networks';
 import { PANEL_PIN } from '../../integration/support/panel';
 import type { PhoneDriver } from './phone-driver';
 

@@ -4,7 +4,7 @@ import type { DestinationInput } from '../../../src/features/destinations/destin
 import type { Runtime } from '../../../src/shell/runtime/runtime';
 import type { SessionState } from '../../../src/stream/session-machine';
 import type { Settings } from '../../../src/stream/settings';
-import { createRgbaPicture } from './picture';
+import { createRgbaBitmap } from './bitmap';
 import { captureScreenshot, type ScreenshotOptions } from './screenshot';
 
 const LAUNCH_TIMEOUT_MS = 60_000;
@@ -72,7 +72,7 @@ export function createPhoneDriver(page: Page, url: string) {
     addLocalReceiver,
     waitForState,
     waitForPreview: () => waitForPreview(page),
-    /** Kills the app, if it runs, and launches it. Saved data and the world's state stay. */
+    /** Kills the app, if it runs, and launches it. Saved data and the environment's state stay. */
     restart: async () => {
       await page.goto(url);
       await page.waitForFunction(() => Boolean(window.frames[0]?.phone), undefined, {
@@ -112,7 +112,7 @@ export function createPhoneDriver(page: Page, url: string) {
             rgbaBase64: new Uint8Array(rgba).toBase64(),
           };
         });
-      return createRgbaPicture(Buffer.from(rgbaBase64, 'base64'), width, height);
+      return createRgbaBitmap(Buffer.from(rgbaBase64, 'base64'), width, height);
     },
     captureScreenshot: (name: string, options?: ScreenshotOptions) =>
       captureScreenshot(getFrame(), name, options),

@@ -1,13 +1,13 @@
 import { sumBy } from 'es-toolkit';
 import { createNanoEvents, type Unsubscribe } from 'nanoevents';
 import type { Receiver } from '../../../dev/server/receiver';
+import { type Bitmap, createYuvBitmap } from './bitmap';
 import { AUDIO_TRACK, type Decoder, startDecoder, VIDEO_TRACK } from './decoder';
-import { createYuvPicture, type Picture } from './picture';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 export const SILENCE_DBFS = -96;
 
-export interface VideoFrame extends Picture {
+export interface VideoFrame extends Bitmap {
   /** The presentation timestamp. */
   timeMs: number;
 }
@@ -81,7 +81,7 @@ export function decodeReceivedStream({ events }: Receiver): ReceivedStream {
   let isConnected = false;
 
   function handleVideo(getPlanes: () => Buffer, [pts = 0, widthPx = 0, heightPx = 0]: number[]): void {
-    const frame = { ...createYuvPicture(getPlanes, widthPx, heightPx), timeMs: pts / 90 };
+    const frame = { ...createYuvBitmap(getPlanes, widthPx, heightPx), timeMs: pts / 90 };
     videoTimesMs.push(frame.timeMs);
     emitter.emit('video', frame);
   }

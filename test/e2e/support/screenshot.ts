@@ -1,8 +1,8 @@
 import path from 'node:path';
 import type { Frame } from '@playwright/test';
+import type { Orientation, PhoneSize } from '../../../dev/environment/environment';
 import { getScreenGeometry } from '../../../dev/phone/screen-geometry';
 import { ROOT_DIRECTORY } from '../../../dev/server/expo-cli';
-import type { Orientation, PhoneSize } from '../../../dev/world/world';
 
 /** Insets reach React through a transition, then layout through a resize observer: a few frames in all. */
 const LAYOUT_FRAME_COUNT = 12;
@@ -25,7 +25,7 @@ export async function captureScreenshot(
   }: ScreenshotOptions = {},
 ): Promise<string> {
   const changes = { phoneSize: size, orientation };
-  await frame.evaluate((argument) => window.phone.updateWorld(argument), changes);
+  await frame.evaluate((argument) => window.phone.updateEnvironment(argument), changes);
   await frame.waitForFunction((width) => innerWidth === width, getScreenGeometry(changes).width);
   await frame.evaluate(async (frameCount) => {
     await document.fonts.ready;

@@ -36,7 +36,7 @@ test('unpinning a message does not delete it', () => {
 
 test('a message with an unknown identity and metadata still shows', () => {
   const message = decodeMessage({ sender: { id: 1, username: 'viewer', identity: null }, metadata: [] });
-  expect(message).toMatchObject({ text: 'hi', colour: null, badges: [] });
+  expect(message).toMatchObject({ text: 'hi', color: null, badges: [] });
 });
 
 test('the 500-character cut counts emote names, not their tokens', () => {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { ChatNotice, EmoteRange, FeedEvent, MessageContent } from '../chat-events';
-import { normalizeAuthor, normalizeContent, parseColour } from '../message-content';
+import { normalizeAuthor, normalizeContent, parseColor } from '../message-content';
 
 const EMOTE_TOKEN = /\[emote:(\d{1,20}):([^[\]]{1,100})\]/g;
 
@@ -22,7 +22,7 @@ function parseContent(content: string): MessageContent {
 function createNotice(
   fields: Pick<ChatNotice, 'kind' | 'author' | 'months' | 'viewers' | 'count'>,
 ): ChatNotice {
-  return { type: 'notice', login: fields.author, colour: null, text: '', emotes: [], ...fields };
+  return { type: 'notice', login: fields.author, color: null, text: '', emotes: [], ...fields };
 }
 
 /** For a detail whose absence or new shape must not cost the whole event. */
@@ -67,7 +67,7 @@ const messageSchema = z
       id,
       userId: sender.id,
       author: sender.username,
-      colour: parseColour(sender.identity?.color),
+      color: parseColor(sender.identity?.color),
       badges: sender.identity?.badges?.map(({ type }) => type) ?? [],
       replyTo: metadata,
       ...parseContent(content),

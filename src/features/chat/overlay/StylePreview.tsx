@@ -20,7 +20,7 @@ const EXAMPLE_LINES = range(STYLE_RANGES.maxLines.max).map((index) => {
   const text = EXAMPLE_TEXTS[index % EXAMPLE_TEXTS.length] ?? '';
   return createChatLine(
     index,
-    { type: 'message', author: `Viewer${index + 1}`, colour: null, text, emotes: [], badges: [] },
+    { type: 'message', author: `Viewer${index + 1}`, color: null, text, emotes: [], badges: [] },
     { platform: index % 2 === 0 ? 'twitch' : 'kick' },
   );
 });

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { createChatLine } from './chat-line';
 
 function createLine(fields, platform = 'twitch') {
-  const message = { type: 'message', author: 'Ada', colour: null, text: 'hi', emotes: [], badges: [] };
+  const message = { type: 'message', author: 'Ada', color: null, text: 'hi', emotes: [], badges: [] };
   return createChatLine(0, { ...message, ...fields }, { platform });
 }
 

@@ -1,7 +1,7 @@
 import type { ChatMessage, ChatNotice, Platform } from '../chat-events';
 import type { FindEmote } from '../emotes/emote-catalog';
 import { type LinePart, splitIntoParts } from './line-parts';
-import { getNameColour } from './name-colour';
+import { getNameColor } from './name-color';
 
 /** Highest first. Both platforms use these badge names. */
 const ROLES = ['broadcaster', 'moderator', 'vip', 'subscriber'] as const;
@@ -21,7 +21,7 @@ export interface ChatLine {
   headline?: string;
   role?: (typeof ROLES)[number];
   author: string;
-  colour: string;
+  color: string;
   isAction?: boolean;
   parts: LinePart[];
 }
@@ -49,7 +49,7 @@ export function createChatLine(key: number, post: ChatMessage | ChatNotice, orig
   const { platform, findEmote } = origin;
   const { author } = post;
   const parts = splitIntoParts(post, platform, findEmote);
-  const line = { key, platform, author, colour: getNameColour(author, post.colour), parts };
+  const line = { key, platform, author, color: getNameColor(author, post.color), parts };
   if (post.type === 'notice') return { ...line, headline: describeNotice(post) };
 
   // Twitch puts the mention in the text itself. The parent's text is not shown: it may have been deleted.

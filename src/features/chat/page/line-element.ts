@@ -36,9 +36,9 @@ function createEmoteStack(emotes: Emote[]): HTMLElement {
 }
 
 /** `bdi` keeps right-to-left text from reordering what is around it. */
-function createMessageRow({ role, author, colour, isAction, parts }: ChatLine): HTMLElement {
+function createMessageRow({ role, author, color, isAction, parts }: ChatLine): HTMLElement {
   const name = createElement('bdi', 'author', [author]);
-  name.style.color = colour;
+  name.style.color = color;
   const content = parts.map((part) => (typeof part === 'string' ? part : createEmoteStack(part)));
   const text = createElement('bdi', isAction ? 'action' : '', content);
   const row = createElement('div', '', [name, ' ', text]);

@@ -36,7 +36,7 @@ main {
   justify-content: flex-end;
 }
 
-/* Clipping keeps stacked accents off the other lines. `name-colour.ts` depends on the background. */
+/* Clipping keeps stacked accents off the other lines. `name-color.ts` depends on the background. */
 .bubble {
   padding: 0.2em 0.55em 0.2em 0.4em;
   overflow: hidden;

@@ -40,8 +40,8 @@ test('of two overlapping ranges only the first is kept', () => {
   expect(decodeMessage('emotes=1:0-4/2:3-6', 'Kappa123').emotes).toMatchObject([{ id: '1' }]);
 });
 
-test.each(['red', '#fff', '#ffffff\\:background:url(x)'])('the colour "%s" is ignored', (colour) => {
-  expect(decodeMessage(`color=${colour}`, 'hi').colour).toBeNull();
+test.each(['red', '#fff', '#ffffff\\:background:url(x)'])('the color "%s" is ignored', (color) => {
+  expect(decodeMessage(`color=${color}`, 'hi').color).toBeNull();
 });
 
 test('a Unicode line separator in the text starts no new command', () => {

@@ -1,5 +1,5 @@
 import type { ChatEvent, ChatMessage, ChatNotice, Post } from '../chat-events';
-import { normalizeAuthor, normalizeContent, parseColour, truncateText } from '../message-content';
+import { normalizeAuthor, normalizeContent, parseColor, truncateText } from '../message-content';
 import { parseEmoteRanges } from './emote-ranges';
 import { type IrcLine, parseIrcLine } from './irc-line';
 
@@ -62,7 +62,7 @@ function decodePost({ tags, nickname }: IrcLine, text: string): Post {
     userId: tags.get('user-id'),
     login,
     author: normalizeAuthor(tags.get('display-name')?.trim() || login || ''),
-    colour: parseColour(tags.get('color')),
+    color: parseColor(tags.get('color')),
     sourceRoomId: sourceRoomId === tags.get('room-id') ? undefined : sourceRoomId,
     ...normalizeContent(text, parseEmoteRanges(text, tags.get('emotes'))),
   };

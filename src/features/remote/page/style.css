@@ -1,4 +1,4 @@
-/* main.ts sets the colour variables from the app's theme. */
+/* main.ts sets the color variables from the app's theme. */
 @import "./controls.css";
 @import "./dashboard.css";
 

@@ -12,7 +12,7 @@ export type PhoneSize = 'small' | 'large';
 export type Orientation = 'portrait' | 'landscape';
 
 /** Everything outside the app that the page's controls and the tests can change. */
-export interface World {
+export interface Environment {
   wifi: LinkState;
   cellular: LinkState;
   /** The uplink's capacity. Null is unlimited. */
@@ -48,7 +48,7 @@ export interface World {
   battery: BatteryStatus;
 }
 
-export const DEFAULT_WORLD: World = {
+export const DEFAULT_ENVIRONMENT: Environment = {
   wifi: 'up',
   cellular: 'up',
   wifiRateKbps: null,
@@ -75,8 +75,8 @@ export const DEFAULT_WORLD: World = {
   battery: { levelPct: 86, isCharging: false },
 };
 
-export const WORLD_STORAGE_KEY = 'world';
+export const ENVIRONMENT_STORAGE_KEY = 'environment';
 
-export function getDisplayRotationDegrees({ orientation }: World): number {
+export function getDisplayRotationDegrees({ orientation }: Environment): number {
   return orientation === 'landscape' ? 90 : 0;
 }

@@ -1,6 +1,6 @@
 import type { CameraFacing } from 'stream-engine';
 
-/** One frame of picture and sound is painted, encoded and sent per step. */
+/** One frame of video and audio is painted, encoded and sent per step. */
 export const STEP_MS = 100;
 export const FACINGS: CameraFacing[] = ['front', 'back'];
 
@@ -24,7 +24,7 @@ export type Conditions = { -readonly [Name in ConditionName]: (typeof CONDITION_
 export type Platform = 'android' | 'ios';
 
 /** What outlasts the app's process. */
-export interface World extends Conditions {
+export interface Environment extends Conditions {
   platform: Platform;
   /** The true time. Restarts and changes of the wall clock do not affect it. */
   nowMs: number;
@@ -32,7 +32,7 @@ export interface World extends Conditions {
   changedAtMs: number;
 }
 
-export function createWorld(platform: Platform): World {
+export function createEnvironment(platform: Platform): Environment {
   const conditions = Object.entries(CONDITION_VALUES).map(([name, [healthyValue]]) => [name, healthyValue]);
   return { ...Object.fromEntries(conditions), platform, nowMs: 0, changedAtMs: 0 };
 }

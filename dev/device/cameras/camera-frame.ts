@@ -1,6 +1,6 @@
 import type { CameraFacing } from 'stream-engine';
 import type { Point } from '../../../src/services/camera-service';
-import type { World } from '../../world/world';
+import type { Environment } from '../../environment/environment';
 import { drawNoise } from './noise';
 import { drawQrCode } from './qr-code';
 import { drawTestScene, SCENE_HEIGHT, SCENE_WIDTH } from './test-scene';
@@ -16,16 +16,16 @@ export interface OpenCamera {
   webcam?: Webcam;
 }
 
-/** The state of a camera and of the world when a picture was taken. */
+/** The state of a camera and of the environment when a picture was taken. */
 export interface CameraFrame {
   camera: OpenCamera;
-  world: World;
+  environment: Environment;
   captureTimeMs: number;
 }
 
 /** Draws the frame into its camera's canvas. */
-export function drawCameraPicture({ camera, world, captureTimeMs }: CameraFrame): void {
-  const { cameraSource, qrCodeText } = world;
+export function drawCameraFrame({ camera, environment, captureTimeMs }: CameraFrame): void {
+  const { cameraSource, qrCodeText } = environment;
   const { context } = camera;
   const { width, height } = context.canvas;
   drawSubject(camera, cameraSource === 'still' ? 0 : captureTimeMs);
@@ -58,7 +58,7 @@ function drawSubject(
   timeMs: number,
 ): void {
   const { width, height } = context.canvas;
-  const video = webcam?.getPicture();
+  const video = webcam?.getFrame();
   const subjectWidth = video?.videoWidth ?? SCENE_WIDTH;
   const subjectHeight = video?.videoHeight ?? SCENE_HEIGHT;
   const scale = Math.max(width / subjectWidth, height / subjectHeight) * lensMagnification * zoomFactor;

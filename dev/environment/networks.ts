@@ -1,0 +1,31 @@
+import type { DeviceNetwork } from 'stream-engine';
+import type { Environment } from './environment';
+
+/** In the system's order of preference for the default route. */
+export const LINK_NAMES = ['wifi', 'cellular'] as const;
+export type LinkName = (typeof LINK_NAMES)[number];
+
+/** The link emulator tells the links apart by source address. */
+export const LINK_ADDRESSES: Record<LinkName, string> = { wifi: '127.0.0.2', cellular: '127.0.0.3' };
+
+/** The networks that the phone's system lists, the default one first. */
+export function listNetworks(environment: Environment): (DeviceNetwork & { id: LinkName })[] {
+  return LINK_NAMES.filter((name) => !environment.isAirplaneMode && environment[name] !== 'off').map(
+    (name, index) => ({
+      id: name,
+      type: name,
+      isDefault: index === 0,
+      localAddress: LINK_ADDRESSES[name],
+    }),
+  );
+}
+
+export function isLinkUp(environment: Environment, name: LinkName): boolean {
+  return !environment.isAirplaneMode && environment[name] === 'up';
+}
+
+/** The link that carries HTTP and WebSocket traffic, or undefined while the default route carries nothing. */
+export function findInternetLink(environment: Environment): LinkName | undefined {
+  const name = listNetworks(environment)[0]?.id;
+  return name && isLinkUp(environment, name) ? name : undefined;
+}
