@@ -9,9 +9,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { Services } from '../services/services';
 import { ErrorScreen } from '../ui/ErrorScreen';
 import { colors } from '../ui/theme';
+import { FeatureProviders } from './FeatureProviders';
 import type { Runtime } from './runtime/runtime';
 import { startRuntime } from './runtime/start-runtime';
-import { RuntimeContext } from './runtime/use-runtime';
 
 const routes = require.context('../app');
 
@@ -51,9 +51,9 @@ export function App({ services, onReady }: AppProps): ReactElement {
         />
       )}
       {runtime && (areFontsLoaded || fontError) && (
-        <RuntimeContext value={runtime}>
+        <FeatureProviders runtime={runtime}>
           <ExpoRoot context={routes} />
-        </RuntimeContext>
+        </FeatureProviders>
       )}
     </GestureHandlerRootView>
   );

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
-import { useRuntime } from '../shell/runtime/use-runtime';
+import { useRequiredContext } from '../lib/state/use-required-context';
+import { StreamContext } from './context';
 
 export function useIsStreaming(): boolean {
-  return useStore(useRuntime().session.status, (status) => status.isActive);
+  return useStore(useRequiredContext(StreamContext).session.status, (status) => status.isActive);
 }

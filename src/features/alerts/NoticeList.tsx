@@ -4,7 +4,8 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../shell/runtime/use-runtime';
+import { useRequiredContext } from '../../lib/state/use-required-context';
+import { StreamContext } from '../../stream/context';
 import { NOTICE_TONES } from '../../stream/messages';
 import type { Notice } from '../../stream/notices/notice';
 import { Banner, type BannerAction } from '../../ui/Banner';
@@ -14,7 +15,7 @@ import { spacing } from '../../ui/theme';
 
 /** The first `maxCount` notices as banners. The last one has a button that opens the whole list. */
 export function NoticeList({ maxCount }: { maxCount: number }): ReactNode {
-  const { notices } = useRuntime();
+  const { notices } = useRequiredContext(StreamContext);
   const currentNotices = useStore(notices);
   const pathname = usePathname();
   const isFocused = useIsFocused();

@@ -2,18 +2,20 @@ import { clamp, unionBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../shell/runtime/use-runtime';
+import { useRequiredContext } from '../../lib/state/use-required-context';
+import { StreamContext } from '../../stream/context';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { Field } from '../../ui/Field';
 import { colors } from '../../ui/theme';
+import type { Microphone } from './microphone';
 
 const DEFAULT_INPUT = { value: '', label: 'Default' };
 const METER_FLOOR_DBFS = -60;
 /** Peaks above this are about to clip. */
 const LOUD_DBFS = -3;
 
-export function MicrophoneTools(): ReactElement {
-  const { microphone, notices, settings } = useRuntime();
+export function MicrophoneTools({ microphone }: { microphone: Microphone }): ReactElement {
+  const { notices, settings } = useRequiredContext(StreamContext);
   const connectedInputs = useStore(microphone, (state) => state.inputs);
   const chosenInput = useStore(settings, (state) => state.microphone);
   const inputNotices = useStore(notices).filter(
@@ -29,15 +31,13 @@ export function MicrophoneTools(): ReactElement {
         value={chosenInput?.id ?? DEFAULT_INPUT.value}
         onChange={(id) => settings.update({ microphone: inputs.find((input) => input.id === id) ?? null })}
       />
-      <LevelMeter />
+      <LevelMeter microphone={microphone} />
     </>
   );
 }
 
-function LevelMeter(): ReactElement {
-  const levelDbfs = useStore(useRuntime().microphone.peakDbfs, (peak) =>
-    Math.round(clamp(peak, METER_FLOOR_DBFS, 0)),
-  );
+function LevelMeter({ microphone }: { microphone: Microphone }): ReactElement {
+  const levelDbfs = useStore(microphone.peakDbfs, (peak) => Math.round(clamp(peak, METER_FLOOR_DBFS, 0)));
   const levelPct = Math.round(100 * (1 - levelDbfs / METER_FLOOR_DBFS));
   const backgroundColor = levelDbfs > LOUD_DBFS ? colors.danger : colors.good;
   return (

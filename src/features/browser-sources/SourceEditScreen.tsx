@@ -2,18 +2,19 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { useRequiredContext } from '../../lib/state/use-required-context';
 import { SAVE_FAILED_MESSAGE } from '../../lib/storage/stored-document';
-import { useRuntime } from '../../shell/runtime/use-runtime';
 import { Button } from '../../ui/Button';
 import { FormScreen } from '../../ui/FormScreen';
 import { FormTextField } from '../../ui/FormTextField';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
+import { BrowserSourcesContext } from './context';
 import { RoleField } from './RoleField';
 import { getDefaultName, type SourceInput, sourceFormSchema } from './source-content';
 
 export function SourceEditScreen(): ReactElement {
-  const { browserSources } = useRuntime();
+  const { browserSources } = useRequiredContext(BrowserSourcesContext);
   const { id } = useLocalSearchParams<{ id?: string }>();
   const source = browserSources.getState().find((candidate) => candidate.id === id);
   const [isContentShown, setContentShown] = useState(!source?.content);

@@ -6,7 +6,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../shell/runtime/use-runtime';
+import { useRequiredContext } from '../../lib/state/use-required-context';
 import { Button } from '../../ui/Button';
 import { DeleteButton } from '../../ui/DeleteButton';
 import { useIsLargeText } from '../../ui/font-scale';
@@ -15,6 +15,7 @@ import { SliderField } from '../../ui/SliderField';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { colors, radii, spacing } from '../../ui/theme';
 import type { BrowserSource } from './browser-sources';
+import { BrowserSourcesContext } from './context';
 import { getUrlHost } from './source-content';
 
 interface SourceItemProps {
@@ -24,7 +25,7 @@ interface SourceItemProps {
 }
 
 export function SourceItem({ source, isTop, isBottom }: SourceItemProps): ReactElement {
-  const { browserSources, webLayers, views } = useRuntime();
+  const { browserSources, webLayers, views } = useRequiredContext(BrowserSourcesContext);
   const { id, name, content } = source;
   const layer = useStore(webLayers, (layers) => layers[id]);
   const isLargeText = useIsLargeText();

@@ -1,18 +1,19 @@
 import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../shell/runtime/use-runtime';
+import { useRequiredContext } from '../../lib/state/use-required-context';
 import { AddButton } from '../../ui/AddButton';
 import { AppText } from '../../ui/AppText';
 import { Notice } from '../../ui/Notice';
 import { Divider, Section } from '../../ui/Section';
 import { MAX_SOURCE_COUNT } from './browser-sources';
+import { BrowserSourcesContext } from './context';
 import { SourceItem } from './SourceItem';
 
 const HEAT_WARNING_SOURCE_COUNT = 3;
 
 export function SourcesSection(): ReactElement {
-  const sources = useStore(useRuntime().browserSources);
+  const sources = useStore(useRequiredContext(BrowserSourcesContext).browserSources);
   return (
     <Section
       title="Browser sources"

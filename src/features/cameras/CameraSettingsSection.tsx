@@ -2,20 +2,24 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Stabilization } from 'stream-engine';
 import { useStore } from 'zustand';
+import { useRequiredContext } from '../../lib/state/use-required-context';
 import type { CameraInfo } from '../../services/camera-service';
-import { useRuntime } from '../../shell/runtime/use-runtime';
-import { SettingSwitch } from '../../shell/settings/SettingFields';
+import { SettingSwitch } from '../../stream/components/SettingFields';
 import { AppText } from '../../ui/AppText';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { Field } from '../../ui/Field';
 import { LinkRow } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { resolveStabilization } from './camera-plan';
+import { CamerasContext } from './context';
 
 const MODE_LABELS: Record<Stabilization, string> = { off: 'Off', ois: 'OIS', eis: 'EIS' };
 
 export function CameraSettingsSection(): ReactElement {
-  const cameras = useStore(useRuntime().cameraManager.capabilities, (capabilities) => capabilities.cameras);
+  const cameras = useStore(
+    useRequiredContext(CamerasContext).cameraManager.capabilities,
+    (capabilities) => capabilities.cameras,
+  );
 
   function getLabel({ facing, name }: CameraInfo): string {
     const hasOtherLenses = cameras.filter((camera) => camera.facing === facing).length > 1;
@@ -45,7 +49,7 @@ export function CameraSettingsSection(): ReactElement {
 }
 
 function StabilizationField({ camera, label }: { camera: CameraInfo; label: string }): ReactElement {
-  const { cameraManager } = useRuntime();
+  const { cameraManager } = useRequiredContext(CamerasContext);
   const config = useStore(cameraManager.config);
   if (camera.supportedModes.every((mode) => mode === 'off')) {
     return (

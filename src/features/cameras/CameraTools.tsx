@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../shell/runtime/use-runtime';
+import { useRequiredContext } from '../../lib/state/use-required-context';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { Notice } from '../../ui/Notice';
 import { SliderField } from '../../ui/SliderField';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { CamerasContext } from './context';
 
 /** Phones report digital zoom of 100 times and more, which would leave no travel for the useful range. */
 const MAX_SLIDER_ZOOM = 10;
 
 export function CameraTools(): ReactNode {
-  const { cameraControls } = useRuntime();
+  const { cameraControls } = useRequiredContext(CamerasContext);
   const { mainCamera, isStalled, lenses, zoomFactor, hasTorch, isTorchOn } = useStore(cameraControls);
   if (!mainCamera) return null;
   return (

@@ -4,7 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { type ReactElement, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useRuntime } from '../../shell/runtime/use-runtime';
+import { useRequiredContext } from '../../lib/state/use-required-context';
 import { Button } from '../../ui/Button';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { FormScreen } from '../../ui/FormScreen';
@@ -12,12 +12,13 @@ import { FormTextField } from '../../ui/FormTextField';
 import { Section } from '../../ui/Section';
 import { createChannelFormSchema, parseChannelText } from './channels/channel-form';
 import { PLATFORM_NAMES, PLATFORMS } from './chat-events';
+import { ChatContext } from './context';
 import { getLookupUrl } from './kick/channel-lookup';
 
 const PLATFORM_CHOICES = PLATFORMS.map((value) => ({ value, label: PLATFORM_NAMES[value] }));
 
 export function ChannelEditScreen(): ReactElement {
-  const { chat, showToast } = useRuntime();
+  const { chat, showToast } = useRequiredContext(ChatContext);
   const { id } = useLocalSearchParams<{ id?: string }>();
   const { channels } = chat.channels.getState();
   const channel = channels.find((candidate) => candidate.id === id);

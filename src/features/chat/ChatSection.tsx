@@ -2,17 +2,18 @@ import { router } from 'expo-router';
 import Plug from 'lucide-react-native/icons/plug';
 import { Fragment, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../shell/runtime/use-runtime';
+import { useRequiredContext } from '../../lib/state/use-required-context';
 import { AddButton } from '../../ui/AddButton';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Divider, Section } from '../../ui/Section';
 import { ChannelItem } from './channels/ChannelItem';
 import { MAX_CHANNEL_COUNT } from './channels/channel';
+import { ChatContext } from './context';
 import { StyleSection } from './overlay/StyleSection';
 
 export function ChatSection(): ReactElement {
-  const { chat } = useRuntime();
+  const { chat } = useRequiredContext(ChatContext);
   const { channels } = useStore(chat.channels);
   const statuses = useStore(chat.channels.statuses);
   return (

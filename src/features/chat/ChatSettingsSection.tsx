@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../shell/runtime/use-runtime';
+import { useRequiredContext } from '../../lib/state/use-required-context';
 import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { ChatContext } from './context';
 
 export function ChatSettingsSection(): ReactElement {
-  const { chat } = useRuntime();
+  const { chat } = useRequiredContext(ChatContext);
   const connectsAtLaunch = useStore(chat.settings, (settings) => settings.connectsAtLaunch);
   return (
     <Section title="Chat">

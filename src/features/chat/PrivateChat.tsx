@@ -1,20 +1,21 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../shell/runtime/use-runtime';
+import { useRequiredContext } from '../../lib/state/use-required-context';
+import { ChatContext } from './context';
 import { ChatTile } from './overlay/ChatTile';
 import { getPrivateLayout } from './overlay/chat-layout';
 
 /** Chat for the streamer alone, while it is off the stream. It fills its parent and takes no touches. */
 export function PrivateChat(): ReactNode {
-  const { chat, privacy } = useRuntime();
+  const { chat, privacy } = useRequiredContext(ChatContext);
   const isPrivacyEnabled = useStore(privacy, (state) => state.isEnabled);
   const { isAvailable, isShown } = useStore(chat.overlay);
   return isAvailable && (!isShown || isPrivacyEnabled) && <PrivateChatArea />;
 }
 
 function PrivateChatArea(): ReactElement {
-  const { chat } = useRuntime();
+  const { chat } = useRequiredContext(ChatContext);
   const style = useStore(chat.settings);
   const lines = useStore(chat.lines);
   const [area, setArea] = useState<LayoutRectangle>();

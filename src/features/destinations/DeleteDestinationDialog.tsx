@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { useRuntime } from '../../shell/runtime/use-runtime';
+import { useRequiredContext } from '../../lib/state/use-required-context';
 import { useIsStreaming } from '../../stream/use-is-streaming';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { showSaveError } from '../../ui/toast';
+import { DestinationsContext } from './context';
 import type { Destination } from './destinations';
 
 interface DeleteDestinationDialogProps {
@@ -16,7 +17,7 @@ export function DeleteDestinationDialog({
   onDeleted,
   onClose,
 }: DeleteDestinationDialogProps): ReactElement {
-  const { destinations } = useRuntime();
+  const { destinations } = useRequiredContext(DestinationsContext);
   const isStreaming = useIsStreaming();
   return (
     <ConfirmDialog

@@ -6,18 +6,19 @@ import { type ReactElement, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../shell/runtime/use-runtime';
+import { useRequiredContext } from '../../lib/state/use-required-context';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { getPressedStyle } from '../../ui/Row';
 import { colors, radii, sizes, spacing } from '../../ui/theme';
+import { DestinationsContext } from './context';
 import { DeleteDestinationDialog } from './DeleteDestinationDialog';
 import { describeDestination } from './describe-destination';
 import type { Destination } from './destinations';
 
 export function DestinationRow({ destination }: { destination: Destination }): ReactElement {
   const { id, name } = destination;
-  const { destinations } = useRuntime();
+  const { destinations } = useRequiredContext(DestinationsContext);
   const isActive = useStore(destinations.active, (active) => active?.id === id);
   const swipeable = useRef<SwipeableMethods>(null);
   const [isSwiped, setSwiped] = useState(false);

@@ -5,7 +5,7 @@ import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../shell/runtime/use-runtime';
+import { useRequiredContext } from '../../lib/state/use-required-context';
 import { useIsStreaming } from '../../stream/use-is-streaming';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -15,6 +15,7 @@ import { Notice } from '../../ui/Notice';
 import { contentStyle, Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/theme';
 import { DESTINATION_LIMIT_MESSAGE } from './address/messages';
+import { DestinationsContext } from './context';
 import { DestinationRow } from './DestinationRow';
 import type { Destination } from './destinations';
 import { MAX_DESTINATION_COUNT } from './limits';
@@ -29,7 +30,7 @@ function renderRow({ item }: { item: Destination }): ReactElement {
 }
 
 export function DestinationsScreen(): ReactElement {
-  const { destinations } = useRuntime();
+  const { destinations } = useRequiredContext(DestinationsContext);
   const list = useStore(destinations);
   const hasActive = useStore(destinations.active, (active) => active !== undefined);
   const isStreaming = useIsStreaming();

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../shell/runtime/use-runtime';
+import { useRequiredContext } from '../../lib/state/use-required-context';
 import { Notice } from '../../ui/Notice';
+import { DestinationsContext } from './context';
 
 export function NextStreamNotice(): ReactElement {
-  const name = useStore(useRuntime().broadcast.destinationName);
+  const name = useStore(useRequiredContext(DestinationsContext).broadcast.destinationName);
   return <Notice tone="textMuted" text={`You are streaming to ${name}. Changes apply to the next stream.`} />;
 }

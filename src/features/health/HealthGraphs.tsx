@@ -2,10 +2,11 @@ import { uniqBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import type { LinkStat, LinkType } from 'stream-engine';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../shell/runtime/use-runtime';
+import { useRequiredContext } from '../../lib/state/use-required-context';
 import { LINK_LABELS } from '../../stream/messages';
 import { formatMbps } from '../../ui/format';
 import { colors, linkColors } from '../../ui/theme';
+import { HealthContext } from './context';
 import { type GraphSeries, LineGraph } from './LineGraph';
 
 const DASH_PATTERNS: Record<LinkType, string | undefined> = {
@@ -15,7 +16,7 @@ const DASH_PATTERNS: Record<LinkType, string | undefined> = {
 };
 
 export function HealthGraphs(): ReactNode {
-  const history = useStore(useRuntime().statsHistory);
+  const history = useStore(useRequiredContext(HealthContext).statsHistory);
   if (history.length === 0) return null;
 
   const links = uniqBy(

@@ -3,7 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../shell/runtime/use-runtime';
+import { useRequiredContext } from '../../lib/state/use-required-context';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -13,12 +13,13 @@ import { Notice } from '../../ui/Notice';
 import { contentStyle, Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/theme';
 import { showShareError } from '../../ui/toast';
+import { HealthContext } from './context';
 import { HealthGraphs } from './HealthGraphs';
 import type { TimelineEntry } from './timeline-document';
 import { describeEntry, formatTimeline } from './timeline-text';
 
 export function HealthScreen(): ReactElement {
-  const { timeline, system } = useRuntime();
+  const { timeline, system } = useRequiredContext(HealthContext);
   const state = useStore(timeline);
 
   if (state.entries.length === 0) {

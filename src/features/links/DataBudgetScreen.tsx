@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import type { LinkMode, LinkType } from 'stream-engine';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../shell/runtime/use-runtime';
+import { useRequiredContext } from '../../lib/state/use-required-context';
 import { LINK_LABELS } from '../../stream/messages';
 import { AppText } from '../../ui/AppText';
 import { type Choice, ChoiceField } from '../../ui/ChoiceField';
@@ -10,6 +10,7 @@ import { formatBytes } from '../../ui/format';
 import { NumberField } from '../../ui/NumberField';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
+import { LinksContext } from './context';
 import type { LinkPlan } from './data-budget';
 import { estimateHoursLeft } from './hours-left';
 
@@ -33,7 +34,7 @@ export function DataBudgetScreen(): ReactElement {
 }
 
 function LinkSection({ type }: { type: LinkType }): ReactElement {
-  const { plan } = useRuntime().dataBudget;
+  const { plan } = useRequiredContext(LinksContext).dataBudget;
   const { modes, allowancesGb } = useStore(plan);
   const [refusedMode, setRefusedMode] = useState<LinkMode>();
   const withMode = (mode: LinkMode): Partial<LinkPlan> => ({ modes: { ...modes, [type]: mode } });
@@ -70,7 +71,7 @@ function LinkSection({ type }: { type: LinkType }): ReactElement {
 }
 
 function LinkUsage({ type, allowanceGb }: { type: LinkType; allowanceGb: number | null }): ReactElement {
-  const { dataBudget, settings } = useRuntime();
+  const { dataBudget, settings } = useRequiredContext(LinksContext);
   const usage = useStore(dataBudget.usage);
   const estimate = allowanceGb !== null && estimateHoursLeft(type, allowanceGb, usage, settings.getState());
   return (

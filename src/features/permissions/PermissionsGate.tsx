@@ -3,7 +3,6 @@ import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../shell/runtime/use-runtime';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { EmptyState } from '../../ui/EmptyState';
@@ -13,11 +12,13 @@ import { Section } from '../../ui/Section';
 import { colors, maxFontScales, spacing } from '../../ui/theme';
 import { useIsLandscape } from '../../ui/use-is-landscape';
 import { PermissionRow } from './PermissionRow';
-import { canCapture, PERMISSIONS } from './permissions';
+import { canCapture, PERMISSIONS, type Permissions } from './permissions';
 
 /** Shows its children once the camera and microphone are granted. */
-export function PermissionsGate({ children }: PropsWithChildren): ReactNode {
-  const { permissions } = useRuntime();
+export function PermissionsGate({
+  permissions,
+  children,
+}: PropsWithChildren<{ permissions: Permissions }>): ReactNode {
   const statuses = useStore(permissions);
   const isLandscape = useIsLandscape();
   const isLargeText = useIsLargeText();

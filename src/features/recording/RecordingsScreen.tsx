@@ -4,9 +4,9 @@ import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useRequiredContext } from '../../lib/state/use-required-context';
 import type { RecordingFile } from '../../services/recording-files';
-import { useRuntime } from '../../shell/runtime/use-runtime';
-import { SettingSwitch } from '../../shell/settings/SettingFields';
+import { SettingSwitch } from '../../stream/components/SettingFields';
 import { Button } from '../../ui/Button';
 import { DeleteButton } from '../../ui/DeleteButton';
 import { EmptyState } from '../../ui/EmptyState';
@@ -16,10 +16,11 @@ import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { spacing } from '../../ui/theme';
 import { showShareError } from '../../ui/toast';
+import { RecordingContext } from './context';
 import { MIN_FREE_BYTES, parseRecordingDate } from './recorder';
 
 export function RecordingsScreen(): ReactElement {
-  const { recorder } = useRuntime();
+  const { recorder } = useRequiredContext(RecordingContext);
   const { files: listedFiles, activeFileName } = useStore(recorder);
   useEffect(() => void recorder.refreshFiles(), [recorder]);
   // A recording that starts while this screen is open is not listed yet.
@@ -48,7 +49,7 @@ export function RecordingsScreen(): ReactElement {
 }
 
 function RecordingRow({ file, isActive }: { file: RecordingFile; isActive: boolean }): ReactElement {
-  const { recorder, recordingFiles, showToast } = useRuntime();
+  const { recorder, recordingFiles, showToast } = useRequiredContext(RecordingContext);
   const name = formatDateTime(parseRecordingDate(file.fileName));
   return (
     <Row label={name} hint={isActive ? 'Recording now' : formatBytes(file.sizeBytes)}>

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../shell/runtime/use-runtime';
 import { DraftTextField } from '../../ui/DraftTextField';
 import { showSaveError } from '../../ui/toast';
 import { PIN_FORMAT_MESSAGE, parsePin } from './pin';
+import type { Remote } from './remote';
 
-export function PinField(): ReactElement {
-  const { pin } = useRuntime().remote;
+export function PinField({ pin }: Pick<Remote, 'pin'>): ReactElement {
   const savedPin = useStore(pin);
   return (
     <DraftTextField

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../shell/runtime/use-runtime';
-import { SettingNumber } from '../../shell/settings/SettingFields';
+import { useRequiredContext } from '../../lib/state/use-required-context';
+import { SettingNumber } from '../../stream/components/SettingFields';
+import { StreamContext } from '../../stream/context';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
@@ -10,9 +11,11 @@ import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { spacing } from '../../ui/theme';
 import { showSaveError } from '../../ui/toast';
+import { findBlockedPortError } from './blocked-ports';
 import type { ListenerProblem } from './listener';
 import { PinField } from './PinField';
 import { QrCode } from './QrCode';
+import type { Remote } from './remote';
 
 const PROBLEM_MESSAGES: Record<ListenerProblem, string> = {
   noPin: 'The saved PIN could not be read. Unlock the phone. If this stays, enter a new one.',
@@ -21,8 +24,8 @@ const PROBLEM_MESSAGES: Record<ListenerProblem, string> = {
   socketError: 'The panel could not start on this network. Still trying.',
 };
 
-export function RemoteSection(): ReactElement {
-  const { remote, settings } = useRuntime();
+export function RemoteSection({ remote }: { remote: Remote }): ReactElement {
+  const { settings } = useRequiredContext(StreamContext);
   const isEnabled = useStore(settings, (state) => state.remoteEnabled);
   return (
     <Section
@@ -41,17 +44,16 @@ export function RemoteSection(): ReactElement {
       />
       {isEnabled && (
         <>
-          <PanelStatus />
-          <PinField />
-          <SettingNumber name="remotePort" label="Port" />
+          <PanelStatus remote={remote} />
+          <PinField pin={remote.pin} />
+          <SettingNumber name="remotePort" label="Port" findExtraError={findBlockedPortError} />
         </>
       )}
     </Section>
   );
 }
 
-function PanelStatus(): ReactNode {
-  const { remote } = useRuntime();
+function PanelStatus({ remote }: { remote: Remote }): ReactNode {
   const status = useStore(remote.status);
   const operatorCount = useStore(remote.operatorCount);
   if (status.state === 'failed') return <Notice tone="warning" text={PROBLEM_MESSAGES[status.problem]} />;

@@ -6,13 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { PrivateChat } from '../../features/chat/PrivateChat';
 import { PermissionsGate } from '../../features/permissions/PermissionsGate';
+import { PreviewFrame } from '../../stream/components/PreviewFrame';
 import { colors, sizes, spacing } from '../../ui/theme';
 import { useIsLandscape } from '../../ui/use-is-landscape';
 import { PocketScreen } from '../pocket/PocketScreen';
 import { useRuntime } from '../runtime/use-runtime';
 import { PrimaryButtons, SecondaryButtons } from './LiveButtons';
 import { LiveNotices } from './LiveNotices';
-import { PreviewFrame } from './PreviewFrame';
 import { PreviewGestures } from './PreviewGestures';
 import { ToolsSheet } from './ToolsSheet';
 import { TopBar } from './TopBar';
@@ -21,10 +21,11 @@ import { TopBar } from './TopBar';
 const BUTTON_ROWS_HEIGHT = 2 * sizes.stackedButtonHeight + 3 * spacing.sm;
 
 export function LiveScreen(): ReactElement {
-  const isPocketMode = useStore(useRuntime().pocketMode, (state) => state.isEnabled);
+  const { permissions, pocketMode } = useRuntime();
+  const isPocketMode = useStore(pocketMode, (state) => state.isEnabled);
   const isFocused = useIsFocused();
   return (
-    <PermissionsGate>
+    <PermissionsGate permissions={permissions}>
       <StatusBar style="light" hidden={isFocused} />
       {isPocketMode ? <PocketScreen /> : <Viewfinder />}
     </PermissionsGate>

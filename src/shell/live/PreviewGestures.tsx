@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import type { Point } from '../../services/camera-service';
+import type { PreviewSize } from '../../stream/components/PreviewFrame';
 import { findCameraLayers, mapPointToSource } from '../../stream/scene';
 import { colors, radii } from '../../ui/theme';
 import { useRuntime } from '../runtime/use-runtime';
-import type { PreviewSize } from './PreviewFrame';
 
 const FOCUS_MARKER_SIZE = 64;
 const FOCUS_MARKER_DURATION_MS = 1200;

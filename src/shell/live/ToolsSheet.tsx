@@ -5,15 +5,15 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { MicrophoneTools } from '../../features/audio/MicrophoneTools';
 import { CameraTools } from '../../features/cameras/CameraTools';
+import { SettingSwitch } from '../../stream/components/SettingFields';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Dialog } from '../../ui/Dialog';
 import { Divider } from '../../ui/Section';
 import { useRuntime } from '../runtime/use-runtime';
-import { SettingSwitch } from '../settings/SettingFields';
 
 export function ToolsSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { pocketMode } = useRuntime();
+  const { microphone, pocketMode } = useRuntime();
 
   function openDesigner(): void {
     onClose();
@@ -33,7 +33,7 @@ export function ToolsSheet({ onClose }: { onClose: () => void }): ReactElement {
       </ButtonRow>
       <CameraTools />
       <Divider />
-      <MicrophoneTools />
+      <MicrophoneTools microphone={microphone} />
       <Divider />
       <SettingSwitch name="recordingEnabled" label="Record a local copy" />
     </Dialog>

@@ -1,10 +1,10 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
+import { useRequiredContext } from '../../lib/state/use-required-context';
 import type { Runtime } from './runtime';
 
 export const RuntimeContext = createContext<Runtime | undefined>(undefined);
 
+/** For the shell's screens, which join several features. A feature reads its own context. */
 export function useRuntime(): Runtime {
-  const runtime = use(RuntimeContext);
-  if (!runtime) throw new Error('useRuntime was called outside RuntimeContext');
-  return runtime;
+  return useRequiredContext(RuntimeContext);
 }

@@ -1,11 +1,11 @@
 import { type ReactElement, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { listFrameRates } from '../../features/cameras/camera-plan';
+import { SettingChoice, SettingNumber, SettingSwitch } from '../../stream/components/SettingFields';
 import { RESOLUTIONS } from '../../stream/settings';
 import { Section } from '../../ui/Section';
 import { useRuntime } from '../runtime/use-runtime';
 import { getFrameRateHint } from './frame-rate-hint';
-import { SettingChoice, SettingNumber, SettingSwitch } from './SettingFields';
 
 const ORIENTATIONS = [
   { value: 'landscape', label: 'Landscape' },

@@ -3,15 +3,17 @@ import type { ReactElement } from 'react';
 import { CameraSettingsSection } from '../../features/cameras/CameraSettingsSection';
 import { ChatSettingsSection } from '../../features/chat/ChatSettingsSection';
 import { RemoteSection } from '../../features/remote/RemoteSection';
+import { SettingNumber, SettingSwitch } from '../../stream/components/SettingFields';
 import { useIsStreaming } from '../../stream/use-is-streaming';
 import { Notice } from '../../ui/Notice';
 import { LinkRow } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
+import { useRuntime } from '../runtime/use-runtime';
 import { AudioSection, BitrateSection, VideoSection } from './EncodingSections';
-import { SettingNumber, SettingSwitch } from './SettingFields';
 
 export function SettingsScreen(): ReactElement {
+  const { remote } = useRuntime();
   const isStreaming = useIsStreaming();
   return (
     <Screen title="Settings">
@@ -48,7 +50,7 @@ export function SettingsScreen(): ReactElement {
           hint="Three pulses when the stream drops, one when it returns, two for a warning such as a stopped camera, heat or low battery"
         />
       </Section>
-      <RemoteSection />
+      <RemoteSection remote={remote} />
       <ChatSettingsSection />
       <Section>
         <LinkRow label="Open-source licences" onPress={() => router.navigate('/licenses')} />

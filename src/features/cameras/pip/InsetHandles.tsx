@@ -2,7 +2,7 @@ import MoveDiagonal from 'lucide-react-native/icons/move-diagonal-2';
 import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import type { PreviewSize } from '../../../shell/live/PreviewFrame';
+import type { PreviewSize } from '../../../stream/components/PreviewFrame';
 import { colors, radii, sizes } from '../../../ui/theme';
 import {
   dragInsetCorner,

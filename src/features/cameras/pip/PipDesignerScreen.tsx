@@ -7,8 +7,8 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { PreviewFrame } from '../../../shell/live/PreviewFrame';
-import { useRuntime } from '../../../shell/runtime/use-runtime';
+import { useRequiredContext } from '../../../lib/state/use-required-context';
+import { PreviewFrame } from '../../../stream/components/PreviewFrame';
 import { Button } from '../../../ui/Button';
 import { FormScreen } from '../../../ui/FormScreen';
 import { MaxFontScaleContext } from '../../../ui/font-scale';
@@ -17,6 +17,7 @@ import { SwitchRow } from '../../../ui/SwitchRow';
 import { maxFontScales, spacing } from '../../../ui/theme';
 import { useIsLandscape } from '../../../ui/use-is-landscape';
 import { PIP_UNSUPPORTED_MESSAGE } from '../camera-manager';
+import { CamerasContext } from '../context';
 import { InsetHandles } from './InsetHandles';
 import {
   DEFAULT_INSET_DESIGN,
@@ -37,7 +38,7 @@ const CORNERS = [
 ];
 
 export function PipDesignerScreen(): ReactElement {
-  const { pipLayout } = useRuntime();
+  const { pipLayout } = useRequiredContext(CamerasContext);
   const isLandscape = useIsLandscape();
   const design = useStore(pipLayout);
   const savedDesign = useStore(pipLayout.saved);
@@ -79,7 +80,7 @@ interface DesignControlsProps {
 }
 
 function DesignControls({ design, onChange }: DesignControlsProps): ReactElement {
-  const { cameraManager } = useRuntime();
+  const { cameraManager } = useRequiredContext(CamerasContext);
   const { isPipSupported, isPipActive } = useStore(cameraManager.selection);
   return (
     <ScrollView contentContainerStyle={styles.controls}>

@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useRuntime } from '../../../shell/runtime/use-runtime';
+import { useRequiredContext } from '../../../lib/state/use-required-context';
+import { ChatContext } from '../context';
 import type { ChatLayout } from './chat-layout';
 import type { ChatLine } from './chat-line';
 import { createPageConfig, createRenderScript } from './chat-page';
@@ -13,7 +14,7 @@ interface ChatTileProps {
 
 /** The overlay page on the screen, outside the stream. */
 export function ChatTile({ layout, lines }: ChatTileProps): ReactElement {
-  const { views } = useRuntime();
+  const { views } = useRequiredContext(ChatContext);
   // One CSS pixel per device pixel, because web views enlarge text under 8 CSS pixels.
   const { scale } = useWindowDimensions();
   const { x, y, width, height } = layout.frame;

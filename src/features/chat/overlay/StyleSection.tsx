@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../../shell/runtime/use-runtime';
+import { useRequiredContext } from '../../../lib/state/use-required-context';
 import { ChoiceField } from '../../../ui/ChoiceField';
 import { Section } from '../../../ui/Section';
 import { SliderField } from '../../../ui/SliderField';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { STYLE_RANGES } from '../chat-settings';
+import { ChatContext } from '../context';
 import { StylePreview } from './StylePreview';
 
 const POSITION_CHOICES = [
@@ -15,7 +16,7 @@ const POSITION_CHOICES = [
 ] as const;
 
 export function StyleSection(): ReactElement {
-  const { chat } = useRuntime();
+  const { chat } = useRequiredContext(ChatContext);
   const settings = useStore(chat.settings);
   const geometry = useStore(chat.streamGeometry);
   return (

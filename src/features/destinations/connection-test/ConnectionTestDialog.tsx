@@ -1,13 +1,14 @@
 import type { Unsubscribe } from 'nanoevents';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import type { ServerConfig } from 'stream-engine';
-import { useRuntime } from '../../../shell/runtime/use-runtime';
+import { useRequiredContext } from '../../../lib/state/use-required-context';
 import { useIsStreaming } from '../../../stream/use-is-streaming';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
 import { Dialog } from '../../../ui/Dialog';
 import { Notice } from '../../../ui/Notice';
+import { DestinationsContext } from '../context';
 import { ConnectionTestTable } from './ConnectionTestTable';
 import { type ConnectionTestReport, startConnectionTest } from './connection-test';
 import { ABORT_MESSAGES, summarizeReport } from './report-summary';
@@ -18,7 +19,7 @@ interface ConnectionTestDialogProps {
 }
 
 export function ConnectionTestDialog({ server, onClose }: ConnectionTestDialogProps): ReactElement {
-  const runtime = useRuntime();
+  const dependencies = useRequiredContext(DestinationsContext);
   const isStreaming = useIsStreaming();
   const [report, setReport] = useState<ConnectionTestReport>();
   const cancelTest = useRef<Unsubscribe>(undefined);
@@ -26,7 +27,7 @@ export function ConnectionTestDialog({ server, onClose }: ConnectionTestDialogPr
 
   function startTest(): void {
     cancelTest.current?.();
-    cancelTest.current = startConnectionTest(runtime, server, setReport);
+    cancelTest.current = startConnectionTest(dependencies, server, setReport);
   }
 
   const footer = (

@@ -3,12 +3,13 @@ import { useLocalSearchParams } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useRuntime } from '../../../shell/runtime/use-runtime';
+import { useRequiredContext } from '../../../lib/state/use-required-context';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Screen } from '../../../ui/Screen';
 import { colors } from '../../../ui/theme';
+import { DestinationsContext } from '../context';
 import type { Credentials, Destination } from '../destinations';
 import { DestinationFormScreen } from './DestinationFormScreen';
 import { createFormValues, EMPTY_FORM } from './destination-form';
@@ -16,7 +17,7 @@ import { createFormValues, EMPTY_FORM } from './destination-form';
 const BLANK_CREDENTIALS: Credentials = { streamId: '', passphrase: '' };
 
 export function DestinationEditScreen(): ReactElement {
-  const { destinations } = useRuntime();
+  const { destinations } = useRequiredContext(DestinationsContext);
   const { id } = useLocalSearchParams<{ id?: string }>();
   // Read once, so that the form stays as it is while the screen closes after a save or a delete.
   const [destination] = useState(() => destinations.getState().find((candidate) => candidate.id === id));
@@ -29,7 +30,7 @@ export function DestinationEditScreen(): ReactElement {
 
 /** Opens the form only with the saved keys or the user's consent, so a save never blanks them by accident. */
 function CredentialsGate({ destination }: { destination: Destination }): ReactElement {
-  const { destinations } = useRuntime();
+  const { destinations } = useRequiredContext(DestinationsContext);
   const [credentials, setCredentials] = useState<Credentials | 'loading' | 'unreadable'>('loading');
 
   const loadCredentials = useCallback(async () => {

@@ -1,11 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
+import { useRequiredContext } from '../../../lib/state/use-required-context';
 import { SAVE_FAILED_MESSAGE } from '../../../lib/storage/stored-document';
-import { useRuntime } from '../../../shell/runtime/use-runtime';
 import { useIsStreaming } from '../../../stream/use-is-streaming';
 import { Button } from '../../../ui/Button';
 import { FormScreen } from '../../../ui/FormScreen';
+import { DestinationsContext } from '../context';
 import { DeleteDestinationDialog } from '../DeleteDestinationDialog';
 import type { Destination, DestinationInput } from '../destinations';
 import { NextStreamNotice } from '../NextStreamNotice';
@@ -28,7 +29,7 @@ export function DestinationFormScreen({
   defaultValues,
   autoFocusKeys,
 }: DestinationFormScreenProps): ReactElement {
-  const { destinations } = useRuntime();
+  const { destinations } = useRequiredContext(DestinationsContext);
   const others = useStore(destinations).filter(({ id }) => id !== destination?.id);
   const isStreaming = useIsStreaming();
   const editor = useDestinationEditor(

@@ -1,8 +1,8 @@
 import { compact, xor } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useRequiredContext } from '../../../lib/state/use-required-context';
 import { SAVE_FAILED_MESSAGE } from '../../../lib/storage/stored-document';
-import { useRuntime } from '../../../shell/runtime/use-runtime';
 import { useIsStreaming } from '../../../stream/use-is-streaming';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
@@ -14,6 +14,7 @@ import { SwitchRow } from '../../../ui/SwitchRow';
 import { colors, radii, spacing } from '../../../ui/theme';
 import type { Address } from '../address/address';
 import { DESTINATION_LIMIT_MESSAGE, describeSkippedEntries, WARNING_MESSAGES } from '../address/messages';
+import { DestinationsContext } from '../context';
 import { describeDestination } from '../describe-destination';
 import type { ParsedAddress } from '../parse-address';
 import { createInput, type ImportRefusal, importAddresses } from './import-addresses';
@@ -33,7 +34,7 @@ interface ImportDialogProps {
 
 /** Shows where each destination leads before any is saved. */
 export function ImportDialog({ parsed, onImported, onClose }: ImportDialogProps): ReactElement {
-  const runtime = useRuntime();
+  const dependencies = useRequiredContext(DestinationsContext);
   const isStreaming = useIsStreaming();
   const [excluded, setExcluded] = useState<Address[]>([]);
   const [isSaving, setSaving] = useState(false);
@@ -44,7 +45,7 @@ export function ImportDialog({ parsed, onImported, onClose }: ImportDialogProps)
 
   async function importIncluded(): Promise<void> {
     setSaving(true);
-    const result = await importAddresses(runtime, included);
+    const result = await importAddresses(dependencies, included);
     setSaving(false);
     setLastRefusal(result);
     if (result) return;

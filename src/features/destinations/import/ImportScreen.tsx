@@ -4,8 +4,8 @@ import Scan from 'lucide-react-native/icons/scan';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PreviewFrame } from '../../../shell/live/PreviewFrame';
-import { useRuntime } from '../../../shell/runtime/use-runtime';
+import { useRequiredContext } from '../../../lib/state/use-required-context';
+import { PreviewFrame } from '../../../stream/components/PreviewFrame';
 import { useIsStreaming } from '../../../stream/use-is-streaming';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -14,6 +14,7 @@ import { Notice } from '../../../ui/Notice';
 import { contentStyle, Screen } from '../../../ui/Screen';
 import { colors, maxFontScales, spacing } from '../../../ui/theme';
 import { ERROR_MESSAGES } from '../address/messages';
+import { DestinationsContext } from '../context';
 import { returnToList } from '../navigation';
 import { parseAddress } from '../parse-address';
 import { ImportDialog } from './ImportDialog';
@@ -32,7 +33,7 @@ export function ImportScreen(): ReactElement {
 }
 
 function Scanner(): ReactElement {
-  const runtime = useRuntime();
+  const dependencies = useRequiredContext(DestinationsContext);
   const [scannedText, setScannedText] = useState<string>();
   // A code stays in view after its dialog closes, and must not open it again.
   const [answeredText, setAnsweredText] = useState<string>();
@@ -45,8 +46,8 @@ function Scanner(): ReactElement {
   // Paused during the question, so that another code cannot replace the one the user is reading.
   useFocusEffect(
     useCallback(
-      () => (parsed ? undefined : watchQrCodesWhileIdle(runtime, setScannedText)),
-      [runtime, parsed],
+      () => (parsed ? undefined : watchQrCodesWhileIdle(dependencies, setScannedText)),
+      [dependencies, parsed],
     ),
   );
 
@@ -59,7 +60,7 @@ function Scanner(): ReactElement {
           label="Swap cameras"
           icon={SwitchCamera}
           layout="icon"
-          onPress={runtime.cameraManager.swapCameras}
+          onPress={dependencies.cameraManager.swapCameras}
         />
       }
     >

@@ -2,8 +2,9 @@ import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useRequiredContext } from '../../lib/state/use-required-context';
 import { colors } from '../../ui/theme';
-import { useRuntime } from '../runtime/use-runtime';
+import { StreamContext } from '../context';
 
 /** In density-independent pixels. */
 export interface PreviewSize {
@@ -13,7 +14,7 @@ export interface PreviewSize {
 
 /** The whole outgoing frame, as large as fits. The children are laid over it. */
 export function PreviewFrame({ children }: { children?: (size: PreviewSize) => ReactNode }): ReactElement {
-  const { views, compositor } = useRuntime();
+  const { views, compositor } = useRequiredContext(StreamContext);
   const aspectRatio = useStore(compositor.scene, (scene) => scene.widthPx / scene.heightPx);
   // Screens below the top one stay mounted, and the device layer draws to one preview.
   const isFocused = useIsFocused();

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { findBlockedPortError } from '../../features/remote/blocked-ports';
-import type { Settings } from '../../stream/settings';
+import { useRequiredContext } from '../../lib/state/use-required-context';
 import { type Choice, ChoiceField } from '../../ui/ChoiceField';
 import { NumberField } from '../../ui/NumberField';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { useRuntime } from '../runtime/use-runtime';
+import { StreamContext } from '../context';
+import type { Settings } from '../settings';
 
 type SettingName<Value> = {
   [Name in keyof Settings]: Settings[Name] extends Value ? Name : never;
@@ -19,26 +19,29 @@ interface SettingProps<Name> {
 }
 
 export function SettingSwitch({ name, ...props }: SettingProps<SettingName<boolean>>): ReactElement {
-  const { settings } = useRuntime();
+  const { settings } = useRequiredContext(StreamContext);
   const value = useStore(settings, (state) => state[name]);
   return (
     <SwitchRow {...props} value={value} onChange={(nextValue) => settings.update({ [name]: nextValue })} />
   );
 }
 
-export function SettingNumber({
-  name,
-  ...props
-}: SettingProps<SettingName<number>> & { unit?: string }): ReactElement {
-  const { settings } = useRuntime();
+interface SettingNumberProps extends SettingProps<SettingName<number>> {
+  unit?: string;
+  /** A rule that the schema does not enforce. If the stored value breaks it, the error replaces `hint`. */
+  findExtraError?: (changes: Partial<Settings>) => string | undefined;
+}
+
+export function SettingNumber({ name, findExtraError, ...props }: SettingNumberProps): ReactElement {
+  const { settings } = useRequiredContext(StreamContext);
   // The whole state, because a field's error can depend on another setting.
   const value = useStore(settings)[name];
   const findError = (changes: Partial<Settings>): string | undefined =>
-    settings.findError(changes) ?? findBlockedPortError(changes);
+    settings.findError(changes) ?? findExtraError?.(changes);
   return (
     <NumberField
       {...props}
-      hint={findBlockedPortError({ [name]: value }) ?? props.hint}
+      hint={findExtraError?.({ [name]: value }) ?? props.hint}
       value={value}
       findError={(nextValue) => findError({ [name]: nextValue })}
       onCommit={(nextValue) => settings.update({ [name]: nextValue })}
@@ -57,7 +60,7 @@ export function SettingChoice<Name extends SettingName<string | number>>({
   effectiveValue,
   ...props
 }: SettingChoiceProps<Name>): ReactElement {
-  const { settings } = useRuntime();
+  const { settings } = useRequiredContext(StreamContext);
   const value = useStore(settings, (state) => state[name]);
   return (
     <ChoiceField

@@ -1,0 +1,12 @@
+import { createContext } from 'react';
+import type { Views } from '../../services/services';
+import type { WebLayers } from '../../stream/web-layers';
+import type { BrowserSources } from './browser-sources';
+
+interface Dependencies {
+  browserSources: BrowserSources;
+  views: Views;
+  webLayers: WebLayers;
+}
+
+export const BrowserSourcesContext = createContext<Dependencies | undefined>(undefined);

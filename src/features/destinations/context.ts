@@ -1,0 +1,17 @@
+import { createContext } from 'react';
+import type { CoreClient } from 'stream-engine';
+import type { CameraService } from '../../services/camera-service';
+import type { Broadcast } from '../../stream/broadcast';
+import type { Session } from '../../stream/session';
+import type { Destinations } from './destinations';
+
+interface Dependencies {
+  broadcast: Broadcast;
+  cameraManager: { swapCameras(): void };
+  cameras: CameraService;
+  core: CoreClient;
+  destinations: Destinations;
+  session: Session;
+}
+
+export const DestinationsContext = createContext<Dependencies | undefined>(undefined);

@@ -1,0 +1,13 @@
+import { createContext } from 'react';
+import type { ReadonlyStore } from '../../lib/state/store';
+import type { SystemService } from '../../services/services';
+import type { SessionStats } from '../../stream/session';
+import type { Timeline } from './timeline';
+
+interface Dependencies {
+  statsHistory: ReadonlyStore<SessionStats[]>;
+  system: Pick<SystemService, 'shareText'>;
+  timeline: Timeline;
+}
+
+export const HealthContext = createContext<Dependencies | undefined>(undefined);
