@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { noop } from 'es-toolkit';
 import { WebSocketServer } from 'ws';
-import type { Platform } from '../../src/features/chat/chat-events';
+import type { Platform } from '../../src/features/chat/events/chat-events';
 import type { ViewerMessage } from './chat-room';
 import { startReplay } from './replay';
 import { type ChatServices, createChatServices } from './services';

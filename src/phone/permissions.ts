@@ -3,7 +3,7 @@ import { type PermissionStatus as CaptureStatus, VisionCamera } from 'react-nati
 import { createIosPrivacy } from 'stream-engine/native';
 import type { Permission, PermissionService, PermissionStatus } from '../services/permission-service';
 import { createLocalNetworkPermission, type SinglePermission } from './local-network';
-import { platform } from './platform';
+import { platform } from './native/platform';
 
 const LOCAL_NETWORK_SETTING = 'hasRequestedLocalNetwork';
 

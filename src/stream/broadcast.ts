@@ -1,13 +1,14 @@
 import { attemptAsync } from 'es-toolkit';
-import type { DeviceLayer, Scene, StreamVideoCodec } from 'stream-engine';
+import type { DeviceLayer, Scene, ServerConfig, StreamVideoCodec } from 'stream-engine';
 import { createStore } from 'zustand/vanilla';
-import { createServerConfig, type Destinations } from '../features/destinations/destinations';
-import { canCapture } from '../features/permissions/permissions';
 import { createDerivedStore, type ReadonlyStore, watchDerived } from '../lib/state/store';
-import type { AppContext } from '../shell/runtime/app-context';
 import { getAudioFormat } from './audio-format';
 import type { BitrateSettings } from './bitrate-policy';
-import type { NetworkCounts } from './notices/session-notices';
+import type { DeviceEncoders } from './device-encoders';
+import type { Environment, NetworkCounts } from './environment';
+import type { PermissionStatuses } from './permissions';
+import { canCapture } from './permissions';
+import type { Session } from './session';
 import type { Settings } from './settings';
 
 /** A streamer who has been offline this long may no longer expect to be on air. */
@@ -24,8 +25,17 @@ export interface Broadcast {
   stopStream(): void;
 }
 
-interface Dependencies extends AppContext {
-  destinations: Destinations;
+interface Dependencies<Destination> {
+  device: DeviceLayer;
+  encoders: DeviceEncoders;
+  environment: ReadonlyStore<Environment>;
+  permissions: ReadonlyStore<PermissionStatuses>;
+  session: Session;
+  settings: ReadonlyStore<Settings>;
+  destinations: {
+    active: ReadonlyStore<Destination | undefined>;
+    readServerConfig(destination: Destination): Promise<ServerConfig>;
+  };
   networkCounts: ReadonlyStore<NetworkCounts>;
   scene: ReadonlyStore<Scene>;
 }
@@ -42,7 +52,9 @@ function getBitrateSettings(settings: Settings): BitrateSettings {
   };
 }
 
-export function createBroadcast(dependencies: Dependencies): Broadcast {
+export function createBroadcast<Destination extends { name: string }>(
+  dependencies: Dependencies<Destination>,
+): Broadcast {
   const { session, settings, destinations, permissions, environment, encoders, device, scene } = dependencies;
   const startedName = createStore<string | undefined>(() => undefined);
   let stopCount = 0;
@@ -55,8 +67,8 @@ export function createBroadcast(dependencies: Dependencies): Broadcast {
     if (!environment.getState().isVisible) return 'appNotVisible';
 
     const stopCountAtStart = stopCount;
-    const [, credentials] = await attemptAsync(() => destinations.readCredentials(destination));
-    if (!credentials) return 'credentialsUnreadable';
+    const [, server] = await attemptAsync(() => destinations.readServerConfig(destination));
+    if (!server) return 'credentialsUnreadable';
     if (stopCount !== stopCountAtStart || session.status.getState().isActive) return undefined;
 
     const current = settings.getState();
@@ -65,7 +77,7 @@ export function createBroadcast(dependencies: Dependencies): Broadcast {
     encoders.setVideoFormat({ widthPx, heightPx, fps });
     // The session keeps this copy, so editing or deleting the destination cannot cut the stream.
     session.start({
-      server: createServerConfig({ ...destination, ...credentials }),
+      server,
       videoCodec: resolveCodec(current.codec, device),
       audio: { ...getAudioFormat(current), bitrateKbps: current.audioBitrateKbps },
       bitrate: getBitrateSettings(current),

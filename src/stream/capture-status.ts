@@ -1,7 +1,10 @@
+import type { DeviceEvents } from 'stream-engine';
 import { createStore } from 'zustand/vanilla';
-import { canCapture } from '../features/permissions/permissions';
 import { type ReadonlyStore, watchDerived } from '../lib/state/store';
-import type { AppContext } from '../shell/runtime/app-context';
+import type { Environment } from './environment';
+import type { PermissionStatuses } from './permissions';
+import { canCapture } from './permissions';
+import type { Session } from './session';
 
 export interface CaptureStatus {
   /** The cameras and microphone run while the app is visible or streaming. */
@@ -10,12 +13,19 @@ export interface CaptureStatus {
   isInterrupted: boolean;
 }
 
+interface Dependencies {
+  deviceEvents: DeviceEvents;
+  environment: ReadonlyStore<Environment>;
+  permissions: ReadonlyStore<PermissionStatuses>;
+  session: Session;
+}
+
 export function createCaptureStatus({
   permissions,
   environment,
   session,
   deviceEvents,
-}: AppContext): ReadonlyStore<CaptureStatus> {
+}: Dependencies): ReadonlyStore<CaptureStatus> {
   const store = createStore<CaptureStatus>(() => ({ isEnabled: false, isInterrupted: false }));
   watchDerived(
     [permissions, environment, session.status],

@@ -1,24 +1,41 @@
 import { sortBy } from 'es-toolkit';
-import type { CameraFacing, Scene } from 'stream-engine';
-import type { CameraManager } from '../features/cameras/camera-manager';
-import type { PipLayout } from '../features/cameras/pip/pip-layout';
-import { canCapture } from '../features/permissions/permissions';
-import { PRIVACY_CARD_ID, type PrivacyState } from '../features/privacy/privacy';
+import type { CameraFacing, CameraFormat, DeviceLayer, Scene } from 'stream-engine';
 import { createDerivedStore, type ReadonlyStore, watchDerived } from '../lib/state/store';
-import type { AppContext } from '../shell/runtime/app-context';
+import type { Environment } from './environment';
 import { getFrameSize } from './frame-size';
-import { createScene, getFullFrame, type SceneCamera, type SceneInputs, type SceneOverlay } from './scene';
+import type { PermissionStatuses } from './permissions';
+import { canCapture } from './permissions';
+import {
+  createScene,
+  getFullFrame,
+  type SceneCamera,
+  type SceneInputs,
+  type SceneInset,
+  type SceneOverlay,
+} from './scene';
+import type { Settings } from './settings';
 import { listAwaitedIds, type WebLayerState, type WebLayers } from './web-layers';
+
+/** The web layer that replaces every other layer while `privacy.isCardShown`. */
+export const PRIVACY_CARD_ID = 'privacy-card';
 
 export interface Compositor {
   scene: ReadonlyStore<Scene>;
 }
 
-interface Dependencies extends AppContext {
-  cameraManager: CameraManager;
+interface Dependencies {
+  device: DeviceLayer;
+  environment: ReadonlyStore<Environment>;
+  permissions: ReadonlyStore<PermissionStatuses>;
+  settings: ReadonlyStore<Settings>;
+  cameraManager: {
+    formats: ReadonlyStore<Partial<Record<CameraFacing, CameraFormat>>>;
+    roles: ReadonlyStore<{ mainFacing?: CameraFacing; insetFacing?: CameraFacing }>;
+    selection: ReadonlyStore<{ fps: number }>;
+  };
   hasCoveredFrames: ReadonlyStore<boolean>;
-  pipLayout: ReadonlyStore<PipLayout>;
-  privacy: ReadonlyStore<PrivacyState>;
+  pipLayout: ReadonlyStore<SceneInset>;
+  privacy: ReadonlyStore<{ isCardShown: boolean }>;
   webLayers: WebLayers;
 }
 

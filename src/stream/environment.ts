@@ -11,6 +11,12 @@ export interface Environment {
 }
 
 /** The operating system's state that features react to. */
+export interface NetworkCounts {
+  availableCount: number;
+  /** The available networks that are not turned off in the app. */
+  enabledCount: number;
+}
+
 export function createEnvironment(system: SystemService, core: CoreClient): ReadonlyStore<Environment> {
   const store = createStore<Environment>(() => ({
     isVisible: true,

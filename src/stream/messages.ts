@@ -1,7 +1,5 @@
 import type { LinkType } from 'stream-engine';
-import type { Tone } from '../ui/theme';
 import type { StartRefusal } from './broadcast';
-import type { NoticeSeverity } from './notices/notice';
 import type { FailureCause, SessionState } from './session-machine';
 
 export const STATE_LABELS: Record<SessionState, string> = {
@@ -47,9 +45,3 @@ export const START_REFUSAL_MESSAGES: Record<StartRefusal, string> = {
   appNotVisible: 'Unlock the phone and open the app: the camera starts only while it is visible.',
   credentialsUnreadable: 'The saved keys could not be read. Edit the destination and enter them again.',
 };
-
-export const NOTICE_TONES = {
-  error: 'danger',
-  warning: 'warning',
-  info: 'textMuted',
-} as const satisfies Record<NoticeSeverity, Tone>;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { DEFAULT_INSET_DESIGN, moveInset, resizeInset } from '../features/cameras/pip/pip-layout';
+import { DEFAULT_INSET_DESIGN, moveInset, resizeInset } from '../features/cameras/pip-layout';
 import { getFrameSize } from './frame-size';
 import { createScene, mapPointToSource } from './scene';
 

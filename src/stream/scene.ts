@@ -1,6 +1,5 @@
 import { isEqual, partition } from 'es-toolkit';
 import type { CameraFacing, CameraFormat, LayerRect, RgbColor, Scene, SceneLayer } from 'stream-engine';
-import type { InsetDesign } from '../features/cameras/pip/pip-layout';
 import type { Point } from '../services/camera-service';
 import type { FrameSize } from './frame-size';
 
@@ -14,6 +13,17 @@ export interface SceneCamera {
   format: CameraFormat;
 }
 
+/** `x`, `y`, `w` and `h` are fractions of the frame. */
+export interface SceneInset {
+  x: number;
+  y: number;
+  w: number;
+  h: number;
+  /** Pixels of a 1080p frame. */
+  cornerRadius: number;
+  border: boolean;
+}
+
 export type SceneOverlay = Pick<SceneLayer, 'sourceId' | 'frame' | 'opacity'>;
 
 export interface SceneInputs {
@@ -21,7 +31,7 @@ export interface SceneInputs {
   fps: number;
   /** Without the main camera, the inset keeps its place on the background. */
   cameras: [main?: SceneCamera, inset?: SceneCamera];
-  inset: InsetDesign;
+  inset: SceneInset;
   displayRotationDegrees: number;
   mirrorFrontCamera: boolean;
   /** Bottom first. */

@@ -1,9 +1,9 @@
 import { isEqual, omit } from 'es-toolkit';
-import type { LayerRect, WebLayerConfig } from 'stream-engine';
+import type { DeviceEvents, DeviceLayer, LayerRect, WebLayerConfig } from 'stream-engine';
 import { createStore } from 'zustand/vanilla';
 import { getBackoffDelayMs } from '../lib/state/backoff';
 import type { ReadonlyStore } from '../lib/state/store';
-import type { AppContext } from '../shell/runtime/app-context';
+import type { Clock } from '../services/services';
 
 /** A page that crashes sooner than this after loading keeps its back-off, so a crash loop slows down. */
 const STABLE_AFTER_MS = 60_000;
@@ -52,11 +52,13 @@ export function listAwaitedIds(layers: Record<string, WebLayerState>): string[] 
     .map(({ page }) => page.id);
 }
 
-export function createWebLayers({
-  clock,
-  device,
-  deviceEvents,
-}: Pick<AppContext, 'clock' | 'device' | 'deviceEvents'>): WebLayers {
+interface Dependencies {
+  clock: Clock;
+  device: DeviceLayer;
+  deviceEvents: DeviceEvents;
+}
+
+export function createWebLayers({ clock, device, deviceEvents }: Dependencies): WebLayers {
   const store = createStore<Record<string, WebLayerState>>(() => ({}));
   const retries = new Map<string, RetryState>();
 

@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 import { BLOCKED_CHANNEL, getKickIds } from '../../dev/chat/kick-api';
-import { PLATFORM_NAMES, PLATFORMS } from '../../src/features/chat/chat-events';
+import { PLATFORM_NAMES, PLATFORMS } from '../../src/features/chat/events/chat-events';
 import type { Bitmap } from './support/bitmap';
 import { expect, test } from './support/fixtures';
 

@@ -1,6 +1,6 @@
 import { vi } from 'vitest';
 import type { ChannelInput } from '../../src/features/chat/channels/channel-form';
-import type { Platform } from '../../src/features/chat/chat-events';
+import type { Platform } from '../../src/features/chat/events/chat-events';
 import { MAX_COOLDOWN_MS } from '../../src/features/chat/overlay/chat-feed';
 import { type createTestStorage, launchTestApp } from './app';
 import { createTestChatNetwork } from './chat-network';

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { PLATFORM_NAMES, PLATFORMS } from '../../../src/features/chat/chat-events';
+import { PLATFORM_NAMES, PLATFORMS } from '../../../src/features/chat/events/chat-events';
 import { requestBackend } from '../../backend-client';
 import type { PhoneHandle } from '../../phone/phone-handle';
 import { Button, ControlGroup, ControlRow, FlagButton } from './inputs';

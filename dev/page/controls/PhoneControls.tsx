@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { PERMISSIONS } from '../../../src/features/permissions/permissions';
+import { PERMISSIONS } from '../../../src/stream/permissions';
 import { environmentStore, updateEnvironment } from '../../environment/environment-store';
 import { PERMISSION_LABELS, setPermission } from '../../services/permissions';
 import { HeatControls } from './HeatControls';

@@ -1,6 +1,9 @@
-import type { AppContext } from '../../shell/runtime/app-context';
+import type { ReadonlyStore } from '../../lib/state/store';
+import type { SystemService } from '../../services/services';
 import type { Notice } from '../../stream/notices/notice';
 import type { Notices } from '../../stream/notices/notices';
+import type { Session } from '../../stream/session';
+import type { Settings } from '../../stream/settings';
 
 const REPEAT_INTERVAL_MS = 5 * 60_000;
 /** A notice that comes and goes, such as a gated microphone's silence, must not vibrate all the time. */
@@ -13,8 +16,15 @@ function hasOutage(notices: Notice[]): boolean {
   return notices.some(({ alert }) => alert === 'outage');
 }
 
+interface Dependencies {
+  session: Session;
+  settings: ReadonlyStore<Settings>;
+  system: SystemService;
+  showToast(message: string): void;
+}
+
 /** Renders each notice's `alert` as vibrations and toasts. */
-export function startAlerts({ session, settings, system, showToast }: AppContext, notices: Notices): void {
+export function startAlerts({ session, settings, system, showToast }: Dependencies, notices: Notices): void {
   const suppressedIds = new Set<string>();
 
   function vibrate(pulseCount: number): void {

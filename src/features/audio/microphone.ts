@@ -1,9 +1,16 @@
-import type { MicrophoneConfig, Microphone as MicrophoneInput } from 'stream-engine';
+import type {
+  CoreClient,
+  DeviceEvents,
+  DeviceLayer,
+  MicrophoneConfig,
+  Microphone as MicrophoneInput,
+} from 'stream-engine';
 import { createStore } from 'zustand/vanilla';
 import { type ReadonlyStore, watchDerived } from '../../lib/state/store';
-import type { AppContext } from '../../shell/runtime/app-context';
+import type { StoredDocument } from '../../lib/storage/stored-document';
 import { getAudioFormat } from '../../stream/audio-format';
 import type { CaptureStatus } from '../../stream/capture-status';
+import type { Settings } from '../../stream/settings';
 
 const SILENCE_DBFS = -96;
 /** Below the noise of any working microphone in a quiet room. */
@@ -20,7 +27,11 @@ export interface Microphone extends ReadonlyStore<MicrophoneState> {
   peakDbfs: ReadonlyStore<number>;
 }
 
-interface Dependencies extends AppContext {
+interface Dependencies {
+  core: CoreClient;
+  device: DeviceLayer;
+  deviceEvents: DeviceEvents;
+  settings: StoredDocument<Settings>;
   captureStatus: ReadonlyStore<CaptureStatus>;
 }
 

@@ -3,8 +3,9 @@ import { createStore } from 'zustand/vanilla';
 import { parseJson } from '../../lib/parsing/parse-json';
 import { createSerialQueue } from '../../lib/state/serial-queue';
 import type { ReadonlyStore } from '../../lib/state/store';
-import { createSecretVault } from '../../lib/storage/secret-vault';
-import type { AppContext } from '../../shell/runtime/app-context';
+import type { RetryQueue } from '../../lib/storage/retry-queue';
+import { createSecretVault, type VaultDependencies } from '../../lib/storage/secret-vault';
+import type { Sql } from '../../lib/storage/sql';
 import { getDefaultName, type SourceContent, type SourceInput, sourceContentSchema } from './source-content';
 import { type SourceRole, sourceRoleSchema } from './source-role';
 
@@ -46,9 +47,15 @@ function parseRow(row: SourceRow): BrowserSource {
   };
 }
 
-export async function loadBrowserSources(context: AppContext): Promise<BrowserSources> {
-  const { sql, createUuid, databaseWrites, keychainReads } = context;
-  const vault = createSecretVault(context, 'browserSource');
+interface Dependencies extends VaultDependencies {
+  sql: Sql;
+  databaseWrites: RetryQueue;
+  keychainReads: RetryQueue;
+}
+
+export async function loadBrowserSources(dependencies: Dependencies): Promise<BrowserSources> {
+  const { sql, createUuid, databaseWrites, keychainReads } = dependencies;
+  const vault = createSecretVault(dependencies, 'browserSource');
   const rows = await sql.executeQuery<SourceRow>('SELECT * FROM browserSources ORDER BY sortOrder');
   const store = createStore(() => rows.map(parseRow));
   const runSerially = createSerialQueue();

@@ -1,5 +1,5 @@
 import { attemptAsync } from 'es-toolkit';
-import type { AppContext } from '../../shell/runtime/app-context';
+import type { NetworkService } from '../../services/services';
 import type { WebLayerState, WebLayers } from '../../stream/web-layers';
 import { getUrlOrigin } from './source-content';
 
@@ -8,11 +8,16 @@ const PROBE_TIMEOUT_MS = 15_000;
 /** One failure may be only a handover between networks. */
 const PROBE_FAILURE_LIMIT = 2;
 
+interface Dependencies {
+  network: NetworkService;
+  webLayers: WebLayers;
+}
+
 /**
  * A loaded page gives no sign when its server goes away, and many never reconnect. Probing the origin,
  * which holds no token, finds that out, and the layer then reloads until the server is back.
  */
-export function startServerProbes({ network }: AppContext, webLayers: WebLayers): void {
+export function startServerProbes({ network, webLayers }: Dependencies): void {
   /** A page is counted from its first answer: iOS lets a web view load http:// hosts that fetch cannot reach. */
   const failureCounts = new Map<string, number>();
 

@@ -1,8 +1,8 @@
 import { difference } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
-import { watchDerived } from '../../lib/state/store';
-import type { AppContext } from '../../shell/runtime/app-context';
+import { type ReadonlyStore, watchDerived } from '../../lib/state/store';
 import { getFrameSize } from '../../stream/frame-size';
+import type { Settings } from '../../stream/settings';
 import type { WebLayer, WebLayers } from '../../stream/web-layers';
 import type { BrowserSource, BrowserSources } from './browser-sources';
 
@@ -11,7 +11,7 @@ export const LAUNCH_LOAD_TIMEOUT_MS = 10_000;
 
 /** Keeps one web layer open for each enabled source. */
 export function startSourceLayers(
-  { settings }: AppContext,
+  settings: ReadonlyStore<Settings>,
   sources: BrowserSources,
   webLayers: WebLayers,
 ): void {

@@ -1,15 +1,21 @@
 import { delay } from 'es-toolkit';
-import type { CameraFacing, CameraFormat } from 'stream-engine';
+import type { CameraFacing, CameraFormat, DeviceEvents, DeviceLayer } from 'stream-engine';
 import { createStore } from 'zustand/vanilla';
 import { getBackoffDelayMs } from '../../lib/state/backoff';
 import { createDerivedStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
 import type { StoredDocument } from '../../lib/storage/stored-document';
-import type { CameraCapabilities, CameraInfo, CameraRequest } from '../../services/camera-service';
-import type { AppContext } from '../../shell/runtime/app-context';
+import type {
+  CameraCapabilities,
+  CameraInfo,
+  CameraRequest,
+  CameraService,
+} from '../../services/camera-service';
 import type { CaptureStatus } from '../../stream/capture-status';
 import { getFrameSize } from '../../stream/frame-size';
+import type { PermissionStatuses } from '../../stream/permissions';
+import { canCapture } from '../../stream/permissions';
+import type { Session } from '../../stream/session';
 import type { Settings } from '../../stream/settings';
-import { canCapture } from '../permissions/permissions';
 import { type CameraCapture, createCameraCapture } from './camera-capture';
 import {
   type CameraConfig,
@@ -20,7 +26,7 @@ import {
 } from './camera-plan';
 import { type CameraRoles, createCameraRoles } from './camera-roles';
 import type { FrameDelivery } from './frame-monitor';
-import type { PipLayout } from './pip/pip-layout';
+import type { PipLayout } from './pip-layout';
 
 export const PIP_UNSUPPORTED_MESSAGE = 'PiP is not available. This phone runs one camera at a time.';
 
@@ -47,7 +53,13 @@ export interface CameraManager {
   setPipEnabled(enabled: boolean): string | undefined;
 }
 
-interface Dependencies extends AppContext {
+interface Dependencies {
+  cameras: CameraService;
+  device: DeviceLayer;
+  deviceEvents: DeviceEvents;
+  permissions: ReadonlyStore<PermissionStatuses>;
+  session: Session;
+  settings: ReadonlyStore<Settings>;
   config: StoredDocument<CameraConfig>;
   pipLayout: StoredDocument<PipLayout>;
   captureStatus: ReadonlyStore<CaptureStatus>;

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { DocumentDefinition } from '../../lib/storage/stored-document';
 import type { CameraCapabilities, CameraInfo } from '../../services/camera-service';
 import { FRAME_RATES, type Settings } from '../../stream/settings';
-import type { PipLayout } from './pip/pip-layout';
+import type { PipLayout } from './pip-layout';
 
 const FALLBACK_FPS = 30;
 

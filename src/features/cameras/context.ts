@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 import type { CameraControls } from './camera-controls';
 import type { CameraManager } from './camera-manager';
-import type { PipLayoutStore } from './pip/pip-layout-store';
+import type { PipLayoutStore } from './pip-layout-store';
 
 interface Dependencies {
   cameraControls: CameraControls;

@@ -11,8 +11,8 @@ import { FormScreen } from '../../ui/FormScreen';
 import { FormTextField } from '../../ui/FormTextField';
 import { Section } from '../../ui/Section';
 import { createChannelFormSchema, parseChannelText } from './channels/channel-form';
-import { PLATFORM_NAMES, PLATFORMS } from './chat-events';
 import { ChatContext } from './context';
+import { PLATFORM_NAMES, PLATFORMS } from './events/chat-events';
 import { getLookupUrl } from './kick/channel-lookup';
 
 const PLATFORM_CHOICES = PLATFORMS.map((value) => ({ value, label: PLATFORM_NAMES[value] }));

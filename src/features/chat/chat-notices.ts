@@ -1,7 +1,7 @@
 import type { NoticeCondition, NoticeSource } from '../../stream/notices/notice';
 import type { Channel } from './channels/channel';
 import type { Channels } from './channels/channels';
-import { PLATFORM_NAMES } from './chat-events';
+import { PLATFORM_NAMES } from './events/chat-events';
 
 export function createChatNotices(channels: Channels): NoticeSource {
   function getCondition({ id, platform, name }: Channel): NoticeCondition | undefined {

@@ -1,44 +1,40 @@
 import { isEqual, pick } from 'es-toolkit';
 import { createDerivedStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
-import { loadDocument, type StoredDocument } from '../../lib/storage/stored-document';
-import type { StreamFeatures } from '../../shell/runtime/stream-features';
+import { loadDocument } from '../../lib/storage/stored-document';
 import { getFrameSize } from '../../stream/frame-size';
-import { type Channels, loadChannels } from './channels/channels';
+import type { Notices } from '../../stream/notices/notices';
+import type { Settings } from '../../stream/settings';
+import type { InsetRect } from '../cameras/pip-layout';
+import { type ChannelDependencies, type Channels, loadChannels } from './channels/channels';
 import { createChatNotices } from './chat-notices';
-import { CHAT_SETTINGS_DOCUMENT, type ChatSettings } from './chat-settings';
 import { createChatFeed } from './overlay/chat-feed';
-import type { StreamGeometry } from './overlay/chat-layout';
-import type { ChatLine } from './overlay/chat-line';
-import { startStreamLayer } from './overlay/stream-layer';
+import { CHAT_SETTINGS_DOCUMENT } from './overlay/chat-settings';
+import { type ChatStores, type StreamLayerDependencies, startStreamLayer } from './overlay/stream-layer';
 
-export interface ChatOverlayState {
-  /** Whether any channel is enabled. */
-  isAvailable: boolean;
-  /** Whether viewers see chat. If not, it shows on the streamer's screen only. */
-  isShown: boolean;
-}
-
-export interface Chat {
+export interface Chat extends ChatStores {
   channels: Channels;
-  settings: StoredDocument<ChatSettings>;
-  lines: ReadonlyStore<ChatLine[]>;
-  streamGeometry: ReadonlyStore<StreamGeometry>;
-  overlay: ReadonlyStore<ChatOverlayState>;
   setOverlayShown(isShown: boolean): void;
 }
 
-export async function loadChat(features: StreamFeatures): Promise<Chat> {
-  const { environment, pipLayout, cameraManager } = features;
-  const settings = await loadDocument(features, CHAT_SETTINGS_DOCUMENT);
+interface Dependencies extends ChannelDependencies, StreamLayerDependencies {
+  notices: Notices;
+  settings: ReadonlyStore<Settings>;
+  cameraManager: { selection: ReadonlyStore<{ isPipActive: boolean }> };
+  pipLayout: ReadonlyStore<InsetRect>;
+}
+
+export async function loadChat(dependencies: Dependencies): Promise<Chat> {
+  const { environment, pipLayout, cameraManager } = dependencies;
+  const settings = await loadDocument(dependencies, CHAT_SETTINGS_DOCUMENT);
   const feed = createChatFeed(settings);
-  const channels = await loadChannels(features, feed);
+  const channels = await loadChannels(dependencies, feed);
 
   const chat: Chat = {
     channels,
     settings,
     lines: feed,
-    streamGeometry: createDerivedStore([features.settings, pipLayout, cameraManager.selection], () => ({
-      size: getFrameSize(features.settings.getState()),
+    streamGeometry: createDerivedStore([dependencies.settings, pipLayout, cameraManager.selection], () => ({
+      size: getFrameSize(dependencies.settings.getState()),
       inset: cameraManager.selection.getState().isPipActive
         ? pick(pipLayout.getState(), ['x', 'y', 'w', 'h'])
         : undefined,
@@ -50,8 +46,8 @@ export async function loadChat(features: StreamFeatures): Promise<Chat> {
     setOverlayShown: (isOnStream) => void settings.update({ isOnStream }),
   };
 
-  startStreamLayer(features, chat);
-  features.notices.addSource(createChatNotices(channels));
+  startStreamLayer(dependencies, chat);
+  dependencies.notices.addSource(createChatNotices(channels));
   environment.subscribe((current, previous) => {
     const hasWokenUp = current.isVisible && !previous.isVisible;
     if (hasWokenUp || !isEqual(current.networks, previous.networks)) channels.checkConnections();

@@ -14,11 +14,11 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
 import { contentStyle, Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/theme';
+import { MAX_DESTINATION_COUNT } from './address/limits';
 import { DESTINATION_LIMIT_MESSAGE } from './address/messages';
 import { DestinationsContext } from './context';
 import { DestinationRow } from './DestinationRow';
 import type { Destination } from './destinations';
-import { MAX_DESTINATION_COUNT } from './limits';
 import { NextStreamNotice } from './NextStreamNotice';
 
 function openNewDestination(): void {

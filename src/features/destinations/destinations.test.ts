@@ -1,7 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
 import { launchTestApp, TEST_DESTINATION } from '../../../test/stand-ins/app';
+import { MAX_DESTINATION_COUNT } from './address/limits';
 import { createServerConfig } from './destinations';
-import { MAX_DESTINATION_COUNT } from './limits';
 
 const EDITED_DESTINATION = {
   ...TEST_DESTINATION,

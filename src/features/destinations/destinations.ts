@@ -4,10 +4,12 @@ import { createStore } from 'zustand/vanilla';
 import { normalizeUnicode } from '../../lib/parsing/normalize-unicode';
 import { createSerialQueue } from '../../lib/state/serial-queue';
 import { createDerivedStore, type ReadonlyStore } from '../../lib/state/store';
-import { createSecretVault } from '../../lib/storage/secret-vault';
-import type { AppContext } from '../../shell/runtime/app-context';
+import { createSecretVault, type VaultDependencies } from '../../lib/storage/secret-vault';
+import type { Sql } from '../../lib/storage/sql';
+import type { StoredDocument } from '../../lib/storage/stored-document';
+import type { Settings } from '../../stream/settings';
+import { type KeyLengthBytes, MAX_DESTINATION_COUNT } from './address/limits';
 import { deleteDestinationRow, readDestinationRows, writeDestinationRows } from './destination-rows';
-import { type KeyLengthBytes, MAX_DESTINATION_COUNT } from './limits';
 
 export interface Destination {
   id: string;
@@ -45,6 +47,8 @@ export interface Destinations extends ReadonlyStore<Destination[]> {
   activateDestination(id: string): Promise<unknown>;
   /** Rejects if secure storage no longer has them, so a stream never goes out unencrypted by accident. */
   readCredentials(destination: Destination): Promise<Credentials>;
+  /** Rejects like `readCredentials`. */
+  readServerConfig(destination: Destination): Promise<ServerConfig>;
 }
 
 export function createServerConfig(input: DestinationInput): ServerConfig {
@@ -70,9 +74,14 @@ function serializeCredentials({ passphrase, streamId }: Credentials): string {
   return JSON.stringify({ passphrase, streamId });
 }
 
-export async function loadDestinations(context: AppContext): Promise<Destinations> {
-  const { sql, settings, createUuid } = context;
-  const vault = createSecretVault(context, 'destination');
+interface Dependencies extends VaultDependencies {
+  sql: Sql;
+  settings: StoredDocument<Settings>;
+}
+
+export async function loadDestinations(dependencies: Dependencies): Promise<Destinations> {
+  const { sql, settings, createUuid } = dependencies;
+  const vault = createSecretVault(dependencies, 'destination');
   const rows = await readDestinationRows(sql);
   const store = createStore(() => rows);
   const runSerially = createSerialQueue();
@@ -140,6 +149,12 @@ export async function loadDestinations(context: AppContext): Promise<Destination
     await clearDanglingActiveId();
   }
 
+  async function readCredentials({ credentialsRef }: Destination): Promise<Credentials> {
+    const json = await vault.readSecret(credentialsRef);
+    if (json === undefined) throw new Error(`Secure storage has no entry for ${credentialsRef}`);
+    return JSON.parse(json);
+  }
+
   // Both finish a save or a delete that a crash interrupted.
   await vault.deleteUnreferenced(rows.map(({ credentialsRef }) => credentialsRef));
   await clearDanglingActiveId();
@@ -151,10 +166,8 @@ export async function loadDestinations(context: AppContext): Promise<Destination
     addDestinations: (inputs, isCancelled) => runSerially(() => addDestinations(inputs, isCancelled)),
     deleteDestination: (id) => runSerially(() => deleteDestination(id)),
     activateDestination: (id) => settings.update({ activeDestinationId: id }),
-    readCredentials: async ({ credentialsRef }) => {
-      const json = await vault.readSecret(credentialsRef);
-      if (json === undefined) throw new Error(`Secure storage has no entry for ${credentialsRef}`);
-      return JSON.parse(json);
-    },
+    readCredentials,
+    readServerConfig: async (destination) =>
+      createServerConfig({ ...destination, ...(await readCredentials(destination)) }),
   };
 }

@@ -1,7 +1,10 @@
 import { noop } from 'es-toolkit';
+import type { CoreClient } from 'stream-engine';
 import type { ReadonlyStore } from '../../lib/state/store';
-import type { AppContext } from '../../shell/runtime/app-context';
+import type { Clock } from '../../services/services';
+import type { Environment } from '../../stream/environment';
 import type { Notice } from '../../stream/notices/notice';
+import type { Session } from '../../stream/session';
 import { createNoticeRecorder } from './notice-recorder';
 import type { EntryHandle, Timeline } from './timeline';
 import type { TimelineEvent } from './timeline-events';
@@ -11,7 +14,11 @@ const INCIDENT_WINDOW_MS = 10_000;
 /** Smaller cuts are normal adaptation. */
 const MIN_REPORTED_CUT = 0.25;
 
-interface Dependencies extends Pick<AppContext, 'clock' | 'core' | 'environment' | 'session'> {
+interface Dependencies {
+  clock: Clock;
+  core: CoreClient;
+  environment: ReadonlyStore<Environment>;
+  session: Session;
   notices: ReadonlyStore<Notice[]>;
   timeline: Timeline;
 }

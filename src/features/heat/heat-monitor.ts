@@ -1,10 +1,15 @@
-import type { HeatReading } from 'stream-engine';
+import type { DeviceEvents, HeatReading } from 'stream-engine';
 import { createStore } from 'zustand/vanilla';
 import { createDerivedStore, type ReadonlyStore } from '../../lib/state/store';
-import type { AppContext } from '../../shell/runtime/app-context';
+import type { Settings } from '../../stream/settings';
 import { getHeatStatus, type HeatStatus } from './heat';
 
-export function createHeatMonitor({ deviceEvents, settings }: AppContext): ReadonlyStore<HeatStatus> {
+interface Dependencies {
+  deviceEvents: DeviceEvents;
+  settings: ReadonlyStore<Settings>;
+}
+
+export function createHeatMonitor({ deviceEvents, settings }: Dependencies): ReadonlyStore<HeatStatus> {
   const reading = createStore<HeatReading>(() => ({}));
   deviceEvents.on('onHeat', (value) => reading.setState(value, true));
   return createDerivedStore([reading, settings], () =>

@@ -1,16 +1,17 @@
 import { uniq } from 'es-toolkit';
-import type { LinkType } from 'stream-engine';
+import type { CoreClient, LinkType } from 'stream-engine';
 import { z } from 'zod';
 import { createRangeSchema } from '../../lib/parsing/range-schema';
 import { createDerivedStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
 import {
   type DocumentDefinition,
+  type DocumentDependencies,
   loadDocument,
   type StoredDocument,
 } from '../../lib/storage/stored-document';
-import type { AppContext } from '../../shell/runtime/app-context';
+import type { Environment, NetworkCounts } from '../../stream/environment';
 import { LINK_TYPES } from '../../stream/messages';
-import type { NetworkCounts } from '../../stream/notices/session-notices';
+import type { Session } from '../../stream/session';
 import { type DataUsage, loadDataUsage } from './data-usage';
 
 /** Carriers count decimal gigabytes. */
@@ -49,11 +50,17 @@ export interface DataBudget {
   networkCounts: ReadonlyStore<NetworkCounts>;
 }
 
-export async function loadDataBudget(context: AppContext): Promise<DataBudget> {
-  const { core, environment } = context;
+interface Dependencies extends DocumentDependencies {
+  core: CoreClient;
+  environment: ReadonlyStore<Environment>;
+  session: Session;
+}
+
+export async function loadDataBudget(dependencies: Dependencies): Promise<DataBudget> {
+  const { core, environment } = dependencies;
   const [plan, usage] = await Promise.all([
-    loadDocument(context, LINK_PLAN_DOCUMENT),
-    loadDataUsage(context),
+    loadDocument(dependencies, LINK_PLAN_DOCUMENT),
+    loadDataUsage(dependencies),
   ]);
   const listAvailableTypes = (): LinkType[] => uniq(environment.getState().networks.map(({ type }) => type));
   const listEnabledTypes = (): LinkType[] =>

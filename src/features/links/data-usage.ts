@@ -1,11 +1,16 @@
 import { isEqual, mapValues, sumBy } from 'es-toolkit';
-import type { LinkStat, LinkType } from 'stream-engine';
+import type { CoreClient, LinkStat, LinkType } from 'stream-engine';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { ReadonlyStore } from '../../lib/state/store';
-import { type DocumentDefinition, loadDocument } from '../../lib/storage/stored-document';
-import type { AppContext } from '../../shell/runtime/app-context';
+import {
+  type DocumentDefinition,
+  type DocumentDependencies,
+  loadDocument,
+} from '../../lib/storage/stored-document';
+import type { Environment } from '../../stream/environment';
 import { LINK_TYPES } from '../../stream/messages';
+import type { Session } from '../../stream/session';
 
 /** A crash loses at most this much of the count. */
 const SAVE_INTERVAL_S = 10;
@@ -60,9 +65,15 @@ function addLinkStats(usage: DataUsage, links: LinkStat[]): DataUsage {
   };
 }
 
-export async function loadDataUsage(context: AppContext): Promise<ReadonlyStore<DataUsage>> {
-  const { core, session, environment } = context;
-  const document = await loadDocument(context, MONTH_USAGE_DOCUMENT);
+interface Dependencies extends DocumentDependencies {
+  core: CoreClient;
+  environment: ReadonlyStore<Environment>;
+  session: Session;
+}
+
+export async function loadDataUsage(dependencies: Dependencies): Promise<ReadonlyStore<DataUsage>> {
+  const { core, session, environment } = dependencies;
+  const document = await loadDocument(dependencies, MONTH_USAGE_DOCUMENT);
   const usage = createStore<DataUsage>(() => ({
     ...document.getState(),
     ...selectCurrentMonth(document.getState()),

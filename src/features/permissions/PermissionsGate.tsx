@@ -3,6 +3,7 @@ import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { canCapture, PERMISSIONS, type Permissions } from '../../stream/permissions';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { EmptyState } from '../../ui/EmptyState';
@@ -12,7 +13,6 @@ import { Section } from '../../ui/Section';
 import { colors, maxFontScales, spacing } from '../../ui/theme';
 import { useIsLandscape } from '../../ui/use-is-landscape';
 import { PermissionRow } from './PermissionRow';
-import { canCapture, PERMISSIONS, type Permissions } from './permissions';
 
 /** Shows its children once the camera and microphone are granted. */
 export function PermissionsGate({

@@ -1,14 +1,17 @@
 import { attempt } from 'es-toolkit';
+import type { DeviceLayer } from 'stream-engine';
 import { createStore } from 'zustand/vanilla';
 import { createDerivedStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
-import type { AppContext } from '../../shell/runtime/app-context';
+import type { RetryQueue } from '../../lib/storage/retry-queue';
+import type { MarkerFiles } from '../../services/marker-files';
+import { PRIVACY_CARD_ID } from '../../stream/compositor';
+import type { Session } from '../../stream/session';
+import type { Settings } from '../../stream/settings';
 import type { WebLayers } from '../../stream/web-layers';
 import { createDoubleTapDetector } from '../../ui/double-tap';
 import type { CameraCapture } from '../cameras/camera-capture';
 import { createCardLayer } from './privacy-card';
 import { type PrivacySwitches, readSwitches, writeSwitches } from './stored-switches';
-
-export const PRIVACY_CARD_ID = 'privacy-card';
 
 /** `restored`: it was on when the app last ended. `unreadable`: its stored state could not be read. */
 export type PrivacyCause = 'user' | 'longOutage' | 'appClosed' | 'restored' | 'unreadable' | 'coverLost';
@@ -30,15 +33,27 @@ export interface Privacy extends ReadonlyStore<PrivacyState> {
   toggleMuted(): void;
 }
 
-function loadState({ markerFiles }: AppContext): PrivacyState {
+function loadState(markerFiles: MarkerFiles): PrivacyState {
   const [, switches] = attempt(() => readSwitches(markerFiles));
   if (!switches) return { isEnabled: true, isMuted: true, cause: 'unreadable', isCardShown: true };
   return { ...switches, cause: switches.isEnabled ? 'restored' : undefined, isCardShown: switches.isEnabled };
 }
 
-export function createPrivacy(context: AppContext, webLayers: WebLayers, capture: CameraCapture): Privacy {
-  const { databaseWrites, device, markerFiles, session, settings } = context;
-  const store = createStore(() => loadState(context));
+interface Dependencies {
+  databaseWrites: RetryQueue;
+  device: DeviceLayer;
+  markerFiles: MarkerFiles;
+  session: Session;
+  settings: ReadonlyStore<Settings>;
+}
+
+export function createPrivacy(
+  dependencies: Dependencies,
+  webLayers: WebLayers,
+  capture: CameraCapture,
+): Privacy {
+  const { databaseWrites, device, markerFiles, session, settings } = dependencies;
+  const store = createStore(() => loadState(markerFiles));
   const isOutputMuted = createDerivedStore(
     [store],
     () => store.getState().isMuted || store.getState().isCardShown,

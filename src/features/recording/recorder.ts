@@ -1,9 +1,11 @@
 import { attemptAsync, orderBy } from 'es-toolkit';
-import type { RecordingStopReason } from 'stream-engine';
+import type { CoreClient, RecordingStopReason } from 'stream-engine';
 import { createStore } from 'zustand/vanilla';
 import { type ReadonlyStore, watchDerived } from '../../lib/state/store';
-import type { RecordingFile } from '../../services/recording-files';
-import type { AppContext } from '../../shell/runtime/app-context';
+import type { StoredDocument } from '../../lib/storage/stored-document';
+import type { RecordingFile, RecordingFiles } from '../../services/recording-files';
+import type { Session } from '../../stream/session';
+import type { Settings } from '../../stream/settings';
 
 /** Leaves room for the system and for the app's own database. */
 export const MIN_FREE_BYTES = 500_000_000;
@@ -38,8 +40,22 @@ export function parseRecordingDate(fileName: string): Date {
   return new Date(fileName.replace(/^stream-(.+T\d\d)-(\d\d)-(\d\d)-(\d+Z)\.ts$/, '$1:$2:$3.$4'));
 }
 
+interface Dependencies {
+  core: CoreClient;
+  recordingFiles: RecordingFiles;
+  session: Session;
+  settings: StoredDocument<Settings>;
+  showToast(message: string): void;
+}
+
 /** Records from the moment a stream is first live until it stops, through any outage. */
-export function createRecorder({ core, session, settings, recordingFiles, showToast }: AppContext): Recorder {
+export function createRecorder({
+  core,
+  session,
+  settings,
+  recordingFiles,
+  showToast,
+}: Dependencies): Recorder {
   const store = createStore<RecorderState>(() => ({
     activeFileName: undefined,
     failure: undefined,

@@ -1,8 +1,10 @@
 import { compact } from 'es-toolkit';
-import type { DeviceNetwork, LinkType, PanelFailure } from 'stream-engine';
+import type { CoreClient, DeviceNetwork, LinkType, PanelFailure } from 'stream-engine';
 import { createStore } from 'zustand/vanilla';
 import { type ReadonlyStore, watchDerived } from '../../lib/state/store';
-import type { AppContext } from '../../shell/runtime/app-context';
+import type { StoredDocument } from '../../lib/storage/stored-document';
+import type { Environment } from '../../stream/environment';
+import type { Settings } from '../../stream/settings';
 import page from './generated/page.json';
 
 export const LISTEN_RETRY_MS = 2000;
@@ -33,9 +35,15 @@ export function findLanAddress(
   return addresses.find((address) => address === approvedAddress) ?? addresses[0];
 }
 
+interface Dependencies {
+  core: CoreClient;
+  environment: ReadonlyStore<Environment>;
+  settings: StoredDocument<Settings>;
+}
+
 /** Keeps the core listening exactly while the panel is enabled, has a PIN, and the LAN address is the approved one. */
 export function startListener(
-  { core, settings, environment }: AppContext,
+  { core, settings, environment }: Dependencies,
   pin: ReadonlyStore<string | undefined>,
 ): ReadonlyStore<ListenerStatus> {
   const store = createStore<ListenerStatus>(() => ({ state: 'off' }));

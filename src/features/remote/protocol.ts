@@ -1,7 +1,7 @@
 import type { CameraFacing, LinkMode, LinkStat, LinkType } from 'stream-engine';
 import type { BatteryStatus } from '../../services/services';
 import type { Notice } from '../../stream/notices/notice';
-import type { OnAir } from '../../stream/on-air/on-air';
+import type { OnAir } from '../../stream/on-air';
 import type { SessionState } from '../../stream/session-machine';
 import type { HeatStatus } from '../heat/heat';
 

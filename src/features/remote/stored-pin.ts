@@ -1,8 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import { createSerialQueue } from '../../lib/state/serial-queue';
 import type { ReadonlyStore } from '../../lib/state/store';
-import { createSecretVault } from '../../lib/storage/secret-vault';
-import type { AppContext } from '../../shell/runtime/app-context';
+import type { RetryQueue } from '../../lib/storage/retry-queue';
+import { createSecretVault, type VaultDependencies } from '../../lib/storage/secret-vault';
+import type { StoredDocument } from '../../lib/storage/stored-document';
+import type { Settings } from '../../stream/settings';
 import { generatePin, PIN_FORMAT_MESSAGE, parsePin } from './pin';
 
 /** The PIN in the keychain. Undefined if none is set, and until a locked keychain can be read. */
@@ -13,9 +15,15 @@ export interface StoredPin extends ReadonlyStore<string | undefined> {
   ensurePin(): Promise<void>;
 }
 
-export async function loadStoredPin(context: AppContext): Promise<StoredPin> {
-  const { settings, keychainReads, damageLog, getRandomBytes } = context;
-  const vault = createSecretVault(context, 'remotePin');
+interface Dependencies extends VaultDependencies {
+  keychainReads: RetryQueue;
+  settings: StoredDocument<Settings>;
+  getRandomBytes(byteCount: number): Uint8Array;
+}
+
+export async function loadStoredPin(dependencies: Dependencies): Promise<StoredPin> {
+  const { settings, keychainReads, damageLog, getRandomBytes } = dependencies;
+  const vault = createSecretVault(dependencies, 'remotePin');
   const store = createStore<string | undefined>(() => undefined);
   const runSerially = createSerialQueue();
 

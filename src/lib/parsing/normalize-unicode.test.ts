@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { convertListenerToCaller } from '../../features/destinations/address/corrections';
+import { parseAddress } from '../../features/destinations/address/parse-address';
 import { normalizeName } from '../../features/destinations/destinations';
-import { parseAddress } from '../../features/destinations/parse-address';
 import { parsePin } from '../../features/remote/pin';
 import { parseNumber } from './parse-number';
 

@@ -29,7 +29,7 @@ export interface SecretVault {
   deleteUnreferenced(references: string[]): Promise<void>;
 }
 
-interface VaultDependencies {
+export interface VaultDependencies {
   secrets: SecretStore;
   damageLog: DamageLog;
   createUuid(): string;

@@ -1,5 +1,4 @@
 import { attemptAsync } from 'es-toolkit';
-import type { Services } from '../../services/services';
 import { type DamageLog, insertDamagedPart, insertSuspectedDamage, loadDamageLog } from './damage-log';
 import { migrateDatabase, readSchemaVersion } from './migrations';
 import { createRetryQueue, type RetryQueue } from './retry-queue';
@@ -7,7 +6,9 @@ import type { SecretStore } from './secret-store';
 import type { Sql } from './sql';
 import { runTransaction } from './transaction';
 
-interface StorageDependencies extends Pick<Services, 'secrets' | 'system'> {
+interface StorageDependencies {
+  secrets: SecretStore;
+  system: { watchVisibility(listener: () => void): void };
   sql: Sql;
 }
 

@@ -3,7 +3,7 @@ import type { CameraDevice, DeviceType } from 'react-native-vision-camera';
 import type { CameraFacing, Stabilization } from 'stream-engine';
 import type { CameraCapabilities, CameraInfo, CameraPair } from '../../services/camera-service';
 import { FRAME_RATES } from '../../stream/settings';
-import type { PlatformName } from '../platform';
+import type { PlatformName } from '../native/platform';
 
 /** iOS offers digital zoom beyond 100, which only magnifies noise. */
 const MAX_ZOOM = 10;

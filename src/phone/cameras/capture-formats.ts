@@ -1,7 +1,7 @@
 import { isEqual, uniqWith } from 'es-toolkit';
 import type { CameraOutput, Constraint } from 'react-native-vision-camera';
 import type { CameraRequest } from '../../services/camera-service';
-import type { PlatformName } from '../platform';
+import type { PlatformName } from '../native/platform';
 
 /** What every phone that runs two cameras can deliver from both. */
 const SAFE_FORMAT = { widthPx: 1280, heightPx: 720, fps: 30 };

@@ -4,7 +4,7 @@ import type { CameraFacing, DeviceLayer } from 'stream-engine';
 import type { CameraBridge } from 'stream-engine/native';
 import type { CameraCapabilities, CameraRequest, CameraService } from '../../services/camera-service';
 import type { SystemService } from '../../services/services';
-import type { PlatformName } from '../platform';
+import type { PlatformName } from '../native/platform';
 import { type RunningSession, startSession } from './camera-session';
 import { describeCapabilities } from './capabilities';
 import { type CaptureFormat, listCaptureFormats, listConstraints } from './capture-formats';

@@ -1,7 +1,7 @@
 import { delay } from 'es-toolkit';
 import type { Unsubscribe } from 'nanoevents';
 import type { CameraFactory, CameraOrientation } from 'react-native-vision-camera';
-import type { PlatformName } from '../platform';
+import type { PlatformName } from '../native/platform';
 import { type AppStateSource, isAppVisible } from './app-state';
 import { watchReading } from './readings';
 

@@ -4,7 +4,7 @@ import { AppState, BackHandler, Share, Vibration } from 'react-native';
 import { VisionCamera } from 'react-native-vision-camera';
 import { createAndroidPower } from 'stream-engine/native';
 import type { SystemService } from '../../services/services';
-import { platform } from '../platform';
+import { platform } from '../native/platform';
 import { createScreenSwitch } from './app-state';
 import { createAsyncSwitch } from './async-switch';
 import { createBackgroundStreaming } from './background-streaming';

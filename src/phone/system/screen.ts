@@ -1,6 +1,6 @@
 import { getBrightnessAsync, restoreSystemBrightnessAsync, setBrightnessAsync } from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { platform } from '../platform';
+import { platform } from '../native/platform';
 import type { Disable } from './async-switch';
 
 const KEEP_AWAKE_TAG = 'stream';

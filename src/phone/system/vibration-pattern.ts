@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import type { PlatformName } from '../platform';
+import type { PlatformName } from '../native/platform';
 
 /** The only length that iOS offers. */
 const PULSE_MS = 400;

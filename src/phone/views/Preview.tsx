@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NativeFrameRendererView } from 'react-native-vision-camera';
-import { engine } from '../engine';
+import { engine } from '../native/engine';
 
 export function Preview(): ReactElement {
   // On Android each view has its own renderer, so a view that unmounts late cannot disconnect its successor.

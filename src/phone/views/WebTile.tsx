@@ -2,7 +2,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { WebTileProps } from '../../services/services';
-import { platform } from '../platform';
+import { platform } from '../native/platform';
 import { createTileSource, createViewportScript, isAllowedUrl } from './tile-page';
 
 /** Web views do not zoom out further, so a transform shrinks a smaller tile the rest of the way. */

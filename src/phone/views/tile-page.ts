@@ -1,6 +1,6 @@
 import { escape as escapeHtml } from 'es-toolkit';
 import type { WebLayerConfig } from 'stream-engine';
-import type { PlatformName } from '../platform';
+import type { PlatformName } from '../native/platform';
 
 export type TileSource = { html: string } | { uri: string };
 

@@ -1,5 +1,4 @@
 import { type CoreClient, createCoreClient, createStreamEngine, type DeviceEvents } from 'stream-engine';
-import { loadPermissions, type Permissions } from '../../features/permissions/permissions';
 import type { ReadonlyStore } from '../../lib/state/store';
 import type { Sql } from '../../lib/storage/sql';
 import { type AppStorage, loadStorage } from '../../lib/storage/storage';
@@ -8,6 +7,7 @@ import type { Services } from '../../services/services';
 import { createDeviceEncoders, type DeviceEncoders } from '../../stream/device-encoders';
 import { superviseEncoders } from '../../stream/encoder-supervisor';
 import { createEnvironment, type Environment } from '../../stream/environment';
+import { loadPermissions, type Permissions } from '../../stream/permissions';
 import { createSession, type Session } from '../../stream/session';
 import { SETTINGS_DOCUMENT, type Settings } from '../../stream/settings';
 

@@ -3,7 +3,7 @@ import { launchTestApp } from '../../../test/stand-ins/app';
 import { createLinkStat } from '../../../test/stand-ins/core';
 import { listNoticeTexts } from '../../../test/stand-ins/notices';
 import { listTimelineTexts } from '../../../test/stand-ins/timeline';
-import { PRIVACY_CARD_ID } from '../../features/privacy/privacy';
+import { PRIVACY_CARD_ID } from '../../stream/compositor';
 
 const WIFI = { id: 'wifi', type: 'wifi', isDefault: true };
 const CELLULAR = { id: 'cellular', type: 'cellular', isDefault: false };

@@ -4,9 +4,9 @@ import { createSourceNotices } from '../../features/browser-sources/source-notic
 import { createCameraNotices } from '../../features/cameras/camera-notices';
 import { createPrivacyNotices } from '../../features/privacy/privacy-notices';
 import { createRecordingNotices } from '../../features/recording/recording-notices';
-import { createStorageNotices } from '../../lib/storage/storage-notices';
 import type { NoticeSource } from '../../stream/notices/notice';
 import { createSessionNotices } from '../../stream/notices/session-notices';
+import { createStorageNotices } from '../../stream/notices/storage-notices';
 import type { StreamFeatures } from './stream-features';
 
 /** Notices of one severity are shown in this order. */

@@ -1,6 +1,6 @@
-import { PRIVACY_CARD_ID } from '../../features/privacy/privacy';
 import { createDerivedStore, type ReadonlyStore } from '../../lib/state/store';
-import { getOnAir, type OnAir } from '../../stream/on-air/on-air';
+import { PRIVACY_CARD_ID } from '../../stream/compositor';
+import { getOnAir, type OnAir } from '../../stream/on-air';
 import type { StreamFeatures } from './stream-features';
 
 type Dependencies = Pick<

@@ -7,7 +7,7 @@ import { startSourceLayers } from '../../features/browser-sources/source-layers'
 import { type CameraControls, createCameraControls } from '../../features/cameras/camera-controls';
 import { type CameraManager, createCameraManager } from '../../features/cameras/camera-manager';
 import { CAMERA_CONFIG_DOCUMENT } from '../../features/cameras/camera-plan';
-import { loadPipLayout, type PipLayoutStore } from '../../features/cameras/pip/pip-layout-store';
+import { loadPipLayout, type PipLayoutStore } from '../../features/cameras/pip-layout-store';
 import { type Destinations, loadDestinations } from '../../features/destinations/destinations';
 import { createStatsHistory } from '../../features/health/stats-history';
 import { loadTimeline, type Timeline } from '../../features/health/timeline';
@@ -15,6 +15,7 @@ import { startTimelineRecorder } from '../../features/health/timeline-recorder';
 import type { HeatStatus } from '../../features/heat/heat';
 import { createHeatMonitor } from '../../features/heat/heat-monitor';
 import { type DataBudget, loadDataBudget } from '../../features/links/data-budget';
+import { createPocketMode, type PocketMode } from '../../features/pocket/pocket-mode';
 import { createPrivacy, type Privacy } from '../../features/privacy/privacy';
 import { createRecorder, type Recorder } from '../../features/recording/recorder';
 import type { ReadonlyStore } from '../../lib/state/store';
@@ -23,10 +24,9 @@ import { type Broadcast, createBroadcast } from '../../stream/broadcast';
 import { type CaptureStatus, createCaptureStatus } from '../../stream/capture-status';
 import { type Compositor, createCompositor } from '../../stream/compositor';
 import { createNotices, type Notices } from '../../stream/notices/notices';
-import type { OnAir } from '../../stream/on-air/on-air';
+import type { OnAir } from '../../stream/on-air';
 import type { SessionStats } from '../../stream/session';
 import { createWebLayers, type WebLayers } from '../../stream/web-layers';
-import { createPocketMode, type PocketMode } from '../pocket/pocket-mode';
 import type { AppContext } from './app-context';
 import { listNoticeSources } from './notice-sources';
 import { createOnAirStore } from './on-air-store';
@@ -92,8 +92,8 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
   });
   const notices = createNotices(onAir);
 
-  startSourceLayers(context, browserSources, webLayers);
-  startServerProbes(context, webLayers);
+  startSourceLayers(context.settings, browserSources, webLayers);
+  startServerProbes({ ...context, webLayers });
   startAlerts(context, notices);
   startPowerPolicy(context);
 

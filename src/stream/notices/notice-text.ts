@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import type { OnAir } from '../on-air/on-air';
+import type { OnAir } from '../on-air';
 import { NOTICE_CATALOG } from './catalog';
 import type { NoticeCondition, NoticeDefinition } from './notice';
 

@@ -1,11 +1,18 @@
 import type { LinkType } from 'stream-engine';
 import type { ReadonlyStore } from '../../lib/state/store';
+import type { Tone } from '../../ui/theme';
 import type { FailureCause } from '../session-machine';
 import type { NoticeCode } from './catalog';
 
 /** In the order of display. */
 export const NOTICE_SEVERITIES = ['error', 'warning', 'info'] as const;
 export type NoticeSeverity = (typeof NOTICE_SEVERITIES)[number];
+
+export const NOTICE_TONES = {
+  error: 'danger',
+  warning: 'warning',
+  info: 'textMuted',
+} as const satisfies Record<NoticeSeverity, Tone>;
 
 /** What a notice is about. With the code, this is all that its text needs, and it holds no secret. */
 export interface NoticeParameters {

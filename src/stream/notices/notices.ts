@@ -2,7 +2,7 @@ import { compact, differenceBy, isEqual, sortBy, uniqBy } from 'es-toolkit';
 import { createNanoEvents, type Emitter } from 'nanoevents';
 import { createStore } from 'zustand/vanilla';
 import type { ReadonlyStore } from '../../lib/state/store';
-import type { OnAir } from '../on-air/on-air';
+import type { OnAir } from '../on-air';
 import { NOTICE_CATALOG } from './catalog';
 import { NOTICE_SEVERITIES, type Notice, type NoticeCondition, type NoticeSource } from './notice';
 import { describeViewers, getNoticeSummary } from './notice-text';

@@ -1,13 +1,8 @@
 import type { ReadonlyStore } from '../../lib/state/store';
+import type { NetworkCounts } from '../environment';
 import type { Session } from '../session';
 import type { FailureCause } from '../session-machine';
 import type { NoticeParameters, NoticeSource } from './notice';
-
-export interface NetworkCounts {
-  availableCount: number;
-  /** The available networks that are not turned off in the app. */
-  enabledCount: number;
-}
 
 interface Dependencies {
   session: Pick<Session, 'status' | 'stalledTracks'>;

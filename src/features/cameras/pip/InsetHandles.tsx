@@ -11,7 +11,7 @@ import {
   moveInset,
   resizeInset,
   snapInset,
-} from './pip-layout';
+} from '../pip-layout';
 
 interface InsetHandlesProps {
   size: PreviewSize;

@@ -18,7 +18,6 @@ import { maxFontScales, spacing } from '../../../ui/theme';
 import { useIsLandscape } from '../../../ui/use-is-landscape';
 import { PIP_UNSUPPORTED_MESSAGE } from '../camera-manager';
 import { CamerasContext } from '../context';
-import { InsetHandles } from './InsetHandles';
 import {
   DEFAULT_INSET_DESIGN,
   type InsetDesign,
@@ -28,7 +27,8 @@ import {
   moveInsetToCorner,
   type PipLayout,
   resizeInset,
-} from './pip-layout';
+} from '../pip-layout';
+import { InsetHandles } from './InsetHandles';
 
 const CORNERS = [
   { label: 'Top left', icon: ArrowUpLeft, isLeft: true, isTop: true },

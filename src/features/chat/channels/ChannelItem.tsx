@@ -10,8 +10,8 @@ import { useIsLargeText } from '../../../ui/font-scale';
 import { Notice, type NoticeProps } from '../../../ui/Notice';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { spacing } from '../../../ui/theme';
-import { PLATFORM_NAMES } from '../chat-events';
 import type { ConnectionStatus } from '../connection/chat-source';
+import { PLATFORM_NAMES } from '../events/chat-events';
 import type { Channel } from './channel';
 import type { Channels } from './channels';
 

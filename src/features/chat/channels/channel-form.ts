@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { trimPastedText } from '../../../lib/parsing/trim-pasted-text';
-import { PLATFORM_NAMES, PLATFORMS, type Platform } from '../chat-events';
-import { CHANNEL_NAME_PATTERNS, type Channel, KICK_ID } from './channel';
+import { PLATFORM_NAMES, PLATFORMS, type Platform } from '../events/chat-events';
+import { KICK_ID } from '../kick/kick-ids';
+import { CHANNEL_NAME_PATTERNS, type Channel } from './channel';
 
 const MAX_INPUT_LENGTH = 2000;
 /** The quotes and brackets that come with copied text. */

@@ -1,22 +1,15 @@
 import { z } from 'zod';
 import type { DocumentDefinition } from '../../../lib/storage/stored-document';
-import { PLATFORMS, type Platform } from '../chat-events';
+import { PLATFORMS, type Platform } from '../events/chat-events';
+import { kickIdsSchema } from '../kick/kick-ids';
 
 /** Twitch allows 20 logins in 10 s, and every channel logs in again after a network change. */
 export const MAX_CHANNEL_COUNT = 10;
-export const KICK_ID = /^[1-9]\d{0,15}$/;
 /** A name goes into an IRC command or a URL path, so nothing else may pass. */
 export const CHANNEL_NAME_PATTERNS: Record<Platform, RegExp> = {
   twitch: /^[a-z0-9][a-z0-9_]{0,24}$/,
   kick: /^[a-z0-9_-]{1,50}$/,
 };
-
-const kickIdSchema = z.string().regex(KICK_ID);
-const kickIdsSchema = z.object({
-  chatroomId: kickIdSchema,
-  channelId: kickIdSchema.optional(),
-  userId: kickIdSchema.optional(),
-});
 
 const channelSchema = z
   .object({
@@ -28,8 +21,6 @@ const channelSchema = z
   })
   .refine(({ platform, name }) => CHANNEL_NAME_PATTERNS[platform].test(name));
 
-/** A look-up gives all three. The user can type only `chatroomId`. */
-export type KickIds = z.infer<typeof kickIdsSchema>;
 export type Channel = z.infer<typeof channelSchema>;
 
 export interface ChannelList {

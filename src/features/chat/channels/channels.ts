@@ -1,8 +1,8 @@
 import { omit } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import type { ReadonlyStore } from '../../../lib/state/store';
-import { loadDocument } from '../../../lib/storage/stored-document';
-import type { AppContext } from '../../../shell/runtime/app-context';
+import { type DocumentDependencies, loadDocument } from '../../../lib/storage/stored-document';
+import type { Clock, NetworkService } from '../../../services/services';
 import type { ConnectionStatus } from '../connection/chat-source';
 import { PUSHER_CREDENTIALS_DOCUMENT } from '../kick/pusher-credentials';
 import type { ChatFeed } from '../overlay/chat-feed';
@@ -32,10 +32,16 @@ function applyInput(previous: Channel, { platform, name, chatroomId }: ChannelIn
   return isSameChannel ? previous : { ...previous, platform, name, kickIds: undefined };
 }
 
-export async function loadChannels(context: AppContext, feed: ChatFeed): Promise<Channels> {
+export interface ChannelDependencies extends DocumentDependencies {
+  clock: Clock;
+  network: NetworkService;
+  createUuid(): string;
+}
+
+export async function loadChannels(dependencies: ChannelDependencies, feed: ChatFeed): Promise<Channels> {
   const [document, pusherCredentials] = await Promise.all([
-    loadDocument(context, CHANNELS_DOCUMENT),
-    loadDocument(context, PUSHER_CREDENTIALS_DOCUMENT),
+    loadDocument(dependencies, CHANNELS_DOCUMENT),
+    loadDocument(dependencies, PUSHER_CREDENTIALS_DOCUMENT),
   ]);
   const statuses = createStore<Record<string, ConnectionStatus>>(() => ({}));
   const connections = new Map<string, ChannelConnection>();
@@ -52,7 +58,7 @@ export async function loadChannels(context: AppContext, feed: ChatFeed): Promise
   function connectChannel(channel: Channel): void {
     const { id } = channel;
     const connection = openChannelConnection(channel, {
-      ...context,
+      ...dependencies,
       feed,
       pusherCredentials,
       kickIdCache: {
@@ -86,7 +92,7 @@ export async function loadChannels(context: AppContext, feed: ChatFeed): Promise
     ...document,
     statuses,
     connectEnabledChannels,
-    saveChannel: (input, id = context.createUuid()) => {
+    saveChannel: (input, id = dependencies.createUuid()) => {
       const previous = findChannel(id);
       const { platform, name } = input;
       const channel = applyInput(previous ?? { id, platform, name, enabled: true }, input);

@@ -1,5 +1,5 @@
 import type { Services } from '../../../services/services';
-import type { ChatEvent, FeedEvent } from '../chat-events';
+import type { ChatEvent, FeedEvent } from '../events/chat-events';
 
 /** For each of: opening the socket, joining the channel, and answering a ping. */
 export const RESPONSE_TIMEOUT_MS = 10_000;

@@ -2,7 +2,7 @@ import { describe, expect, test, vi } from 'vitest';
 import { MISSING_CHANNEL } from '../../../../dev/chat/chat-room';
 import { SUSPENDED_CHANNEL } from '../../../../dev/chat/twitch-server';
 import { launchChatApp } from '../../../../test/stand-ins/chat-app';
-import { PLATFORMS } from '../chat-events';
+import { PLATFORMS } from '../events/chat-events';
 import { IDLE_BEFORE_PING_MS, RESPONSE_TIMEOUT_MS } from './chat-socket';
 import { CHECK_TIMEOUT_MS, MAX_UNMODERATED_GAP_MS, STABLE_AFTER_MS } from './chat-source';
 

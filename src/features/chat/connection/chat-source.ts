@@ -1,5 +1,5 @@
 import { getBackoffDelayMs } from '../../../lib/state/backoff';
-import type { FeedEvent } from '../chat-events';
+import type { FeedEvent } from '../events/chat-events';
 import {
   type ChatEndpoint,
   type ChatSocket,

@@ -1,8 +1,8 @@
 import { noop, retry } from 'es-toolkit';
 import type { z } from 'zod';
 import type { NetworkService } from '../../../services/services';
-import type { Platform } from '../chat-events';
-import { fetchJson } from '../fetch-json';
+import { fetchJson } from '../connection/fetch-json';
+import type { Platform } from '../events/chat-events';
 import type { Emote } from './emote';
 import {
   betterTtvListSchema,

@@ -1,4 +1,4 @@
-import type { Platform } from '../chat-events';
+import type { Platform } from '../events/chat-events';
 
 /** An id becomes part of an image URL, so it may hold nothing that changes the path or host. */
 export const EMOTE_ID = /^[\w-]{1,100}$/;

@@ -1,9 +1,9 @@
 import { attemptAsync, uniq } from 'es-toolkit';
 import { z } from 'zod';
 import type { NetworkService } from '../../../services/services';
-import type { KickIds } from '../channels/channel';
 import type { FailureStatus } from '../connection/chat-socket';
-import { fetchJson } from '../fetch-json';
+import { fetchJson } from '../connection/fetch-json';
+import type { KickIds } from './kick-ids';
 
 const idSchema = z.int().positive().transform(String);
 const responseSchema = z

@@ -1,7 +1,7 @@
 import { inRange } from 'es-toolkit';
 import { z } from 'zod';
 import { parseJson } from '../../../lib/parsing/parse-json';
-import type { ChatEvent } from '../chat-events';
+import type { ChatEvent } from '../events/chat-events';
 import { KICK_EVENT_SCHEMAS } from './kick-events';
 
 const frameSchema = z.object({

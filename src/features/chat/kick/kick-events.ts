@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { ChatNotice, EmoteRange, FeedEvent, MessageContent } from '../chat-events';
-import { normalizeAuthor, normalizeContent, parseColor } from '../message-content';
+import type { ChatNotice, EmoteRange, FeedEvent, MessageContent } from '../events/chat-events';
+import { normalizeAuthor, normalizeContent, parseColor } from '../events/message-content';
 
 const EMOTE_TOKEN = /\[emote:(\d{1,20}):([^[\]]{1,100})\]/g;
 

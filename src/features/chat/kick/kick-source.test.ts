@@ -3,7 +3,7 @@ import { MISSING_CHANNEL } from '../../../../dev/chat/chat-room';
 import { BLOCKED_CHANNEL, getKickIds } from '../../../../dev/chat/kick-api';
 import { launchChatApp } from '../../../../test/stand-ins/chat-app';
 import { answerNever, createTestChatNetwork } from '../../../../test/stand-ins/chat-network';
-import { REQUEST_TIMEOUT_MS } from '../fetch-json';
+import { REQUEST_TIMEOUT_MS } from '../connection/fetch-json';
 
 const getChatroomId = (slug) => String(getKickIds(slug).chatroomId);
 

@@ -1,14 +1,17 @@
 import { isEqual } from 'es-toolkit';
 import type { StoredDocument } from '../../../lib/storage/stored-document';
-import type { AppContext } from '../../../shell/runtime/app-context';
-import type { KickIds } from '../channels/channel';
+import type { Clock, NetworkService } from '../../../services/services';
 import type { ChatEndpoint, FailureStatus } from '../connection/chat-socket';
 import { type ChatSource, type ChatSourceListener, createChatSource } from '../connection/chat-source';
 import { lookUpKickIds } from './channel-lookup';
 import { decodeKickFrame, encodePusherFrame, isImmediateRetryCode } from './decode-kick-frame';
+import type { KickIds } from './kick-ids';
 import { getPusherUrl, type PusherCredentials, requestPusherCredentials } from './pusher-credentials';
 
-export interface KickDependencies extends Pick<AppContext, 'clock' | 'network' | 'createUuid'> {
+export interface KickDependencies {
+  clock: Clock;
+  network: NetworkService;
+  createUuid(): string;
   pusherCredentials: StoredDocument<PusherCredentials>;
 }
 

@@ -1,8 +1,8 @@
 import { attemptAsync } from 'es-toolkit';
 import { z } from 'zod';
 import type { DocumentDefinition } from '../../../lib/storage/stored-document';
-import type { AppContext } from '../../../shell/runtime/app-context';
-import { fetchJson } from '../fetch-json';
+import type { NetworkService } from '../../../services/services';
+import { fetchJson } from '../connection/fetch-json';
 
 const REALTIME_API_URL = 'https://web.kick.com/api/v1/realtime';
 
@@ -23,9 +23,14 @@ export const PUSHER_CREDENTIALS_DOCUMENT: DocumentDefinition<PusherCredentials> 
   defaults: { app_key: '34bf7a0ff419a2a775b9', cluster: 'us2' },
 };
 
+interface Dependencies {
+  network: NetworkService;
+  createUuid(): string;
+}
+
 /** Resolves to undefined if the request fails or Kick offers no Pusher connection. */
 export async function requestPusherCredentials(
-  { network, createUuid }: Pick<AppContext, 'network' | 'createUuid'>,
+  { network, createUuid }: Dependencies,
   channelId: string | undefined,
 ): Promise<PusherCredentials | undefined> {
   const path = channelId ? `/channels/${channelId}/chat/connection` : '/connection';

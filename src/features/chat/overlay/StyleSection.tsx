@@ -5,8 +5,8 @@ import { ChoiceField } from '../../../ui/ChoiceField';
 import { Section } from '../../../ui/Section';
 import { SliderField } from '../../../ui/SliderField';
 import { SwitchRow } from '../../../ui/SwitchRow';
-import { STYLE_RANGES } from '../chat-settings';
 import { ChatContext } from '../context';
+import { STYLE_RANGES } from './chat-settings';
 import { StylePreview } from './StylePreview';
 
 const POSITION_CHOICES = [

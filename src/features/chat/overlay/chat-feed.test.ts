@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { describe, expect, test, vi } from 'vitest';
 import { launchChatApp } from '../../../../test/stand-ins/chat-app';
-import { PLATFORMS } from '../chat-events';
+import { PLATFORMS } from '../events/chat-events';
 
 async function launchWithLines(platform) {
   const app = await launchChatApp();

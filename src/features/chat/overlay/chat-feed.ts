@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { ReadonlyStore } from '../../../lib/state/store';
-import type { ChatMessage, ChatNotice, FeedEvent, ModerationEvent, Post } from '../chat-events';
+import type { ChatMessage, ChatNotice, FeedEvent, ModerationEvent, Post } from '../events/chat-events';
 import { type ChatLine, createChatLine, type LineOrigin } from './chat-line';
 
 /** The busier the chat, the longer the pause between updates, so a raid costs no more to draw than a chat. */

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { getFrameSize } from '../../../stream/frame-size';
 import { RESOLUTIONS } from '../../../stream/settings';
-import { STYLE_RANGES } from '../chat-settings';
 import { getPrivateLayout, getStreamLayout } from './chat-layout';
+import { STYLE_RANGES } from './chat-settings';
 
 const STYLE = { fontSize: 16, widthPct: 50, maxLines: 8, position: 'left' };
 const FULL_HD = { size: { widthPx: 1920, heightPx: 1080 } };

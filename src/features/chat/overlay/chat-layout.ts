@@ -1,7 +1,7 @@
 import type { LayerRect } from 'stream-engine';
 import type { FrameSize } from '../../../stream/frame-size';
-import type { InsetRect } from '../../cameras/pip/pip-layout';
-import type { ChatStyle } from '../chat-settings';
+import type { InsetRect } from '../../cameras/pip-layout';
+import type { ChatStyle } from './chat-settings';
 
 const REFERENCE_SHORT_EDGE_PX = 480;
 const REFERENCE_MARGIN_PX = 12;

@@ -1,5 +1,5 @@
-import type { ChatMessage, ChatNotice, Platform } from '../chat-events';
 import type { FindEmote } from '../emotes/emote-catalog';
+import type { ChatMessage, ChatNotice, Platform } from '../events/chat-events';
 import { type LinePart, splitIntoParts } from './line-parts';
 import { getNameColor } from './name-color';
 

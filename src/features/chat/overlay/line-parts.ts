@@ -1,6 +1,6 @@
-import type { MessageContent, Platform } from '../chat-events';
 import { type Emote, getPlatformEmoteUrl } from '../emotes/emote';
 import type { FindEmote } from '../emotes/emote-catalog';
+import type { MessageContent, Platform } from '../events/chat-events';
 
 /** Text, or emotes that are drawn on top of each other. */
 export type LinePart = string | Emote[];

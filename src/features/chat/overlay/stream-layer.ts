@@ -1,17 +1,41 @@
-import { createDerivedStore, watchDerived } from '../../../lib/state/store';
-import type { StreamFeatures } from '../../../shell/runtime/stream-features';
-import type { WebLayer } from '../../../stream/web-layers';
+import type { DeviceLayer } from 'stream-engine';
+import { createDerivedStore, type ReadonlyStore, watchDerived } from '../../../lib/state/store';
+import type { StoredDocument } from '../../../lib/storage/stored-document';
+import type { Environment } from '../../../stream/environment';
+import type { WebLayer, WebLayers } from '../../../stream/web-layers';
 import { MAX_SOURCE_COUNT } from '../../browser-sources/browser-sources';
-import type { Chat } from '../chat';
-import { getStreamLayout } from './chat-layout';
+import { getStreamLayout, type StreamGeometry } from './chat-layout';
+import type { ChatLine } from './chat-line';
 import { createPageConfig, createRenderScript } from './chat-page';
+import type { ChatSettings } from './chat-settings';
 
 export const CHAT_LAYER_ID = 'chat';
 
+export interface ChatOverlayState {
+  /** Whether any channel is enabled. */
+  isAvailable: boolean;
+  /** Whether viewers see chat. If not, it shows on the streamer's screen only. */
+  isShown: boolean;
+}
+
+export interface ChatStores {
+  settings: StoredDocument<ChatSettings>;
+  lines: ReadonlyStore<ChatLine[]>;
+  streamGeometry: ReadonlyStore<StreamGeometry>;
+  overlay: ReadonlyStore<ChatOverlayState>;
+}
+
+export interface StreamLayerDependencies {
+  device: DeviceLayer;
+  environment: ReadonlyStore<Environment>;
+  webLayers: WebLayers;
+  privacy: ReadonlyStore<{ isEnabled: boolean }>;
+}
+
 /** Keeps the chat page in the scene, above every browser source, and keeps it filled. */
 export function startStreamLayer(
-  { device, environment, privacy, webLayers }: StreamFeatures,
-  { settings, lines, overlay, streamGeometry }: Chat,
+  { device, environment, privacy, webLayers }: StreamLayerDependencies,
+  { settings, lines, overlay, streamGeometry }: ChatStores,
 ): void {
   const layout = createDerivedStore([settings, streamGeometry], () =>
     getStreamLayout(settings.getState(), streamGeometry.getState()),

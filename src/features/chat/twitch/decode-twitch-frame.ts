@@ -1,5 +1,5 @@
-import type { ChatEvent, ChatMessage, ChatNotice, Post } from '../chat-events';
-import { normalizeAuthor, normalizeContent, parseColor, truncateText } from '../message-content';
+import type { ChatEvent, ChatMessage, ChatNotice, Post } from '../events/chat-events';
+import { normalizeAuthor, normalizeContent, parseColor, truncateText } from '../events/message-content';
 import { parseEmoteRanges } from './emote-ranges';
 import { type IrcLine, parseIrcLine } from './irc-line';
 

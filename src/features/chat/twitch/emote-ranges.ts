@@ -1,5 +1,5 @@
-import type { EmoteRange } from '../chat-events';
 import { EMOTE_ID } from '../emotes/emote';
+import type { EmoteRange } from '../events/chat-events';
 
 const POSITION_RANGE = /^(\d+)-(\d+)$/;
 

@@ -1,4 +1,4 @@
-import type { KeyLengthBytes } from '../limits';
+import type { KeyLengthBytes } from './limits';
 
 export interface Endpoint {
   /** In lower case. An IPv6 address has no brackets. */

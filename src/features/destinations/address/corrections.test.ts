@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { parseAddress } from '../parse-address';
 import { addScheme, convertListenerToCaller, findListenerHost } from './corrections';
+import { parseAddress } from './parse-address';
 
 test('field report 3: an OBS listener address is recognised and becomes a caller address at 2000 ms', () => {
   const text = 'srt://home.example.com:6000?mode=listener&latency=2000000';

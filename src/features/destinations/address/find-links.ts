@@ -1,6 +1,6 @@
 import { trimEnd } from 'es-toolkit';
-import { MAX_DESTINATION_COUNT } from '../limits';
 import type { AddressFailure } from './address';
+import { MAX_DESTINATION_COUNT } from './limits';
 
 type Delimiters = readonly (readonly [opening: string, closing: string])[];
 

@@ -1,4 +1,5 @@
 import { uniq } from 'es-toolkit';
+import type { AddressError, AddressWarning } from './address';
 import {
   MAX_DESTINATION_COUNT,
   MAX_LATENCY_MS,
@@ -8,9 +9,8 @@ import {
   MAX_TEXT_LENGTH,
   MIN_LATENCY_MS,
   MIN_PASSPHRASE_BYTES,
-} from '../limits';
-import type { SkippedEntry } from '../parse-address';
-import type { AddressError, AddressWarning } from './address';
+} from './limits';
+import type { SkippedEntry } from './parse-address';
 import { HIGH_LATENCY_MS } from './value-warnings';
 
 export const ERROR_MESSAGES: Record<AddressError, string> = {

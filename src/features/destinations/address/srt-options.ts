@@ -1,12 +1,12 @@
 import { parseNumber } from '../../../lib/parsing/parse-number';
+import type { AddressFailure, LinkEntry, ParseWarning, SrtOptions } from './address';
 import {
   isValidPassphrase,
   isValidStreamId,
   KEY_LENGTHS_BYTES,
   MAX_LATENCY_MS,
   MIN_LATENCY_MS,
-} from '../limits';
-import type { AddressFailure, LinkEntry, ParseWarning, SrtOptions } from './address';
+} from './limits';
 import { parseQuery, type QueryParameter } from './query';
 
 const ALIASES = new Map([

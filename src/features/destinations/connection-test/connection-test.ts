@@ -1,6 +1,11 @@
 import type { Unsubscribe } from 'nanoevents';
-import type { ConnectionTestAbortReason, ConnectionTestStepEvent, ServerConfig } from 'stream-engine';
-import type { AppContext } from '../../../shell/runtime/app-context';
+import type {
+  ConnectionTestAbortReason,
+  ConnectionTestStepEvent,
+  CoreClient,
+  ServerConfig,
+} from 'stream-engine';
+import type { Session } from '../../../stream/session';
 
 /** Above the core's own timeouts, so it ends only a test that the core never finishes. */
 export const CONNECTION_TEST_TIMEOUT_MS = 45_000;
@@ -12,9 +17,14 @@ export interface ConnectionTestReport {
   steps: ConnectionTestStepEvent[];
 }
 
+interface Dependencies {
+  core: CoreClient;
+  session: Session;
+}
+
 /** Calls the listener now and after each step. The returned function cancels the test. */
 export function startConnectionTest(
-  { core, session }: Pick<AppContext, 'core' | 'session'>,
+  { core, session }: Dependencies,
   server: ServerConfig,
   listener: (report: ConnectionTestReport) => void,
 ): Unsubscribe {

@@ -4,7 +4,7 @@ import { ButtonRow } from '../../../ui/ButtonRow';
 import { TextField } from '../../../ui/TextField';
 import { addScheme, convertListenerToCaller, findListenerHost } from '../address/corrections';
 import { ERROR_MESSAGES } from '../address/messages';
-import { parseAddress } from '../parse-address';
+import { parseAddress } from '../address/parse-address';
 
 interface CorrectionProps {
   text: string;

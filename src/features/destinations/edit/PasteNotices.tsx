@@ -4,8 +4,8 @@ import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
 import type { ParseWarning } from '../address/address';
 import { describeSkippedEntries, WARNING_MESSAGES } from '../address/messages';
+import type { ParsedAddress } from '../address/parse-address';
 import { ImportDialog } from '../import/ImportDialog';
-import type { ParsedAddress } from '../parse-address';
 
 /** The other warnings are shown beside their fields, where they follow each edit. */
 const PARSE_WARNINGS: ParseWarning[] = ['latency-converted', 'unknown-parameter', 'text-ignored'];

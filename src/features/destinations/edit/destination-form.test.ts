@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { launchTestApp, TEST_DESTINATION } from '../../../../test/stand-ins/app';
-import { parseAddress } from '../parse-address';
+import { parseAddress } from '../address/parse-address';
 import {
   applyAddress,
   createFormSchema,

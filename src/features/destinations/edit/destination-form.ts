@@ -3,8 +3,6 @@ import { parseNumber } from '../../../lib/parsing/parse-number';
 import { createIntegerRangeSchema } from '../../../lib/parsing/range-schema';
 import { trimPastedText } from '../../../lib/parsing/trim-pasted-text';
 import { type Address, formatUrl } from '../address/address';
-import { ERROR_MESSAGES } from '../address/messages';
-import { type Credentials, type DestinationInput, normalizeName } from '../destinations';
 import {
   DEFAULT_LATENCY_MS,
   isValidPassphrase,
@@ -14,8 +12,10 @@ import {
   MAX_LATENCY_MS,
   MAX_NAME_LENGTH,
   MIN_LATENCY_MS,
-} from '../limits';
-import { parseAddress } from '../parse-address';
+} from '../address/limits';
+import { ERROR_MESSAGES } from '../address/messages';
+import { parseAddress } from '../address/parse-address';
+import { type Credentials, type DestinationInput, normalizeName } from '../destinations';
 
 export type KeyName = keyof Credentials;
 

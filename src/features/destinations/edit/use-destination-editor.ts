@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { type UseFormReturn, useForm } from 'react-hook-form';
 import type { ServerConfig } from 'stream-engine';
 import { formatUrl } from '../address/address';
+import { type ParsedAddress, parseAddress } from '../address/parse-address';
 import { createServerConfig, type DestinationInput } from '../destinations';
-import { type ParsedAddress, parseAddress } from '../parse-address';
 import {
   applyAddress,
   createFormSchema,

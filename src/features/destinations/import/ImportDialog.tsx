@@ -14,9 +14,9 @@ import { SwitchRow } from '../../../ui/SwitchRow';
 import { colors, radii, spacing } from '../../../ui/theme';
 import type { Address } from '../address/address';
 import { DESTINATION_LIMIT_MESSAGE, describeSkippedEntries, WARNING_MESSAGES } from '../address/messages';
+import type { ParsedAddress } from '../address/parse-address';
 import { DestinationsContext } from '../context';
 import { describeDestination } from '../describe-destination';
-import type { ParsedAddress } from '../parse-address';
 import { createInput, type ImportRefusal, importAddresses } from './import-addresses';
 
 const REFUSAL_MESSAGES: Record<ImportRefusal, string> = {

@@ -14,9 +14,9 @@ import { Notice } from '../../../ui/Notice';
 import { contentStyle, Screen } from '../../../ui/Screen';
 import { colors, maxFontScales, spacing } from '../../../ui/theme';
 import { ERROR_MESSAGES } from '../address/messages';
+import { parseAddress } from '../address/parse-address';
 import { DestinationsContext } from '../context';
 import { returnToList } from '../navigation';
-import { parseAddress } from '../parse-address';
 import { ImportDialog } from './ImportDialog';
 import { watchQrCodesWhileIdle } from './qr-scanner';
 

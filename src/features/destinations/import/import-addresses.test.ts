@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { launchTestApp, TEST_DESTINATION } from '../../../../test/stand-ins/app';
-import { MAX_DESTINATION_COUNT, MAX_NAME_LENGTH } from '../limits';
-import { parseAddress } from '../parse-address';
+import { MAX_DESTINATION_COUNT, MAX_NAME_LENGTH } from '../address/limits';
+import { parseAddress } from '../address/parse-address';
 import { importAddresses } from './import-addresses';
 
 function createAddress(name) {

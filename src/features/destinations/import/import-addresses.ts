@@ -1,6 +1,7 @@
 import { attemptAsync, isEqual } from 'es-toolkit';
 import type { Session } from '../../../stream/session';
 import { type Address, formatUrl } from '../address/address';
+import { DEFAULT_LATENCY_MS, MAX_DESTINATION_COUNT, MAX_NAME_LENGTH } from '../address/limits';
 import {
   createServerConfig,
   type Destination,
@@ -8,7 +9,6 @@ import {
   type Destinations,
   normalizeName,
 } from '../destinations';
-import { DEFAULT_LATENCY_MS, MAX_DESTINATION_COUNT, MAX_NAME_LENGTH } from '../limits';
 
 export type ImportRefusal = 'streaming' | 'limitReached' | 'saveFailed';
 

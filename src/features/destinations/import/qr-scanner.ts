@@ -1,9 +1,15 @@
 import type { Unsubscribe } from 'nanoevents';
-import type { AppContext } from '../../../shell/runtime/app-context';
+import type { CameraService } from '../../../services/camera-service';
+import type { Session } from '../../../stream/session';
+
+interface Dependencies {
+  cameras: CameraService;
+  session: Session;
+}
 
 /** Scans only between streams. It stops the moment one starts, without waiting for a render. */
 export function watchQrCodesWhileIdle(
-  { cameras, session }: Pick<AppContext, 'cameras' | 'session'>,
+  { cameras, session }: Dependencies,
   listener: (text: string) => void,
 ): Unsubscribe {
   let stopScanning: Unsubscribe | undefined;

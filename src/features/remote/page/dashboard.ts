@@ -1,6 +1,6 @@
 import { type IconNode, Info, OctagonAlert, TriangleAlert } from 'lucide';
-import { NOTICE_TONES, STATE_LABELS } from '../../../stream/messages';
-import type { NoticeSeverity } from '../../../stream/notices/notice';
+import { STATE_LABELS } from '../../../stream/messages';
+import { NOTICE_TONES, type NoticeSeverity } from '../../../stream/notices/notice';
 import { formatDuration, formatMbps } from '../../../ui/format';
 import { HEAT_TONES } from '../../heat/heat';
 import type { StateMessage, StatsMessage } from '../protocol';

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import type { ReadonlyStore } from '../../lib/state/store';
-import type { Permission, PermissionService, PermissionStatus } from '../../services/permission-service';
-import type { Environment } from '../../stream/environment';
+import type { ReadonlyStore } from '../lib/state/store';
+import type { Permission, PermissionService, PermissionStatus } from '../services/permission-service';
+import type { Environment } from './environment';
 
 export const PERMISSIONS: readonly Permission[] = ['camera', 'microphone', 'localNetwork'];
 

@@ -1,5 +1,5 @@
 import type { CameraFacing, Scene, SceneLayer } from 'stream-engine';
-import { findCameraLayers } from '../scene';
+import { findCameraLayers } from './scene';
 
 export interface OnAirFacts {
   /** The scene that the device layer paints. */

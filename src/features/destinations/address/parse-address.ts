@@ -1,12 +1,12 @@
 import { uniq } from 'es-toolkit';
-import type { Address, AddressFailure, LinkEntry } from './address/address';
-import { cleanAddressText } from './address/clean-text';
-import { type FoundLinks, findLinks } from './address/find-links';
-import { parseLabelledOptions } from './address/labelled-options';
-import { parseLarixLink } from './address/larix-link';
-import { parseMoblinLink } from './address/moblin-link';
-import { parseSrtUrl } from './address/srt-url';
+import type { Address, AddressFailure, LinkEntry } from './address';
+import { cleanAddressText } from './clean-text';
+import { type FoundLinks, findLinks } from './find-links';
+import { parseLabelledOptions } from './labelled-options';
+import { parseLarixLink } from './larix-link';
 import { MAX_DESTINATION_COUNT, MAX_TEXT_LENGTH } from './limits';
+import { parseMoblinLink } from './moblin-link';
+import { parseSrtUrl } from './srt-url';
 
 export interface SkippedEntry extends AddressFailure {
   name: string | null;

@@ -1,11 +1,11 @@
 import { omitBy } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
-import { createDerivedStore, type ReadonlyStore } from '../../../lib/state/store';
+import { createDerivedStore, type ReadonlyStore } from '../../lib/state/store';
 import {
   type DocumentDependencies,
   loadDocument,
   type StoredDocument,
-} from '../../../lib/storage/stored-document';
+} from '../../lib/storage/stored-document';
 import { PIP_LAYOUT_DOCUMENT, type PipLayout } from './pip-layout';
 
 /** The layout in effect: the saved one, overridden by the designer's draft. */

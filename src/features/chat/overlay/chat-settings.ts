@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { DocumentDefinition } from '../../lib/storage/stored-document';
+import type { DocumentDefinition } from '../../../lib/storage/stored-document';
 
 export const STYLE_RANGES = {
   /** Pixels of a 480p frame, scaled with the resolution. */

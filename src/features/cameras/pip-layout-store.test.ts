@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { launchTestApp } from '../../../../test/stand-ins/app';
+import { launchTestApp } from '../../../test/stand-ins/app';
 
 test('a draft with PiP off closes the second camera until it is discarded', async () => {
   const { runtime, deviceState } = await launchTestApp();

@@ -1,5 +1,5 @@
-import { parseJson } from '../../lib/parsing/parse-json';
-import type { NetworkService } from '../../services/services';
+import { parseJson } from '../../../lib/parsing/parse-json';
+import type { NetworkService } from '../../../services/services';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 /** Kick's firewall refuses a client that claims to be a browser and is not one. */

@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
 import { z } from 'zod';
-import type { DocumentDefinition } from '../../../lib/storage/stored-document';
+import type { DocumentDefinition } from '../../lib/storage/stored-document';
 
 export const MIN_INSET_SIZE = 0.12;
 export const MAX_INSET_SIZE = 0.6;

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { formatUrl } from './address/address';
-import { ERROR_MESSAGES } from './address/messages';
+import { formatUrl } from './address';
 import { isValidPassphrase, isValidStreamId } from './limits';
+import { ERROR_MESSAGES } from './messages';
 import { parseAddress } from './parse-address';
 
 const RUN_OPTIONS = { seed: 20_270_108, numRuns: 500 };
