@@ -8,6 +8,8 @@ import { splitIntoParts } from './overlay/line-parts';
 import { decodeTwitchFrame } from './twitch/decode-twitch-frame';
 
 const PARAMETERS = { seed: 5, numRuns: 2000 };
+/** A property that checks fewer values fails, so a decoder cannot pass by returning nothing. */
+const MIN_CHECKED_VALUE_COUNT = 50;
 
 /** A known frame with up to three spans replaced by protocol punctuation or arbitrary text. */
 function createMutatedFrameArbitrary(cases) {
@@ -50,42 +52,62 @@ describe.each([
   const postsArbitrary = createMutatedFrameArbitrary(cases).map((frame) =>
     decodeFrame(frame).filter((event) => 'text' in event),
   );
-  const assertEveryPost = (checkPost) =>
+
+  function assertEveryValue(listValues, checkValue) {
+    let checkedValueCount = 0;
     fc.assert(
-      fc.property(postsArbitrary, (posts) => posts.forEach(checkPost)),
+      fc.property(postsArbitrary, (posts) => {
+        const values = posts.flatMap(listValues);
+        values.forEach(checkValue);
+        checkedValueCount += values.length;
+      }),
       PARAMETERS,
     );
+    expect(checkedValueCount).toBeGreaterThanOrEqual(MIN_CHECKED_VALUE_COUNT);
+  }
 
-  test('arbitrary text or JSON gives no event', () => {
+  test('arbitrary text or JSON gives no event, unlike a valid frame after it', () => {
+    const messageCase = cases.find((testCase) => testCase.expect[0]?.type === 'message');
     fc.assert(
       fc.property(fc.oneof(fc.string({ unit: 'binary' }), fc.json()), (frame) => {
         expect(decodeFrame(frame)).toEqual([]);
+        expect(decodeFrame(messageCase.frame)).toMatchObject(messageCase.expect);
       }),
       PARAMETERS,
     );
   });
 
   test('a mutated frame gives at most 500 code points of text', () => {
-    assertEveryPost(({ text }) => expect([...text].length).toBeLessThanOrEqual(500));
+    assertEveryValue(
+      ({ text }) => [text],
+      (text) => expect([...text].length).toBeLessThanOrEqual(500),
+    );
   });
 
   test('a mutated frame gives a hex color or none', () => {
-    assertEveryPost(({ color }) => expect(color ?? '#000000').toMatch(/^#[0-9a-f]{6}$/i));
+    assertEveryValue(
+      ({ color }) => color ?? [],
+      (color) => expect(color).toMatch(/^#[0-9a-f]{6}$/i),
+    );
   });
 
   test('the parts of a mutated frame’s message add up to its text', () => {
-    assertEveryPost((post) => {
-      const parts = splitIntoParts(post, platform).flat();
-      expect(parts.map((part) => part.name ?? part).join('')).toBe(post.text);
-    });
+    assertEveryValue(
+      (post) => [post],
+      (post) => {
+        const parts = splitIntoParts(post, platform).flat();
+        expect(parts.map((part) => part.name ?? part).join('')).toBe(post.text);
+      },
+    );
   });
 
   test('a mutated frame’s images stay under the platform’s emote path', () => {
-    assertEveryPost((post) => {
-      const urls = splitIntoParts(post, platform)
-        .flat()
-        .flatMap((part) => part.url ?? []);
-      expect(urls.filter((url) => !new URL(url).href.startsWith(EMOTE_URL_PREFIXES[platform]))).toEqual([]);
-    });
+    assertEveryValue(
+      (post) =>
+        splitIntoParts(post, platform)
+          .flat()
+          .flatMap((part) => part.url ?? []),
+      (url) => expect(new URL(url).href.startsWith(EMOTE_URL_PREFIXES[platform]), url).toBe(true),
+    );
   });
 });
