@@ -24,7 +24,7 @@ export function startTicker(intervalMs: number, onTick: () => void): () => void 
   return () => void handlersById.delete(id);
 }
 
-/** The one clock of sound and picture. */
+/** The one clock of audio and video. */
 export function getCaptureTimeUs(): number {
   return Math.round(performance.now() * 1000);
 }

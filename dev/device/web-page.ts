@@ -6,7 +6,7 @@ import { createCanvasContext } from './canvas';
 import { unpremultiplyAlpha } from './pixels';
 
 export interface WebPage {
-  /** The page's latest picture. */
+  /** The page's latest frame. */
   canvas: HTMLCanvasElement;
   runScript(script: string): void;
   close(): void;

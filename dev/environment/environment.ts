@@ -25,7 +25,7 @@ export interface Environment {
   cameraSource: CameraSource;
   /** These cameras deliver no frames and report nothing. */
   stalledCameras: CameraFacing[];
-  /** The cameras deliver each picture 1.6 s after taking it, as a stabilizer can. A webcam's image is not delayed. */
+  /** The cameras deliver each frame 1.6 s after capturing it, as a stabilizer can. A webcam's image is not delayed. */
   areCamerasDelayed: boolean;
   /** Shown to both cameras as a QR code, unless empty. */
   qrCodeText: string;

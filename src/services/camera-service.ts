@@ -49,7 +49,7 @@ export interface CameraService {
   getCapabilities(): Promise<CameraCapabilities>;
   /** Replaces the running cameras, and resets zoom, focus and torch. The same request restarts capture. */
   open(request: CameraRequest): Promise<void>;
-  /** The painter keeps the last pictures, which are the still frame during a call. */
+  /** The painter keeps the last frames, which are the still frame during a call. */
   close(): Promise<void>;
   setZoom(facing: CameraFacing, zoomFactor: number): Promise<void>;
   /** The point is in fractions of the camera's buffer, before rotation and mirroring. */

@@ -22,7 +22,7 @@ describe('the target', () => {
     expect(setUp().reportCapacity(5000)).toEqual({ bitrateKbps: 4000, reason: 'capacityFell' });
   });
 
-  test('leaves room for the sound', () => {
+  test('leaves room for the audio', () => {
     expect(setUp({ audioKbps: 128 }).reportCapacity(5000).bitrateKbps).toBe(3872);
   });
 

@@ -9,7 +9,7 @@ import type { Session } from './session';
 export interface CaptureStatus {
   /** The cameras and microphone run while the app is visible or streaming. */
   isEnabled: boolean;
-  /** A call holds the microphone. The picture pauses with it. */
+  /** A call holds the microphone. The video pauses with it. */
   isInterrupted: boolean;
 }
 

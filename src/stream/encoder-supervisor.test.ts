@@ -37,7 +37,7 @@ describe('a stalled track', () => {
 });
 
 describe('a held output', () => {
-  test('gets new encoders that start with no camera and no sound', async () => {
+  test('gets new encoders that start with no camera and no audio', async () => {
     const { core, deviceState, getLayerIds, startEncoders } = await launchLiveApp();
     const inputs = [];
     startEncoders.mockImplementation(async () => {

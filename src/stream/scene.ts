@@ -85,7 +85,7 @@ function createCameraLayer(
   frame: LayerRect,
   inputs: SceneInputs,
 ): SceneLayer {
-  // The front camera faces the other way, so turning the phone turns its picture the other way.
+  // The front camera faces the other way, so rotating the phone rotates its frame the other way.
   const displayDegrees =
     facing === 'front' ? inputs.displayRotationDegrees : 360 - inputs.displayRotationDegrees;
   const rotationDegrees = (format.rotationDegrees + displayDegrees) % 360;
@@ -101,7 +101,7 @@ function createCameraLayer(
   };
 }
 
-/** The largest centred part of a source that has `cropAspectRatio`, so the picture is never stretched. */
+/** The largest centred part of a source that has `cropAspectRatio`, so the source is never stretched. */
 function getCenteredCrop(sourceAspectRatio: number, cropAspectRatio: number): LayerRect {
   const width = Math.min(1, cropAspectRatio / sourceAspectRatio);
   const height = Math.min(1, sourceAspectRatio / cropAspectRatio);

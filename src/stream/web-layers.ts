@@ -11,21 +11,21 @@ const STABLE_AFTER_MS = 60_000;
 export interface WebLayer {
   /** With neither `url` nor `html`, the layer is `failed` and no page is opened. */
   page: WebLayerConfig;
-  /** Undefined fills the scene, whatever the size of the picture. */
+  /** Undefined fills the scene, whatever the size of the frame. */
   frame?: LayerRect;
   opacity: number;
   /** Higher is drawn on top. Browser sources count up from 0. */
   zIndex: number;
-  /** Leaves the scene while its page cannot render. Otherwise its last picture stays, as it may cover a camera. */
+  /** Leaves the scene while its page cannot render. Otherwise its last frame stays, as it may cover a camera. */
   isHiddenWhenFrozen?: boolean;
-  /** No camera is painted while this layer has no picture. */
+  /** No camera is painted while this layer has no frame. */
   isRequired?: boolean;
 }
 
 export interface WebLayerState extends WebLayer {
   /** A failed layer stays `failed` through its retries. */
   status: 'loading' | 'loaded' | 'failed';
-  /** True from the first load: the device layer keeps the last picture through failures and reloads. */
+  /** True from the first load: the device layer keeps the last frame through failures and reloads. */
   hasFrame: boolean;
 }
 
@@ -45,7 +45,7 @@ interface RetryState {
   timer?: ReturnType<typeof setTimeout>;
 }
 
-/** The required layers that have no picture yet. */
+/** The required layers that have no frame yet. */
 export function listAwaitedIds(layers: Record<string, WebLayerState>): string[] {
   return Object.values(layers)
     .filter(({ isRequired, hasFrame }) => isRequired && !hasFrame)

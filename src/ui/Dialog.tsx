@@ -13,7 +13,7 @@ interface DialogProps extends PropsWithChildren {
   action?: ReactNode;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
-  /** A sheet sits at the thumb's corner and leaves part of the picture in view. */
+  /** A sheet sits at the thumb's corner and leaves part of the preview in view. */
   isSheet?: boolean;
 }
 

@@ -61,9 +61,8 @@ for (const platform of PLATFORMS) {
   });
 }
 
-test('field report 20: a blocked Kick look-up says why, and a typed chatroom ID connects', async ({
-  app,
-}) => {
+// Reported against another product: https://github.com/KickEngineering/KickDevDocs/issues/354
+test('a blocked Kick look-up says why, and a typed chatroom ID connects', async ({ app }) => {
   await addChannel(app, 'Twitch', `https://kick.com/${BLOCKED_CHANNEL}`);
   await expect(app.getByText('Blocked by Kick')).toBeVisible();
 
@@ -75,7 +74,8 @@ test('field report 20: a blocked Kick look-up says why, and a typed chatroom ID 
   await expect(app.getByText('Connected', { exact: true })).toBeVisible();
 });
 
-test('field report 21: a channel shows "Chat offline" without a network, and returns by itself', async ({
+// Reported against another product: https://github.com/baffler/Transparent-Twitch-Chat-Overlay/issues/115
+test('a channel shows "Chat offline" without a network, and returns by itself', async ({
   app,
   environment,
 }) => {

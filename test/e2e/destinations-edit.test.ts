@@ -68,9 +68,8 @@ test('a new host is saved only after the old keys are kept or removed', async ({
   ]);
 });
 
-test('field report 3: an OBS listener address is explained and becomes a caller at 2000 ms', async ({
-  app,
-}) => {
+// Reported against another product: https://github.com/eerimoq/moblin/issues/76
+test('an OBS listener address is explained and becomes a caller at 2000 ms', async ({ app }) => {
   await openNewDestination(app);
   await getField(app, 'Latency').fill('500');
   await getField(app, 'SRT URL').fill('srt://0.0.0.0:4000?mode=listener&latency=2000000');

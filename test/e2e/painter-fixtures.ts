@@ -42,7 +42,7 @@ const crop = { x: 0.25, y: 0.125, width: 0.5, height: 0.625 };
 
 export const SCENES: Record<string, Scene> = {
   'one camera': createScene(createLayer('back')),
-  'a source without a picture': createScene(createLayer('missing')),
+  'a source without a frame': createScene(createLayer('missing')),
   'a crop': createPipScene({ crop }),
   'a crop rotated by 90 degrees': createPipScene({ crop, rotationDegrees: 90 }),
   'a crop rotated by 180 degrees': createPipScene({ crop, rotationDegrees: 180 }),

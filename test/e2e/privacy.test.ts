@@ -36,7 +36,7 @@ test('Privacy and Mute hold from the first frame after a restart', async ({ app,
   await expect(app.getByRole('button', { name: 'Unmute' })).toBeVisible();
 });
 
-test('a delayed camera sends no picture that it took behind the card', async ({
+test('a delayed camera sends no frame that it captured behind the card', async ({
   phone,
   environment,
   received,

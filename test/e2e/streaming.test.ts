@@ -3,7 +3,7 @@ import { hasMoved, identifyCamera } from './support/bitmap';
 import { expect, test } from './support/fixtures';
 import { getLongestGapMs } from './support/received-stream';
 
-test('check 3: Go Live is live within 5 s, and the receiver decodes moving video with sound', async ({
+test('check 3: Go Live is live within 5 s, and the receiver decodes moving video with audio', async ({
   app,
   phone,
   received,

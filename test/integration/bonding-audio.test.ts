@@ -11,7 +11,7 @@ import { waitFor } from './support/wait-for';
 describe('with JavaScript blocked for 10 s while 6 Mbps drop to 300 kbps, no audio frame is lost', () => {
   const wifi = { rateKbps: 20_000, rttMs: 25, jitterMs: 3 };
   const cellular = { rateKbps: 10_000, rttMs: 60, jitterMs: 8 };
-  // These cover a group of pictures, and each falls at another point between two frames.
+  // These span one keyframe interval, and each falls at another point between two frames.
   const dropTimesS = range(24).map((index) => 4 + index * 0.087);
 
   beforeAll(() => buildSimulator(), 600_000);

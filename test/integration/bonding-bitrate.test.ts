@@ -89,11 +89,12 @@ test.each([1, 2, 3])('two fading links break no frame at 2000 ms (seed %i)', asy
   expect(summary.playedKbps).toBeGreaterThan(2500);
 });
 
+// Reported against another product: https://github.com/datagutt/bbox-receiver/issues/3
 test.each([
   ['BELABOX’s', { listener: { repeatsNaks: false } }],
   ['a padding', { receiver: { padsReplies: true, broadcastsNaks: true, linkTimeoutMs: 4000 } }],
   ['an ACK-throttling', { receiver: { ackThrottleFactor: 5 } }],
-])('field report 8: the bitrate climbs back from the minimum against %s receiver', async (_name, server) => {
+])('the bitrate climbs back from the minimum against %s receiver', async (_name, server) => {
   const links = [{ rateKbps: 10_000 }];
   const changes = scheduleFaults(links, [{ linkIndex: 0, fromS: 5, toS: 15, conditions: { rateKbps: 500 } }]);
   expect((await measureFrom(44, { links, changes, durationS: 50, ...server })).playedKbps).toBeGreaterThan(
@@ -101,7 +102,8 @@ test.each([
   );
 });
 
-test('field report 9: a maximum of 20 Mbps settles below a 16 Mbps limit without collapsing', async () => {
+// Reported against another product: https://github.com/OpenIRL/srtla/issues/4
+test('a maximum of 20 Mbps settles below a 16 Mbps limit without collapsing', async () => {
   const { intervals } = await simulate({
     durationS: 60,
     latencyMs: 2000,

@@ -35,7 +35,8 @@ describe('eight hours with a link fault each minute and 100 ppm of clock skew', 
     expect(hours).toHaveLength(8);
   }, 900_000);
 
-  test('field report 10: the delay does not grow', () => {
+  // Reported against another product: https://github.com/eerimoq/moblin/issues/414
+  test('the delay does not grow', () => {
     for (const { maxDelayMs } of hours) expect(maxDelayMs).toBeLessThan(LATENCY_MS + 100);
   });
 
@@ -43,7 +44,7 @@ describe('eight hours with a link fault each minute and 100 ppm of clock skew', 
     expect(sumBy(hours, (hour) => hour.brokenS)).toBeLessThan(1);
   });
 
-  test('the sound is whole', () => {
+  test('no audio is lost', () => {
     expect(sumBy(hours, (hour) => hour.lostAudioFrameCount)).toBe(0);
   });
 

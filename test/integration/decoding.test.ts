@@ -31,7 +31,7 @@ async function connectBonded(core, servers, overrides?) {
 
 describe.concurrent('ffmpeg decodes what the listener receives', () => {
   test.for(['h264', 'hevc'])(
-    '%s arrives pixel for pixel, with sound in sync',
+    '%s arrives pixel for pixel, with audio in sync',
     async (videoCodec, { core, servers, loopClip }) => {
       const clip = await encodeClip(videoCodec);
       const listener = await connectBonded(core, servers, { videoCodec });
@@ -80,11 +80,8 @@ describe.concurrent('ffmpeg decodes what the listener receives', () => {
     expect(await decodePixelHashes(await listener.waitForFrames(32))).toEqual(clip.pixelHashes.slice(0, 32));
   });
 
-  test('field report 15: video that arrives 500 ms late stays in sync', async ({
-    core,
-    servers,
-    loopClip,
-  }) => {
+  // Reported against another product: https://github.com/eerimoq/moblin/issues/65
+  test('video that arrives 500 ms late stays in sync', async ({ core, servers, loopClip }) => {
     const clip = await encodeClip('h264');
     const listener = await connectBonded(core, servers);
     loopClip(clip, { videoDelayUs: 500_000 });

@@ -18,7 +18,8 @@ function findHandshakeExtension(packets, extensionType) {
 }
 
 describe.concurrent('the SRT handshake', () => {
-  test('field report 1: carries the whole of a stream id with # , and =', async ({ core, servers }) => {
+  // Reported against another product: https://github.com/eerimoq/moblin/issues/15
+  test('carries the whole of a stream id with # , and =', async ({ core, servers }) => {
     const streamId = '#!::r=live/walk,m=publish';
     const capture = await servers.startCapture((await servers.startListener()).port);
     core.startStream({ port: capture.port, streamId });
@@ -28,11 +29,8 @@ describe.concurrent('the SRT handshake', () => {
     expect(words.swap32().toString().replaceAll('\0', '')).toBe(streamId);
   });
 
-  test('field report 2: a passphrase with a 32-byte key reaches a default listener', async ({
-    core,
-    servers,
-    loopClip,
-  }) => {
+  // Reported against another product: https://github.com/eerimoq/moblin/issues/406
+  test('a passphrase with a 32-byte key reaches a default listener', async ({ core, servers, loopClip }) => {
     const clip = await encodeClip('h264');
     const listener = await servers.startListener({ passphrase: PASSPHRASE });
     const capture = await servers.startCapture(listener.port);

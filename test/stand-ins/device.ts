@@ -41,7 +41,7 @@ export function createTestDevice(capabilities: CameraCapabilities) {
     isMuted: false,
     cameraRequest: undefined as CameraRequest | undefined,
     stalledFacings: [] as string[],
-    /** The time from taking a picture to delivering it, as in a stabilizer. */
+    /** The time from capturing a frame to delivering it, as in a stabilizer. */
     cameraDelayMs: 0,
   };
   const frameCounts = { front: 0, back: 0 };

@@ -16,7 +16,7 @@ export interface OpenCamera {
   webcam?: Webcam;
 }
 
-/** The state of a camera and of the environment when a picture was taken. */
+/** The state of a camera and of the environment when a frame was captured. */
 export interface CameraFrame {
   camera: OpenCamera;
   environment: Environment;

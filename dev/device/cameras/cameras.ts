@@ -32,7 +32,7 @@ function getFormat({ facing, context }: OpenCamera, environment: Environment): C
   };
 }
 
-/** Each camera puts its picture in `sources` under its facing. The picture stays after the camera closes. */
+/** Each camera puts its frame in `sources` under its facing. The frame stays after the camera closes. */
 export function createCameras(
   sources: Map<string, SourceImage>,
   onFormat: DeviceListener['onCameraFormat'],

@@ -5,7 +5,8 @@ import { listNoticeCodes, listNoticeTexts } from '../../../test/stand-ins/notice
 const BUILT_IN = { id: 'built-in', name: 'Built-in' };
 const WIRELESS = { id: 'usb', name: 'Wireless mic' };
 
-test('field report 15: a missing input is reported, and used again when it returns', async () => {
+// Reported against another product: https://github.com/eerimoq/moblin/issues/65
+test('a missing input is reported, and used again when it returns', async () => {
   const { runtime, device, deviceState } = await launchTestApp();
   const getStatus = () => [device.startMicrophone.mock.lastCall[0].microphoneId, listNoticeTexts(runtime)[0]];
   deviceState.listener.onMicrophones([BUILT_IN, WIRELESS]);
@@ -17,7 +18,7 @@ test('field report 15: a missing input is reported, and used again when it retur
   expect(getStatus()).toEqual(['usb', undefined]);
 });
 
-test('eight seconds of silence give a warning that sound clears', async () => {
+test('eight seconds of silence give a warning that an audio signal clears', async () => {
   const { runtime, core } = await launchTestApp();
   core.emitEvent({ type: 'audioLevel', timeMs: 0, peakDbfs: -96 });
   await vi.advanceTimersByTimeAsync(8000);

@@ -85,7 +85,8 @@ test('changes made with a full disk are written once it has room', async () => {
   ]);
 });
 
-test('field report 17: a page that keeps crashing is reloaded after 1, 2, 4 … 30 s', async () => {
+// Reported against another product: https://github.com/eerimoq/moblin/issues/387
+test('a page that keeps crashing is reloaded after 1, 2, 4 … 30 s', async () => {
   const app = await launchTestApp();
   const id = await addSource(app);
   for (const delayS of [1, 2, 4, 8, 16, 30, 30]) {
@@ -99,7 +100,8 @@ test('field report 17: a page that keeps crashing is reloaded after 1, 2, 4 … 
   }
 });
 
-test('field report 17: a loaded page is reloaded when its server goes away', async () => {
+// Reported against another product: https://github.com/eerimoq/moblin/issues/387
+test('a loaded page is reloaded when its server goes away', async () => {
   const fetch = vi
     .fn()
     .mockResolvedValueOnce(new Response())

@@ -9,7 +9,7 @@ export function listCoverIds(sources: BrowserSource[]): string[] {
   return sources.filter(({ enabled, role }) => enabled && role === 'cover').map(({ id }) => id);
 }
 
-/** True from the removal of a cover until no camera holds a picture that it took behind it. */
+/** True from the removal of a cover until no camera holds a frame that it captured behind it. */
 export function trackCoveredFrames(sources: BrowserSources, capture: CameraCapture): ReadonlyStore<boolean> {
   const hasCoveredFrames = createStore(() => false);
   let removalCount = 0;

@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 /**
  * Decides what is painted while a source's page cannot render.
- * - `overlay`: its last picture.
+ * - `overlay`: its last frame.
  * - `alert`: the scene without it.
- * - `cover`: its last picture, and no camera while it has none.
+ * - `cover`: its last frame, and no camera while it has none.
  */
 export const sourceRoleSchema = z.enum(['overlay', 'alert', 'cover']);
 

@@ -10,11 +10,11 @@ import { createFrameMonitor, type FrameDelivery } from './frame-monitor';
 const FIRST_FRAME_POLL_MS = 25;
 const FIRST_FRAME_TIMEOUT_MS = 3000;
 const STALL_CHECK_INTERVAL_MS = 1500;
-/** With no picture at all, a restart interrupts nothing, so it is retried often. */
+/** With no video at all, a restart interrupts nothing, so it is retried often. */
 const MAX_TOTAL_STALL_RETRY_MS = 2000;
 
 export interface CaptureState {
-  /** The cameras whose pictures the scene shows. Unchanged while closed or stalled, which holds the still frame. */
+  /** The cameras whose frames the scene shows. Unchanged while closed or stalled, which holds the still frame. */
   facings: CameraFacing[];
   /** Increases each time the cameras are opened. */
   generation: number;
@@ -24,7 +24,7 @@ export interface CameraCapture extends ReadonlyStore<CaptureState> {
   delivery: ReadonlyStore<FrameDelivery>;
   /** Undefined closes the cameras. */
   setRequest(request: CameraRequest | undefined): void;
-  /** Resolves once no camera that the scene shows, or is about to show, holds a picture taken before this call. */
+  /** Resolves once no camera that the scene shows, or is about to show, holds a frame captured before this call. */
   waitForNewFrames(): Promise<void>;
 }
 
@@ -34,7 +34,7 @@ export function createCameraCapture(service: CameraService, device: DeviceLayer)
   const frameMonitor = createFrameMonitor(device, (facing) => store.getState().facings.includes(facing));
   const runSerially = createSerialQueue();
   let currentRequest: CameraRequest | undefined;
-  /** Cameras that are starting already take pictures, but are not yet in `facings`. */
+  /** Cameras that are starting already capture frames, but are not yet in `facings`. */
   let pendingStartCount = 0;
 
   /** Returns a function that lists the cameras that have delivered a frame since this call. */

@@ -88,7 +88,8 @@ test('a call closes the cameras behind an unchanged scene, and they reopen after
   expect(deviceState.cameraRequest).toBeDefined();
 });
 
-test('field report 16: a camera that stops without an error is restarted until it delivers', async () => {
+// Reported against another product: https://github.com/eerimoq/moblin/pull/422
+test('a camera that stops without an error is restarted until it delivers', async () => {
   const { runtime, cameras, deviceState } = await launchTestApp();
   deviceState.stalledFacings = ['back', 'front'];
   await vi.advanceTimersByTimeAsync(4000);

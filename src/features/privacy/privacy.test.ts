@@ -11,7 +11,7 @@ async function launchLiveApp() {
 
 const PRIVATE_OUTPUT = { layerIds: ['privacy-card'], isMuted: true };
 
-test('privacy replaces the picture and mutes synchronously', async () => {
+test('privacy replaces the video and mutes synchronously', async () => {
   const { runtime, getOutput } = await launchLiveApp();
   runtime.privacy.setEnabled(true);
   expect(getOutput()).toEqual(PRIVATE_OUTPUT);
@@ -111,7 +111,7 @@ test('the core is told to hold the output after ten minutes offline', async () =
   expect(core.getCommands('start')).toMatchObject([{ holdAfterOutageMs: 600_000 }]);
 });
 
-test('a long outage keeps the camera and the sound, for the recording', async () => {
+test('a long outage keeps the camera and the audio, for the recording', async () => {
   const { core, getOutput } = await launchLiveApp();
   core.emitEvent({ type: 'disconnected', cause: 'noNetwork', isRetrying: true });
   await vi.advanceTimersByTimeAsync(660_000);

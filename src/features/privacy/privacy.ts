@@ -19,7 +19,7 @@ export type PrivacyCause = 'user' | 'longOutage' | 'appClosed' | 'restored' | 'u
 export interface PrivacyState extends PrivacySwitches {
   /** What turned Privacy on. Undefined while it is off. */
   cause: PrivacyCause | undefined;
-  /** Outlasts `isEnabled` while a camera still holds a picture that it took behind the card. */
+  /** Outlasts `isEnabled` while a camera still holds a frame that it captured behind the card. */
   isCardShown: boolean;
 }
 

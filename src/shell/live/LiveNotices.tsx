@@ -8,7 +8,7 @@ import { spacing } from '../../ui/theme';
 import { useIsLandscape } from '../../ui/use-is-landscape';
 import { useRuntime } from '../runtime/use-runtime';
 
-/** More would cover the picture on a small phone. */
+/** More would cover the preview on a small phone. */
 const MAX_BANNER_COUNT = 3;
 
 export function LiveNotices(): ReactElement {

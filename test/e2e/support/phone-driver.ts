@@ -98,7 +98,7 @@ export function createPhoneDriver(page: Page, url: string) {
     getActivity: () => getFrame().evaluate(() => window.phone.activity.getState()),
     openRoute: (route: string) => getFrame().evaluate((argument) => window.phone.openRoute(argument), route),
     pressBack: () => getFrame().evaluate(() => window.phone.pressBackButton()),
-    /** The picture in the mounted preview, without the controls over it. */
+    /** The pixels of the mounted preview, without the controls over it. */
     capturePreview: async () => {
       const { rgbaBase64, width, height } = await getFrame()
         .getByTestId('preview')

@@ -14,7 +14,7 @@ export interface ScreenshotOptions {
   outputDirectory?: string;
 }
 
-/** Resizes the phone, saves a picture of it as `<name>.png` and returns the file's path. */
+/** Resizes the phone, saves a screenshot of it as `<name>.png` and returns the file's path. */
 export async function captureScreenshot(
   frame: Frame,
   name: string,

@@ -86,7 +86,7 @@ export async function decodePixelHashes(stream: Buffer, format?: string) {
   return (await decodeVideo(stream, format)).map((frame) => frame.pixelHash);
 }
 
-/** The distance between the decoded beep and the decoded picture that it started with. */
+/** The distance between the decoded beep and the decoded frame that it started with. */
 export async function measureSyncErrorMs(stream: Buffer, clip: Clip) {
   const frame = (await decodeVideo(stream)).find(
     ({ pixelHash }) => pixelHash === clip.pixelHashes[BEEP_FRAME_INDEX],

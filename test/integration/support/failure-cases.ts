@@ -3,7 +3,8 @@ import { PASSPHRASE } from './fixtures';
 /** Each way in which a first connection fails, with the connection test's step that finds it. */
 export const FAILURE_CASES = [
   {
-    name: 'field report 2: a wrong passphrase',
+    // Reported against another product: https://github.com/eerimoq/moblin/issues/406
+    name: 'a wrong passphrase',
     cause: 'wrongPassphrase',
     step: 'passphrase',
     startServer: async (servers) => ({

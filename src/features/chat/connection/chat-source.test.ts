@@ -48,7 +48,8 @@ describe.each(PLATFORMS)('%s', (platform) => {
     expect(network.sockets).toHaveLength(1);
   });
 
-  test('field report 21: a socket that goes silent is replaced, and the channel is joined again', async () => {
+  // Reported against another product: https://github.com/baffler/Transparent-Twitch-Chat-Overlay/issues/115
+  test('a socket that goes silent is replaced, and the channel is joined again', async () => {
     const { network, waitForTexts } = await launchConnectedApp(platform);
     network.sockets[0].isSilent = true;
     await vi.advanceTimersByTimeAsync(IDLE_BEFORE_PING_MS + RESPONSE_TIMEOUT_MS + 1000);
@@ -56,10 +57,11 @@ describe.each(PLATFORMS)('%s', (platform) => {
     expect(await waitForTexts()).toEqual(['back']);
   });
 
+  // Reported against another product: https://github.com/baffler/Transparent-Twitch-Chat-Overlay/issues/115
   test.each([
     ['a suspension', ({ setVisible }) => [false, true].map(setVisible)],
     ['a network change', ({ core }) => core.emitEvent(CELLULAR_ONLY)],
-  ])('field report 21: a socket that died in %s is replaced within 3 s', async (_cause, causeChange) => {
+  ])('a socket that died in %s is replaced within 3 s', async (_cause, causeChange) => {
     const app = await launchConnectedApp(platform);
     app.network.sockets[0].isSilent = true;
     causeChange(app);
@@ -143,13 +145,15 @@ test('Twitch is joined anonymously, with tags and commands', async () => {
   });
 });
 
-test('field report 22: Twitch’s "suspended" notice ends in a visible status', async () => {
+// Reported against another product: https://github.com/TwitchLib/TwitchLib.Client/issues/43
+test('Twitch’s "suspended" notice ends in a visible status', async () => {
   const { addChannel, listStatuses } = await launchChatApp();
   await addChannel('twitch', { name: SUSPENDED_CHANNEL });
   expect(listStatuses()).toEqual(['not-found']);
 });
 
-test('field report 22: a join without any answer ends in a visible status', async () => {
+// Reported against another product: https://github.com/TwitchLib/TwitchLib.Client/issues/43
+test('a join without any answer ends in a visible status', async () => {
   const { addChannel, listStatuses } = await launchChatApp();
   await addChannel('twitch', { name: MISSING_CHANNEL });
   expect(listStatuses()).toEqual(['connecting']);

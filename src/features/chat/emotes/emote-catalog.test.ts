@@ -84,12 +84,13 @@ test('7TV is asked for a Kick channel by its user id', async () => {
   expect(network.requestedUrls).toContain(`https://7tv.io/v3/users/kick/${getKickIds('walks').userId}`);
 });
 
+// Reported against another product: https://github.com/tommyxchow/frosty/issues/286
 test.each([
   ['is closed', () => new Response('<h1>Gone</h1>', { status: 410 })],
   ['has changed', () => Response.json({ emotes: { items: [] }, emote_set: 7 })],
   ['is unreachable', () => Promise.reject(new TypeError('Network request failed'))],
   ['never answers', answerNever],
-])('field report 25: an emote service that %s leaves plain words', async (_cause, handler) => {
+])('an emote service that %s leaves plain words', async (_cause, handler) => {
   expect((await postOnTwitch('irlHeart irlBolt', { '7tv.io': handler })).shownText).toBe(
     'irlHeart [irlBolt]',
   );

@@ -7,14 +7,16 @@ import { REQUEST_TIMEOUT_MS } from '../connection/fetch-json';
 
 const getChatroomId = (slug) => String(getKickIds(slug).chatroomId);
 
-test('field report 24: "blocked" and "not found" are different statuses', async () => {
+// Reported against another product: https://github.com/MrBrax/LiveStreamDVR/issues/465
+test('"blocked" and "not found" are different statuses', async () => {
   const { addChannel, listStatuses } = await launchChatApp();
   await addChannel('kick', { name: BLOCKED_CHANNEL });
   await addChannel('kick', { name: MISSING_CHANNEL });
   expect(listStatuses()).toEqual(['blocked', 'not-found']);
 });
 
-test('field report 24: saved ids keep chat working while the look-up is blocked', async () => {
+// Reported against another product: https://github.com/MrBrax/LiveStreamDVR/issues/465
+test('saved ids keep chat working while the look-up is blocked', async () => {
   const { addChannel, storage } = await launchChatApp();
   await addChannel('kick');
   const network = createTestChatNetwork();
@@ -25,7 +27,8 @@ test('field report 24: saved ids keep chat working while the look-up is blocked'
   expect(await restarted.waitForTexts()).toEqual(['hello']);
 });
 
-test('field report 20: a typed chatroom id gets past a blocked look-up', async () => {
+// Reported against another product: https://github.com/KickEngineering/KickDevDocs/issues/354
+test('a typed chatroom id gets past a blocked look-up', async () => {
   const { addChannel, network, waitForTexts } = await launchChatApp();
   await addChannel('kick', { name: BLOCKED_CHANNEL, chatroomId: getChatroomId(BLOCKED_CHANNEL) });
   network.kick.postMessage({ channel: BLOCKED_CHANNEL, author: 'viewer', text: 'hello' });
@@ -39,14 +42,16 @@ test('a look-up that works corrects a mistyped chatroom id', async () => {
   expect(await waitForTexts()).toEqual(['hello']);
 });
 
-test('field report 23: a name with underscores is tried as typed first', async () => {
+// Reported against another product: https://github.com/SevenTV/chatterino7/issues/455
+test('a name with underscores is tried as typed first', async () => {
   const { addChannel, network, waitForTexts } = await launchChatApp();
   await addChannel('kick', { name: 'city_walks' });
   network.kick.postMessage({ channel: 'city_walks', author: 'viewer', text: 'hello' });
   expect(await waitForTexts()).toEqual(['hello']);
 });
 
-test('field report 23: a name that is not found is tried with hyphens', async () => {
+// Reported against another product: https://github.com/SevenTV/chatterino7/issues/455
+test('a name that is not found is tried with hyphens', async () => {
   const { addChannel, network, waitForTexts } = await launchChatApp();
   network.overrides.set('/channels/city_walks', () => new Response('{}', { status: 404 }));
   await addChannel('kick', { name: 'city_walks' });
@@ -54,7 +59,8 @@ test('field report 23: a name that is not found is tried with hyphens', async ()
   expect(await waitForTexts()).toEqual(['hello']);
 });
 
-test('field report 23: editing the name discards the saved ids', async () => {
+// Reported against another product: https://github.com/SevenTV/chatterino7/issues/455
+test('editing the name discards the saved ids', async () => {
   const { addChannel, chat, network, listStatuses } = await launchChatApp();
   const id = await addChannel('kick');
   network.kick.state.isLookupBlocked = true;

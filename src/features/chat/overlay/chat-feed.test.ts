@@ -21,13 +21,15 @@ function postNumbers(room, count) {
 }
 
 describe.each(PLATFORMS)('%s', (platform) => {
-  test('field report 18: a ban removes only that user’s lines', async () => {
+  // Reported against another product: https://github.com/BenDMyers/showmy.chat/issues/48
+  test('a ban removes only that user’s lines', async () => {
     const { room, waitForTexts } = await launchWithLines(platform);
     room.banUser({ author: 'Troll' });
     expect(await waitForTexts()).toEqual(['second']);
   });
 
-  test('field report 18: a deletion removes only that line', async () => {
+  // Reported against another product: https://github.com/BenDMyers/showmy.chat/issues/48
+  test('a deletion removes only that line', async () => {
     const { room, messageIds, waitForTexts } = await launchWithLines(platform);
     room.deleteMessage({ id: messageIds[0] });
     expect(await waitForTexts()).toEqual(['second', 'third']);
@@ -53,7 +55,8 @@ describe.each(PLATFORMS)('%s', (platform) => {
   });
 });
 
-test('field report 18: a CLEARCHAT without tags removes the lines of the login that it names', async () => {
+// Reported against another product: https://github.com/BenDMyers/showmy.chat/issues/48
+test('a CLEARCHAT without tags removes the lines of the login that it names', async () => {
   const { network, waitForTexts } = await launchWithLines('twitch');
   network.sockets[0].receiveFrame(':tmi.twitch.tv CLEARCHAT #walks :troll');
   expect(await waitForTexts()).toEqual(['second']);

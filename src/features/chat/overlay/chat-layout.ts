@@ -5,7 +5,7 @@ import type { ChatStyle } from './chat-settings';
 
 const REFERENCE_SHORT_EDGE_PX = 480;
 const REFERENCE_MARGIN_PX = 12;
-/** In the middle of the picture, chat stays below the subject's face. */
+/** In the middle of the frame, chat stays below the subject's face. */
 const BOTTOM_POSITION_HEIGHT_FRACTION = 0.5;
 /** The share of the spare width that lies left of the box. */
 const LEFT_SPACE_FRACTIONS = { left: 0, bottom: 0.5, right: 1 };

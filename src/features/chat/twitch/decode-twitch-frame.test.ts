@@ -14,11 +14,13 @@ test.each(cases)('$note', ({ frame, expect: expectedEvents }) => {
   expect(events).toMatchObject(expectedEvents);
 });
 
-test('field report 19: an emoji does not shift the emote after it', () => {
+// Reported against another product: https://github.com/BenDMyers/showmy.chat/issues/65
+test('an emoji does not shift the emote after it', () => {
   expect(decodeMessage('emotes=25:2-6', '👋 Kappa').emotes).toEqual([{ id: '25', name: 'Kappa', offset: 3 }]);
 });
 
-test.each(['👩‍👩‍👧', '🇯🇵', '👍🏽'])('field report 19: the 500-character cut does not split %s', (emoji) => {
+// Reported against another product: https://github.com/BenDMyers/showmy.chat/issues/65
+test.each(['👩‍👩‍👧', '🇯🇵', '👍🏽'])('the 500-character cut does not split %s', (emoji) => {
   expect(decodeMessage('id=1', `${'a'.repeat(499)}${emoji}`).text).toBe('a'.repeat(499));
 });
 

@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 import { addScheme, convertListenerToCaller, findListenerHost } from './corrections';
 import { parseAddress } from './parse-address';
 
-test('field report 3: an OBS listener address is recognised and becomes a caller address at 2000 ms', () => {
+// Reported against another product: https://github.com/eerimoq/moblin/issues/76
+test('an OBS listener address is recognised and becomes a caller address at 2000 ms', () => {
   const text = 'srt://home.example.com:6000?mode=listener&latency=2000000';
   expect(parseAddress(text)).toEqual({ error: 'listener-address' });
 

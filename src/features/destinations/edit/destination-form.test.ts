@@ -78,7 +78,8 @@ describe('pasting', () => {
     expect(schema.parse(pasteAddress(SAVED_FORM, url))).toEqual({ ...TEST_DESTINATION, url });
   });
 
-  test('field report 1: a pasted stream id that starts with #!:: reaches the core whole', async () => {
+  // Reported against another product: https://github.com/eerimoq/moblin/issues/15
+  test('a pasted stream id that starts with #!:: reaches the core whole', async () => {
     const { runtime, core, goLive } = await launchTestApp();
     const form = pasteAddress(EMPTY_FORM, 'srt://srs.example.com:10080?streamid=#!::r=live/walk,m=publish');
     await runtime.destinations.saveDestination(schema.parse({ ...form, name: 'SRS' }));
