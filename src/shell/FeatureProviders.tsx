@@ -6,7 +6,7 @@ import { DestinationsContext } from '../features/destinations/context';
 import { HealthContext } from '../features/health/context';
 import { LinksContext } from '../features/links/context';
 import { RecordingContext } from '../features/recording/context';
-import { StreamContext } from '../stream/context';
+import { StreamContext } from '../stream/components/context';
 import type { Runtime } from './runtime/runtime';
 import { RuntimeContext } from './runtime/use-runtime';
 

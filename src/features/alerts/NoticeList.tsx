@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRequiredContext } from '../../lib/state/use-required-context';
-import { StreamContext } from '../../stream/context';
+import { StreamContext } from '../../stream/components/context';
 import { NOTICE_TONES, type Notice } from '../../stream/notices/notice';
 import { Banner, type BannerAction } from '../../ui/Banner';
 import { Button } from '../../ui/Button';

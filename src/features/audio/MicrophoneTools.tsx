@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRequiredContext } from '../../lib/state/use-required-context';
-import { StreamContext } from '../../stream/context';
+import { StreamContext } from '../../stream/components/context';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { Field } from '../../ui/Field';
 import { colors } from '../../ui/theme';

@@ -10,7 +10,7 @@ import { Divider, Section } from '../../ui/Section';
 import { ChannelItem } from './channels/ChannelItem';
 import { MAX_CHANNEL_COUNT } from './channels/channel';
 import { ChatContext } from './context';
-import { StyleSection } from './overlay/StyleSection';
+import { StyleSection } from './StyleSection';
 
 export function ChatSection(): ReactElement {
   const { chat } = useRequiredContext(ChatContext);

@@ -2,8 +2,8 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRequiredContext } from '../../lib/state/use-required-context';
+import { ChatTile } from './ChatTile';
 import { ChatContext } from './context';
-import { ChatTile } from './overlay/ChatTile';
 import { getPrivateLayout } from './overlay/chat-layout';
 
 /** Chat for the streamer alone, while it is off the stream. It fills its parent and takes no touches. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useRequiredContext } from '../../lib/state/use-required-context';
-import { useIsStreaming } from '../../stream/use-is-streaming';
+import { useIsStreaming } from '../../stream/components/use-is-streaming';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { showSaveError } from '../../ui/toast';
 import { DestinationsContext } from './context';

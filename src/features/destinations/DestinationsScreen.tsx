@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRequiredContext } from '../../lib/state/use-required-context';
-import { useIsStreaming } from '../../stream/use-is-streaming';
+import { useIsStreaming } from '../../stream/components/use-is-streaming';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { NoticeList } from '../../features/alerts/NoticeList';
-import { useIsStreaming } from '../../stream/use-is-streaming';
+import { useIsStreaming } from '../../stream/components/use-is-streaming';
 import { Banner } from '../../ui/Banner';
 import { spacing } from '../../ui/theme';
 import { useIsLandscape } from '../../ui/use-is-landscape';

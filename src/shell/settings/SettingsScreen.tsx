@@ -4,7 +4,7 @@ import { CameraSettingsSection } from '../../features/cameras/CameraSettingsSect
 import { ChatSettingsSection } from '../../features/chat/ChatSettingsSection';
 import { RemoteSection } from '../../features/remote/RemoteSection';
 import { SettingNumber, SettingSwitch } from '../../stream/components/SettingFields';
-import { useIsStreaming } from '../../stream/use-is-streaming';
+import { useIsStreaming } from '../../stream/components/use-is-streaming';
 import { Notice } from '../../ui/Notice';
 import { LinkRow } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';

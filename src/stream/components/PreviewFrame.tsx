@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { colors } from '../../ui/theme';
-import { StreamContext } from '../context';
+import { StreamContext } from './context';
 
 /** In density-independent pixels. */
 export interface PreviewSize {

@@ -4,8 +4,8 @@ import { useRequiredContext } from '../../lib/state/use-required-context';
 import { type Choice, ChoiceField } from '../../ui/ChoiceField';
 import { NumberField } from '../../ui/NumberField';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { StreamContext } from '../context';
 import type { Settings } from '../settings';
+import { StreamContext } from './context';
 
 type SettingName<Value> = {
   [Name in keyof Settings]: Settings[Name] extends Value ? Name : never;

@@ -2,7 +2,7 @@ import type { Unsubscribe } from 'nanoevents';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import type { ServerConfig } from 'stream-engine';
 import { useRequiredContext } from '../../../lib/state/use-required-context';
-import { useIsStreaming } from '../../../stream/use-is-streaming';
+import { useIsStreaming } from '../../../stream/components/use-is-streaming';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 import { useRequiredContext } from '../../../lib/state/use-required-context';
 import { SAVE_FAILED_MESSAGE } from '../../../lib/storage/stored-document';
-import { useIsStreaming } from '../../../stream/use-is-streaming';
+import { useIsStreaming } from '../../../stream/components/use-is-streaming';
 import { Button } from '../../../ui/Button';
 import { FormScreen } from '../../../ui/FormScreen';
 import { DestinationsContext } from '../context';

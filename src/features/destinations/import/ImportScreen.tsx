@@ -6,7 +6,7 @@ import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRequiredContext } from '../../../lib/state/use-required-context';
 import { PreviewFrame } from '../../../stream/components/PreviewFrame';
-import { useIsStreaming } from '../../../stream/use-is-streaming';
+import { useIsStreaming } from '../../../stream/components/use-is-streaming';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { MaxFontScaleContext } from '../../../ui/font-scale';

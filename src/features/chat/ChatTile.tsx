@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useRequiredContext } from '../../../lib/state/use-required-context';
-import { ChatContext } from '../context';
-import type { ChatLayout } from './chat-layout';
-import type { ChatLine } from './chat-line';
-import { createPageConfig, createRenderScript } from './chat-page';
+import { useRequiredContext } from '../../lib/state/use-required-context';
+import { ChatContext } from './context';
+import type { ChatLayout } from './overlay/chat-layout';
+import type { ChatLine } from './overlay/chat-line';
+import { createPageConfig, createRenderScript } from './overlay/chat-page';
 
 interface ChatTileProps {
   /** In density-independent pixels of the parent view. */

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useRequiredContext } from '../../../lib/state/use-required-context';
-import { ChoiceField } from '../../../ui/ChoiceField';
-import { Section } from '../../../ui/Section';
-import { SliderField } from '../../../ui/SliderField';
-import { SwitchRow } from '../../../ui/SwitchRow';
-import { ChatContext } from '../context';
-import { STYLE_RANGES } from './chat-settings';
+import { useRequiredContext } from '../../lib/state/use-required-context';
+import { ChoiceField } from '../../ui/ChoiceField';
+import { Section } from '../../ui/Section';
+import { SliderField } from '../../ui/SliderField';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { ChatContext } from './context';
+import { STYLE_RANGES } from './overlay/chat-settings';
 import { StylePreview } from './StylePreview';
 
 const POSITION_CHOICES = [

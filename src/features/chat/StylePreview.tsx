@@ -1,13 +1,13 @@
 import { range } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../../ui/AppText';
-import { colors, radii } from '../../../ui/theme';
-import type { InsetRect } from '../../cameras/pip-layout';
+import { AppText } from '../../ui/AppText';
+import { colors, radii } from '../../ui/theme';
+import type { InsetRect } from '../cameras/pip-layout';
 import { ChatTile } from './ChatTile';
-import { getStreamLayout, type StreamGeometry } from './chat-layout';
-import { createChatLine } from './chat-line';
-import { type ChatStyle, STYLE_RANGES } from './chat-settings';
+import { getStreamLayout, type StreamGeometry } from './overlay/chat-layout';
+import { createChatLine } from './overlay/chat-line';
+import { type ChatStyle, STYLE_RANGES } from './overlay/chat-settings';
 
 /** Leaves room for a slider under the preview on a phone held sideways. */
 const MAX_WINDOW_HEIGHT_FRACTION = 0.4;

@@ -1,10 +1,10 @@
 import { createContext } from 'react';
-import type { StoredDocument } from '../lib/storage/stored-document';
-import type { Views } from '../services/services';
-import type { Compositor } from './compositor';
-import type { Notices } from './notices/notices';
-import type { Session } from './session';
-import type { Settings } from './settings';
+import type { StoredDocument } from '../../lib/storage/stored-document';
+import type { Views } from '../../services/services';
+import type { Compositor } from '../compositor';
+import type { Notices } from '../notices/notices';
+import type { Session } from '../session';
+import type { Settings } from '../settings';
 
 interface Dependencies {
   compositor: Compositor;

@@ -11,8 +11,8 @@ import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { MaxFontScaleContext } from '../../ui/font-scale';
 import { colors, maxFontScales, radii, sizes, spacing } from '../../ui/theme';
-import { BatteryChip, HeatChip } from '../live/DeviceChips';
 import { useRuntime } from '../runtime/use-runtime';
+import { BatteryChip, HeatChip } from './DeviceChips';
 
 const TRACK_WIDTH = 280;
 const THUMB_SIZE = 56;

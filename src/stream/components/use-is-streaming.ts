@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { useRequiredContext } from '../lib/state/use-required-context';
+import { useRequiredContext } from '../../lib/state/use-required-context';
 import { StreamContext } from './context';
 
 export function useIsStreaming(): boolean {
