@@ -51,10 +51,10 @@ async function runCommand({ getApp }: Simulation, origin: Origin, command: objec
 
 /** The streamer means the opposite of what the button shows, except that a second tap never means to reveal. */
 function tapButton(simulation: Simulation, { control, origin }, { isSecondTap }) {
-  const { privacy } = simulation.getApp().runtime;
+  const { buttons, privacy } = simulation.getApp().runtime;
   const isLatched = control === 'privacy' ? privacy.getState().isEnabled : privacy.getState().isMuted;
   simulation.intent[control] = isSecondTap || !isLatched;
-  const pressButton = control === 'privacy' ? privacy.toggleEnabled : privacy.toggleMuted;
+  const pressButton = control === 'privacy' ? buttons.togglePrivacy : buttons.toggleMute;
   return runCommand(simulation, origin, { cmd: control }, pressButton);
 }
 
@@ -70,8 +70,7 @@ async function restartApp(simulation: Simulation, damage: Damage) {
 
 async function runAction(simulation: Simulation, action: Action) {
   const { intent } = simulation;
-  const { broadcast, browserSources, cameraManager, destinations, remote, settings } =
-    simulation.getApp().runtime;
+  const { buttons, destinations, remote, settings } = simulation.getApp().runtime;
   const isPanelServed = settings.getState().remoteEnabled && remote.pin.getState() === TEST_PIN;
   if (action.origin === 'panel' && !isPanelServed) return;
 
@@ -85,16 +84,14 @@ async function runAction(simulation: Simulation, action: Action) {
             name: `Relay ${destinations.getState().length}`,
           }),
         );
-      return runCommand(simulation, action.origin, { cmd: 'start' }, broadcast.startStream);
+      return runCommand(simulation, action.origin, { cmd: 'start' }, buttons.startStream);
     case 'stop':
-      return runCommand(simulation, action.origin, { cmd: 'stop' }, broadcast.stopStream);
+      return runCommand(simulation, action.origin, { cmd: 'stop' }, buttons.stopStream);
     case 'swap':
       intent.mainCamera = intent.mainCamera === 'back' ? 'front' : 'back';
-      return runCommand(simulation, action.origin, { cmd: 'swap' }, cameraManager.swapCameras);
+      return runCommand(simulation, action.origin, { cmd: 'swap' }, buttons.swapCameras);
     case 'pip':
-      return runCommand(simulation, action.origin, { cmd: 'pip' }, () =>
-        cameraManager.setPipEnabled(!cameraManager.selection.getState().isPipActive),
-      );
+      return runCommand(simulation, action.origin, { cmd: 'pip' }, buttons.togglePip);
     case 'tap':
       return tapButton(simulation, action, { isSecondTap: false });
     case 'doubleTap':
@@ -111,7 +108,7 @@ async function runAction(simulation: Simulation, action: Action) {
         simulation,
         action.origin,
         { cmd: 'overlay', overlay: COVER_ID, enabled: action.enabled },
-        () => browserSources.setEnabled(COVER_ID, action.enabled),
+        () => buttons.setOverlay(COVER_ID, action.enabled),
       );
     case 'condition':
       return simulation.setCondition(action.name, action.value);

@@ -25,7 +25,7 @@ interface SourceItemProps {
 }
 
 export function SourceItem({ source, isTop, isBottom }: SourceItemProps): ReactElement {
-  const { browserSources, webLayers, views } = useRequiredContext(BrowserSourcesContext);
+  const { browserSources, buttons, webLayers, views } = useRequiredContext(BrowserSourcesContext);
   const { id, name, content } = source;
   const layer = useStore(webLayers, (layers) => layers[id]);
   const isLargeText = useIsLargeText();
@@ -40,7 +40,7 @@ export function SourceItem({ source, isTop, isBottom }: SourceItemProps): ReactE
             label={name}
             hint={description === name ? undefined : description}
             value={source.enabled}
-            onChange={(enabled) => browserSources.setEnabled(id, enabled)}
+            onChange={(enabled) => buttons.setOverlay(id, enabled)}
           />
         </View>
       </View>

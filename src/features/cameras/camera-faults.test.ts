@@ -29,7 +29,7 @@ test('PiP off does not make the inset replace a stopped main camera', async () =
 
 test('Swap makes the inset replace a stopped main camera', async () => {
   const { runtime } = await launchWithStalledCameras(['back']);
-  runtime.cameraManager.swapCameras();
+  runtime.buttons.swapCameras();
   expect(runtime.onAir.getState()).toMatchObject({ video: 'camera', inset: 'none' });
   expect(listNoticeCodes(runtime)).toEqual(['insetCameraStopped']);
 });

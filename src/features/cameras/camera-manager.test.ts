@@ -1,13 +1,14 @@
 import { expect, test, vi } from 'vitest';
 import { createTestStorage, launchTestApp } from '../../../test/stand-ins/app';
 import { DUAL_CAMERA_PHONE } from '../../../test/stand-ins/device';
+import { REFUSAL_MESSAGES } from '../../stream/commands/refusal-messages';
 
 const SINGLE_CAMERA_PHONE = { ...DUAL_CAMERA_PHONE, concurrentPairs: [] };
 
 test('swap changes the scene synchronously and reopens no camera', async () => {
   const { runtime, cameras, getLayerIds } = await launchTestApp();
   expect(getLayerIds()).toEqual(['back', 'front']);
-  runtime.cameraManager.swapCameras();
+  runtime.buttons.swapCameras();
   expect(getLayerIds()).toEqual(['front', 'back']);
   await vi.advanceTimersByTimeAsync(10_000);
   expect(cameras.open).toHaveBeenCalledTimes(1);
@@ -29,12 +30,12 @@ test('PiP off removes the inset before the cameras reopen', async () => {
 
 test('a single-camera phone refuses PiP with a reason', async () => {
   const { runtime } = await launchTestApp({ capabilities: SINGLE_CAMERA_PHONE });
-  expect(runtime.cameraManager.setPipEnabled(true)).toMatch(/one camera at a time/);
+  expect(REFUSAL_MESSAGES[runtime.cameraManager.setPipEnabled(true)]).toMatch(/one camera at a time/);
 });
 
 test('swap flips the camera of a single-camera phone', async () => {
   const { runtime, getLayerIds } = await launchTestApp({ capabilities: SINGLE_CAMERA_PHONE });
-  runtime.cameraManager.swapCameras();
+  runtime.buttons.swapCameras();
   expect(getLayerIds()).toEqual(['back']);
   await vi.advanceTimersByTimeAsync(100);
   expect(getLayerIds()).toEqual(['front']);

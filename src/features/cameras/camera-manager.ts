@@ -17,18 +17,10 @@ import { canCapture } from '../../stream/permissions';
 import type { Session } from '../../stream/session';
 import type { Settings } from '../../stream/settings';
 import { type CameraCapture, createCameraCapture } from './camera-capture';
-import {
-  type CameraConfig,
-  getOppositeFacing,
-  resolveFrameRate,
-  resolveStabilization,
-  selectCameras,
-} from './camera-plan';
+import { type CameraConfig, resolveFrameRate, resolveStabilization, selectCameras } from './camera-plan';
 import { type CameraRoles, createCameraRoles } from './camera-roles';
 import type { FrameDelivery } from './frame-monitor';
 import type { PipLayout } from './pip-layout';
-
-export const PIP_UNSUPPORTED_MESSAGE = 'PiP is not available. This phone runs one camera at a time.';
 
 export interface CameraSelection {
   cameras: CameraInfo[];
@@ -48,9 +40,7 @@ export interface CameraManager {
   delivery: ReadonlyStore<FrameDelivery>;
   roles: ReadonlyStore<CameraRoles>;
   formats: ReadonlyStore<Partial<Record<CameraFacing, CameraFormat>>>;
-  swapCameras(): void;
-  /** Returns a message for the user if the phone cannot do it. */
-  setPipEnabled(enabled: boolean): string | undefined;
+  setPipEnabled(enabled: boolean): 'pipUnsupported' | undefined;
 }
 
 interface Dependencies {
@@ -138,10 +128,8 @@ export function createCameraManager(dependencies: Dependencies): CameraManager {
     delivery: capture.delivery,
     roles: createCameraRoles(selection, capture),
     formats,
-    swapCameras: () =>
-      void pipLayout.update({ mainCamera: getOppositeFacing(pipLayout.getState().mainCamera) }),
     setPipEnabled: (enabled) => {
-      if (enabled && !selection.getState().isPipSupported) return PIP_UNSUPPORTED_MESSAGE;
+      if (enabled && !selection.getState().isPipSupported) return 'pipUnsupported';
       void pipLayout.update({ enabled });
       return undefined;
     },

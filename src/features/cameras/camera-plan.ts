@@ -23,10 +23,6 @@ export const CAMERA_CONFIG_DOCUMENT: DocumentDefinition<CameraConfig> = {
   defaults: { cameraIds: {}, stabilizationModes: {} },
 };
 
-export function getOppositeFacing(facing: CameraFacing): CameraFacing {
-  return facing === 'front' ? 'back' : 'front';
-}
-
 /** The cameras to open. The order ignores which is main, so a swap does not reopen a pair. */
 export function selectCameras(
   { cameras, concurrentPairs }: CameraCapabilities,

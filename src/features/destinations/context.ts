@@ -2,12 +2,13 @@ import { createContext } from 'react';
 import type { CoreClient } from 'stream-engine';
 import type { CameraService } from '../../services/camera-service';
 import type { Broadcast } from '../../stream/broadcast';
+import type { Buttons } from '../../stream/commands/buttons';
 import type { Session } from '../../stream/session';
 import type { Destinations } from './destinations';
 
 interface Dependencies {
   broadcast: Broadcast;
-  cameraManager: { swapCameras(): void };
+  buttons: Pick<Buttons, 'swapCameras'>;
   cameras: CameraService;
   core: CoreClient;
   destinations: Destinations;

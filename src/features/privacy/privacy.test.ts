@@ -22,7 +22,7 @@ test('privacy survives a reconnect, a swap, a call, the lock screen and unmuting
   runtime.privacy.setEnabled(true);
   core.emitEvent({ type: 'disconnected', cause: 'allLinksDown', isRetrying: true });
   core.emitEvent({ type: 'connected', latencyMs: 2000 });
-  runtime.cameraManager.swapCameras();
+  runtime.buttons.swapCameras();
   deviceState.listener.onAudioInterruption(true);
   deviceState.listener.onAudioInterruption(false);
   runtime.privacy.setMuted(false);

@@ -8,7 +8,6 @@ import { PRIVACY_CARD_ID } from '../../stream/compositor';
 import type { Session } from '../../stream/session';
 import type { Settings } from '../../stream/settings';
 import type { WebLayers } from '../../stream/web-layers';
-import { createDoubleTapDetector } from '../../ui/double-tap';
 import type { CameraCapture } from '../cameras/camera-capture';
 import { createCardLayer } from './privacy-card';
 import { type PrivacySwitches, readSwitches, writeSwitches } from './stored-switches';
@@ -28,9 +27,6 @@ export interface Privacy extends ReadonlyStore<PrivacyState> {
   isOutputMuted: ReadonlyStore<boolean>;
   setEnabled(isEnabled: boolean, cause?: PrivacyCause): void;
   setMuted(isMuted: boolean): void;
-  /** A tap on the button. It always hides, but does not reveal right after another tap or an automatic hide. */
-  toggleEnabled(): void;
-  toggleMuted(): void;
 }
 
 function loadState(markerFiles: MarkerFiles): PrivacyState {
@@ -58,15 +54,12 @@ export function createPrivacy(
     [store],
     () => store.getState().isMuted || store.getState().isCardShown,
   );
-  const privacyTaps = createDoubleTapDetector();
-  const muteTaps = createDoubleTapDetector();
   let changeCount = 0;
 
   async function setEnabled(isEnabled: boolean, cause: PrivacyCause = 'user'): Promise<void> {
     // A lost cover replaces any other cause, because ending Privacy then reveals more than expected.
     if (isEnabled === store.getState().isEnabled && cause !== 'coverLost') return;
     const changeIndex = ++changeCount;
-    privacyTaps.recordTap();
     store.setState({ isEnabled, cause: isEnabled ? cause : undefined, isCardShown: true });
     saveSwitches();
     if (isEnabled) return;
@@ -75,7 +68,6 @@ export function createPrivacy(
   }
 
   function setMuted(isMuted: boolean): void {
-    muteTaps.recordTap();
     store.setState({ isMuted });
     saveSwitches();
   }
@@ -98,7 +90,5 @@ export function createPrivacy(
     isOutputMuted,
     setEnabled,
     setMuted,
-    toggleEnabled: () => setEnabled(privacyTaps.recordTap() || !store.getState().isEnabled),
-    toggleMuted: () => setMuted(muteTaps.recordTap() || !store.getState().isMuted),
   };
 }

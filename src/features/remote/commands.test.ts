@@ -2,8 +2,7 @@ import { expect, test, vi } from 'vitest';
 import { TEST_DESTINATION } from '../../../test/stand-ins/app';
 import { DUAL_CAMERA_PHONE } from '../../../test/stand-ins/device';
 import { launchTestPanel, TEST_PIN } from '../../../test/stand-ins/panel';
-import { START_REFUSAL_MESSAGES } from '../../stream/messages';
-import { PIP_UNSUPPORTED_MESSAGE } from '../cameras/camera-manager';
+import { REFUSAL_MESSAGES } from '../../stream/commands/refusal-messages';
 
 const ALERTS = { name: 'Alerts', content: { html: '<p>alerts</p>' } };
 
@@ -23,10 +22,10 @@ test('start and stop drive the session', async () => {
 
 test('a start that cannot work says why', async () => {
   const { client, runtime, setVisible } = await launchWithOperator();
-  expect((await client.sendRequest({ cmd: 'start' })).error).toBe(START_REFUSAL_MESSAGES.noDestination);
+  expect((await client.sendRequest({ cmd: 'start' })).error).toBe(REFUSAL_MESSAGES.noDestination);
   await runtime.destinations.saveDestination(TEST_DESTINATION);
   setVisible(false);
-  expect((await client.sendRequest({ cmd: 'start' })).error).toBe(START_REFUSAL_MESSAGES.appNotVisible);
+  expect((await client.sendRequest({ cmd: 'start' })).error).toBe(REFUSAL_MESSAGES.appNotVisible);
 });
 
 test('privacy removes the cameras from the scene and mutes the microphone', async () => {
@@ -77,7 +76,7 @@ test('pip fails on a phone that runs one camera at a time', async () => {
   expect(await client.sendRequest({ cmd: 'pip' })).toEqual({
     type: 'result',
     ok: false,
-    error: PIP_UNSUPPORTED_MESSAGE,
+    error: REFUSAL_MESSAGES.pipUnsupported,
   });
 });
 

@@ -1,39 +1,35 @@
-import { START_REFUSAL_MESSAGES } from '../../stream/messages';
-import type { RemoteDependencies } from './dependencies';
-import { setOverlayEnabled } from './overlays';
+import type { CommandAction } from '../../stream/commands/command';
+import type { Commands } from '../../stream/commands/commands';
+import type { ControlState } from '../../stream/commands/control-state';
+import { REFUSAL_MESSAGES } from '../../stream/commands/refusal-messages';
+import { resolveOverlay, resolveSwap, resolveSwitch } from '../../stream/commands/toggles';
 import type { RemoteCommand } from './requests';
 
-/** Resolves to a message for the operator if the command fails. */
-export type RunCommand = (command: RemoteCommand) => Promise<string | undefined>;
+function resolveAction(state: ControlState, command: RemoteCommand): CommandAction {
+  switch (command.cmd) {
+    case 'start':
+      return { type: 'startStream' };
+    case 'stop':
+      return { type: 'stopStream' };
+    case 'swap':
+      return resolveSwap(state);
+    case 'mute':
+      return resolveSwitch(state, 'setMute', command.enabled);
+    case 'privacy':
+      return resolveSwitch(state, 'setPrivacy', command.enabled);
+    case 'pip':
+      return resolveSwitch(state, 'setPip', command.enabled);
+    case 'overlay':
+      return resolveOverlay(state, command.overlay, command.enabled);
+  }
+}
 
-/** Maps each command to the action of the phone's own button. */
-export function createCommandRunner(dependencies: RemoteDependencies): RunCommand {
-  const { broadcast, cameraManager, privacy } = dependencies;
-
-  return async (command) => {
-    switch (command.cmd) {
-      case 'start': {
-        const refusal = await broadcast.startStream();
-        return refusal && START_REFUSAL_MESSAGES[refusal];
-      }
-      case 'stop':
-        broadcast.stopStream();
-        return undefined;
-      case 'swap':
-        cameraManager.swapCameras();
-        return undefined;
-      case 'mute':
-        privacy.setMuted(command.enabled ?? !privacy.getState().isMuted);
-        return undefined;
-      case 'privacy':
-        privacy.setEnabled(command.enabled ?? !privacy.getState().isEnabled);
-        return undefined;
-      case 'pip':
-        return cameraManager.setPipEnabled(
-          command.enabled ?? !cameraManager.selection.getState().isPipActive,
-        );
-      case 'overlay':
-        return setOverlayEnabled(dependencies, command.overlay, command.enabled);
-    }
-  };
+/** Resolves to a message for the operator if the command is refused. */
+export async function runRemoteCommand(
+  { controls, runCommand }: Commands,
+  command: RemoteCommand,
+): Promise<string | undefined> {
+  const action = resolveAction(controls.getState(), command);
+  const refusal = await runCommand({ ...action, source: { type: 'panel' } });
+  return refusal && REFUSAL_MESSAGES[refusal];
 }

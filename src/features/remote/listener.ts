@@ -35,7 +35,7 @@ export function findLanAddress(
   return addresses.find((address) => address === approvedAddress) ?? addresses[0];
 }
 
-interface Dependencies {
+export interface ListenerDependencies {
   core: CoreClient;
   environment: ReadonlyStore<Environment>;
   settings: StoredDocument<Settings>;
@@ -43,7 +43,7 @@ interface Dependencies {
 
 /** Keeps the core listening exactly while the panel is enabled, has a PIN, and the LAN address is the approved one. */
 export function startListener(
-  { core, settings, environment }: Dependencies,
+  { core, settings, environment }: ListenerDependencies,
   pin: ReadonlyStore<string | undefined>,
 ): ReadonlyStore<ListenerStatus> {
   const store = createStore<ListenerStatus>(() => ({ state: 'off' }));

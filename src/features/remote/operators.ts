@@ -3,9 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import type { ReadonlyStore } from '../../lib/state/store';
 import type { Clock } from '../../services/services';
 import type { Authenticator } from './authenticator';
-import type { RunCommand } from './commands';
 import type { PanelMessage, Refusal } from './protocol';
-import { parseRequest, type RemoteRequest } from './requests';
+import { parseRequest, type RemoteCommand, type RemoteRequest } from './requests';
 
 export const MAX_OPERATOR_COUNT = 16;
 /** The lock is polled because timers, unlike the clock, stop during suspension. */
@@ -31,7 +30,8 @@ export interface Operators {
 interface Dependencies {
   clock: Clock;
   core: CoreClient;
-  runCommand: RunCommand;
+  /** Resolves to a message for the operator if the command is refused. */
+  runCommand(command: RemoteCommand): Promise<string | undefined>;
   createSnapshot(): PanelMessage[];
 }
 

@@ -1,5 +1,6 @@
-import type { CameraFacing, LinkMode, LinkStat, LinkType } from 'stream-engine';
+import type { LinkMode, LinkStat, LinkType } from 'stream-engine';
 import type { BatteryStatus } from '../../services/services';
+import type { ControlState } from '../../stream/commands/control-state';
 import type { Notice } from '../../stream/notices/notice';
 import type { OnAir } from '../../stream/on-air';
 import type { SessionState } from '../../stream/session-machine';
@@ -17,13 +18,7 @@ export type Refusal =
 /** The last message of its connection. */
 export type RefusedMessage = { type: 'refused'; message: string } & Refusal;
 
-export interface Overlay {
-  id: string;
-  name: string;
-  enabled: boolean;
-}
-
-export interface StateMessage {
+export interface StateMessage extends ControlState {
   type: 'state';
   state: SessionState;
   /** Whether there is a stream to stop. True in the Error state while the app is still retrying. */
@@ -35,11 +30,6 @@ export interface StateMessage {
   error?: string;
   /** The texts of the other notices, except those of severity `info`. */
   warnings: string[];
-  mainCamera: CameraFacing;
-  isMuted: boolean;
-  isPipActive: boolean;
-  isPrivate: boolean;
-  overlays: Overlay[];
   networks: { type: LinkType; mode: LinkMode }[];
 }
 

@@ -1,11 +1,11 @@
 import { type ReadonlyStore, watchDerived } from '../../lib/state/store';
+import type { Clock } from '../../services/services';
 import { createAuthenticator } from './authenticator';
-import { createCommandRunner } from './commands';
-import type { RemoteDependencies } from './dependencies';
-import { findLanAddress, type ListenerStatus, startListener } from './listener';
+import { runRemoteCommand } from './commands';
+import { findLanAddress, type ListenerDependencies, type ListenerStatus, startListener } from './listener';
 import { createOperators } from './operators';
-import { createSnapshot, startIdleStats, startStatusFeed } from './status-feed';
-import { loadStoredPin, type StoredPin } from './stored-pin';
+import { createSnapshot, type StatusDependencies, startIdleStats, startStatusFeed } from './status-feed';
+import { loadStoredPin, type PinDependencies, type StoredPin } from './stored-pin';
 
 /** The control panel that the phone serves to other devices on its network. */
 export interface Remote {
@@ -20,13 +20,15 @@ export interface Remote {
   approveAddress(): void;
 }
 
-export async function loadRemote(dependencies: RemoteDependencies): Promise<Remote> {
+type Dependencies = ListenerDependencies & PinDependencies & StatusDependencies & { clock: Clock };
+
+export async function loadRemote(dependencies: Dependencies): Promise<Remote> {
   const { clock, core, environment, settings, createUuid } = dependencies;
   const pin = await loadStoredPin(dependencies);
   const operators = createOperators({
     clock,
     core,
-    runCommand: createCommandRunner(dependencies),
+    runCommand: (command) => runRemoteCommand(dependencies.commands, command),
     createSnapshot: () => createSnapshot(dependencies),
   });
   const getLanAddress = (): string | null => findLanAddress(environment.getState().networks) ?? null;

@@ -1,9 +1,14 @@
 import { pick, round, uniq } from 'es-toolkit';
-import { watchDerived } from '../../lib/state/store';
-import type { SessionStats } from '../../stream/session';
+import { type ReadonlyStore, watchDerived } from '../../lib/state/store';
+import type { Broadcast } from '../../stream/broadcast';
+import type { Commands } from '../../stream/commands/commands';
+import type { Environment } from '../../stream/environment';
+import type { Notice } from '../../stream/notices/notice';
+import type { OnAir } from '../../stream/on-air';
+import type { Session, SessionStats } from '../../stream/session';
 import { isBatteryLow } from '../alerts/device-notices';
-import type { RemoteDependencies } from './dependencies';
-import { listOverlays } from './overlays';
+import type { HeatStatus } from '../heat/heat';
+import type { DataBudget } from '../links/data-budget';
 import {
   type PanelMessage,
   STATS_INTERVAL_MS,
@@ -12,11 +17,24 @@ import {
   type StatsSample,
 } from './protocol';
 
+export interface StatusDependencies {
+  broadcast: Pick<Broadcast, 'destinationName'>;
+  commands: Commands;
+  dataBudget: DataBudget;
+  environment: ReadonlyStore<Environment>;
+  heat: ReadonlyStore<HeatStatus>;
+  notices: ReadonlyStore<Notice[]>;
+  onAir: ReadonlyStore<OnAir>;
+  session: Session;
+  statsHistory: ReadonlyStore<SessionStats[]>;
+}
+
 // Each field is copied by name, so a secret added to a store cannot reach an operator.
 
-function createStateMessage(dependencies: RemoteDependencies): StateMessage {
-  const { session, environment, cameraManager } = dependencies;
+function createStateMessage(dependencies: StatusDependencies): StateMessage {
+  const { session, environment } = dependencies;
   const status = session.status.getState();
+  const controls = dependencies.commands.controls.getState();
   const notices = dependencies.notices.getState();
   const failure = notices.find(({ cause }) => cause !== undefined);
   const { networks } = environment.getState();
@@ -32,11 +50,7 @@ function createStateMessage(dependencies: RemoteDependencies): StateMessage {
     warnings: notices
       .filter((notice) => notice !== failure && notice.severity !== 'info')
       .map(({ text }) => text),
-    mainCamera: dependencies.pipLayout.getState().mainCamera,
-    isMuted: dependencies.privacy.getState().isMuted,
-    isPipActive: cameraManager.selection.getState().isPipActive,
-    isPrivate: dependencies.privacy.getState().isEnabled,
-    overlays: listOverlays(dependencies),
+    ...pick(controls, ['mainCamera', 'isMuted', 'isPipActive', 'isPrivate', 'overlays']),
     networks: uniq(networks.map(({ type }) => type)).map((type) => ({ type, mode: modes[type] })),
   };
 }
@@ -54,7 +68,7 @@ function createSample({ bitrateKbps, links }: SessionStats): StatsSample {
   };
 }
 
-function createStatsMessage({ session, heat, environment }: RemoteDependencies): StatsMessage {
+function createStatsMessage({ session, heat, environment }: StatusDependencies): StatsMessage {
   const { battery } = environment.getState();
   return {
     type: 'stats',
@@ -66,7 +80,7 @@ function createStatsMessage({ session, heat, environment }: RemoteDependencies):
 }
 
 /** Everything that an operator who has just signed in needs. */
-export function createSnapshot(dependencies: RemoteDependencies): PanelMessage[] {
+export function createSnapshot(dependencies: StatusDependencies): PanelMessage[] {
   return [
     createStateMessage(dependencies),
     createStatsMessage(dependencies),
@@ -77,23 +91,19 @@ export function createSnapshot(dependencies: RemoteDependencies): PanelMessage[]
 
 /** Publishes the state on each change, and the stats of a running stream as they arrive. */
 export function startStatusFeed(
-  dependencies: RemoteDependencies,
+  dependencies: StatusDependencies,
   publish: (message: PanelMessage) => void,
 ): void {
-  const { session, cameraManager } = dependencies;
+  const { session } = dependencies;
   watchDerived(
     [
       session.status,
-      cameraManager.selection,
       dependencies.broadcast.destinationName,
-      dependencies.browserSources,
-      dependencies.chat.overlay,
+      dependencies.commands.controls,
       dependencies.dataBudget.plan,
       dependencies.environment,
       dependencies.notices,
       dependencies.onAir,
-      dependencies.pipLayout,
-      dependencies.privacy,
     ],
     () => createStateMessage(dependencies),
     publish,
@@ -103,7 +113,7 @@ export function startStatusFeed(
 
 /** Publishes stats between streams too, so that silence always means a stale connection. Returns a stop function. */
 export function startIdleStats(
-  dependencies: RemoteDependencies,
+  dependencies: StatusDependencies,
   publish: (message: PanelMessage) => void,
 ): () => void {
   const timer = setInterval(() => {

@@ -15,13 +15,13 @@ export interface StoredPin extends ReadonlyStore<string | undefined> {
   ensurePin(): Promise<void>;
 }
 
-interface Dependencies extends VaultDependencies {
+export interface PinDependencies extends VaultDependencies {
   keychainReads: RetryQueue;
   settings: StoredDocument<Settings>;
   getRandomBytes(byteCount: number): Uint8Array;
 }
 
-export async function loadStoredPin(dependencies: Dependencies): Promise<StoredPin> {
+export async function loadStoredPin(dependencies: PinDependencies): Promise<StoredPin> {
   const { settings, keychainReads, damageLog, getRandomBytes } = dependencies;
   const vault = createSecretVault(dependencies, 'remotePin');
   const store = createStore<string | undefined>(() => undefined);

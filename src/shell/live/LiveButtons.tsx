@@ -10,6 +10,7 @@ import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { REFUSAL_MESSAGES } from '../../stream/commands/refusal-messages';
 import { Button } from '../../ui/Button';
 import { spacing } from '../../ui/theme';
 import { useRuntime } from '../runtime/use-runtime';
@@ -21,7 +22,7 @@ interface ButtonGroupProps {
 
 /** The buttons used during a stream, nearest the thumb. */
 export function PrimaryButtons({ isVertical }: ButtonGroupProps): ReactElement {
-  const { cameraManager, privacy } = useRuntime();
+  const { buttons, privacy } = useRuntime();
   const isMuted = useStore(privacy, (state) => state.isMuted);
   const isPrivate = useStore(privacy, (state) => state.isEnabled);
   return (
@@ -31,14 +32,14 @@ export function PrimaryButtons({ isVertical }: ButtonGroupProps): ReactElement {
         label="Swap"
         accessibilityLabel="Swap cameras"
         icon={SwitchCamera}
-        onPress={cameraManager.swapCameras}
+        onPress={buttons.swapCameras}
       />
       <Button
         layout="stacked"
         label={isMuted ? 'Unmute' : 'Mute'}
         icon={isMuted ? MicOff : Mic}
         variant={isMuted ? 'latched' : 'neutral'}
-        onPress={privacy.toggleMuted}
+        onPress={buttons.toggleMute}
       />
       <Button
         layout="stacked"
@@ -46,7 +47,7 @@ export function PrimaryButtons({ isVertical }: ButtonGroupProps): ReactElement {
         accessibilityLabel={isPrivate ? 'End privacy' : 'Privacy'}
         icon={EyeOff}
         variant={isPrivate ? 'latched' : 'neutral'}
-        onPress={privacy.toggleEnabled}
+        onPress={buttons.togglePrivacy}
       />
       <GoLiveButton />
     </ButtonGroup>
@@ -57,12 +58,12 @@ export function SecondaryButtons({
   isVertical,
   onOpenTools,
 }: ButtonGroupProps & { onOpenTools: () => void }): ReactElement {
-  const { cameraManager, showToast } = useRuntime();
+  const { buttons, cameraManager, showToast } = useRuntime();
   const isPipActive = useStore(cameraManager.selection, (state) => state.isPipActive);
 
-  function togglePip(): void {
-    const refusal = cameraManager.setPipEnabled(!isPipActive);
-    if (refusal) showToast(refusal);
+  async function togglePip(): Promise<void> {
+    const refusal = await buttons.togglePip();
+    if (refusal) showToast(REFUSAL_MESSAGES[refusal]);
   }
 
   return (

@@ -13,7 +13,7 @@ const FOCUS_MARKER_DURATION_MS = 1200;
 
 /** Pinch to zoom, tap to focus, and tap the inset to swap. */
 export function PreviewGestures({ size }: { size: PreviewSize }): ReactElement {
-  const { compositor, cameraControls, cameraManager } = useRuntime();
+  const { buttons, compositor, cameraControls } = useRuntime();
   const scene = useStore(compositor.scene);
   const { mainLayer, insetLayer } = findCameraLayers(scene);
   const [focusPoint, setFocusPoint] = useState<Point>();
@@ -48,13 +48,13 @@ export function PreviewGestures({ size }: { size: PreviewSize }): ReactElement {
       {focusPoint && <View style={[styles.focusMarker, { left: focusPoint.x, top: focusPoint.y }]} />}
       {insetLayer && (
         // On Android a Pressable with no background would lose the tap to the gesture below it.
-        <GestureDetector gesture={Gesture.Tap().runOnJS(true).onStart(cameraManager.swapCameras)}>
+        <GestureDetector gesture={Gesture.Tap().runOnJS(true).onStart(buttons.swapCameras)}>
           <View
             accessible
             role="button"
             aria-label="Make the inset the main camera"
             accessibilityActions={[{ name: 'activate' }]}
-            onAccessibilityAction={cameraManager.swapCameras}
+            onAccessibilityAction={buttons.swapCameras}
             style={{
               position: 'absolute',
               left: insetLayer.frame.x * scale,

@@ -3,13 +3,18 @@ import { type Chat, loadChat } from '../../features/chat/chat';
 import { loadRemote, type Remote } from '../../features/remote/remote';
 import { createRemoteNotices } from '../../features/remote/remote-notices';
 import type { Services } from '../../services/services';
+import { type Buttons, createButtons } from '../../stream/commands/buttons';
+import type { Commands } from '../../stream/commands/commands';
 import { type CommonServices, loadAppContext } from './app-context';
+import { bindCommands } from './command-bindings';
 import { startShownMarkers } from './shown-markers';
 import { loadStreamFeatures, type StreamFeatures } from './stream-features';
 
 /** The whole app without its screens. It lives as long as the process, so no screen can end a stream. */
 export interface Runtime extends StreamFeatures {
+  buttons: Buttons;
   chat: Chat;
+  commands: Commands;
   remote: Remote;
 }
 
@@ -20,8 +25,10 @@ export async function loadRuntime(services: Services & CommonServices): Promise<
   // They also start the cameras and pages, so nothing slow may be awaited before the listener is set.
   services.device.setListener(listener);
   const chat = await loadChat(features);
+  const commands = bindCommands(features, chat);
+  const buttons = createButtons(commands);
   startShownMarkers(features, chat);
-  const remote = await loadRemote({ ...features, chat });
+  const remote = await loadRemote({ ...features, commands });
   features.notices.addSource(createRemoteNotices(remote));
-  return { ...features, chat, remote };
+  return { ...features, buttons, chat, commands, remote };
 }

@@ -8,6 +8,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRequiredContext } from '../../../lib/state/use-required-context';
+import { REFUSAL_MESSAGES } from '../../../stream/commands/refusal-messages';
 import { PreviewFrame } from '../../../stream/components/PreviewFrame';
 import { Button } from '../../../ui/Button';
 import { FormScreen } from '../../../ui/FormScreen';
@@ -16,7 +17,6 @@ import { SliderField } from '../../../ui/SliderField';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { maxFontScales, spacing } from '../../../ui/theme';
 import { useIsLandscape } from '../../../ui/use-is-landscape';
-import { PIP_UNSUPPORTED_MESSAGE } from '../camera-manager';
 import { CamerasContext } from '../context';
 import {
   DEFAULT_INSET_DESIGN,
@@ -86,7 +86,7 @@ function DesignControls({ design, onChange }: DesignControlsProps): ReactElement
     <ScrollView contentContainerStyle={styles.controls}>
       <SwitchRow
         label="Picture-in-picture"
-        hint={isPipSupported ? 'Drag the inset. Pinch to resize.' : PIP_UNSUPPORTED_MESSAGE}
+        hint={isPipSupported ? 'Drag the inset. Pinch to resize.' : REFUSAL_MESSAGES.pipUnsupported}
         value={isPipActive}
         disabled={!isPipSupported}
         onChange={(enabled) => onChange({ enabled })}

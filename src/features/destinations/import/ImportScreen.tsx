@@ -60,7 +60,7 @@ function Scanner(): ReactElement {
           label="Swap cameras"
           icon={SwitchCamera}
           layout="icon"
-          onPress={dependencies.cameraManager.swapCameras}
+          onPress={dependencies.buttons.swapCameras}
         />
       }
     >

@@ -1,6 +1,8 @@
 import { EyeOff, type IconNode, Mic, MicOff, PictureInPicture2, Radio, Square, SwitchCamera } from 'lucide';
+import type { Overlay } from '../../../stream/commands/control-state';
+import { createTapResolver } from '../../../stream/commands/toggles';
 import { createDoubleTapDetector } from '../../../ui/double-tap';
-import type { Overlay, StateMessage } from '../protocol';
+import type { StateMessage } from '../protocol';
 import type { PanelConnection } from './connection';
 import { createIcon, getElement, setText } from './dom';
 
@@ -27,18 +29,11 @@ function renderButton(
 export function mountControls({ events, status, sendCommand }: PanelConnection): void {
   const stopDialog = getElement<HTMLDialogElement>('#stop-dialog');
   const startTaps = createDoubleTapDetector();
-  const muteTaps = createDoubleTapDetector();
-  const privacyTaps = createDoubleTapDetector();
+  const taps = createTapResolver();
   let previousState: StateMessage | undefined;
 
-  /** A switch that has just changed under the pointer counts as clicked, so the next click does not reveal. */
-  function recordSwitchChanges(state: StateMessage): void {
-    if (previousState && state.isMuted !== previousState.isMuted) muteTaps.recordTap();
-    if (previousState && state.isPrivate !== previousState.isPrivate) privacyTaps.recordTap();
-    previousState = state;
-  }
-
-  function renderButtons({ isActive, isMuted, isPipActive, isPrivate, mainCamera }: StateMessage): void {
+  function renderButtons(state: StateMessage): void {
+    const { isActive, isMuted, isPipActive, isPrivate, mainCamera } = state;
     renderButton('#start', {
       label: 'Start',
       icon: Radio,
@@ -67,13 +62,13 @@ export function mountControls({ events, status, sendCommand }: PanelConnection):
       label: isMuted ? 'Unmute' : 'Mute',
       icon: isMuted ? MicOff : Mic,
       isLatched: isMuted,
-      onClick: () => sendCommand({ cmd: 'mute', enabled: muteTaps.recordTap() || !isMuted }),
+      onClick: () => sendCommand({ cmd: 'mute', enabled: taps.resolveTap(state, 'setMute') }),
     });
     renderButton('#privacy', {
       label: isPrivate ? 'End privacy' : 'Privacy',
       icon: EyeOff,
       isLatched: isPrivate,
-      onClick: () => sendCommand({ cmd: 'privacy', enabled: privacyTaps.recordTap() || !isPrivate }),
+      onClick: () => sendCommand({ cmd: 'privacy', enabled: taps.resolveTap(state, 'setPrivacy') }),
     });
     setText(getElement('#main-camera'), `Main camera: ${mainCamera}`);
   }
@@ -101,7 +96,8 @@ export function mountControls({ events, status, sendCommand }: PanelConnection):
     if (message.type !== 'state') return;
     setText(getElement('#command-error'), '');
     if (!message.isActive) stopDialog.close();
-    recordSwitchChanges(message);
+    if (previousState) taps.recordChanges(message, previousState);
+    previousState = message;
     renderButtons(message);
     renderOverlays(message.overlays);
   });

@@ -3,15 +3,15 @@ import { launchTestApp } from '../../../test/stand-ins/app';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../ui/double-tap';
 
 describe.each([
-  { button: 'Privacy', toggleName: 'toggleEnabled', setterName: 'setEnabled', field: 'isEnabled' },
-  { button: 'Mute', toggleName: 'toggleMuted', setterName: 'setMuted', field: 'isMuted' },
+  { button: 'Privacy', toggleName: 'togglePrivacy', setterName: 'setEnabled', field: 'isEnabled' },
+  { button: 'Mute', toggleName: 'toggleMute', setterName: 'setMuted', field: 'isMuted' },
 ])('$button', ({ toggleName, setterName, field }) => {
   /** Taps after each delay, and returns the switch's state after each tap. */
-  async function tapButton({ runtime: { privacy } }, delaysMs) {
+  async function tapButton({ runtime: { buttons, privacy } }, delaysMs) {
     const states = [];
     for (const delayMs of delaysMs) {
       await vi.advanceTimersByTimeAsync(delayMs);
-      privacy[toggleName]();
+      buttons[toggleName]();
       states.push(privacy.getState()[field]);
     }
     return states;
@@ -40,8 +40,8 @@ describe.each([
   });
 
   test('an explicit value reveals right after a tap', async () => {
-    const { privacy } = (await launchTestApp()).runtime;
-    privacy[toggleName]();
+    const { buttons, privacy } = (await launchTestApp()).runtime;
+    buttons[toggleName]();
     privacy[setterName](false);
     expect(privacy.getState()[field]).toBe(false);
   });

@@ -1,0 +1,45 @@
+import type { Chat } from '../../features/chat/chat';
+import { createDerivedStore } from '../../lib/state/store';
+import { type Commands, createCommands } from '../../stream/commands/commands';
+import type { Overlay } from '../../stream/commands/control-state';
+import type { StreamFeatures } from './stream-features';
+
+const CHAT_OVERLAY_ID = 'chat';
+
+type Dependencies = Pick<
+  StreamFeatures,
+  'broadcast' | 'browserSources' | 'cameraManager' | 'pipLayout' | 'privacy'
+>;
+
+export function bindCommands(
+  { broadcast, browserSources, cameraManager, pipLayout, privacy }: Dependencies,
+  chat: Chat,
+): Commands {
+  function listOverlays(): Overlay[] {
+    const { isAvailable, isShown } = chat.overlay.getState();
+    const sources = browserSources.getState().map(({ id, name, enabled }) => ({ id, name, enabled }));
+    return isAvailable ? [{ id: CHAT_OVERLAY_ID, name: 'Chat', enabled: isShown }, ...sources] : sources;
+  }
+
+  const controls = createDerivedStore(
+    [browserSources, cameraManager.selection, chat.overlay, pipLayout, privacy],
+    () => ({
+      mainCamera: pipLayout.getState().mainCamera,
+      isMuted: privacy.getState().isMuted,
+      isPipActive: cameraManager.selection.getState().isPipActive,
+      isPrivate: privacy.getState().isEnabled,
+      overlays: listOverlays(),
+    }),
+  );
+
+  return createCommands(controls, {
+    startStream: broadcast.startStream,
+    stopStream: broadcast.stopStream,
+    setMainCamera: (mainCamera) => void pipLayout.update({ mainCamera }),
+    setPrivacy: privacy.setEnabled,
+    setMute: privacy.setMuted,
+    setPip: cameraManager.setPipEnabled,
+    setOverlay: (id, enabled) =>
+      id === CHAT_OVERLAY_ID ? chat.setOverlayShown(enabled) : browserSources.setEnabled(id, enabled),
+  });
+}

@@ -1,0 +1,21 @@
+import type { CameraFacing } from 'stream-engine';
+import type { StartRefusal } from '../broadcast';
+
+export type SwitchType = 'setPrivacy' | 'setMute' | 'setPip';
+
+/** Each action names its target state, so a repeat changes nothing and two senders cannot cancel out. */
+export type CommandAction =
+  | { type: 'startStream' }
+  | { type: 'stopStream' }
+  | { type: 'setMainCamera'; facing: CameraFacing }
+  | { type: SwitchType; enabled: boolean }
+  | { type: 'setOverlay'; idOrName: string; enabled: boolean };
+
+export interface CommandSource {
+  type: 'phone' | 'panel';
+}
+
+export type Command = CommandAction & { source: CommandSource };
+
+/** `REFUSAL_MESSAGES` has the text of each code. */
+export type CommandRefusal = StartRefusal | 'pipUnsupported' | 'overlayNotFound' | 'overlayAmbiguous';

@@ -1,0 +1,73 @@
+import { createNanoEvents, type Emitter } from 'nanoevents';
+import type { CameraFacing } from 'stream-engine';
+import type { ReadonlyStore } from '../../lib/state/store';
+import type { Command, CommandAction, CommandRefusal } from './command';
+import { type ControlState, findOverlays } from './control-state';
+
+/** The shell binds these to the features. Only `startStream` may be asynchronous. */
+export interface CommandHandlers {
+  startStream(): Promise<CommandRefusal | undefined>;
+  stopStream(): void;
+  setMainCamera(facing: CameraFacing): void;
+  setPrivacy(enabled: boolean): void;
+  setMute(enabled: boolean): void;
+  setPip(enabled: boolean): CommandRefusal | undefined;
+  setOverlay(id: string, enabled: boolean): void;
+}
+
+interface CommandEvents {
+  finished(command: Command, refusal: CommandRefusal | undefined): void;
+}
+
+/** The entry point for every source of commands. */
+export interface Commands {
+  controls: ReadonlyStore<ControlState>;
+  events: Emitter<CommandEvents>;
+  /** Every command except `startStream` takes effect before this returns, so hiding waits for nothing. */
+  runCommand(command: Command): Promise<CommandRefusal | undefined>;
+}
+
+type SynchronousAction = Exclude<CommandAction, { type: 'startStream' }>;
+
+export function createCommands(controls: ReadonlyStore<ControlState>, handlers: CommandHandlers): Commands {
+  const events = createNanoEvents<CommandEvents>();
+
+  function setOverlay(idOrName: string, enabled: boolean): CommandRefusal | undefined {
+    const [overlay, ...otherMatches] = findOverlays(controls.getState().overlays, idOrName);
+    if (!overlay) return 'overlayNotFound';
+    if (otherMatches.length > 0) return 'overlayAmbiguous';
+    handlers.setOverlay(overlay.id, enabled);
+    return undefined;
+  }
+
+  function applyAction(action: SynchronousAction): CommandRefusal | undefined {
+    switch (action.type) {
+      case 'stopStream':
+        handlers.stopStream();
+        return undefined;
+      case 'setMainCamera':
+        handlers.setMainCamera(action.facing);
+        return undefined;
+      case 'setPrivacy':
+        handlers.setPrivacy(action.enabled);
+        return undefined;
+      case 'setMute':
+        handlers.setMute(action.enabled);
+        return undefined;
+      case 'setPip':
+        return handlers.setPip(action.enabled);
+      case 'setOverlay':
+        return setOverlay(action.idOrName, action.enabled);
+    }
+  }
+
+  return {
+    controls,
+    events,
+    runCommand: async (command) => {
+      const refusal = command.type === 'startStream' ? await handlers.startStream() : applyAction(command);
+      events.emit('finished', command, refusal);
+      return refusal;
+    },
+  };
+}

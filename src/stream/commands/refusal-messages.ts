@@ -1,0 +1,9 @@
+import { START_REFUSAL_MESSAGES } from '../messages';
+import type { CommandRefusal } from './command';
+
+export const REFUSAL_MESSAGES: Record<CommandRefusal, string> = {
+  ...START_REFUSAL_MESSAGES,
+  pipUnsupported: 'PiP is not available. This phone runs one camera at a time.',
+  overlayNotFound: 'No overlay has that name or ID.',
+  overlayAmbiguous: 'Several overlays have that name. Use an ID, or rename one.',
+};
