@@ -1,11 +1,17 @@
 import { isEqual, pick } from 'es-toolkit';
+import { createNanoEvents, type Emitter } from 'nanoevents';
 import { createDerivedStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
 import { loadDocument } from '../../lib/storage/stored-document';
 import { getFrameSize } from '../../stream/frame-size';
 import type { Notices } from '../../stream/notices/notices';
 import type { Settings } from '../../stream/settings';
 import type { InsetRect } from '../cameras/pip-layout';
-import { type ChannelDependencies, type Channels, loadChannels } from './channels/channels';
+import {
+  type ChannelDependencies,
+  type ChannelEvents,
+  type Channels,
+  loadChannels,
+} from './channels/channels';
 import { createChatNotices } from './chat-notices';
 import { createChatFeed } from './overlay/chat-feed';
 import { CHAT_SETTINGS_DOCUMENT } from './overlay/chat-settings';
@@ -13,6 +19,8 @@ import { type ChatStores, type StreamLayerDependencies, startStreamLayer } from 
 
 export interface Chat extends ChatStores {
   channels: Channels;
+  /** Every event of every channel, emitted before the feed, which delays and drops posts. */
+  events: Emitter<ChannelEvents>;
   setOverlayShown(isShown: boolean): void;
 }
 
@@ -27,10 +35,12 @@ export async function loadChat(dependencies: Dependencies): Promise<Chat> {
   const { environment, pipLayout, cameraManager } = dependencies;
   const settings = await loadDocument(dependencies, CHAT_SETTINGS_DOCUMENT);
   const feed = createChatFeed(settings);
-  const channels = await loadChannels(dependencies, feed);
+  const events = createNanoEvents<ChannelEvents>();
+  const channels = await loadChannels(dependencies, feed, events);
 
   const chat: Chat = {
     channels,
+    events,
     settings,
     lines: feed,
     streamGeometry: createDerivedStore([dependencies.settings, pipLayout, cameraManager.selection], () => ({

@@ -11,22 +11,25 @@ export interface ChannelConnection extends Pick<ChatSource, 'checkConnection'> {
   close(): void;
 }
 
-interface Dependencies extends KickDependencies, Pick<ChatSourceListener, 'onStatus'> {
+interface Dependencies extends KickDependencies, Pick<ChatSourceListener, 'onEvent' | 'onStatus'> {
   feed: ChatFeed;
   kickIdCache: KickIdCache;
 }
 
-/** Sends one channel's events to the feed, with that channel's emotes. */
+/** Sends one channel's events to `onEvent`, and then to the feed with that channel's emotes. */
 export function openChannelConnection(
   { platform, name }: Channel,
   dependencies: Dependencies,
 ): ChannelConnection {
-  const { network, feed, kickIdCache, onStatus } = dependencies;
+  const { network, feed, kickIdCache, onEvent, onStatus } = dependencies;
   const emoteController = new AbortController();
   const origin: LineOrigin = { platform };
   const listener: ChatSourceListener = {
     onStatus,
-    onEvent: (event) => feed.applyEvent(event, origin),
+    onEvent: (event) => {
+      onEvent(event);
+      feed.applyEvent(event, origin);
+    },
     onJoin: (emoteOwnerId) => {
       origin.findEmote ??= createEmoteCatalog(network, platform, emoteOwnerId, {
         signal: emoteController.signal,

@@ -1,14 +1,20 @@
 import { omit } from 'es-toolkit';
+import type { Emitter } from 'nanoevents';
 import { createStore } from 'zustand/vanilla';
 import type { ReadonlyStore } from '../../../lib/state/store';
 import { type DocumentDependencies, loadDocument } from '../../../lib/storage/stored-document';
 import type { Clock, NetworkService } from '../../../services/services';
 import type { ConnectionStatus } from '../connection/chat-source';
+import type { FeedEvent } from '../events/chat-events';
 import { PUSHER_CREDENTIALS_DOCUMENT } from '../kick/pusher-credentials';
 import type { ChatFeed } from '../overlay/chat-feed';
 import { CHANNELS_DOCUMENT, type Channel, type ChannelList } from './channel';
 import { type ChannelConnection, openChannelConnection } from './channel-connection';
 import type { ChannelInput } from './channel-form';
+
+export interface ChannelEvents {
+  received(event: FeedEvent, channel: Channel): void;
+}
 
 /** The saved channels and their connections. A change applies at once, and a failed write is retried. */
 export interface Channels extends ReadonlyStore<ChannelList> {
@@ -38,7 +44,11 @@ export interface ChannelDependencies extends DocumentDependencies {
   createUuid(): string;
 }
 
-export async function loadChannels(dependencies: ChannelDependencies, feed: ChatFeed): Promise<Channels> {
+export async function loadChannels(
+  dependencies: ChannelDependencies,
+  feed: ChatFeed,
+  events: Emitter<ChannelEvents>,
+): Promise<Channels> {
   const [document, pusherCredentials] = await Promise.all([
     loadDocument(dependencies, CHANNELS_DOCUMENT),
     loadDocument(dependencies, PUSHER_CREDENTIALS_DOCUMENT),
@@ -65,6 +75,7 @@ export async function loadChannels(dependencies: ChannelDependencies, feed: Chat
         getIds: () => findChannel(id)?.kickIds,
         saveIds: (kickIds) => updateChannel(id, { kickIds }),
       },
+      onEvent: (event) => events.emit('received', event, findChannel(id) ?? channel),
       onStatus: (status) => statuses.setState({ [id]: status }),
     });
     connections.set(id, connection);
