@@ -1,21 +1,20 @@
-import { isEqual } from 'es-toolkit';
 import type { Unsubscribe } from 'nanoevents';
-import { persist } from 'zustand/middleware';
-import { createStore } from 'zustand/vanilla';
 import { createSerialQueue } from '../../src/lib/state/serial-queue';
+import { createStore, watchDerived } from '../../src/lib/state/store';
 import { requestBackend } from '../backend-client';
 import { DEFAULT_ENVIRONMENT, ENVIRONMENT_STORAGE_KEY, type Environment } from './environment';
 
+function readEnvironment(): Environment {
+  return { ...DEFAULT_ENVIRONMENT, ...JSON.parse(localStorage.getItem(ENVIRONMENT_STORAGE_KEY) ?? '{}') };
+}
+
 /** The browser owns the environment's state and keeps it across reloads. The backend gets a copy. */
-export const environmentStore = createStore<Environment>()(
-  persist(() => DEFAULT_ENVIRONMENT, { name: ENVIRONMENT_STORAGE_KEY }),
-);
+export const environmentStore = createStore(readEnvironment);
 
 // The page and the phone's iframe each run this module, and share the state through local storage.
-window.addEventListener(
-  'storage',
-  ({ key }) => key === ENVIRONMENT_STORAGE_KEY && environmentStore.persist.rehydrate(),
-);
+window.addEventListener('storage', ({ key }) => {
+  if (key === ENVIRONMENT_STORAGE_KEY) environmentStore.setState(readEnvironment());
+});
 
 const runSerially = createSerialQueue();
 
@@ -24,6 +23,7 @@ export function updateEnvironment(changes: Partial<Environment>): Promise<void> 
   return runSerially(async () => {
     await requestBackend('PUT', 'environment', { body: { ...environmentStore.getState(), ...changes } });
     environmentStore.setState(changes);
+    localStorage.setItem(ENVIRONMENT_STORAGE_KEY, JSON.stringify(environmentStore.getState()));
   });
 }
 
@@ -32,8 +32,5 @@ export function watchEnvironment<Value>(
   selectValue: (environment: Environment) => Value,
   listener: (value: Value) => void,
 ): Unsubscribe {
-  listener(selectValue(environmentStore.getState()));
-  return environmentStore.subscribe((environment, previous) => {
-    if (!isEqual(selectValue(environment), selectValue(previous))) listener(selectValue(environment));
-  });
+  return watchDerived(() => selectValue(environmentStore.getState()), listener);
 }

@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
-import { useStore } from 'zustand';
+import { useStore } from '../../src/lib/state/use-store';
 import type { PhoneHandle } from '../phone/phone-handle';
 
 const RECENT_VIBRATION_COUNT = 5;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
+import { useStore } from '../../src/lib/state/use-store';
 import { LOCAL_RECEIVER } from '../environment/local-receiver';
 import type { PhoneHandle } from '../phone/phone-handle';
 

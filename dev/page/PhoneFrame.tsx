@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useStore } from 'zustand';
+import { useStore } from '../../src/lib/state/use-store';
 import { environmentStore, updateEnvironment } from '../environment/environment-store';
 import { PHONE_FRAME_NAME, PHONE_READY_EVENT, type PhoneHandle } from '../phone/phone-handle';
 import { getScreenGeometry } from '../phone/screen-geometry';

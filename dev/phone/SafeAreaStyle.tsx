@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
+import { useStore } from '../../src/lib/state/use-store';
 import { environmentStore } from '../environment/environment-store';
 import { getScreenGeometry } from './screen-geometry';
 

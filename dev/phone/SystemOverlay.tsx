@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { createPortal } from 'react-dom';
-import { useStore } from 'zustand';
+import { useStore } from '../../src/lib/state/use-store';
 import { environmentStore, updateEnvironment } from '../environment/environment-store';
 import { coreStatusStore } from '../services/core';
 import { PERMISSION_LABELS, promptStore } from '../services/permissions';

@@ -1,8 +1,8 @@
 import { Mutex } from 'es-toolkit';
 import type { CoreCommand } from 'stream-engine';
 import type { WebSocket } from 'ws';
-import type { StoreApi } from 'zustand/vanilla';
 import { createSerialQueue } from '../../src/lib/state/serial-queue';
+import type { Store } from '../../src/lib/state/store';
 import { CORE_BUSY_MESSAGE, CORE_READY_MESSAGE } from '../backend-protocol';
 import { startCoreProcess } from '../core/core-process';
 import { KEYFRAME_REQUEST_LINE } from '../core/framing';
@@ -20,7 +20,7 @@ export interface CoreBridge {
   waitForExit(): Promise<void>;
 }
 
-export function createCoreBridge(environment: StoreApi<Environment>, links: EmulatedLinks): CoreBridge {
+export function createCoreBridge(environment: Store<Environment>, links: EmulatedLinks): CoreBridge {
   const mutex = new Mutex();
 
   async function routeCommand(command: CoreCommand): Promise<CoreCommand> {

@@ -1,6 +1,6 @@
 import { statfs } from 'node:fs/promises';
 import type { CoreCommand, CoreEvent } from 'stream-engine';
-import type { StoreApi } from 'zustand/vanilla';
+import type { Store } from '../../src/lib/state/store';
 import type { Environment } from '../environment/environment';
 
 /** More than any disk holds. */
@@ -23,7 +23,7 @@ export async function getFreeBytes(environment: Environment, directory: string):
  * check. A running one is stopped from here, and its event gets the reason that the core would give.
  */
 export function emulateDisk(
-  environment: StoreApi<Environment>,
+  environment: Store<Environment>,
   sendCommand: (command: CoreCommand) => void,
 ): EmulatedDisk {
   const isNearlyFull = (): boolean => environment.getState().isDiskNearlyFull;

@@ -1,6 +1,6 @@
 import { lookup } from 'node:dns/promises';
 import { attemptAsync, withTimeout } from 'es-toolkit';
-import type { StoreApi } from 'zustand/vanilla';
+import type { Store } from '../../src/lib/state/store';
 import type { Environment } from '../environment/environment';
 import { LOCAL_RECEIVER } from '../environment/local-receiver';
 import { isLinkUp, LINK_ADDRESSES, LINK_NAMES, type LinkName, listNetworks } from '../environment/networks';
@@ -20,7 +20,7 @@ export interface EmulatedLinks {
 }
 
 export function createEmulatedLinks(
-  environment: StoreApi<Environment>,
+  environment: Store<Environment>,
   receiver: Receiver,
   isHostAllowed: (host: string) => boolean,
 ): EmulatedLinks {

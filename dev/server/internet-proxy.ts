@@ -3,7 +3,7 @@ import type { IncomingMessage, ServerResponse } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { omit } from 'es-toolkit';
 import { WebSocket } from 'ws';
-import type { StoreApi } from 'zustand/vanilla';
+import type { Store } from '../../src/lib/state/store';
 import type { Environment } from '../environment/environment';
 import { findInternetLink } from '../environment/networks';
 
@@ -39,7 +39,7 @@ export async function proxyFetch(
 export async function proxyWebSocket(
   accept: () => Promise<WebSocket>,
   url: string,
-  environment: StoreApi<Environment>,
+  environment: Store<Environment>,
 ): Promise<void> {
   const upstream = new WebSocket(url);
   // A service may send its first message with the handshake, before the page's socket exists.

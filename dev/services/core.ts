@@ -1,5 +1,5 @@
 import type { CoreCommand } from 'stream-engine';
-import { createStore } from 'zustand/vanilla';
+import { createStore } from '../../src/lib/state/store';
 import { openBackendSocket } from '../backend-client';
 import { CORE_BUSY_MESSAGE, CORE_READY_MESSAGE } from '../backend-protocol';
 import { type CoreConnection, createCoreConnection } from '../core/core-connection';

@@ -1,4 +1,4 @@
-import { createStore } from 'zustand/vanilla';
+import { createStore } from '../../src/lib/state/store';
 import type { Permission, PermissionService, PermissionStatus } from '../../src/services/permission-service';
 import { environmentStore, updateEnvironment } from '../environment/environment-store';
 import { activityStore } from './phone-activity';

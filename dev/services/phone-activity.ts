@@ -1,4 +1,4 @@
-import { createStore } from 'zustand/vanilla';
+import { createStore } from '../../src/lib/state/store';
 
 /** What the app has asked of the phone's system since launch. */
 export interface PhoneActivity {

@@ -1,7 +1,6 @@
 import { attemptAsync } from 'es-toolkit';
 import type { DeviceLayer, Scene, ServerConfig, StreamVideoCodec } from 'stream-engine';
-import { createStore } from 'zustand/vanilla';
-import { createDerivedStore, type ReadonlyStore, watchDerived } from '../lib/state/store';
+import { createDerivedStore, createStore, type ReadonlyStore, watchDerived } from '../lib/state/store';
 import { getAudioFormat } from './audio-format';
 import type { BitrateSettings } from './bitrate-policy';
 import type { DeviceEncoders } from './device-encoders';
@@ -90,7 +89,7 @@ export function createBroadcast<Destination extends { name: string }>(
     if (!session.status.getState().isActive) session.stop();
   }
 
-  watchDerived([settings], () => getBitrateSettings(settings.getState()), session.setBitrateSettings);
+  watchDerived(() => getBitrateSettings(settings.getState()), session.setBitrateSettings);
   destinations.active.subscribe(clearFinalError);
   dependencies.networkCounts.subscribe(({ enabledCount }, previous) => {
     const hasNewNetwork = enabledCount > previous.enabledCount;
@@ -98,7 +97,7 @@ export function createBroadcast<Destination extends { name: string }>(
   });
 
   return {
-    destinationName: createDerivedStore([session.status, destinations.active, startedName], () =>
+    destinationName: createDerivedStore(() =>
       session.status.getState().isActive ? startedName.getState() : destinations.active.getState()?.name,
     ),
     startStream,

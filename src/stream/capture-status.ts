@@ -1,6 +1,5 @@
 import type { DeviceEvents } from 'stream-engine';
-import { createStore } from 'zustand/vanilla';
-import { type ReadonlyStore, watchDerived } from '../lib/state/store';
+import { createStore, type ReadonlyStore, watchDerived } from '../lib/state/store';
 import type { Environment } from './environment';
 import type { PermissionStatuses } from './permissions';
 import { canCapture } from './permissions';
@@ -28,7 +27,6 @@ export function createCaptureStatus({
 }: Dependencies): ReadonlyStore<CaptureStatus> {
   const store = createStore<CaptureStatus>(() => ({ isEnabled: false, isInterrupted: false }));
   watchDerived(
-    [permissions, environment, session.status],
     () =>
       canCapture(permissions.getState()) &&
       (environment.getState().isVisible || session.status.getState().isActive),

@@ -1,6 +1,6 @@
-import { sortBy } from 'es-toolkit';
+import { difference, sortBy } from 'es-toolkit';
 import type { CameraFacing, CameraFormat, DeviceLayer, Scene } from 'stream-engine';
-import { createDerivedStore, type ReadonlyStore, watchDerived } from '../lib/state/store';
+import { createDerivedStore, type ReadonlyStore } from '../lib/state/store';
 import type { Environment } from './environment';
 import { getFrameSize } from './frame-size';
 import type { PermissionStatuses } from './permissions';
@@ -74,33 +74,29 @@ export function createCompositor(dependencies: Dependencies): Compositor {
     }));
   }
 
-  const scene = createDerivedStore(
-    [
-      settings,
-      environment,
-      permissions,
-      pipLayout,
-      privacy,
-      webLayers,
-      hasCoveredFrames,
-      roles,
-      formats,
-      selection,
-    ],
-    () => {
-      const isBlank = !canCapture(permissions.getState());
-      return createScene({
-        size: getFrameSize(settings.getState()),
-        fps: selection.getState().fps,
-        cameras: isBlank ? [] : listCameras(),
-        inset: pipLayout.getState(),
-        displayRotationDegrees: environment.getState().displayRotationDegrees,
-        mirrorFrontCamera: settings.getState().mirrorFrontCamera,
-        overlays: isBlank ? [] : listOverlays(),
-      });
-    },
-  );
-  watchDerived([scene], scene.getState, (value) => device.setScene(value));
+  const scene = createDerivedStore(() => {
+    const isBlank = !canCapture(permissions.getState());
+    return createScene({
+      size: getFrameSize(settings.getState()),
+      fps: selection.getState().fps,
+      cameras: isBlank ? [] : listCameras(),
+      inset: pipLayout.getState(),
+      displayRotationDegrees: environment.getState().displayRotationDegrees,
+      mirrorFrontCamera: settings.getState().mirrorFrontCamera,
+      overlays: isBlank ? [] : listOverlays(),
+    });
+  });
+  const deviceState = createDerivedStore(() => ({
+    scene: scene.getState(),
+    pageIds: Object.keys(webLayers.getState()),
+  }));
+
+  device.setScene(scene.getState());
+  deviceState.subscribe((current, previous) => {
+    if (current.scene !== previous.scene) device.setScene(current.scene);
+    // Closing a page erases its last frame, which may cover a camera in the previous scene.
+    for (const id of difference(previous.pageIds, current.pageIds)) device.closeWebLayer(id);
+  });
 
   return { scene };
 }

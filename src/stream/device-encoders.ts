@@ -1,6 +1,5 @@
 import type { DeviceEvents, DeviceLayer, EncoderConfig, Encoders } from 'stream-engine';
-import { createStore } from 'zustand/vanilla';
-import type { ReadonlyStore } from '../lib/state/store';
+import { createStore, type ReadonlyStore } from '../lib/state/store';
 
 const KEYFRAME_INTERVAL_SECONDS = 2;
 const RESTART_DELAY_MS = 500;

@@ -18,6 +18,7 @@ export function superviseEncoders(session: Session, encoders: DeviceEncoders, co
     }
   });
 
-  // The session subscribed first, so its `longOutage` listeners have already raised the card.
-  core.on('outputHeld', () => encoders.flushFrames(() => core.send({ type: 'releaseOutput' })));
+  session.events.on('outputReleasable', () =>
+    encoders.flushFrames(() => core.send({ type: 'releaseOutput' })),
+  );
 }

@@ -1,6 +1,5 @@
 import type { CoreClient, DeviceNetwork } from 'stream-engine';
-import { createStore } from 'zustand/vanilla';
-import type { ReadonlyStore } from '../lib/state/store';
+import { createStore, type ReadonlyStore } from '../lib/state/store';
 import type { BatteryStatus, SystemService } from '../services/services';
 
 export interface Environment {

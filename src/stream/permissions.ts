@@ -1,5 +1,4 @@
-import { createStore } from 'zustand/vanilla';
-import type { ReadonlyStore } from '../lib/state/store';
+import { createStore, type ReadonlyStore } from '../lib/state/store';
 import type { Permission, PermissionService, PermissionStatus } from '../services/permission-service';
 import type { Environment } from './environment';
 

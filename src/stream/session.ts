@@ -1,7 +1,7 @@
 import { createNanoEvents, type Emitter } from 'nanoevents';
 import type { LinkStat, StreamConfig, StreamEngine, Track } from 'stream-engine';
 import { createActor } from 'xstate';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore, type Store } from '../lib/state/store';
 import type { Clock } from '../services/services';
 import {
   type BitrateDecision,
@@ -34,13 +34,15 @@ interface SessionEvents {
   bitrateChanged: (decision: BitrateDecision, previousKbps: number) => void;
   /** The server is back and the core holds the output. A listener must hide what it hides synchronously. */
   longOutage: () => void;
+  /** Follows `longOutage`, once its listeners have run. */
+  outputReleasable: () => void;
 }
 
 export interface Session {
-  status: StoreApi<SessionStatus>;
-  stats: StoreApi<SessionStats>;
+  status: Store<SessionStatus>;
+  stats: Store<SessionStats>;
   /** The tracks whose frames have stopped entering the core. */
-  stalledTracks: StoreApi<Track[]>;
+  stalledTracks: Store<Track[]>;
   events: Emitter<SessionEvents>;
   /** The time since the stream first went live, or 0 before that. */
   getElapsedMs(): number;
@@ -114,6 +116,7 @@ export function createSession(engine: StreamEngine, clock: Clock): Session {
   );
   engine.on('outputHeld', () => {
     if (policy) events.emit('longOutage');
+    events.emit('outputReleasable');
   });
   engine.on('tracksChanged', (event) => {
     if (policy) stalledTracks.setState(event.stalledTracks, true);

@@ -1,8 +1,7 @@
 import { isEqual, omit } from 'es-toolkit';
 import type { DeviceEvents, DeviceLayer, LayerRect, WebLayerConfig } from 'stream-engine';
-import { createStore } from 'zustand/vanilla';
 import { getBackoffDelayMs } from '../lib/state/backoff';
-import type { ReadonlyStore } from '../lib/state/store';
+import { createStore, type ReadonlyStore } from '../lib/state/store';
 import type { Clock } from '../services/services';
 
 /** A page that crashes sooner than this after loading keeps its back-off, so a crash loop slows down. */
@@ -33,6 +32,7 @@ export interface WebLayerState extends WebLayer {
 export interface WebLayers extends ReadonlyStore<Record<string, WebLayerState>> {
   /** Adds or updates a layer. The page loads again only if `page` or `isHiddenWhenFrozen` changed. */
   setLayer(layer: WebLayer): void;
+  /** The compositor closes the page, once the scene no longer holds it. */
   removeLayer(id: string): void;
   reloadLayer(id: string): void;
   /** For a failure that the device layer cannot see. */
@@ -124,7 +124,6 @@ export function createWebLayers({ clock, device, deviceEvents }: Dependencies): 
       if (!store.getState()[id]) return;
       resetRetries(id);
       store.setState(omit(store.getState(), [id]), true);
-      device.closeWebLayer(id);
     },
     reloadLayer: (id) => {
       const layer = store.getState()[id];

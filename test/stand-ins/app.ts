@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { onTestFinished, vi } from 'vitest';
-import { createStore } from 'zustand/vanilla';
 import type { DestinationInput } from '../../src/features/destinations/destinations';
+import { createStore } from '../../src/lib/state/store';
 import type { CameraCapabilities } from '../../src/services/camera-service';
 import type { BatteryStatus, NetworkService, SystemService } from '../../src/services/services';
 import { loadRuntime } from '../../src/shell/runtime/runtime';

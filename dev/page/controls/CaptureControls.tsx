@@ -1,6 +1,6 @@
 import { capitalize, xor } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
-import { useStore } from 'zustand';
+import { useStore } from '../../../src/lib/state/use-store';
 import { environmentStore, updateEnvironment } from '../../environment/environment-store';
 import { LOCAL_DESTINATION } from '../../environment/local-receiver';
 import { Button, ChoiceRow, ControlGroup, ControlRow, FlagButton } from './inputs';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { HeatReading } from 'stream-engine';
-import { useStore } from 'zustand';
+import { useStore } from '../../../src/lib/state/use-store';
 import { DEFAULT_ENVIRONMENT } from '../../environment/environment';
 import { environmentStore, updateEnvironment } from '../../environment/environment-store';
 import { ChoiceRow, SliderRow } from './inputs';

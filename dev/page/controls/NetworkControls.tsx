@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
+import { useStore } from '../../../src/lib/state/use-store';
 import { environmentStore, updateEnvironment } from '../../environment/environment-store';
 import type { LinkName } from '../../environment/networks';
 import { ChoiceRow, ControlGroup, ControlRow, FlagButton, SliderRow } from './inputs';

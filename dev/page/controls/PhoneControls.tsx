@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
+import { useStore } from '../../../src/lib/state/use-store';
 import { PERMISSIONS } from '../../../src/stream/permissions';
 import { environmentStore, updateEnvironment } from '../../environment/environment-store';
 import { PERMISSION_LABELS, setPermission } from '../../services/permissions';

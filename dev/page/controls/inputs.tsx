@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useStore } from 'zustand';
+import { useStore } from '../../../src/lib/state/use-store';
 import type { Environment } from '../../environment/environment';
 import { environmentStore, updateEnvironment } from '../../environment/environment-store';
 

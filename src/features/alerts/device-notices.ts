@@ -16,7 +16,6 @@ export function isBatteryLow({ levelPct, isCharging }: BatteryStatus): boolean {
 
 export function createDeviceNotices({ heat, environment }: Dependencies): NoticeSource {
   return {
-    stores: [heat, environment],
     listConditions: () => [
       heat.getState().severity === 'critical' && { code: 'phoneHot' },
       isBatteryLow(environment.getState().battery) && { code: 'batteryLow' },

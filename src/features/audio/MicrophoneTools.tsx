@@ -1,8 +1,8 @@
 import { clamp, unionBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { useRequiredContext } from '../../lib/state/use-required-context';
+import { useStore } from '../../lib/state/use-store';
 import { StreamContext } from '../../stream/components/context';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { Field } from '../../ui/Field';

@@ -18,7 +18,6 @@ export function createMicrophoneNotices({
   settings,
 }: Dependencies): NoticeSource {
   return {
-    stores: [microphone, captureStatus, privacy.isOutputMuted, settings],
     listConditions: () => {
       const { inputs, isSilent } = microphone.getState();
       const { isEnabled, isInterrupted } = captureStatus.getState();

@@ -5,8 +5,7 @@ import type {
   MicrophoneConfig,
   Microphone as MicrophoneInput,
 } from 'stream-engine';
-import { createStore } from 'zustand/vanilla';
-import { type ReadonlyStore, watchDerived } from '../../lib/state/store';
+import { createStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
 import type { StoredDocument } from '../../lib/storage/stored-document';
 import { getAudioFormat } from '../../stream/audio-format';
 import type { CaptureStatus } from '../../stream/capture-status';
@@ -81,7 +80,7 @@ export function createMicrophone(dependencies: Dependencies): Microphone {
     peakDbfs.setState(level.peakDbfs);
     if (level.peakDbfs > SILENCE_THRESHOLD_DBFS) restartSilenceTimer();
   });
-  watchDerived([store, settings, captureStatus], createConfig, (config) => {
+  watchDerived(createConfig, (config) => {
     runningConfig = config;
     if (config) startCapture(config);
     else device.stopMicrophone();

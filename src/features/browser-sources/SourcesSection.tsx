@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { useRequiredContext } from '../../lib/state/use-required-context';
+import { useStore } from '../../lib/state/use-store';
 import { AddButton } from '../../ui/AddButton';
 import { AppText } from '../../ui/AppText';
 import { Notice } from '../../ui/Notice';

@@ -1,8 +1,7 @@
 import { clamp, pick, sortBy } from 'es-toolkit';
-import { createStore } from 'zustand/vanilla';
 import { parseJson } from '../../lib/parsing/parse-json';
 import { createSerialQueue } from '../../lib/state/serial-queue';
-import type { ReadonlyStore } from '../../lib/state/store';
+import { createStore, type ReadonlyStore } from '../../lib/state/store';
 import type { RetryQueue } from '../../lib/storage/retry-queue';
 import { createSecretVault, type VaultDependencies } from '../../lib/storage/secret-vault';
 import type { Sql } from '../../lib/storage/sql';

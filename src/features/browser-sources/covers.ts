@@ -1,8 +1,7 @@
 import { difference } from 'es-toolkit';
-import { createStore } from 'zustand/vanilla';
-import type { ReadonlyStore } from '../../lib/state/store';
+import { createStore, type ReadonlyStore } from '../../lib/state/store';
 import type { CameraCapture } from '../cameras/camera-capture';
-import type { BrowserSource, BrowserSources } from './browser-sources';
+import type { BrowserSource } from './browser-sources';
 
 /** The enabled sources that the streamer uses to hide the cameras. */
 export function listCoverIds(sources: BrowserSource[]): string[] {
@@ -10,16 +9,28 @@ export function listCoverIds(sources: BrowserSource[]): string[] {
 }
 
 /** True from the removal of a cover until no camera holds a frame that it captured behind it. */
-export function trackCoveredFrames(sources: BrowserSources, capture: CameraCapture): ReadonlyStore<boolean> {
+export interface CoveredFrames extends ReadonlyStore<boolean> {
+  /** Call it before the layer of a removed cover leaves the scene. */
+  setCoverIds(ids: string[]): void;
+}
+
+export function trackCoveredFrames(capture: CameraCapture): CoveredFrames {
   const hasCoveredFrames = createStore(() => false);
+  let coverIds: string[] = [];
   let removalCount = 0;
 
-  sources.subscribe(async (current, previous) => {
-    if (difference(listCoverIds(previous), listCoverIds(current)).length === 0) return;
+  async function recordRemoval(): Promise<void> {
     const removalIndex = ++removalCount;
     hasCoveredFrames.setState(true);
     await capture.waitForNewFrames();
     if (removalIndex === removalCount) hasCoveredFrames.setState(false);
-  });
-  return hasCoveredFrames;
+  }
+
+  return {
+    ...hasCoveredFrames,
+    setCoverIds: (ids) => {
+      if (difference(coverIds, ids).length > 0) void recordRemoval();
+      coverIds = ids;
+    },
+  };
 }

@@ -1,10 +1,10 @@
 import { difference } from 'es-toolkit';
-import { createStore } from 'zustand/vanilla';
-import { type ReadonlyStore, watchDerived } from '../../lib/state/store';
+import { createStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
 import { getFrameSize } from '../../stream/frame-size';
 import type { Settings } from '../../stream/settings';
 import type { WebLayer, WebLayers } from '../../stream/web-layers';
 import type { BrowserSource, BrowserSources } from './browser-sources';
+import { type CoveredFrames, listCoverIds } from './covers';
 
 /** An overlay may have covered a camera before a restart, but one that never loads must not block the stream. */
 export const LAUNCH_LOAD_TIMEOUT_MS = 10_000;
@@ -14,6 +14,7 @@ export function startSourceLayers(
   settings: ReadonlyStore<Settings>,
   sources: BrowserSources,
   webLayers: WebLayers,
+  coveredFrames: CoveredFrames,
 ): void {
   const launchIds = createStore(() => sources.getState().flatMap(({ id, enabled }) => (enabled ? [id] : [])));
   let openIds: string[] = [];
@@ -32,10 +33,14 @@ export function startSourceLayers(
     sources.getState().flatMap((source, index) => (source.enabled ? [createLayer(source, index)] : []));
 
   setTimeout(() => launchIds.setState([], true), LAUNCH_LOAD_TIMEOUT_MS);
-  watchDerived([sources, settings, launchIds], listLayers, (layers) => {
-    const ids = layers.map(({ page }) => page.id);
-    difference(openIds, ids).forEach(webLayers.removeLayer);
-    layers.forEach(webLayers.setLayer);
-    openIds = ids;
-  });
+  watchDerived(
+    () => ({ layers: listLayers(), coverIds: listCoverIds(sources.getState()) }),
+    ({ layers, coverIds }) => {
+      coveredFrames.setCoverIds(coverIds);
+      const ids = layers.map(({ page }) => page.id);
+      difference(openIds, ids).forEach(webLayers.removeLayer);
+      layers.forEach(webLayers.setLayer);
+      openIds = ids;
+    },
+  );
 }

@@ -12,7 +12,6 @@ export function createSourceNotices(sources: BrowserSources, webLayers: WebLayer
   }
 
   return {
-    stores: [sources, webLayers],
     listConditions: () => sources.getState().flatMap(listSourceConditions),
   };
 }

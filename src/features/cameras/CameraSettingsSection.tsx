@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Stabilization } from 'stream-engine';
-import { useStore } from 'zustand';
 import { useRequiredContext } from '../../lib/state/use-required-context';
+import { useStore } from '../../lib/state/use-store';
 import type { CameraInfo } from '../../services/camera-service';
 import { SettingSwitch } from '../../stream/components/SettingFields';
 import { AppText } from '../../ui/AppText';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { useRequiredContext } from '../../lib/state/use-required-context';
+import { useStore } from '../../lib/state/use-store';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { Notice } from '../../ui/Notice';
 import { SliderField } from '../../ui/SliderField';

@@ -1,9 +1,8 @@
 import { attemptAsync, delay } from 'es-toolkit';
 import type { CameraFacing, DeviceLayer } from 'stream-engine';
-import { createStore } from 'zustand/vanilla';
 import { getBackoffDelayMs } from '../../lib/state/backoff';
 import { createSerialQueue } from '../../lib/state/serial-queue';
-import type { ReadonlyStore } from '../../lib/state/store';
+import { createStore, type ReadonlyStore } from '../../lib/state/store';
 import type { CameraRequest, CameraService } from '../../services/camera-service';
 import { createFrameMonitor, type FrameDelivery } from './frame-monitor';
 

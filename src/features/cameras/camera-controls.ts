@@ -1,6 +1,5 @@
 import { attemptAsync, clamp } from 'es-toolkit';
-import { createStore } from 'zustand/vanilla';
-import { createDerivedStore, type ReadonlyStore } from '../../lib/state/store';
+import { createDerivedStore, createStore, type ReadonlyStore } from '../../lib/state/store';
 import type { CameraInfo, CameraService, Point } from '../../services/camera-service';
 import type { CameraManager } from './camera-manager';
 import { listLenses } from './camera-plan';
@@ -29,7 +28,7 @@ export function createCameraControls(
   { capabilities, selection, capture, delivery, config }: CameraManager,
 ): CameraControls {
   const requested = createStore(() => ({ zoomFactors: {} as Record<string, number>, isTorchOn: false }));
-  const store = createDerivedStore([selection, delivery, requested], (): CameraControlsState => {
+  const store = createDerivedStore((): CameraControlsState => {
     const { cameras, mainCamera, isPipActive } = selection.getState();
     const { stalledFacings } = delivery.getState();
     const hasTorch = cameras.some((camera) => camera.hasTorch && !stalledFacings.includes(camera.facing));

@@ -1,8 +1,7 @@
 import { delay } from 'es-toolkit';
 import type { CameraFacing, CameraFormat, DeviceEvents, DeviceLayer } from 'stream-engine';
-import { createStore } from 'zustand/vanilla';
 import { getBackoffDelayMs } from '../../lib/state/backoff';
-import { createDerivedStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
+import { createDerivedStore, createStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
 import type { StoredDocument } from '../../lib/storage/stored-document';
 import type {
   CameraCapabilities,
@@ -65,7 +64,7 @@ export function createCameraManager(dependencies: Dependencies): CameraManager {
   /** The rate that the running encoder was configured for. A lens change must not exceed it. */
   let encoderFps: number | undefined;
 
-  const selection = createDerivedStore([capabilities, config, pipLayout, settings, session.status], () => {
+  const selection = createDerivedStore(() => {
     const cameras = selectCameras(capabilities.getState(), config.getState(), pipLayout.getState());
     const lockedFps = session.status.getState().isActive ? encoderFps : undefined;
     return {
@@ -106,13 +105,11 @@ export function createCameraManager(dependencies: Dependencies): CameraManager {
 
   dependencies.deviceEvents.on('onCameraFormat', (facing, format) => formats.setState({ [facing]: format }));
   watchDerived(
-    [permissions],
     () => canCapture(permissions.getState()),
     () => void loadCapabilities(),
   );
-  watchDerived([selection, captureStatus, config, settings], createRequest, capture.setRequest);
+  watchDerived(createRequest, capture.setRequest);
   watchDerived(
-    [session.status],
     () => session.status.getState().isActive,
     (isActive) => {
       encoderFps = isActive ? selection.getState().fps : undefined;

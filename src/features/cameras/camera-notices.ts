@@ -3,7 +3,6 @@ import type { CameraManager } from './camera-manager';
 
 export function createCameraNotices({ delivery, isListingFailed, selection }: CameraManager): NoticeSource {
   return {
-    stores: [delivery, isListingFailed, selection],
     listConditions: () => {
       const { stalledFacings } = delivery.getState();
       const { mainCamera, isPipActive } = selection.getState();

@@ -14,14 +14,12 @@ export function createCameraRoles(
   selection: ReadonlyStore<CameraSelection>,
   capture: ReadonlyStore<CaptureState>,
 ): ReadonlyStore<CameraRoles> {
-  let mainFacing: CameraFacing | undefined;
-
-  return createDerivedStore([selection, capture], () => {
+  return createDerivedStore<CameraRoles>((previous) => {
     const { mainCamera, isPipActive } = selection.getState();
     const { facings } = capture.getState();
     // A swap without PiP keeps the previous main camera until the new one delivers.
-    const candidates = isPipActive ? [mainCamera?.facing] : [mainCamera?.facing, mainFacing];
-    mainFacing = candidates.find((facing) => facing && facings.includes(facing));
+    const candidates = isPipActive ? [mainCamera?.facing] : [mainCamera?.facing, previous?.mainFacing];
+    const mainFacing = candidates.find((facing) => facing && facings.includes(facing));
     const insetFacing = isPipActive ? facings.find((facing) => facing !== mainCamera?.facing) : undefined;
     return { mainFacing, insetFacing };
   });

@@ -1,7 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import type { CameraFacing, DeviceLayer } from 'stream-engine';
-import { createStore } from 'zustand/vanilla';
-import type { ReadonlyStore } from '../../lib/state/store';
+import { createStore, type ReadonlyStore } from '../../lib/state/store';
 
 const POLL_INTERVAL_MS = 500;
 const FRAME_TIMEOUT_MS = 1500;

@@ -1,6 +1,5 @@
 import { omitBy } from 'es-toolkit';
-import { createStore } from 'zustand/vanilla';
-import { createDerivedStore, type ReadonlyStore } from '../../lib/state/store';
+import { createDerivedStore, createStore, type ReadonlyStore } from '../../lib/state/store';
 import {
   type DocumentDependencies,
   loadDocument,
@@ -29,7 +28,7 @@ export async function loadPipLayout(dependencies: DocumentDependencies): Promise
 
   return {
     ...saved,
-    ...createDerivedStore([saved, draft], () => ({ ...saved.getState(), ...draft.getState() })),
+    ...createDerivedStore(() => ({ ...saved.getState(), ...draft.getState() })),
     saved,
     update,
     updateDraft: (changes) => draft.setState(changes),

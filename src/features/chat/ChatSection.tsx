@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import Plug from 'lucide-react-native/icons/plug';
 import { Fragment, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { useRequiredContext } from '../../lib/state/use-required-context';
+import { useStore } from '../../lib/state/use-store';
 import { AddButton } from '../../ui/AddButton';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { useRequiredContext } from '../../lib/state/use-required-context';
+import { useStore } from '../../lib/state/use-store';
 import { ChatTile } from './ChatTile';
 import { ChatContext } from './context';
 import { getPrivateLayout } from './overlay/chat-layout';

@@ -13,7 +13,6 @@ export function createChatNotices(channels: Channels): NoticeSource {
   }
 
   return {
-    stores: [channels, channels.statuses],
     listConditions: () => channels.getState().channels.map(getCondition),
   };
 }

@@ -43,13 +43,13 @@ export async function loadChat(dependencies: Dependencies): Promise<Chat> {
     events,
     settings,
     lines: feed,
-    streamGeometry: createDerivedStore([dependencies.settings, pipLayout, cameraManager.selection], () => ({
+    streamGeometry: createDerivedStore(() => ({
       size: getFrameSize(dependencies.settings.getState()),
       inset: cameraManager.selection.getState().isPipActive
         ? pick(pipLayout.getState(), ['x', 'y', 'w', 'h'])
         : undefined,
     })),
-    overlay: createDerivedStore([channels, settings], () => ({
+    overlay: createDerivedStore(() => ({
       isAvailable: channels.getState().channels.some(({ enabled }) => enabled),
       isShown: settings.getState().isOnStream,
     })),
@@ -63,7 +63,6 @@ export async function loadChat(dependencies: Dependencies): Promise<Chat> {
     if (hasWokenUp || !isEqual(current.networks, previous.networks)) channels.checkConnections();
   });
   watchDerived(
-    [settings],
     () => settings.getState().connectsAtLaunch,
     (connectsAtLaunch) => {
       if (connectsAtLaunch) channels.connectEnabledChannels();

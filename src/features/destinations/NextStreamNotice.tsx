@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { useRequiredContext } from '../../lib/state/use-required-context';
+import { useStore } from '../../lib/state/use-store';
 import { Notice } from '../../ui/Notice';
 import { DestinationsContext } from './context';
 

@@ -1,9 +1,8 @@
 import { omit } from 'es-toolkit';
 import type { ServerConfig } from 'stream-engine';
-import { createStore } from 'zustand/vanilla';
 import { normalizeUnicode } from '../../lib/parsing/normalize-unicode';
 import { createSerialQueue } from '../../lib/state/serial-queue';
-import { createDerivedStore, type ReadonlyStore } from '../../lib/state/store';
+import { createDerivedStore, createStore, type ReadonlyStore } from '../../lib/state/store';
 import { createSecretVault, type VaultDependencies } from '../../lib/storage/secret-vault';
 import type { Sql } from '../../lib/storage/sql';
 import type { StoredDocument } from '../../lib/storage/stored-document';
@@ -87,9 +86,7 @@ export async function loadDestinations(dependencies: Dependencies): Promise<Dest
   const runSerially = createSerialQueue();
   const findDestination = (id: string | null): Destination | undefined =>
     store.getState().find((destination) => destination.id === id);
-  const active = createDerivedStore([store, settings], () =>
-    findDestination(settings.getState().activeDestinationId),
-  );
+  const active = createDerivedStore(() => findDestination(settings.getState().activeDestinationId));
 
   async function commitDestinations(changed: Destination[]): Promise<void> {
     await writeDestinationRows(sql, changed);

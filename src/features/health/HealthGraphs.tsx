@@ -1,8 +1,8 @@
 import { uniqBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import type { LinkStat, LinkType } from 'stream-engine';
-import { useStore } from 'zustand';
 import { useRequiredContext } from '../../lib/state/use-required-context';
+import { useStore } from '../../lib/state/use-store';
 import { LINK_LABELS } from '../../stream/messages';
 import { formatMbps } from '../../ui/format';
 import { colors, linkColors } from '../../ui/theme';

@@ -1,5 +1,4 @@
-import { createStore } from 'zustand/vanilla';
-import type { ReadonlyStore } from '../../lib/state/store';
+import { createStore, type ReadonlyStore } from '../../lib/state/store';
 import type { Session, SessionStats } from '../../stream/session';
 
 /** One sample a second. */

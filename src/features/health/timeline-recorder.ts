@@ -23,7 +23,6 @@ interface Dependencies {
   timeline: Timeline;
 }
 
-/** Call it after `notices` has subscribed to the session, so that a stream's final failure is recorded. */
 export function startTimelineRecorder(dependencies: Dependencies): void {
   recordSession(dependencies);
   recordLinkChanges(dependencies);
@@ -35,10 +34,14 @@ function recordSession(dependencies: Dependencies): void {
   const { notices, session, timeline } = dependencies;
   let recordNotices = noop;
 
-  notices.subscribe(() => {
+  function recordNoticeChanges(): void {
     if (timeline.getState().isActive && session.status.getState().state !== 'idle') recordNotices();
-  });
+  }
+
+  notices.subscribe(recordNoticeChanges);
   session.status.subscribe(({ state, isActive }, previous) => {
+    // A final failure must be recorded before the timeline ends.
+    recordNoticeChanges();
     if (isActive && !previous.isActive) {
       timeline.startTimeline();
       recordNotices = createNoticeRecorder(dependencies);

@@ -1,6 +1,5 @@
 import { throttle } from 'es-toolkit';
-import { createStore } from 'zustand/vanilla';
-import type { ReadonlyStore } from '../../lib/state/store';
+import { createStore, type ReadonlyStore } from '../../lib/state/store';
 import { type DocumentDependencies, loadDocument } from '../../lib/storage/stored-document';
 import type { Clock } from '../../services/services';
 import { type EventEntry, TIMELINE_DOCUMENT, type TimelineState } from './timeline-document';

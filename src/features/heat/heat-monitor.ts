@@ -1,6 +1,5 @@
 import type { DeviceEvents, HeatReading } from 'stream-engine';
-import { createStore } from 'zustand/vanilla';
-import { createDerivedStore, type ReadonlyStore } from '../../lib/state/store';
+import { createDerivedStore, createStore, type ReadonlyStore } from '../../lib/state/store';
 import type { Settings } from '../../stream/settings';
 import { getHeatStatus, type HeatStatus } from './heat';
 
@@ -12,7 +11,5 @@ interface Dependencies {
 export function createHeatMonitor({ deviceEvents, settings }: Dependencies): ReadonlyStore<HeatStatus> {
   const reading = createStore<HeatReading>(() => ({}));
   deviceEvents.on('onHeat', (value) => reading.setState(value, true));
-  return createDerivedStore([reading, settings], () =>
-    getHeatStatus(reading.getState(), settings.getState()),
-  );
+  return createDerivedStore(() => getHeatStatus(reading.getState(), settings.getState()));
 }

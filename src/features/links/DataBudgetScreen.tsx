@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import type { LinkMode, LinkType } from 'stream-engine';
-import { useStore } from 'zustand';
 import { useRequiredContext } from '../../lib/state/use-required-context';
+import { useStore } from '../../lib/state/use-store';
 import { LINK_LABELS } from '../../stream/messages';
 import { AppText } from '../../ui/AppText';
 import { type Choice, ChoiceField } from '../../ui/ChoiceField';

@@ -86,7 +86,6 @@ export async function loadDataBudget(dependencies: Dependencies): Promise<DataBu
   }
 
   watchDerived(
-    [plan],
     () => plan.getState().modes,
     (modes) => core.send({ type: 'setLinkModes', modes }),
   );
@@ -97,8 +96,8 @@ export async function loadDataBudget(dependencies: Dependencies): Promise<DataBu
       findError: (changes) => plan.findError(changes) ?? (changes.modes && findModesError(changes.modes)),
     },
     usage,
-    conditions: createDerivedStore([plan, usage, environment], listConditions),
-    networkCounts: createDerivedStore([plan, environment], () => ({
+    conditions: createDerivedStore(listConditions),
+    networkCounts: createDerivedStore(() => ({
       availableCount: listAvailableTypes().length,
       enabledCount: listEnabledTypes().length,
     })),

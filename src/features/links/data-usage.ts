@@ -1,8 +1,7 @@
 import { isEqual, mapValues, sumBy } from 'es-toolkit';
 import type { CoreClient, LinkStat, LinkType } from 'stream-engine';
 import { z } from 'zod';
-import { createStore } from 'zustand/vanilla';
-import type { ReadonlyStore } from '../../lib/state/store';
+import { createStore, type ReadonlyStore } from '../../lib/state/store';
 import {
   type DocumentDefinition,
   type DocumentDependencies,

@@ -2,7 +2,7 @@ import Radio from 'lucide-react-native/icons/radio';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
+import { useStore } from '../../lib/state/use-store';
 import { canCapture, PERMISSIONS, type Permissions } from '../../stream/permissions';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';

@@ -1,5 +1,4 @@
-import { createStore } from 'zustand/vanilla';
-import type { ReadonlyStore } from '../../lib/state/store';
+import { createStore, type ReadonlyStore } from '../../lib/state/store';
 import type { SystemService } from '../../services/services';
 
 /** A black, touch-locked screen. Unlike the lock screen, it keeps the cameras and web layers running. */

@@ -15,7 +15,6 @@ const NOTICE_CODES: Record<PrivacyCause, NoticeCode> = {
 
 export function createPrivacyNotices(privacy: Privacy, delivery: ReadonlyStore<FrameDelivery>): NoticeSource {
   return {
-    stores: [privacy, delivery],
     listConditions: () => {
       const { cause, isCardShown, isMuted } = privacy.getState();
       const { deliveringFacings, stalledFacings } = delivery.getState();

@@ -1,7 +1,6 @@
 import { attempt } from 'es-toolkit';
 import type { DeviceLayer } from 'stream-engine';
-import { createStore } from 'zustand/vanilla';
-import { createDerivedStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
+import { createDerivedStore, createStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
 import type { RetryQueue } from '../../lib/storage/retry-queue';
 import type { MarkerFiles } from '../../services/marker-files';
 import { PRIVACY_CARD_ID } from '../../stream/compositor';
@@ -50,10 +49,7 @@ export function createPrivacy(
 ): Privacy {
   const { databaseWrites, device, markerFiles, session, settings } = dependencies;
   const store = createStore(() => loadState(markerFiles));
-  const isOutputMuted = createDerivedStore(
-    [store],
-    () => store.getState().isMuted || store.getState().isCardShown,
-  );
+  const isOutputMuted = createDerivedStore(() => store.getState().isMuted || store.getState().isCardShown);
   let changeCount = 0;
 
   async function setEnabled(isEnabled: boolean, cause: PrivacyCause = 'user'): Promise<void> {
@@ -79,10 +75,10 @@ export function createPrivacy(
     if (error) void databaseWrites.runTask('privacy', async () => writeState());
   }
 
-  watchDerived([isOutputMuted], isOutputMuted.getState, (isMuted) => device.setMuted(isMuted));
+  watchDerived(isOutputMuted.getState, (isMuted) => device.setMuted(isMuted));
   if (store.getState().cause === 'unreadable') saveSwitches();
   // The card is rendered in advance, so it is ready for the frame after the tap.
-  watchDerived([settings], () => createCardLayer(PRIVACY_CARD_ID, settings.getState()), webLayers.setLayer);
+  watchDerived(() => createCardLayer(PRIVACY_CARD_ID, settings.getState()), webLayers.setLayer);
   session.events.on('longOutage', () => setEnabled(true, 'longOutage'));
 
   return {

@@ -1,7 +1,6 @@
 import { attemptAsync, orderBy } from 'es-toolkit';
 import type { CoreClient, RecordingStopReason } from 'stream-engine';
-import { createStore } from 'zustand/vanilla';
-import { type ReadonlyStore, watchDerived } from '../../lib/state/store';
+import { createStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
 import type { StoredDocument } from '../../lib/storage/stored-document';
 import type { RecordingFile, RecordingFiles } from '../../services/recording-files';
 import type { Session } from '../../stream/session';
@@ -113,7 +112,6 @@ export function createRecorder({
   }
 
   watchDerived(
-    [settings, session.status],
     () => settings.getState().recordingEnabled && session.status.getState().startedAtMs !== undefined,
     (shouldRecord) => (shouldRecord ? void startRecording() : stopRecording()),
   );

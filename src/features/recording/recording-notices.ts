@@ -3,7 +3,6 @@ import type { Recorder } from './recorder';
 
 export function createRecordingNotices(recorder: Recorder): NoticeSource {
   return {
-    stores: [recorder],
     listConditions: () => [
       recorder.getState().failure === 'lowDiskSpace' && { code: 'recordingStorageLow' },
       recorder.getState().failure === 'writeFailed' && { code: 'recordingWriteFailed' },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
+import { useStore } from '../../lib/state/use-store';
 import { DraftTextField } from '../../ui/DraftTextField';
 import { showSaveError } from '../../ui/toast';
 import { PIN_FORMAT_MESSAGE, parsePin } from './pin';

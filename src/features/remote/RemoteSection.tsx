@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { useRequiredContext } from '../../lib/state/use-required-context';
+import { useStore } from '../../lib/state/use-store';
 import { StreamContext } from '../../stream/components/context';
 import { SettingNumber } from '../../stream/components/SettingFields';
 import { AppText } from '../../ui/AppText';

@@ -1,7 +1,6 @@
 import { compact } from 'es-toolkit';
 import type { CoreClient, DeviceNetwork, LinkType, PanelFailure } from 'stream-engine';
-import { createStore } from 'zustand/vanilla';
-import { type ReadonlyStore, watchDerived } from '../../lib/state/store';
+import { createStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
 import type { StoredDocument } from '../../lib/storage/stored-document';
 import type { Environment } from '../../stream/environment';
 import type { Settings } from '../../stream/settings';
@@ -45,6 +44,7 @@ export interface ListenerDependencies {
 export function startListener(
   { core, settings, environment }: ListenerDependencies,
   pin: ReadonlyStore<string | undefined>,
+  onBeforeStop: () => void,
 ): ReadonlyStore<ListenerStatus> {
   const store = createStore<ListenerStatus>(() => ({ state: 'off' }));
   let endpoint: Endpoint | undefined;
@@ -82,8 +82,11 @@ export function startListener(
   environment.subscribe(({ isVisible }, previous) => {
     if (isVisible && !previous.isVisible) openSocket();
   });
-  watchDerived([settings, environment, pin], createPlan, (plan) => {
-    if (endpoint && !plan.endpoint) core.send({ type: 'stopPanel' });
+  watchDerived(createPlan, (plan) => {
+    if (endpoint && !plan.endpoint) {
+      onBeforeStop();
+      core.send({ type: 'stopPanel' });
+    }
     endpoint = plan.endpoint;
     store.setState(plan.status, true);
     openSocket();

@@ -1,6 +1,5 @@
 import type { CoreClient } from 'stream-engine';
-import { createStore } from 'zustand/vanilla';
-import type { ReadonlyStore } from '../../lib/state/store';
+import { createStore, type ReadonlyStore } from '../../lib/state/store';
 import type { Clock } from '../../services/services';
 import type { Authenticator } from './authenticator';
 import type { PanelMessage, Refusal } from './protocol';

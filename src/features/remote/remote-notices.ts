@@ -3,7 +3,6 @@ import type { Remote } from './remote';
 
 export function createRemoteNotices({ status, isPinLocked, approveAddress }: Remote): NoticeSource {
   return {
-    stores: [status, isPinLocked],
     listConditions: () => [
       isPinLocked.getState() && { code: 'panelLocked' },
       status.getState().state === 'awaitingApproval' && { code: 'panelPaused', onAction: approveAddress },

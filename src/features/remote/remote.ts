@@ -1,4 +1,4 @@
-import { type ReadonlyStore, watchDerived } from '../../lib/state/store';
+import { createDerivedStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
 import type { Clock } from '../../services/services';
 import { createAuthenticator } from './authenticator';
 import { runRemoteCommand } from './commands';
@@ -36,23 +36,26 @@ export async function loadRemote(dependencies: Dependencies): Promise<Remote> {
 
   startStatusFeed(dependencies, operators.publish);
   watchDerived(
-    [operators.count],
     () => operators.count.getState() > 0,
     (hasOperators) => {
       stopIdleStats?.();
       if (hasOperators) stopIdleStats = startIdleStats(dependencies, operators.publish);
     },
   );
-  // Subscribed before the listener, so operators are told that they are signed out before the server stops.
-  watchDerived(
-    [settings, pin],
-    () => (settings.getState().remoteEnabled ? pin.getState() : undefined),
-    (activePin) =>
-      operators.setAuthenticator(activePin ? createAuthenticator(activePin, createUuid()) : undefined),
+  const activePin = createDerivedStore(() =>
+    settings.getState().remoteEnabled ? pin.getState() : undefined,
+  );
+  watchDerived(activePin.getState, (value) =>
+    operators.setAuthenticator(value ? createAuthenticator(value, createUuid()) : undefined),
   );
 
+  /** Operators can be told that they are signed out only while the server runs. */
+  function signOutIfDisabled(): void {
+    if (!activePin.getState()) operators.setAuthenticator(undefined);
+  }
+
   return {
-    status: startListener(dependencies, pin),
+    status: startListener(dependencies, pin, signOutIfDisabled),
     operatorCount: operators.count,
     isPinLocked: operators.isPinLocked,
     pin,

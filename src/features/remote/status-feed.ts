@@ -95,19 +95,7 @@ export function startStatusFeed(
   publish: (message: PanelMessage) => void,
 ): void {
   const { session } = dependencies;
-  watchDerived(
-    [
-      session.status,
-      dependencies.broadcast.destinationName,
-      dependencies.commands.controls,
-      dependencies.dataBudget.plan,
-      dependencies.environment,
-      dependencies.notices,
-      dependencies.onAir,
-    ],
-    () => createStateMessage(dependencies),
-    publish,
-  );
+  watchDerived(() => createStateMessage(dependencies), publish);
   session.stats.subscribe(() => publish(createStatsMessage(dependencies)));
 }
 

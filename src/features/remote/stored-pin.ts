@@ -1,6 +1,5 @@
-import { createStore } from 'zustand/vanilla';
 import { createSerialQueue } from '../../lib/state/serial-queue';
-import type { ReadonlyStore } from '../../lib/state/store';
+import { createStore, type ReadonlyStore } from '../../lib/state/store';
 import type { RetryQueue } from '../../lib/storage/retry-queue';
 import { createSecretVault, type VaultDependencies } from '../../lib/storage/secret-vault';
 import type { StoredDocument } from '../../lib/storage/stored-document';

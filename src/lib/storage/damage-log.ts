@@ -1,6 +1,5 @@
 import { union } from 'es-toolkit';
-import { createStore } from 'zustand/vanilla';
-import type { ReadonlyStore } from '../state/store';
+import { createStore, type ReadonlyStore } from '../state/store';
 import type { RetryQueue } from './retry-queue';
 import type { Sql } from './sql';
 

@@ -1,8 +1,7 @@
 import { attemptAsync } from 'es-toolkit';
-import { createStore } from 'zustand/vanilla';
 import { getBackoffDelayMs } from '../state/backoff';
 import { createSerialQueue } from '../state/serial-queue';
-import type { ReadonlyStore } from '../state/store';
+import { createStore, type ReadonlyStore } from '../state/store';
 
 type Task = () => Promise<unknown>;
 

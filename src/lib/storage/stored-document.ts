@@ -1,6 +1,5 @@
 import type { z } from 'zod';
-import { createStore } from 'zustand/vanilla';
-import type { ReadonlyStore } from '../state/store';
+import { createStore, type ReadonlyStore } from '../state/store';
 import { type DamageLog, insertDamagedPart } from './damage-log';
 import { parseDocument } from './parse-document';
 import type { RetryQueue } from './retry-queue';

@@ -1,9 +1,9 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement, ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { isBatteryLow } from '../../features/alerts/device-notices';
 import { HEAT_TONES } from '../../features/heat/heat';
+import { useStore } from '../../lib/state/use-store';
 import { useRuntime } from '../runtime/use-runtime';
 import { Chip } from './Chip';
 

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import type { LinkType } from 'stream-engine';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { useStore } from '../../lib/state/use-store';
 import { useIsStreaming } from '../../stream/components/use-is-streaming';
 import { LINK_LABELS } from '../../stream/messages';
 import { useRuntime } from '../runtime/use-runtime';
@@ -15,12 +14,13 @@ export function LinkChip({ type }: { type: LinkType }): ReactNode {
     networks.some((network) => network.type === type),
   );
   const isStreaming = useIsStreaming();
-  const { text, tone } = useStore(
-    session.stats,
-    useShallow(({ links }) =>
-      getLinkDisplay({ links: links.filter((link) => link.type === type), mode, isAvailable, isStreaming }),
-    ),
-  );
+  const { links } = useStore(session.stats);
+  const { text, tone } = getLinkDisplay({
+    links: links.filter((link) => link.type === type),
+    mode,
+    isAvailable,
+    isStreaming,
+  });
   if (type === 'ethernet' && !isAvailable) return null;
   return <Chip caption={LINK_LABELS[type]} text={text} tone={tone} />;
 }

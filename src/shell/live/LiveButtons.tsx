@@ -9,7 +9,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
+import { useStore } from '../../lib/state/use-store';
 import { REFUSAL_MESSAGES } from '../../stream/commands/refusal-messages';
 import { Button } from '../../ui/Button';
 import { spacing } from '../../ui/theme';

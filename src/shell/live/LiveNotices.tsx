@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { NoticeList } from '../../features/alerts/NoticeList';
+import { useStore } from '../../lib/state/use-store';
 import { useIsStreaming } from '../../stream/components/use-is-streaming';
 import { Banner } from '../../ui/Banner';
 import { spacing } from '../../ui/theme';

@@ -4,7 +4,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
+import { useStore } from '../../lib/state/use-store';
 import { STATE_LABELS } from '../../stream/messages';
 import { NOTICE_TONES } from '../../stream/notices/notice';
 import { AppText } from '../../ui/AppText';

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useStore } from 'zustand';
+import { useStore } from '../../lib/state/use-store';
 import type { Point } from '../../services/camera-service';
 import type { PreviewSize } from '../../stream/components/PreviewFrame';
 import { findCameraLayers, mapPointToSource } from '../../stream/scene';

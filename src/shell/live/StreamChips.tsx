@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
+import { useStore } from '../../lib/state/use-store';
 import { STATE_LABELS } from '../../stream/messages';
 import type { SessionState } from '../../stream/session-machine';
 import { AppText } from '../../ui/AppText';

@@ -21,16 +21,13 @@ export function bindCommands(
     return isAvailable ? [{ id: CHAT_OVERLAY_ID, name: 'Chat', enabled: isShown }, ...sources] : sources;
   }
 
-  const controls = createDerivedStore(
-    [browserSources, cameraManager.selection, chat.overlay, pipLayout, privacy],
-    () => ({
-      mainCamera: pipLayout.getState().mainCamera,
-      isMuted: privacy.getState().isMuted,
-      isPipActive: cameraManager.selection.getState().isPipActive,
-      isPrivate: privacy.getState().isEnabled,
-      overlays: listOverlays(),
-    }),
-  );
+  const controls = createDerivedStore(() => ({
+    mainCamera: pipLayout.getState().mainCamera,
+    isMuted: privacy.getState().isMuted,
+    isPipActive: cameraManager.selection.getState().isPipActive,
+    isPrivate: privacy.getState().isEnabled,
+    overlays: listOverlays(),
+  }));
 
   return createCommands(controls, {
     startStream: broadcast.startStream,

@@ -19,7 +19,7 @@ export function listNoticeSources(features: StreamFeatures): NoticeSource[] {
     createMicrophoneNotices(features),
     createDeviceNotices(features),
     createRecordingNotices(features.recorder),
-    { stores: [conditions], listConditions: conditions.getState },
+    { listConditions: conditions.getState },
     createStorageNotices(features),
     createSourceNotices(features.browserSources, features.webLayers),
   ];

@@ -14,21 +14,18 @@ export function createOnAirStore(dependencies: Dependencies): ReadonlyStore<OnAi
   const { delivery } = dependencies.cameraManager;
   const { scene } = dependencies.compositor;
 
-  return createDerivedStore(
-    [captureStatus, delivery, microphone, privacy, scene, session.stalledTracks, session.status],
-    () => {
-      const { isCardShown, isMuted } = privacy.getState();
-      const { isSilent } = microphone.getState();
-      const stalledTracks = session.stalledTracks.getState();
-      return getOnAir({
-        scene: scene.getState(),
-        cardSourceId: PRIVACY_CARD_ID,
-        deliveringFacings: delivery.getState().deliveringFacings,
-        isMicrophoneAudible: !(isMuted || isCardShown || isSilent || captureStatus.getState().isInterrupted),
-        isVideoEncoded: !stalledTracks.includes('video'),
-        isAudioEncoded: !stalledTracks.includes('audio'),
-        isAcknowledged: session.status.getState().state === 'live',
-      });
-    },
-  );
+  return createDerivedStore(() => {
+    const { isCardShown, isMuted } = privacy.getState();
+    const { isSilent } = microphone.getState();
+    const stalledTracks = session.stalledTracks.getState();
+    return getOnAir({
+      scene: scene.getState(),
+      cardSourceId: PRIVACY_CARD_ID,
+      deliveringFacings: delivery.getState().deliveringFacings,
+      isMicrophoneAudible: !(isMuted || isCardShown || isSilent || captureStatus.getState().isInterrupted),
+      isVideoEncoded: !stalledTracks.includes('video'),
+      isAudioEncoded: !stalledTracks.includes('audio'),
+      isAcknowledged: session.status.getState().state === 'live',
+    });
+  });
 }

@@ -44,7 +44,7 @@ function listItems({ browserSources, pipLayout }: StreamFeatures, chat: Chat): H
  * of a file, so an item without a marker at launch was hidden, whatever the database says.
  */
 export function startShownMarkers(features: StreamFeatures, chat: Chat): void {
-  const { browserSources, databaseWrites, markerFiles, pipLayout, privacy } = features;
+  const { browserSources, databaseWrites, markerFiles, privacy } = features;
   const hasCover = (): boolean => listCoverIds(browserSources.getState()).length > 0;
   const listShownItems = (): HideableItem[] => listItems(features, chat).filter(({ isShown }) => isShown);
   const listExpectedNames = (): string[] => [
@@ -61,13 +61,16 @@ export function startShownMarkers(features: StreamFeatures, chat: Chat): void {
     for (const name of difference(expectedNames, storedNames)) markerFiles.createFile(name);
   }
 
+  function saveMarkers(): void {
+    const [error] = attempt(writeMarkers);
+    if (error) void databaseWrites.runTask('shownMarkers', async () => writeMarkers());
+  }
+
   const [, launchNames] = attempt(listStoredNames);
   if (launchNames?.includes(INITIALIZED_MARKER)) {
     for (const item of listShownItems()) if (!launchNames.includes(getMarkerName(item))) item.hideItem();
     if (!launchNames.includes(CAMERAS_MARKER) && !hasCover()) privacy.setEnabled(true, 'coverLost');
   }
-  watchDerived([browserSources, pipLayout.saved, chat.settings, chat.channels], listExpectedNames, () => {
-    const [error] = attempt(writeMarkers);
-    if (error) void databaseWrites.runTask('shownMarkers', async () => writeMarkers());
-  });
+  // The microtask runs after every listener, so that a slow disk cannot delay hiding.
+  watchDerived(listExpectedNames, () => queueMicrotask(saveMarkers));
 }

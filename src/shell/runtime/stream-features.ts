@@ -69,8 +69,7 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
   const cameraManager = createCameraManager({ ...context, config: cameraConfig, pipLayout, captureStatus });
   const webLayers = createWebLayers(context);
   const privacy = createPrivacy(context, webLayers, cameraManager.capture);
-  // Subscribes before `startSourceLayers`, so the cameras leave the scene before their cover does.
-  const hasCoveredFrames = trackCoveredFrames(browserSources, cameraManager.capture);
+  const hasCoveredFrames = trackCoveredFrames(cameraManager.capture);
   const compositor = createCompositor({
     ...context,
     cameraManager,
@@ -92,7 +91,7 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
   });
   const notices = createNotices(onAir);
 
-  startSourceLayers(context.settings, browserSources, webLayers);
+  startSourceLayers(context.settings, browserSources, webLayers, hasCoveredFrames);
   startServerProbes({ ...context, webLayers });
   startAlerts(context, notices);
   startPowerPolicy(context);

@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
-import { useStore } from 'zustand';
 import { listFrameRates } from '../../features/cameras/camera-plan';
+import { useStore } from '../../lib/state/use-store';
 import { SettingChoice, SettingNumber, SettingSwitch } from '../../stream/components/SettingFields';
 import { RESOLUTIONS } from '../../stream/settings';
 import { Section } from '../../ui/Section';

@@ -1,5 +1,5 @@
-import { useStore } from 'zustand';
 import { useRequiredContext } from '../../lib/state/use-required-context';
+import { useStore } from '../../lib/state/use-store';
 import { StreamContext } from './context';
 
 export function useIsStreaming(): boolean {

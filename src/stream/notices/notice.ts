@@ -1,5 +1,4 @@
 import type { LinkType } from 'stream-engine';
-import type { ReadonlyStore } from '../../lib/state/store';
 import type { Tone } from '../../ui/theme';
 import type { FailureCause } from '../session-machine';
 import type { NoticeCode } from './catalog';
@@ -51,8 +50,7 @@ export interface NoticeCondition extends NoticeParameters {
 }
 
 export interface NoticeSource {
-  /** Every store that `listConditions` reads. */
-  stores: ReadonlyStore<unknown>[];
+  /** Runs again when a store that it reads changes. */
   listConditions(): (NoticeCondition | false | undefined)[];
 }
 

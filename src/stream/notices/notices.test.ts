@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { createStore } from 'zustand/vanilla';
+import { createStore } from '../../lib/state/store';
 import { NOTICE_CATALOG } from './catalog';
 import { getNoticeSummary } from './notice-text';
 import { createNotices } from './notices';
@@ -16,7 +16,7 @@ function createTestNotices() {
   }));
   const conditions = createStore(() => []);
   const notices = createNotices(onAir);
-  notices.addSource({ stores: [conditions], listConditions: conditions.getState });
+  notices.addSource({ listConditions: conditions.getState });
   return { notices, onAir, setConditions: (...list) => conditions.setState(list, true) };
 }
 

@@ -1,7 +1,6 @@
-import { compact, differenceBy, isEqual, sortBy, uniqBy } from 'es-toolkit';
+import { compact, differenceBy, sortBy, uniqBy } from 'es-toolkit';
 import { createNanoEvents, type Emitter } from 'nanoevents';
-import { createStore } from 'zustand/vanilla';
-import type { ReadonlyStore } from '../../lib/state/store';
+import { createDerivedStore, createStore, type ReadonlyStore } from '../../lib/state/store';
 import type { OnAir } from '../on-air';
 import { NOTICE_CATALOG } from './catalog';
 import { NOTICE_SEVERITIES, type Notice, type NoticeCondition, type NoticeSource } from './notice';
@@ -26,43 +25,36 @@ function getNoticeId({ code, linkType, name }: NoticeCondition): string {
 }
 
 export function createNotices(onAir: ReadonlyStore<OnAir>): Notices {
-  const store = createStore<Notice[]>(() => []);
   const events = createNanoEvents<NoticeEvents>();
-  const sources: NoticeSource[] = [];
+  const sources = createStore<NoticeSource[]>(() => []);
 
   function listConditions(): NoticeCondition[] {
-    const conditions = uniqBy(compact(sources.flatMap((source) => source.listConditions())), getNoticeId);
+    const reported = sources.getState().flatMap((source) => source.listConditions());
+    const conditions = uniqBy(compact(reported), getNoticeId);
     return sortBy(conditions, [({ code }) => NOTICE_SEVERITIES.indexOf(NOTICE_CATALOG[code].severity)]);
   }
 
-  function createNotice({ onAction: _, ...condition }: NoticeCondition): Notice {
+  function createNotice({ onAction: _, ...condition }: NoticeCondition, previous: Notice[]): Notice {
     const { severity, affects, advice, action, alert } = NOTICE_CATALOG[condition.code];
     const id = getNoticeId(condition);
     const sentences = [getNoticeSummary(condition), describeViewers(onAir.getState(), affects), advice];
-    const startedAtMs = store.getState().find((notice) => notice.id === id)?.startedAtMs ?? Date.now();
+    const startedAtMs = previous.find((notice) => notice.id === id)?.startedAtMs ?? Date.now();
     return { ...condition, id, severity, action, alert, text: compact(sentences).join(' '), startedAtMs };
   }
 
-  function updateNotices(): void {
-    const previous = store.getState();
-    const current = listConditions().map(createNotice);
-    if (isEqual(current, previous)) return;
-    store.setState(current, true);
+  const store = createDerivedStore<Notice[]>((previous = []) =>
+    listConditions().map((condition) => createNotice(condition, previous)),
+  );
+  store.subscribe((current, previous) => {
     for (const notice of differenceBy(previous, current, getNoticeId))
       events.emit('ended', { ...notice, endedAtMs: Date.now() });
     for (const notice of differenceBy(current, previous, getNoticeId)) events.emit('started', notice);
-  }
-
-  onAir.subscribe(updateNotices);
+  });
 
   return {
     ...store,
     events,
-    addSource: (source) => {
-      sources.push(source);
-      for (const sourceStore of source.stores) sourceStore.subscribe(updateNotices);
-      updateNotices();
-    },
+    addSource: (source) => sources.setState((current) => [...current, source], true),
     runAction: (id) =>
       listConditions()
         .find((condition) => getNoticeId(condition) === id)

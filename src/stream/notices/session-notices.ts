@@ -28,7 +28,6 @@ export function createSessionNotices({
   networkCounts,
 }: Dependencies): NoticeSource {
   return {
-    stores: [session.status, session.stalledTracks, encoders.isRestarting, environment, networkCounts],
     listConditions: () => {
       const { cause, isActive } = session.status.getState();
       const isEncoderStopped =

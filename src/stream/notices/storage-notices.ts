@@ -14,7 +14,6 @@ export function createStorageNotices({
   damageLog,
 }: Dependencies): NoticeSource {
   return {
-    stores: [databaseWrites.isFailing, keychainReads.isFailing, damageLog],
     listConditions: () => [
       databaseWrites.isFailing.getState() && { code: 'saveFailing' },
       keychainReads.isFailing.getState() && { code: 'keychainLocked' },

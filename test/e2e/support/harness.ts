@@ -59,10 +59,7 @@ export async function startTestBackend(browser: Browser, receiverPassphrase?: st
 }
 
 export async function launchApp(page: Page, backend: Backend, options: LaunchOptions): Promise<LaunchedApp> {
-  const storedEnvironment = {
-    state: { cameraSource: 'testScenes', ...options.initialEnvironment },
-    version: 0,
-  };
+  const storedEnvironment = { cameraSource: 'testScenes', ...options.initialEnvironment };
   await page.addInitScript(
     ({ origin, key, json }) => {
       if (location.origin === origin) localStorage[key] ??= json;

@@ -1,7 +1,6 @@
 import { omit } from 'es-toolkit';
 import type { Emitter } from 'nanoevents';
-import { createStore } from 'zustand/vanilla';
-import type { ReadonlyStore } from '../../../lib/state/store';
+import { createStore, type ReadonlyStore } from '../../../lib/state/store';
 import { type DocumentDependencies, loadDocument } from '../../../lib/storage/stored-document';
 import type { Clock, NetworkService } from '../../../services/services';
 import type { ConnectionStatus } from '../connection/chat-source';

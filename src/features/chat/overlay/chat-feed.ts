@@ -1,5 +1,4 @@
-import { createStore } from 'zustand/vanilla';
-import type { ReadonlyStore } from '../../../lib/state/store';
+import { createStore, type ReadonlyStore } from '../../../lib/state/store';
 import type { ChatMessage, ChatNotice, FeedEvent, ModerationEvent, Post } from '../events/chat-events';
 import { type ChatLine, createChatLine, type LineOrigin } from './chat-line';
 

@@ -37,9 +37,7 @@ export function startStreamLayer(
   { device, environment, privacy, webLayers }: StreamLayerDependencies,
   { settings, lines, overlay, streamGeometry }: ChatStores,
 ): void {
-  const layout = createDerivedStore([settings, streamGeometry], () =>
-    getStreamLayout(settings.getState(), streamGeometry.getState()),
-  );
+  const layout = createDerivedStore(() => getStreamLayout(settings.getState(), streamGeometry.getState()));
 
   function createLayer(): WebLayer | undefined {
     const { isAvailable, isShown } = overlay.getState();
@@ -61,7 +59,7 @@ export function startStreamLayer(
   webLayers.subscribe((layers, previousLayers) => {
     if (layers[CHAT_LAYER_ID] !== previousLayers[CHAT_LAYER_ID]) renderPage();
   });
-  watchDerived([overlay, layout, environment, privacy], createLayer, (layer) =>
+  watchDerived(createLayer, (layer) =>
     layer ? webLayers.setLayer(layer) : webLayers.removeLayer(CHAT_LAYER_ID),
   );
 }

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
-import { useStore } from 'zustand';
 import { useRequiredContext } from '../../../lib/state/use-required-context';
+import { useStore } from '../../../lib/state/use-store';
 import { SAVE_FAILED_MESSAGE } from '../../../lib/storage/stored-document';
 import { useIsStreaming } from '../../../stream/components/use-is-streaming';
 import { Button } from '../../../ui/Button';

@@ -1,6 +1,5 @@
 import { createNanoEvents, type Emitter } from 'nanoevents';
-import { createStore } from 'zustand/vanilla';
-import type { ReadonlyStore } from '../../../lib/state/store';
+import { createStore, type ReadonlyStore } from '../../../lib/state/store';
 import { type PanelMessage, type RefusedMessage, STATS_INTERVAL_MS } from '../protocol';
 import type { Credentials, RemoteCommand } from '../requests';
 
