@@ -6,7 +6,7 @@ import {
   STORAGE_TYPE,
   setGenericPassword,
 } from 'react-native-keychain';
-import type { SecretStore } from '../lib/storage/secret-store';
+import type { SecretStore } from '../lib/storage/secret-vault';
 
 /** Separates the app's secrets from the entries that its libraries keep in the same keychain. */
 const SERVICE_PREFIX = 'secret.';

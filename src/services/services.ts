@@ -1,7 +1,7 @@
 import type { Unsubscribe } from 'nanoevents';
 import type { ComponentType } from 'react';
 import type { CoreChannel, DeviceLayer, WebLayerConfig } from 'stream-engine';
-import type { SecretStore } from '../lib/storage/secret-store';
+import type { SecretStore } from '../lib/storage/secret-vault';
 import type { CameraService } from './camera-service';
 import type { MarkerFiles } from './marker-files';
 import type { PermissionService } from './permission-service';

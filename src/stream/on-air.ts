@@ -1,10 +1,13 @@
 import type { CameraFacing, Scene, SceneLayer } from 'stream-engine';
+import { createDerivedStore, type ReadonlyStore } from '../lib/state/store';
+import type { CaptureStatus } from './capture-status';
+import { type Compositor, PRIVACY_CARD_ID } from './compositor';
 import { findCameraLayers } from './scene';
+import type { Session } from './session';
 
-export interface OnAirFacts {
+interface OnAirFacts {
   /** The scene that the device layer paints. */
   scene: Scene;
-  cardSourceId: string;
   /** The cameras that deliver frames. The painter holds the last frame of any other. */
   deliveringFacings: CameraFacing[];
   /** False while the microphone is muted, held by a call or silent. */
@@ -39,7 +42,7 @@ function getVideo(facts: OnAirFacts): Pick<OnAir, 'video' | 'inset' | 'overlayId
   const pageIds = facts.scene.layers
     .filter((layer) => layer !== mainLayer && layer !== insetLayer)
     .map(({ sourceId }) => sourceId);
-  if (pageIds.includes(facts.cardSourceId)) return { video: 'card', inset: 'none', overlayIds: [] };
+  if (pageIds.includes(PRIVACY_CARD_ID)) return { video: 'card', inset: 'none', overlayIds: [] };
   return {
     video: mainLayer ? getCameraVideo(mainLayer, facts) : 'black',
     inset: insetLayer ? getCameraVideo(insetLayer, facts) : 'none',
@@ -52,6 +55,35 @@ function getAudio(facts: OnAirFacts): OnAir['audio'] {
   return facts.isMicrophoneAudible ? 'microphone' : 'silence';
 }
 
-export function getOnAir(facts: OnAirFacts): OnAir {
+function getOnAir(facts: OnAirFacts): OnAir {
   return { isLive: facts.isAcknowledged, ...getVideo(facts), audio: getAudio(facts) };
+}
+
+interface Dependencies {
+  cameraManager: { delivery: ReadonlyStore<{ deliveringFacings: CameraFacing[] }> };
+  captureStatus: ReadonlyStore<CaptureStatus>;
+  compositor: Compositor;
+  microphone: ReadonlyStore<{ isSilent: boolean }>;
+  privacy: ReadonlyStore<{ isCardShown: boolean; isMuted: boolean }>;
+  session: Session;
+}
+
+export function createOnAirStore(dependencies: Dependencies): ReadonlyStore<OnAir> {
+  const { captureStatus, microphone, privacy, session } = dependencies;
+  const { delivery } = dependencies.cameraManager;
+  const { scene } = dependencies.compositor;
+
+  return createDerivedStore(() => {
+    const { isCardShown, isMuted } = privacy.getState();
+    const { isSilent } = microphone.getState();
+    const stalledTracks = session.stalledTracks.getState();
+    return getOnAir({
+      scene: scene.getState(),
+      deliveringFacings: delivery.getState().deliveringFacings,
+      isMicrophoneAudible: !(isMuted || isCardShown || isSilent || captureStatus.getState().isInterrupted),
+      isVideoEncoded: !stalledTracks.includes('video'),
+      isAudioEncoded: !stalledTracks.includes('audio'),
+      isAcknowledged: session.status.getState().state === 'live',
+    });
+  });
 }

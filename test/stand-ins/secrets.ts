@@ -1,4 +1,4 @@
-import type { SecretStore } from '../../src/lib/storage/secret-store';
+import type { SecretStore } from '../../src/lib/storage/secret-vault';
 
 export function createTestSecrets() {
   const entries = new Map<string, string>();

@@ -3,12 +3,7 @@ import type { CameraFacing, CameraFormat, DeviceEvents, DeviceLayer } from 'stre
 import { getBackoffDelayMs } from '../../lib/state/backoff';
 import { createDerivedStore, createStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
 import type { StoredDocument } from '../../lib/storage/stored-document';
-import type {
-  CameraCapabilities,
-  CameraInfo,
-  CameraRequest,
-  CameraService,
-} from '../../services/camera-service';
+import type { CameraCapabilities, CameraRequest, CameraService } from '../../services/camera-service';
 import type { CaptureStatus } from '../../stream/capture-status';
 import { getFrameSize } from '../../stream/frame-size';
 import type { PermissionStatuses } from '../../stream/permissions';
@@ -16,18 +11,16 @@ import { canCapture } from '../../stream/permissions';
 import type { Session } from '../../stream/session';
 import type { Settings } from '../../stream/settings';
 import { type CameraCapture, createCameraCapture } from './camera-capture';
-import { type CameraConfig, resolveFrameRate, resolveStabilization, selectCameras } from './camera-plan';
+import {
+  type CameraConfig,
+  type CameraSelection,
+  resolveFrameRate,
+  resolveStabilization,
+  selectCameras,
+} from './camera-plan';
 import { type CameraRoles, createCameraRoles } from './camera-roles';
 import type { FrameDelivery } from './frame-monitor';
 import type { PipLayout } from './pip-layout';
-
-export interface CameraSelection {
-  cameras: CameraInfo[];
-  mainCamera: CameraInfo | undefined;
-  fps: Settings['fps'];
-  isPipSupported: boolean;
-  isPipActive: boolean;
-}
 
 export interface CameraManager {
   config: StoredDocument<CameraConfig>;

@@ -23,6 +23,14 @@ export const CAMERA_CONFIG_DOCUMENT: DocumentDefinition<CameraConfig> = {
   defaults: { cameraIds: {}, stabilizationModes: {} },
 };
 
+export interface CameraSelection {
+  cameras: CameraInfo[];
+  mainCamera: CameraInfo | undefined;
+  fps: Settings['fps'];
+  isPipSupported: boolean;
+  isPipActive: boolean;
+}
+
 /** The cameras to open. The order ignores which is main, so a swap does not reopen a pair. */
 export function selectCameras(
   { cameras, concurrentPairs }: CameraCapabilities,

@@ -1,7 +1,7 @@
 import type { CameraFacing } from 'stream-engine';
 import { createDerivedStore, type ReadonlyStore } from '../../lib/state/store';
 import type { CaptureState } from './camera-capture';
-import type { CameraSelection } from './camera-manager';
+import type { CameraSelection } from './camera-plan';
 
 /** The cameras that the scene shows. */
 export interface CameraRoles {

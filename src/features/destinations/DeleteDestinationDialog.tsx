@@ -4,7 +4,7 @@ import { useIsStreaming } from '../../stream/components/use-is-streaming';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { showSaveError } from '../../ui/toast';
 import { DestinationsContext } from './context';
-import type { Destination } from './destinations';
+import type { Destination } from './destination-rows';
 
 interface DeleteDestinationDialogProps {
   destination: Destination;

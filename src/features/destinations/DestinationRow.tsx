@@ -14,7 +14,7 @@ import { colors, radii, sizes, spacing } from '../../ui/theme';
 import { DestinationsContext } from './context';
 import { DeleteDestinationDialog } from './DeleteDestinationDialog';
 import { describeDestination } from './describe-destination';
-import type { Destination } from './destinations';
+import type { Destination } from './destination-rows';
 
 export function DestinationRow({ destination }: { destination: Destination }): ReactElement {
   const { id, name } = destination;

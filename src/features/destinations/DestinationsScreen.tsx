@@ -18,7 +18,7 @@ import { MAX_DESTINATION_COUNT } from './address/limits';
 import { DESTINATION_LIMIT_MESSAGE } from './address/messages';
 import { DestinationsContext } from './context';
 import { DestinationRow } from './DestinationRow';
-import type { Destination } from './destinations';
+import type { Destination } from './destination-rows';
 import { NextStreamNotice } from './NextStreamNotice';
 
 function openNewDestination(): void {

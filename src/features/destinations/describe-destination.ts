@@ -1,4 +1,4 @@
-import type { Destination } from './destinations';
+import type { Destination } from './destination-rows';
 
 /** Two lines: the host and port, then the latency and whether the links are bonded. */
 export function describeDestination({

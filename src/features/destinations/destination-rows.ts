@@ -1,5 +1,19 @@
 import type { Sql } from '../../lib/storage/sql';
-import type { Destination } from './destinations';
+import type { KeyLengthBytes } from './address/limits';
+
+export interface Destination {
+  id: string;
+  name: string;
+  /** Only the scheme, host and port. */
+  url: string;
+  latencyMs: number;
+  bonding: boolean;
+  keyLengthBytes: KeyLengthBytes | null;
+  /** The key of its `Credentials` in secure storage. */
+  credentialsRef: string;
+  createdAt: string;
+  updatedAt: string;
+}
 
 type DestinationRow = Omit<Destination, 'bonding'> & { bonding: number };
 

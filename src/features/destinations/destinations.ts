@@ -7,22 +7,13 @@ import { createSecretVault, type VaultDependencies } from '../../lib/storage/sec
 import type { Sql } from '../../lib/storage/sql';
 import type { StoredDocument } from '../../lib/storage/stored-document';
 import type { Settings } from '../../stream/settings';
-import { type KeyLengthBytes, MAX_DESTINATION_COUNT } from './address/limits';
-import { deleteDestinationRow, readDestinationRows, writeDestinationRows } from './destination-rows';
-
-export interface Destination {
-  id: string;
-  name: string;
-  /** Only the scheme, host and port. */
-  url: string;
-  latencyMs: number;
-  bonding: boolean;
-  keyLengthBytes: KeyLengthBytes | null;
-  /** The key of its `Credentials` in secure storage. */
-  credentialsRef: string;
-  createdAt: string;
-  updatedAt: string;
-}
+import { MAX_DESTINATION_COUNT } from './address/limits';
+import {
+  type Destination,
+  deleteDestinationRow,
+  readDestinationRows,
+  writeDestinationRows,
+} from './destination-rows';
 
 /** On most relays the stream id is the key, so it is kept with the passphrase. Empty means none. */
 export interface Credentials {

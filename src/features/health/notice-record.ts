@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import { z } from 'zod';
 import { FAILURE_MESSAGES, LINK_LABELS } from '../../stream/messages';
 import { NOTICE_CATALOG, type NoticeCode } from '../../stream/notices/catalog';
-import type { NoticeParameters } from '../../stream/notices/notice';
+import type { NoticeParameters } from '../../stream/notices/definition';
 import { getNoticeSummary } from '../../stream/notices/notice-text';
 import { formatDuration } from '../../ui/format';
 import { createKeySchema, type EventDescription } from './event-definition';

@@ -1,5 +1,7 @@
 import { createDerivedStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
 import type { Clock } from '../../services/services';
+import type { NoticeSource } from '../../stream/notices/notice';
+import type { Notices } from '../../stream/notices/notices';
 import { createAuthenticator } from './authenticator';
 import { runRemoteCommand } from './commands';
 import { findLanAddress, type ListenerDependencies, type ListenerStatus, startListener } from './listener';
@@ -20,7 +22,18 @@ export interface Remote {
   approveAddress(): void;
 }
 
-type Dependencies = ListenerDependencies & PinDependencies & StatusDependencies & { clock: Clock };
+type Dependencies = ListenerDependencies &
+  PinDependencies &
+  StatusDependencies & { clock: Clock; notices: Notices };
+
+function createRemoteNotices({ status, isPinLocked, approveAddress }: Remote): NoticeSource {
+  return {
+    listConditions: () => [
+      isPinLocked.getState() && { code: 'panelLocked' },
+      status.getState().state === 'awaitingApproval' && { code: 'panelPaused', onAction: approveAddress },
+    ],
+  };
+}
 
 export async function loadRemote(dependencies: Dependencies): Promise<Remote> {
   const { clock, core, environment, settings, createUuid } = dependencies;
@@ -54,7 +67,7 @@ export async function loadRemote(dependencies: Dependencies): Promise<Remote> {
     if (!activePin.getState()) operators.setAuthenticator(undefined);
   }
 
-  return {
+  const remote: Remote = {
     status: startListener(dependencies, pin, signOutIfDisabled),
     operatorCount: operators.count,
     isPinLocked: operators.isPinLocked,
@@ -66,4 +79,6 @@ export async function loadRemote(dependencies: Dependencies): Promise<Remote> {
       await settings.update({ remoteEnabled: isEnabled, remoteApprovedAddress });
     },
   };
+  dependencies.notices.addSource(createRemoteNotices(remote));
+  return remote;
 }

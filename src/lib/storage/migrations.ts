@@ -1,5 +1,4 @@
-import type { Sql } from './sql';
-import { runTransaction } from './transaction';
+import { runTransaction, type Sql } from './sql';
 
 /** The script at index N upgrades schema version N. Append only, and add a fixture for each version. */
 export const MIGRATIONS: readonly string[] = [

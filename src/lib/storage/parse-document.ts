@@ -1,10 +1,17 @@
 import { isPlainObject } from 'es-toolkit';
 import type { z } from 'zod';
 import { parseJson } from '../parsing/parse-json';
-import type { DocumentDefinition } from './stored-document';
 
 /** More than one field or list item contains. It keeps the parse time linear in the length of the text. */
 const MAX_DISCARDED_COMMAS = 32;
+
+export interface DocumentFormat<Value> {
+  schema: z.ZodType<Value>;
+  /** For a field that was never written. */
+  defaults: Value;
+  /** For a field that was written but cannot be read, where its default would not be safe. */
+  fallbacks?: Partial<Value>;
+}
 
 export interface ParsedDocument<Value> {
   value: Value;
@@ -34,7 +41,7 @@ function applyField<Value>(schema: z.ZodType<Value>, value: Value, key: string, 
 
 /** Keeps every stored field and list item that is valid. Other fields take their fallback, or else their default. */
 export function parseDocument<Value>(
-  { schema, defaults, fallbacks }: DocumentDefinition<Value>,
+  { schema, defaults, fallbacks }: DocumentFormat<Value>,
   json: string,
 ): ParsedDocument<Value> {
   const stored = parseJson(json);

@@ -1,8 +1,7 @@
 import { attemptAsync, difference, union } from 'es-toolkit';
 import { insertDamagedPart, insertSuspectedDamage } from './damage-log';
 import { MIGRATIONS, migrateDatabase, readSchemaVersion } from './migrations';
-import type { Sql, SqlValue } from './sql';
-import { runTransaction } from './transaction';
+import { runTransaction, type Sql, type SqlValue } from './sql';
 
 /**
  * SQLite's messages for a damaged page, header or schema, and for a damaged value that a STRICT table refuses.

@@ -1,6 +1,13 @@
 import { attemptAsync, difference, isSubset } from 'es-toolkit';
 import type { DamageLog } from './damage-log';
-import type { SecretStore } from './secret-store';
+
+/** The platform's keychain. Values are never empty. */
+export interface SecretStore {
+  getSecret(key: string): Promise<string | undefined>;
+  setSecret(key: string, value: string): Promise<void>;
+  deleteSecret(key: string): Promise<void>;
+  listKeys(): Promise<string[]>;
+}
 
 /** Stores the value under a new reference, and resolves to that reference. */
 type WriteSecret = (value: string) => Promise<string>;

@@ -2,9 +2,8 @@ import { attemptAsync } from 'es-toolkit';
 import { type DamageLog, insertDamagedPart, insertSuspectedDamage, loadDamageLog } from './damage-log';
 import { migrateDatabase, readSchemaVersion } from './migrations';
 import { createRetryQueue, type RetryQueue } from './retry-queue';
-import type { SecretStore } from './secret-store';
-import type { Sql } from './sql';
-import { runTransaction } from './transaction';
+import type { SecretStore } from './secret-vault';
+import { runTransaction, type Sql } from './sql';
 
 interface StorageDependencies {
   secrets: SecretStore;

@@ -1,19 +1,13 @@
-import type { z } from 'zod';
 import { createStore, type ReadonlyStore } from '../state/store';
 import { type DamageLog, insertDamagedPart } from './damage-log';
-import { parseDocument } from './parse-document';
+import { type DocumentFormat, parseDocument } from './parse-document';
 import type { RetryQueue } from './retry-queue';
 import type { Sql } from './sql';
 
 export const SAVE_FAILED_MESSAGE = 'Could not save. Free some storage and try again.';
 
-export interface DocumentDefinition<Value> {
+export interface DocumentDefinition<Value> extends DocumentFormat<Value> {
   name: string;
-  schema: z.ZodType<Value>;
-  /** For a field that was never written. */
-  defaults: Value;
-  /** For a field that was written but cannot be read, where its default would not be safe. */
-  fallbacks?: Partial<Value>;
 }
 
 /** A JSON object in the `documents` table. Its state always satisfies the schema. */

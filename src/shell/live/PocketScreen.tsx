@@ -6,7 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from '../../lib/state/use-store';
 import { STATE_LABELS } from '../../stream/messages';
-import { NOTICE_TONES } from '../../stream/notices/notice';
+import { NOTICE_TONES } from '../../stream/notices/definition';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { MaxFontScaleContext } from '../../ui/font-scale';

@@ -1,13 +1,16 @@
 import { createDeviceEvents } from 'stream-engine';
+import { listCoverIds } from '../../features/browser-sources/covers';
 import { type Chat, loadChat } from '../../features/chat/chat';
+import { startTimelineRecorder } from '../../features/health/timeline-recorder';
+import { startShownMarkers } from '../../features/privacy/shown-markers';
 import { loadRemote, type Remote } from '../../features/remote/remote';
-import { createRemoteNotices } from '../../features/remote/remote-notices';
 import type { Services } from '../../services/services';
 import { type Buttons, createButtons } from '../../stream/commands/buttons';
 import type { Commands } from '../../stream/commands/commands';
 import { type CommonServices, loadAppContext } from './app-context';
 import { bindCommands } from './command-bindings';
-import { startShownMarkers } from './shown-markers';
+import { listHideableItems } from './hideable-items';
+import { listNoticeSources } from './notice-sources';
 import { loadStreamFeatures, type StreamFeatures } from './stream-features';
 
 /** The whole app without its screens. It lives as long as the process, so no screen can end a stream. */
@@ -21,14 +24,19 @@ export interface Runtime extends StreamFeatures {
 export async function loadRuntime(services: Services & CommonServices): Promise<Runtime> {
   const { events, listener } = createDeviceEvents();
   const features = await loadStreamFeatures(await loadAppContext(services, events));
+  listNoticeSources(features).forEach(features.notices.addSource);
+  startTimelineRecorder(features);
   // The device layer reports its current state to a new listener, so the features subscribe first.
   // They also start the cameras and pages, so nothing slow may be awaited before the listener is set.
   services.device.setListener(listener);
   const chat = await loadChat(features);
   const commands = bindCommands(features, chat);
   const buttons = createButtons(commands);
-  startShownMarkers(features, chat);
+  startShownMarkers({
+    ...features,
+    hasCover: () => listCoverIds(features.browserSources.getState()).length > 0,
+    listItems: () => listHideableItems({ ...features, chat }),
+  });
   const remote = await loadRemote({ ...features, commands });
-  features.notices.addSource(createRemoteNotices(remote));
   return { ...features, buttons, chat, commands, remote };
 }

@@ -11,7 +11,6 @@ import { loadPipLayout, type PipLayoutStore } from '../../features/cameras/pip-l
 import { type Destinations, loadDestinations } from '../../features/destinations/destinations';
 import { createStatsHistory } from '../../features/health/stats-history';
 import { loadTimeline, type Timeline } from '../../features/health/timeline';
-import { startTimelineRecorder } from '../../features/health/timeline-recorder';
 import type { HeatStatus } from '../../features/heat/heat';
 import { createHeatMonitor } from '../../features/heat/heat-monitor';
 import { type DataBudget, loadDataBudget } from '../../features/links/data-budget';
@@ -24,13 +23,11 @@ import { type Broadcast, createBroadcast } from '../../stream/broadcast';
 import { type CaptureStatus, createCaptureStatus } from '../../stream/capture-status';
 import { type Compositor, createCompositor } from '../../stream/compositor';
 import { createNotices, type Notices } from '../../stream/notices/notices';
-import type { OnAir } from '../../stream/on-air';
+import { createOnAirStore, type OnAir } from '../../stream/on-air';
+import { startPowerPolicy } from '../../stream/power-policy';
 import type { SessionStats } from '../../stream/session';
 import { createWebLayers, type WebLayers } from '../../stream/web-layers';
 import type { AppContext } from './app-context';
-import { listNoticeSources } from './notice-sources';
-import { createOnAirStore } from './on-air-store';
-import { startPowerPolicy } from './power-policy';
 
 /** Everything that makes, sends and monitors the stream. Chat and the remote panel build on it. */
 export interface StreamFeatures extends AppContext {
@@ -96,7 +93,7 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
   startAlerts(context, notices);
   startPowerPolicy(context);
 
-  const features: StreamFeatures = {
+  return {
     ...context,
     broadcast: createBroadcast({
       ...context,
@@ -123,7 +120,4 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
     timeline,
     webLayers,
   };
-  listNoticeSources(features).forEach(notices.addSource);
-  startTimelineRecorder(features);
-  return features;
 }

@@ -1,5 +1,5 @@
 import { FAILURE_MESSAGES, LINK_LABELS, START_REFUSAL_MESSAGES } from '../messages';
-import type { NoticeAction, NoticeDefinition, NoticeParameters } from './notice';
+import type { NoticeAction, NoticeDefinition, NoticeParameters } from './definition';
 
 const OPEN_LINKS: NoticeAction = { label: 'Links', route: '/data-budget' };
 const OPEN_OVERLAYS: NoticeAction = { label: 'Overlays', route: '/overlays' };

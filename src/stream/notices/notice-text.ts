@@ -1,7 +1,8 @@
 import { compact } from 'es-toolkit';
 import type { OnAir } from '../on-air';
 import { NOTICE_CATALOG } from './catalog';
-import type { NoticeCondition, NoticeDefinition } from './notice';
+import type { NoticeDefinition } from './definition';
+import type { NoticeCondition } from './notice';
 
 const VIDEO_PHRASES: Record<OnAir['video'], string | undefined> = {
   camera: undefined,

@@ -3,7 +3,8 @@ import { createNanoEvents, type Emitter } from 'nanoevents';
 import { createDerivedStore, createStore, type ReadonlyStore } from '../../lib/state/store';
 import type { OnAir } from '../on-air';
 import { NOTICE_CATALOG } from './catalog';
-import { NOTICE_SEVERITIES, type Notice, type NoticeCondition, type NoticeSource } from './notice';
+import { NOTICE_SEVERITIES } from './definition';
+import type { Notice, NoticeCondition, NoticeSource } from './notice';
 import { describeViewers, getNoticeSummary } from './notice-text';
 
 interface NoticeEvents {

@@ -2,7 +2,8 @@ import type { ReadonlyStore } from '../../lib/state/store';
 import type { NetworkCounts } from '../environment';
 import type { Session } from '../session';
 import type { FailureCause } from '../session-machine';
-import type { NoticeParameters, NoticeSource } from './notice';
+import type { NoticeParameters } from './definition';
+import type { NoticeSource } from './notice';
 
 interface Dependencies {
   session: Pick<Session, 'status' | 'stalledTracks'>;

@@ -10,7 +10,8 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { Screen } from '../../../ui/Screen';
 import { colors } from '../../../ui/theme';
 import { DestinationsContext } from '../context';
-import type { Credentials, Destination } from '../destinations';
+import type { Destination } from '../destination-rows';
+import type { Credentials } from '../destinations';
 import { DestinationFormScreen } from './DestinationFormScreen';
 import { createFormValues, EMPTY_FORM } from './destination-form';
 

@@ -2,13 +2,8 @@ import { attemptAsync, isEqual } from 'es-toolkit';
 import type { Session } from '../../../stream/session';
 import { type Address, formatUrl } from '../address/address';
 import { DEFAULT_LATENCY_MS, MAX_DESTINATION_COUNT, MAX_NAME_LENGTH } from '../address/limits';
-import {
-  createServerConfig,
-  type Destination,
-  type DestinationInput,
-  type Destinations,
-  normalizeName,
-} from '../destinations';
+import type { Destination } from '../destination-rows';
+import { createServerConfig, type DestinationInput, type Destinations, normalizeName } from '../destinations';
 
 export type ImportRefusal = 'streaming' | 'limitReached' | 'saveFailed';
 

@@ -1,6 +1,6 @@
 import { type IconNode, Info, OctagonAlert, TriangleAlert } from 'lucide';
 import { STATE_LABELS } from '../../../stream/messages';
-import { NOTICE_TONES, type NoticeSeverity } from '../../../stream/notices/notice';
+import { NOTICE_TONES, type NoticeSeverity } from '../../../stream/notices/definition';
 import { formatDuration, formatMbps } from '../../../ui/format';
 import { HEAT_TONES } from '../../heat/heat';
 import type { StateMessage, StatsMessage } from '../protocol';

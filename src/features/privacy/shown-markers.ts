@@ -1,8 +1,8 @@
 import { attempt, difference } from 'es-toolkit';
-import { listCoverIds } from '../../features/browser-sources/covers';
-import type { Chat } from '../../features/chat/chat';
 import { watchDerived } from '../../lib/state/store';
-import type { StreamFeatures } from './stream-features';
+import type { RetryQueue } from '../../lib/storage/retry-queue';
+import type { MarkerFiles } from '../../services/marker-files';
+import type { Privacy } from './privacy';
 
 const MARKER_PREFIX = 'shown.';
 /** Created last. Until it exists, a missing marker means nothing. */
@@ -10,43 +10,30 @@ const INITIALIZED_MARKER = `${MARKER_PREFIX}initialized`;
 /** Exists while no cover is enabled. */
 const CAMERAS_MARKER = `${MARKER_PREFIX}cameras`;
 
-interface HideableItem {
+export interface HideableItem {
   id: string;
   isShown: boolean;
   hideItem(): void;
 }
 
-const getMarkerName = ({ id }: HideableItem): string => MARKER_PREFIX + id;
-
-function listItems({ browserSources, pipLayout }: StreamFeatures, chat: Chat): HideableItem[] {
-  return [
-    {
-      id: 'pip',
-      isShown: pipLayout.saved.getState().enabled,
-      hideItem: () => pipLayout.update({ enabled: false }),
-    },
-    { id: 'chat', isShown: chat.settings.getState().isOnStream, hideItem: () => chat.setOverlayShown(false) },
-    ...chat.channels.getState().channels.map(({ id, enabled }) => ({
-      id,
-      isShown: enabled,
-      hideItem: () => chat.channels.setEnabled(id, false),
-    })),
-    ...browserSources.getState().map(({ id, enabled }) => ({
-      id,
-      isShown: enabled,
-      hideItem: () => browserSources.setEnabled(id, false),
-    })),
-  ];
+interface Dependencies {
+  databaseWrites: RetryQueue;
+  markerFiles: MarkerFiles;
+  privacy: Privacy;
+  /** Whether a browser source hides the cameras. */
+  hasCover(): boolean;
+  listItems(): HideableItem[];
 }
+
+const getMarkerName = ({ id }: HideableItem): string => MARKER_PREFIX + id;
 
 /**
  * Keeps a marker file for each shown item. A full disk fails a database write but not the deletion
  * of a file, so an item without a marker at launch was hidden, whatever the database says.
  */
-export function startShownMarkers(features: StreamFeatures, chat: Chat): void {
-  const { browserSources, databaseWrites, markerFiles, privacy } = features;
-  const hasCover = (): boolean => listCoverIds(browserSources.getState()).length > 0;
-  const listShownItems = (): HideableItem[] => listItems(features, chat).filter(({ isShown }) => isShown);
+export function startShownMarkers(dependencies: Dependencies): void {
+  const { databaseWrites, markerFiles, privacy, hasCover, listItems } = dependencies;
+  const listShownItems = (): HideableItem[] => listItems().filter(({ isShown }) => isShown);
   const listExpectedNames = (): string[] => [
     ...listShownItems().map(getMarkerName),
     ...(hasCover() ? [] : [CAMERAS_MARKER]),

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { launchTestApp } from '../../../test/stand-ins/app';
-import { listNoticeTexts } from '../../../test/stand-ins/notices';
-import { PRIVACY_CARD_ID } from '../../stream/compositor';
+import { launchTestApp } from '../../test/stand-ins/app';
+import { listNoticeTexts } from '../../test/stand-ins/notices';
+import { PRIVACY_CARD_ID } from './compositor';
 
 test('a healthy stream has both cameras and the microphone on air', async () => {
   const { runtime, goLive } = await launchTestApp();
