@@ -15,9 +15,14 @@ export type Orientation = 'portrait' | 'landscape';
 export interface Environment {
   wifi: LinkState;
   cellular: LinkState;
+  /** USB modems, which the system lists as Ethernet. */
+  firstModem: LinkState;
+  secondModem: LinkState;
   /** The uplink's capacity. Null is unlimited. */
   wifiRateKbps: number | null;
   cellularRateKbps: number | null;
+  firstModemRateKbps: number | null;
+  secondModemRateKbps: number | null;
   isAirplaneMode: boolean;
   usesRealChatServices: boolean;
   isChatReplayEnabled: boolean;
@@ -51,8 +56,12 @@ export interface Environment {
 export const DEFAULT_ENVIRONMENT: Environment = {
   wifi: 'up',
   cellular: 'up',
+  firstModem: 'off',
+  secondModem: 'off',
   wifiRateKbps: null,
   cellularRateKbps: null,
+  firstModemRateKbps: null,
+  secondModemRateKbps: null,
   isAirplaneMode: false,
   usesRealChatServices: false,
   isChatReplayEnabled: false,

@@ -2,18 +2,30 @@ import type { DeviceNetwork } from 'stream-engine';
 import type { Environment } from './environment';
 
 /** In the system's order of preference for the default route. */
-export const LINK_NAMES = ['wifi', 'cellular'] as const;
+export const LINK_NAMES = ['firstModem', 'secondModem', 'wifi', 'cellular'] as const;
 export type LinkName = (typeof LINK_NAMES)[number];
 
 /** The link emulator tells the links apart by source address. */
-export const LINK_ADDRESSES: Record<LinkName, string> = { wifi: '127.0.0.2', cellular: '127.0.0.3' };
+export const LINK_ADDRESSES: Record<LinkName, string> = {
+  wifi: '127.0.0.2',
+  cellular: '127.0.0.3',
+  firstModem: '127.0.0.4',
+  secondModem: '127.0.0.5',
+};
+
+const INTERFACES: Record<LinkName, Pick<DeviceNetwork, 'type' | 'interfaceName'>> = {
+  wifi: { type: 'wifi', interfaceName: 'wlan0' },
+  cellular: { type: 'cellular', interfaceName: 'rmnet0' },
+  firstModem: { type: 'ethernet', interfaceName: 'eth0' },
+  secondModem: { type: 'ethernet', interfaceName: 'eth1' },
+};
 
 /** The networks that the phone's system lists, the default one first. */
 export function listNetworks(environment: Environment): (DeviceNetwork & { id: LinkName })[] {
   return LINK_NAMES.filter((name) => !environment.isAirplaneMode && environment[name] !== 'off').map(
     (name, index) => ({
       id: name,
-      type: name,
+      ...INTERFACES[name],
       isDefault: index === 0,
       localAddress: LINK_ADDRESSES[name],
     }),

@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import type { DeviceNetwork, LinkMode, LinkType } from 'stream-engine';
+import type { DeviceNetwork, LinkMode, NetworkType } from 'stream-engine';
 import { z } from 'zod';
 import type { SessionConfig } from '../../src/stream/session';
 
@@ -16,7 +16,7 @@ const USAGE = `Usage: npm run -s send -- --url srt[la]://HOST:PORT [FLAGS] < FRA
 export interface SendOptions {
   config: SessionConfig;
   networks: DeviceNetwork[];
-  linkModes: Record<LinkType, LinkMode>;
+  linkModes: Record<NetworkType, LinkMode>;
 }
 
 const linkTypeSchema = z.enum(['wifi', 'cellular', 'ethernet'], 'needs the type wifi, cellular or ethernet');
@@ -69,7 +69,7 @@ export function parseFlags(args: string[]): SendOptions {
 
   // Without --link, one unbound socket uses the computer's default route.
   const links = flags.link.length > 0 ? flags.link : [{ type: 'ethernet' as const }];
-  const getLinkMode = (type: LinkType): LinkMode => (flags.backup.includes(type) ? 'backup' : 'on');
+  const getLinkMode = (type: NetworkType): LinkMode => (flags.backup.includes(type) ? 'backup' : 'on');
   return {
     config: {
       server: {

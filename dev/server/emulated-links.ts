@@ -8,7 +8,12 @@ import { type LinkEmulator, startLinkEmulator } from '../network/link-emulator';
 import { type Endpoint, formatEndpoint, LOOPBACK_ADDRESS } from '../network/udp';
 import type { Receiver } from './receiver';
 
-const ONE_WAY_DELAYS_MS: Record<LinkName, number> = { wifi: 10, cellular: 25 };
+const ONE_WAY_DELAYS_MS: Record<LinkName, number> = {
+  wifi: 10,
+  cellular: 25,
+  firstModem: 30,
+  secondModem: 30,
+};
 const LOOKUP_TIMEOUT_MS = 5000;
 /** The empty label makes the core's own look-up fail at once, without a DNS query. */
 const UNRESOLVABLE_HOST = 'unknown..invalid';

@@ -11,12 +11,13 @@ export const STATE_LABELS: Record<SessionState, string> = {
 };
 
 /** In the order of display. */
-export const LINK_TYPES = ['wifi', 'cellular', 'ethernet'] as const satisfies LinkType[];
+export const LINK_TYPES = ['wifi', 'cellular', 'ethernet', 'relay'] as const satisfies LinkType[];
 
 export const LINK_LABELS: Record<LinkType, string> = {
   wifi: 'Wi-Fi',
   cellular: 'Cellular',
   ethernet: 'Ethernet',
+  relay: 'Relay',
 };
 
 export const FAILURE_MESSAGES: Record<FailureCause, string> = {

@@ -21,7 +21,12 @@ export const colors = {
   black: '#000000',
 } as const;
 
-export const linkColors = { wifi: '#6CC4FF', cellular: '#FF9A5C', ethernet: '#C9A6FF' } as const;
+export const linkColors = {
+  wifi: '#6CC4FF',
+  cellular: '#FF9A5C',
+  ethernet: '#C9A6FF',
+  relay: '#FF9ED2',
+} as const;
 
 export type Tone = 'text' | 'textMuted' | 'good' | 'warning' | 'danger';
 

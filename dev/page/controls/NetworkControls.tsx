@@ -12,7 +12,9 @@ export function NetworkControls(): ReactElement {
     <ControlGroup title="Network">
       <LinkControls name="wifi" label="Wi-Fi" />
       <LinkControls name="cellular" label="Cellular" />
-      <ControlRow label="Both">
+      <LinkControls name="firstModem" label="Modem 1" />
+      <LinkControls name="secondModem" label="Modem 2" />
+      <ControlRow label="All">
         <FlagButton label="Airplane mode" flag="isAirplaneMode" />
       </ControlRow>
     </ControlGroup>

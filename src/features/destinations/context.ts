@@ -4,6 +4,7 @@ import type { CameraService } from '../../services/camera-service';
 import type { Broadcast } from '../../stream/broadcast';
 import type { Buttons } from '../../stream/commands/buttons';
 import type { Session } from '../../stream/session';
+import type { LinkList } from '../links/link-list';
 import type { Destinations } from './destinations';
 
 interface Dependencies {
@@ -12,6 +13,7 @@ interface Dependencies {
   cameras: CameraService;
   core: CoreClient;
   destinations: Destinations;
+  links: LinkList;
   session: Session;
 }
 

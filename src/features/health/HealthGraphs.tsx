@@ -1,35 +1,29 @@
-import { uniqBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import type { LinkStat, LinkType } from 'stream-engine';
+import type { LinkStat } from 'stream-engine';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { useStore } from '../../lib/state/use-store';
-import { LINK_LABELS } from '../../stream/messages';
 import { formatMbps } from '../../ui/format';
 import { colors, linkColors } from '../../ui/theme';
 import { HealthContext } from './context';
 import { type GraphSeries, LineGraph } from './LineGraph';
 
-const DASH_PATTERNS: Record<LinkType, string | undefined> = {
-  wifi: '8 2',
-  cellular: '3 2',
-  ethernet: '8 2 2 2',
-};
+/** Links of one type share a color, so each line has its own pattern. */
+const DASH_PATTERNS = ['8 2', '3 2', '8 2 2 2', '14 3', '5 5', '8 2 2 2 2 2', '3 6', '1 2'];
 
 export function HealthGraphs(): ReactNode {
   const history = useStore(useRequiredContext(HealthContext).statsHistory);
+  const links = useStore(useRequiredContext(HealthContext).links);
   if (history.length === 0) return null;
 
-  const links = uniqBy(
-    history.flatMap((sample) => sample.links),
-    ({ type }) => type,
-  );
+  const usedIds = new Set(history.flatMap((sample) => sample.links.map(({ id }) => id)));
+  const usedLinks = links.filter(({ id }) => usedIds.has(id));
   function createSeries(getValue: (link: LinkStat) => number | undefined): GraphSeries[] {
-    return links.map(({ type }) => ({
-      label: LINK_LABELS[type],
+    return usedLinks.map(({ id, type, name }, index) => ({
+      label: name,
       color: linkColors[type],
-      dashPattern: DASH_PATTERNS[type],
+      dashPattern: DASH_PATTERNS[index % DASH_PATTERNS.length],
       values: history.map((sample) => {
-        const candidates = sample.links.filter((link) => link.type === type);
+        const candidates = sample.links.filter((link) => link.id === id);
         const link = candidates.find(({ up }) => up) ?? candidates[0];
         return link && getValue(link);
       }),

@@ -43,12 +43,13 @@ export const TIMELINE_EVENTS = {
   linkChanged: defineEvent(
     z.object({
       linkType: createKeySchema(LINK_LABELS),
+      name: z.string().optional(),
       up: z.boolean(),
       reason: createKeySchema(LINK_CHANGE_TEXTS),
     }),
-    ({ linkType, up, reason }) => ({
+    ({ linkType, name = LINK_LABELS[linkType], up, reason }) => ({
       tone: up ? 'good' : 'warning',
-      text: `${LINK_LABELS[linkType]} ${LINK_CHANGE_TEXTS[reason]}`,
+      text: `${name} ${LINK_CHANGE_TEXTS[reason]}`,
     }),
   ),
   bitrateCut: defineEvent(

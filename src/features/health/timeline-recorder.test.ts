@@ -59,7 +59,7 @@ test.each([
   const { runtime, core, goLive } = await launchAppWithAudio();
   await goLive();
   core.emitEvent({ type: 'networks', networks });
-  core.emitEvent({ type: 'linkChanged', linkId: CELLULAR.id, linkType: 'cellular', up: false, reason });
+  core.emitEvent({ type: 'linkChanged', linkId: 'cellular', linkType: 'cellular', up: false, reason });
   expect(listTimelineTexts(runtime).at(-1)).toBe(expected);
 });
 

@@ -2,9 +2,9 @@ import { noop } from 'es-toolkit';
 import type { CoreClient } from 'stream-engine';
 import type { ReadonlyStore } from '../../lib/state/store';
 import type { Clock } from '../../services/services';
-import type { Environment } from '../../stream/environment';
 import type { Notice } from '../../stream/notices/notice';
 import type { Session } from '../../stream/session';
+import type { Link } from '../links/link';
 import { createNoticeRecorder } from './notice-recorder';
 import type { EntryHandle, Timeline } from './timeline';
 import type { TimelineEvent } from './timeline-events';
@@ -17,7 +17,7 @@ const MIN_REPORTED_CUT = 0.25;
 interface Dependencies {
   clock: Clock;
   core: CoreClient;
-  environment: ReadonlyStore<Environment>;
+  links: ReadonlyStore<Link[]>;
   session: Session;
   notices: ReadonlyStore<Notice[]>;
   timeline: Timeline;
@@ -58,14 +58,14 @@ function recordSession(dependencies: Dependencies): void {
   });
 }
 
-function recordLinkChanges({ core, environment, timeline }: Dependencies): void {
+function recordLinkChanges({ core, links, timeline }: Dependencies): void {
   core.on('linkChanged', ({ linkId, linkType, up, reason }) => {
+    const link = links.getState().find(({ id }) => id === linkId);
     // The core also removes a link whose network is still connected, when it moves plain SRT to another route.
-    const isRerouted =
-      reason === 'removed' && environment.getState().networks.some(({ id }) => id === linkId);
+    const isRerouted = reason === 'removed' && link?.isAvailable;
     timeline.addEntry({
       code: 'linkChanged',
-      parameters: { linkType, up, reason: isRerouted ? 'rerouted' : reason },
+      parameters: { linkType, name: link?.name, up, reason: isRerouted ? 'rerouted' : reason },
     });
   });
 }

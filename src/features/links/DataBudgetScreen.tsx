@@ -1,8 +1,8 @@
+import { sortBy } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
-import type { LinkMode, LinkType } from 'stream-engine';
+import { getLinkMode, type LinkMode } from 'stream-engine';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { useStore } from '../../lib/state/use-store';
-import { LINK_LABELS } from '../../stream/messages';
 import { AppText } from '../../ui/AppText';
 import { type Choice, ChoiceField } from '../../ui/ChoiceField';
 import { Field } from '../../ui/Field';
@@ -13,6 +13,7 @@ import { Section } from '../../ui/Section';
 import { LinksContext } from './context';
 import type { LinkPlan } from './data-budget';
 import { estimateHoursLeft } from './hours-left';
+import type { Link } from './link';
 
 const MODES: Choice<LinkMode>[] = [
   { value: 'on', label: 'On' },
@@ -21,25 +22,27 @@ const MODES: Choice<LinkMode>[] = [
 ];
 
 export function DataBudgetScreen(): ReactElement {
+  const links = useStore(useRequiredContext(LinksContext).links);
+  const cellularFirst = sortBy(links, [({ type }) => (type === 'cellular' ? 0 : 1)]);
   return (
     <Screen title="Links and data">
       <AppText tone="textMuted">
         A backup link stays ready and carries only what the others cannot. Changes apply while you are live.
       </AppText>
-      <LinkSection type="cellular" />
-      <LinkSection type="wifi" />
-      <LinkSection type="ethernet" />
+      {cellularFirst.map((link) => (
+        <LinkSection key={link.id} link={link} />
+      ))}
     </Screen>
   );
 }
 
-function LinkSection({ type }: { type: LinkType }): ReactElement {
+function LinkSection({ link }: { link: Link }): ReactElement {
   const { plan } = useRequiredContext(LinksContext).dataBudget;
   const { modes, allowancesGb } = useStore(plan);
   const [refusedMode, setRefusedMode] = useState<LinkMode>();
-  const withMode = (mode: LinkMode): Partial<LinkPlan> => ({ modes: { ...modes, [type]: mode } });
+  const withMode = (mode: LinkMode): Partial<LinkPlan> => ({ modes: { ...modes, [link.id]: mode } });
   const withAllowance = (allowanceGb: number | null): Partial<LinkPlan> => ({
-    allowancesGb: { ...allowancesGb, [type]: allowanceGb },
+    allowancesGb: { ...allowancesGb, [link.id]: allowanceGb },
   });
 
   function selectMode(mode: LinkMode): void {
@@ -49,11 +52,11 @@ function LinkSection({ type }: { type: LinkType }): ReactElement {
   }
 
   return (
-    <Section title={LINK_LABELS[type]}>
+    <Section title={link.name}>
       <ChoiceField
         label="Use this link"
         choices={MODES}
-        value={modes[type]}
+        value={getLinkMode(modes, link)}
         error={refusedMode && plan.findError(withMode(refusedMode))}
         onChange={selectMode}
       />
@@ -61,23 +64,23 @@ function LinkSection({ type }: { type: LinkType }): ReactElement {
         label="Monthly allowance"
         unit="GB"
         placeholder="No limit"
-        value={allowancesGb[type]}
+        value={allowancesGb[link.id] ?? null}
         findError={(allowanceGb) => plan.findError(withAllowance(allowanceGb))}
         onCommit={(allowanceGb) => plan.update(withAllowance(allowanceGb))}
       />
-      <LinkUsage type={type} allowanceGb={allowancesGb[type]} />
+      <LinkUsage linkId={link.id} allowanceGb={allowancesGb[link.id] ?? null} />
     </Section>
   );
 }
 
-function LinkUsage({ type, allowanceGb }: { type: LinkType; allowanceGb: number | null }): ReactElement {
+function LinkUsage({ linkId, allowanceGb }: { linkId: string; allowanceGb: number | null }): ReactElement {
   const { dataBudget, settings } = useRequiredContext(LinksContext);
   const usage = useStore(dataBudget.usage);
-  const estimate = allowanceGb !== null && estimateHoursLeft(type, allowanceGb, usage, settings.getState());
+  const estimate = allowanceGb !== null && estimateHoursLeft(linkId, allowanceGb, usage, settings.getState());
   return (
     <>
-      <Field label="This stream" valueText={formatBytes(usage.streamBytes[type])} />
-      <Field label="This month" valueText={formatBytes(usage.monthBytes[type])} />
+      <Field label="This stream" valueText={formatBytes(usage.streamBytes[linkId] ?? 0)} />
+      <Field label="This month" valueText={formatBytes(usage.monthBytes[linkId] ?? 0)} />
       {estimate && (
         <Field
           label="Hours left"

@@ -2,9 +2,11 @@ import { createContext } from 'react';
 import type { ReadonlyStore } from '../../lib/state/store';
 import type { Settings } from '../../stream/settings';
 import type { DataBudget } from './data-budget';
+import type { LinkList } from './link-list';
 
 interface Dependencies {
   dataBudget: DataBudget;
+  links: LinkList;
   settings: ReadonlyStore<Settings>;
 }
 

@@ -86,8 +86,8 @@ test('linksOff ends when an available link is turned on', async () => {
 
 test.each([
   [89, []],
-  [90, [{ code: 'allowanceNearlyUsed', linkType: 'cellular' }]],
-  [100, [{ code: 'allowanceUsed', linkType: 'cellular' }]],
+  [90, [{ code: 'allowanceNearlyUsed', linkType: 'cellular', name: 'Cellular' }]],
+  [100, [{ code: 'allowanceUsed', linkType: 'cellular', name: 'Cellular' }]],
 ])('%i MB of a 100 MB allowance gives the conditions %j', async (usedMb, expected) => {
   const app = await launchTestApp();
   setNetworkTypes(app, ['cellular']);

@@ -1,5 +1,4 @@
-import { uniq } from 'es-toolkit';
-import type { CoreClient, LinkType } from 'stream-engine';
+import { type CoreClient, getLinkMode, type LinkModes, type LinkType } from 'stream-engine';
 import { z } from 'zod';
 import { createRangeSchema } from '../../lib/parsing/range-schema';
 import { createDerivedStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
@@ -10,38 +9,33 @@ import {
   type StoredDocument,
 } from '../../lib/storage/stored-document';
 import type { Environment, NetworkCounts } from '../../stream/environment';
-import { LINK_TYPES } from '../../stream/messages';
 import type { Session } from '../../stream/session';
 import { type DataUsage, loadDataUsage } from './data-usage';
+import { moveEthernetEntry, watchFirstAdapter } from './first-adapter';
+import { isLinkPresent, type Link } from './link';
 
 /** Carriers count decimal gigabytes. */
 export const BYTES_PER_GB = 1e9;
 const NEARLY_USED_FRACTION = 0.9;
 const NO_LINK_MESSAGE = 'Keep at least one link on';
 
-const linkTypeSchema = z.enum(LINK_TYPES);
-
+/** Every key is optional, so no new link or link type can invalidate a stored plan. */
 const linkPlanSchema = z.object({
-  modes: z
-    .record(linkTypeSchema, z.enum(['on', 'backup', 'off']))
-    .refine((modes) => Object.values(modes).some((mode) => mode !== 'off'), NO_LINK_MESSAGE),
-  /** Null is no limit. */
-  allowancesGb: z.record(linkTypeSchema, createRangeSchema(0.1, 100_000, 'GB').nullable()),
+  modes: z.record(z.string(), z.enum(['on', 'backup', 'off'])) satisfies z.ZodType<LinkModes>,
+  /** By link id. Null or no entry is no limit. */
+  allowancesGb: z.record(z.string(), createRangeSchema(0.1, 100_000, 'GB').nullable()),
 });
 export type LinkPlan = z.infer<typeof linkPlanSchema>;
 
 const LINK_PLAN_DOCUMENT: DocumentDefinition<LinkPlan> = {
   name: 'linkPlan',
   schema: linkPlanSchema,
-  defaults: {
-    modes: { wifi: 'on', cellular: 'on', ethernet: 'on' },
-    allowancesGb: { wifi: null, cellular: null, ethernet: null },
-  },
+  defaults: { modes: {}, allowancesGb: {} },
 };
 
 export type BudgetCondition =
   /** The phone has a network, but each one is off in the app. */
-  { code: 'linksOff' } | { code: 'allowanceNearlyUsed' | 'allowanceUsed'; linkType: LinkType };
+  { code: 'linksOff' } | { code: 'allowanceNearlyUsed' | 'allowanceUsed'; linkType: LinkType; name: string };
 
 export interface DataBudget {
   plan: StoredDocument<LinkPlan>;
@@ -53,38 +47,43 @@ export interface DataBudget {
 interface Dependencies extends DocumentDependencies {
   core: CoreClient;
   environment: ReadonlyStore<Environment>;
+  links: ReadonlyStore<Link[]>;
   session: Session;
 }
 
 export async function loadDataBudget(dependencies: Dependencies): Promise<DataBudget> {
-  const { core, environment } = dependencies;
+  const { core, links } = dependencies;
   const [plan, usage] = await Promise.all([
     loadDocument(dependencies, LINK_PLAN_DOCUMENT),
     loadDataUsage(dependencies),
   ]);
-  const listAvailableTypes = (): LinkType[] => uniq(environment.getState().networks.map(({ type }) => type));
-  const listEnabledTypes = (): LinkType[] =>
-    listAvailableTypes().filter((type) => plan.getState().modes[type] !== 'off');
+  const listAvailableLinks = (): Link[] => links.getState().filter(({ isAvailable }) => isAvailable);
+  const listEnabledLinks = (): Link[] =>
+    listAvailableLinks().filter((link) => getLinkMode(plan.getState().modes, link) !== 'off');
 
-  /** Ethernet counts only while it is plugged in. The schema cannot hold this rule: a stored plan outlasts the cable. */
-  function findModesError({ wifi, cellular }: LinkPlan['modes']): string | undefined {
-    const needsEthernet = wifi === 'off' && cellular === 'off';
-    return needsEthernet && !listAvailableTypes().includes('ethernet') ? NO_LINK_MESSAGE : undefined;
+  /** An adapter or relay counts only while connected. The schema cannot hold this rule: a stored plan outlasts the connection. */
+  function findModesError(modes: LinkModes): string | undefined {
+    const presentLinks = links.getState().filter(isLinkPresent);
+    return presentLinks.every((link) => getLinkMode(modes, link) === 'off') ? NO_LINK_MESSAGE : undefined;
   }
 
-  function listAllowanceConditions(linkType: LinkType): BudgetCondition[] {
-    const allowanceBytes = (plan.getState().allowancesGb[linkType] ?? Infinity) * BYTES_PER_GB;
-    const usedFraction = usage.getState().monthBytes[linkType] / allowanceBytes;
+  function listAllowanceConditions({ id, type, name }: Link): BudgetCondition[] {
+    const allowanceBytes = (plan.getState().allowancesGb[id] ?? Infinity) * BYTES_PER_GB;
+    const usedFraction = (usage.getState().monthBytes[id] ?? 0) / allowanceBytes;
     if (usedFraction < NEARLY_USED_FRACTION) return [];
-    return [{ code: usedFraction < 1 ? 'allowanceNearlyUsed' : 'allowanceUsed', linkType }];
+    return [{ code: usedFraction < 1 ? 'allowanceNearlyUsed' : 'allowanceUsed', linkType: type, name }];
   }
 
   function listConditions(): BudgetCondition[] {
-    const enabledTypes = listEnabledTypes();
-    if (listAvailableTypes().length > 0 && enabledTypes.length === 0) return [{ code: 'linksOff' }];
-    return enabledTypes.flatMap(listAllowanceConditions);
+    const enabledLinks = listEnabledLinks();
+    if (listAvailableLinks().length > 0 && enabledLinks.length === 0) return [{ code: 'linksOff' }];
+    return enabledLinks.flatMap(listAllowanceConditions);
   }
 
+  watchFirstAdapter(links, (adapterId) => {
+    const { allowancesGb } = plan.getState();
+    if (allowancesGb.ethernet) void plan.update({ allowancesGb: moveEthernetEntry(allowancesGb, adapterId) });
+  });
   watchDerived(
     () => plan.getState().modes,
     (modes) => core.send({ type: 'setLinkModes', modes }),
@@ -98,8 +97,8 @@ export async function loadDataBudget(dependencies: Dependencies): Promise<DataBu
     usage,
     conditions: createDerivedStore(listConditions),
     networkCounts: createDerivedStore(() => ({
-      availableCount: listAvailableTypes().length,
-      enabledCount: listEnabledTypes().length,
+      availableCount: listAvailableLinks().length,
+      enabledCount: listEnabledLinks().length,
     })),
   };
 }

@@ -1,5 +1,5 @@
-import { isEqual, mapValues, sumBy } from 'es-toolkit';
-import type { CoreClient, LinkStat, LinkType } from 'stream-engine';
+import { isEqual, mapValues } from 'es-toolkit';
+import type { CoreClient, LinkStat } from 'stream-engine';
 import { z } from 'zod';
 import { createStore, type ReadonlyStore } from '../../lib/state/store';
 import {
@@ -8,18 +8,20 @@ import {
   loadDocument,
 } from '../../lib/storage/stored-document';
 import type { Environment } from '../../stream/environment';
-import { LINK_TYPES } from '../../stream/messages';
 import type { Session } from '../../stream/session';
+import { moveEthernetEntry, watchFirstAdapter } from './first-adapter';
+import type { Link } from './link';
 
 /** A crash loses at most this much of the count. */
 const SAVE_INTERVAL_S = 10;
 
-type BytesByLink = Record<LinkType, number>;
-const NO_BYTES: BytesByLink = { wifi: 0, cellular: 0, ethernet: 0 };
+/** By link id. A link without an entry has transferred nothing. */
+type BytesByLink = Record<string, number>;
+const NO_BYTES: BytesByLink = { wifi: 0, cellular: 0 };
 
 const monthUsageSchema = z.object({
   /** By local calendar month, such as `2027-1`. Every month is kept: the clock or the time zone can return to it. */
-  bytesByMonth: z.record(z.string(), z.record(z.enum(LINK_TYPES), z.number().min(0))),
+  bytesByMonth: z.record(z.string(), z.record(z.string(), z.number().min(0))),
 });
 type MonthUsage = z.infer<typeof monthUsageSchema>;
 
@@ -45,10 +47,9 @@ function selectCurrentMonth({ bytesByMonth }: MonthUsage): Pick<DataUsage, 'mont
 }
 
 function addTransferredBytes(totals: BytesByLink, links: LinkStat[]): BytesByLink {
-  return mapValues(
-    totals,
-    (bytes, type) => bytes + sumBy(links, (link) => (link.type === type ? link.transferredBytes : 0)),
-  );
+  const sums = { ...totals };
+  for (const { id, transferredBytes } of links) sums[id] = (sums[id] ?? 0) + transferredBytes;
+  return sums;
 }
 
 /** `links` covers one second. */
@@ -67,11 +68,12 @@ function addLinkStats(usage: DataUsage, links: LinkStat[]): DataUsage {
 interface Dependencies extends DocumentDependencies {
   core: CoreClient;
   environment: ReadonlyStore<Environment>;
+  links: ReadonlyStore<Link[]>;
   session: Session;
 }
 
 export async function loadDataUsage(dependencies: Dependencies): Promise<ReadonlyStore<DataUsage>> {
-  const { core, session, environment } = dependencies;
+  const { core, session, environment, links } = dependencies;
   const document = await loadDocument(dependencies, MONTH_USAGE_DOCUMENT);
   const usage = createStore<DataUsage>(() => ({
     ...document.getState(),
@@ -85,6 +87,13 @@ export async function loadDataUsage(dependencies: Dependencies): Promise<Readonl
     if (!isEqual(bytesByMonth, document.getState().bytesByMonth)) void document.update({ bytesByMonth });
   }
 
+  watchFirstAdapter(links, (adapterId) => {
+    const bytesByMonth = mapValues(usage.getState().bytesByMonth, (bytes) =>
+      moveEthernetEntry(bytes, adapterId),
+    );
+    usage.setState({ bytesByMonth, ...selectCurrentMonth({ bytesByMonth }) });
+    saveUsage();
+  });
   environment.subscribe(() => usage.setState(selectCurrentMonth));
   core.on('stats', ({ links }) => {
     usage.setState((current) => addLinkStats(current, links));

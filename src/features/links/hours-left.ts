@@ -1,4 +1,3 @@
-import type { LinkType } from 'stream-engine';
 import type { Settings } from '../../stream/settings';
 import { BYTES_PER_GB } from './data-budget';
 import type { DataUsage } from './data-usage';
@@ -16,15 +15,16 @@ export interface HoursLeft {
 }
 
 export function estimateHoursLeft(
-  type: LinkType,
+  linkId: string,
   allowanceGb: number,
   usage: DataUsage,
   settings: Settings,
 ): HoursLeft {
-  const remainingBytes = Math.max(0, allowanceGb * BYTES_PER_GB - usage.monthBytes[type]);
-  const isMeasured = usage.streamDurationS >= MIN_MEASURED_DURATION_S && usage.streamBytes[type] > 0;
+  const remainingBytes = Math.max(0, allowanceGb * BYTES_PER_GB - (usage.monthBytes[linkId] ?? 0));
+  const streamBytes = usage.streamBytes[linkId] ?? 0;
+  const isMeasured = usage.streamDurationS >= MIN_MEASURED_DURATION_S && streamBytes > 0;
   const bytesPerS = isMeasured
-    ? usage.streamBytes[type] / usage.streamDurationS
+    ? streamBytes / usage.streamDurationS
     : (settings.videoBitrateMaxKbps + settings.audioBitrateKbps) * BYTES_PER_KILOBIT * WIRE_OVERHEAD_FACTOR;
   return { hours: remainingBytes / bytesPerS / 3600, isMeasured };
 }

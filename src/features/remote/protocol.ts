@@ -1,10 +1,11 @@
-import type { LinkMode, LinkStat, LinkType } from 'stream-engine';
+import type { LinkMode, LinkStat } from 'stream-engine';
 import type { BatteryStatus } from '../../services/services';
 import type { ControlState } from '../../stream/commands/control-state';
 import type { Notice } from '../../stream/notices/notice';
 import type { OnAir } from '../../stream/on-air';
 import type { SessionState } from '../../stream/session-machine';
 import type { HeatStatus } from '../heat/heat';
+import type { NamedLink } from '../links/link';
 
 // What the phone sends to operators. `requests.ts` has the other direction, and docs/remote.md both.
 
@@ -30,10 +31,10 @@ export interface StateMessage extends ControlState {
   error?: string;
   /** The texts of the other notices, except those of severity `info`. */
   warnings: string[];
-  networks: { type: LinkType; mode: LinkMode }[];
+  networks: (NamedLink & { mode: LinkMode })[];
 }
 
-export type LinkSample = Omit<LinkStat, 'id' | 'transferredBytes'>;
+export type LinkSample = NamedLink & Omit<LinkStat, 'transferredBytes'>;
 
 export interface StatsSample {
   bitrateKbps: number;

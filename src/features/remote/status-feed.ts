@@ -1,4 +1,5 @@
-import { pick, round, uniq } from 'es-toolkit';
+import { pick, round } from 'es-toolkit';
+import { getLinkMode } from 'stream-engine';
 import { type ReadonlyStore, watchDerived } from '../../lib/state/store';
 import type { Broadcast } from '../../stream/broadcast';
 import type { Commands } from '../../stream/commands/commands';
@@ -9,6 +10,7 @@ import type { Session, SessionStats } from '../../stream/session';
 import { isBatteryLow } from '../alerts/device-notices';
 import type { HeatStatus } from '../heat/heat';
 import type { DataBudget } from '../links/data-budget';
+import { getLinkName, type Link } from '../links/link';
 import {
   type PanelMessage,
   STATS_INTERVAL_MS,
@@ -23,6 +25,7 @@ export interface StatusDependencies {
   dataBudget: DataBudget;
   environment: ReadonlyStore<Environment>;
   heat: ReadonlyStore<HeatStatus>;
+  links: ReadonlyStore<Link[]>;
   notices: ReadonlyStore<Notice[]>;
   onAir: ReadonlyStore<OnAir>;
   session: Session;
@@ -32,12 +35,11 @@ export interface StatusDependencies {
 // Each field is copied by name, so a secret added to a store cannot reach an operator.
 
 function createStateMessage(dependencies: StatusDependencies): StateMessage {
-  const { session, environment } = dependencies;
-  const status = session.status.getState();
+  const status = dependencies.session.status.getState();
   const controls = dependencies.commands.controls.getState();
   const notices = dependencies.notices.getState();
   const failure = notices.find(({ cause }) => cause !== undefined);
-  const { networks } = environment.getState();
+  const availableLinks = dependencies.links.getState().filter(({ isAvailable }) => isAvailable);
   const { modes } = dependencies.dataBudget.plan.getState();
   return {
     type: 'state',
@@ -51,15 +53,20 @@ function createStateMessage(dependencies: StatusDependencies): StateMessage {
       .filter((notice) => notice !== failure && notice.severity !== 'info')
       .map(({ text }) => text),
     ...pick(controls, ['mainCamera', 'isMuted', 'isPipActive', 'isPrivate', 'overlays']),
-    networks: uniq(networks.map(({ type }) => type)).map((type) => ({ type, mode: modes[type] })),
+    networks: availableLinks.map((link) => ({
+      ...pick(link, ['id', 'type', 'name']),
+      mode: getLinkMode(modes, link),
+    })),
   };
 }
 
-function createSample({ bitrateKbps, links }: SessionStats): StatsSample {
+function createSample({ bitrateKbps, links }: SessionStats, knownLinks: Link[]): StatsSample {
   return {
     bitrateKbps: round(bitrateKbps),
-    links: links.map(({ type, up, rttMs, sendKbps, lossPct }) => ({
+    links: links.map(({ id, type, up, rttMs, sendKbps, lossPct }) => ({
+      id,
       type,
+      name: getLinkName(knownLinks, { id, type }),
       up,
       rttMs: round(rttMs),
       sendKbps: round(sendKbps),
@@ -68,11 +75,11 @@ function createSample({ bitrateKbps, links }: SessionStats): StatsSample {
   };
 }
 
-function createStatsMessage({ session, heat, environment }: StatusDependencies): StatsMessage {
+function createStatsMessage({ session, heat, environment, links }: StatusDependencies): StatsMessage {
   const { battery } = environment.getState();
   return {
     type: 'stats',
-    ...createSample(session.stats.getState()),
+    ...createSample(session.stats.getState(), links.getState()),
     elapsedMs: session.getElapsedMs(),
     heat: pick(heat.getState(), ['severity', 'label', 'temperatureC']),
     battery: { ...pick(battery, ['levelPct', 'isCharging']), isLow: isBatteryLow(battery) },
@@ -81,11 +88,15 @@ function createStatsMessage({ session, heat, environment }: StatusDependencies):
 
 /** Everything that an operator who has just signed in needs. */
 export function createSnapshot(dependencies: StatusDependencies): PanelMessage[] {
+  const links = dependencies.links.getState();
   return [
     createStateMessage(dependencies),
     createStatsMessage(dependencies),
     // Last, because it ends with the sample above and replaces what the client has collected.
-    { type: 'history', samples: dependencies.statsHistory.getState().map(createSample) },
+    {
+      type: 'history',
+      samples: dependencies.statsHistory.getState().map((stats) => createSample(stats, links)),
+    },
   ];
 }
 

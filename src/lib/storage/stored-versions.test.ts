@@ -25,6 +25,7 @@ describe.each(MIGRATIONS.map((_, index) => index + 1))('data stored by schema ve
       settings: runtime.settings.getState(),
       pipLayout: runtime.pipLayout.getState(),
       cameraConfig: runtime.cameraManager.config.getState(),
+      knownLinks: { links: runtime.links.getState().filter(({ type }) => type === 'ethernet') },
       linkPlan: runtime.dataBudget.plan.getState(),
       monthUsage: runtime.dataBudget.usage.getState(),
       timeline: runtime.timeline.getState(),

@@ -6,7 +6,7 @@ import { getPressedStyle } from '../../ui/Row';
 import { colors, maxFontScales, radii, sizes, spacing } from '../../ui/theme';
 import { useIsLandscape } from '../../ui/use-is-landscape';
 import { BatteryChip, HeatChip } from './DeviceChips';
-import { LinkChip } from './LinkChip';
+import { LinkChips } from './LinkChips';
 import { BitrateChip, DestinationChip, StateBadge } from './StreamChips';
 
 /** At font scale 1. The readings wrap to a second row before the widest badge can hide the destination. */
@@ -29,11 +29,13 @@ export function TopBar(): ReactElement {
         </View>
       </View>
       <View style={[styles.panel, styles.wrapping]}>
-        <ChipLink href="/health" hint="Opens the stream health graphs">
+        <ChipLink
+          href="/health"
+          hint="Opens the stream health graphs"
+          style={[styles.shrinking, styles.wrapping]}
+        >
           <BitrateChip />
-          <LinkChip type="wifi" />
-          <LinkChip type="cellular" />
-          <LinkChip type="ethernet" />
+          <LinkChips />
         </ChipLink>
         <HeatChip />
         <BatteryChip />
@@ -71,7 +73,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.scrim,
   },
-  wrapping: { flexWrap: 'wrap' },
+  wrapping: { flexWrap: 'wrap', alignContent: 'stretch' },
   link: { minHeight: sizes.touchTarget, flexGrow: 3, flexDirection: 'row' },
   shrinking: { flexShrink: 1 },
 });

@@ -14,6 +14,7 @@ import { loadTimeline, type Timeline } from '../../features/health/timeline';
 import type { HeatStatus } from '../../features/heat/heat';
 import { createHeatMonitor } from '../../features/heat/heat-monitor';
 import { type DataBudget, loadDataBudget } from '../../features/links/data-budget';
+import { type LinkList, loadLinkList } from '../../features/links/link-list';
 import { createPocketMode, type PocketMode } from '../../features/pocket/pocket-mode';
 import { createPrivacy, type Privacy } from '../../features/privacy/privacy';
 import { createRecorder, type Recorder } from '../../features/recording/recorder';
@@ -37,6 +38,7 @@ export interface StreamFeatures extends AppContext {
   cameraManager: CameraManager;
   captureStatus: ReadonlyStore<CaptureStatus>;
   compositor: Compositor;
+  links: LinkList;
   dataBudget: DataBudget;
   destinations: Destinations;
   heat: ReadonlyStore<HeatStatus>;
@@ -53,12 +55,13 @@ export interface StreamFeatures extends AppContext {
 }
 
 export async function loadStreamFeatures(context: AppContext): Promise<StreamFeatures> {
+  const links = await loadLinkList(context);
   const [destinations, browserSources, pipLayout, cameraConfig, dataBudget, timeline] = await Promise.all([
     loadDestinations(context),
     loadBrowserSources(context),
     loadPipLayout(context),
     loadDocument(context, CAMERA_CONFIG_DOCUMENT),
-    loadDataBudget(context),
+    loadDataBudget({ ...context, links }),
     loadTimeline(context),
   ]);
 
@@ -106,6 +109,7 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
     cameraManager,
     captureStatus,
     compositor,
+    links,
     dataBudget,
     destinations,
     heat,

@@ -1,4 +1,4 @@
-import { FAILURE_MESSAGES, LINK_LABELS, START_REFUSAL_MESSAGES } from '../messages';
+import { FAILURE_MESSAGES, START_REFUSAL_MESSAGES } from '../messages';
 import type { NoticeAction, NoticeDefinition, NoticeParameters } from './definition';
 
 const OPEN_LINKS: NoticeAction = { label: 'Links', route: '/data-budget' };
@@ -27,12 +27,12 @@ const DEFINITIONS = {
   },
   allowanceNearlyUsed: {
     severity: 'warning',
-    summary: ({ linkType = 'cellular' }) => `${LINK_LABELS[linkType]} is close to its monthly allowance.`,
+    summary: ({ name }) => `${name} is close to its monthly allowance.`,
     action: OPEN_LINKS,
   },
   allowanceUsed: {
     severity: 'warning',
-    summary: ({ linkType = 'cellular' }) => `${LINK_LABELS[linkType]} has used up its monthly allowance.`,
+    summary: ({ name }) => `${name} has used up its monthly allowance.`,
     action: OPEN_LINKS,
     alert: 'once',
   },

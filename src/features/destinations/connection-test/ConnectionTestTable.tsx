@@ -3,7 +3,6 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { ConnectionTestStep } from 'stream-engine';
-import { LINK_LABELS } from '../../../stream/messages';
 import { AppText } from '../../../ui/AppText';
 import { MaxFontScaleContext } from '../../../ui/font-scale';
 import { colors, maxFontScales, sizes, spacing } from '../../../ui/theme';
@@ -40,10 +39,10 @@ export function ConnectionTestTable({ report }: { report: ConnectionTestReport }
       <View>
         <View style={styles.row}>
           <View style={styles.label} />
-          {links.map(({ id, type }) => (
-            <View key={id} style={styles.cell}>
+          {links.map(({ networkId, name }) => (
+            <View key={networkId} style={styles.cell}>
               <AppText variant="smallLabel" tone="textMuted">
-                {LINK_LABELS[type]}
+                {name}
               </AppText>
             </View>
           ))}
@@ -54,7 +53,12 @@ export function ConnectionTestTable({ report }: { report: ConnectionTestReport }
               {STEP_LABELS[step]}
             </AppText>
             {links.map((link) => (
-              <StepCell key={link.id} link={link} step={step} isRunning={report.status === 'running'} />
+              <StepCell
+                key={link.networkId}
+                link={link}
+                step={step}
+                isRunning={report.status === 'running'}
+              />
             ))}
           </View>
         ))}
@@ -77,7 +81,7 @@ function StepCell({ link, step, isRunning }: StepCellProps): ReactElement {
   return (
     <View
       accessible
-      aria-label={`${STEP_LABELS[step]} on ${LINK_LABELS[link.type]}: ${rttText ?? label}`}
+      aria-label={`${STEP_LABELS[step]} on ${link.name}: ${rttText ?? label}`}
       style={styles.cell}
     >
       {rttText ? (

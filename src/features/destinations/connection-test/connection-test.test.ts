@@ -14,6 +14,7 @@ function startTest({ runtime, core }) {
     emitStep: (linkType, step, cause?) =>
       core.emitEvent({
         type: 'connectionTestStep',
+        networkId: linkType,
         linkId: linkType,
         linkType,
         step,

@@ -5,7 +5,9 @@ import type {
   CoreClient,
   ServerConfig,
 } from 'stream-engine';
+import type { ReadonlyStore } from '../../../lib/state/store';
 import type { Session } from '../../../stream/session';
+import { getLinkName, type Link } from '../../links/link';
 
 /** Above the core's own timeouts, so it ends only a test that the core never finishes. */
 export const CONNECTION_TEST_TIMEOUT_MS = 45_000;
@@ -14,17 +16,18 @@ export type AbortReason = ConnectionTestAbortReason | 'cancelled';
 
 export interface ConnectionTestReport {
   status: 'running' | 'finished' | AbortReason;
-  steps: ConnectionTestStepEvent[];
+  steps: (ConnectionTestStepEvent & { linkName: string })[];
 }
 
 interface Dependencies {
   core: CoreClient;
+  links: ReadonlyStore<Link[]>;
   session: Session;
 }
 
 /** Calls the listener now and after each step. The returned function cancels the test. */
 export function startConnectionTest(
-  { core, session }: Dependencies,
+  { core, links, session }: Dependencies,
   server: ServerConfig,
   listener: (report: ConnectionTestReport) => void,
 ): Unsubscribe {
@@ -37,7 +40,10 @@ export function startConnectionTest(
   let report: ConnectionTestReport = { status: 'running', steps: [] };
   const timer = setTimeout(cancelTest, CONNECTION_TEST_TIMEOUT_MS);
   const subscriptions = [
-    core.on('connectionTestStep', (step) => updateReport({ steps: [...report.steps, step] })),
+    core.on('connectionTestStep', (step) => {
+      const linkName = getLinkName(links.getState(), { id: step.linkId, type: step.linkType });
+      updateReport({ steps: [...report.steps, { ...step, linkName }] });
+    }),
     core.on('connectionTestFinished', ({ abortReason }) => endTest(abortReason ?? 'finished')),
   ];
 

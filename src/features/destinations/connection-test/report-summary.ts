@@ -1,6 +1,6 @@
 import { maxBy, sortBy, uniqBy } from 'es-toolkit';
 import type { ConnectionTestStep, ConnectionTestStepEvent, LinkType } from 'stream-engine';
-import { FAILURE_MESSAGES, LINK_LABELS, LINK_TYPES } from '../../../stream/messages';
+import { FAILURE_MESSAGES, LINK_TYPES } from '../../../stream/messages';
 import type { Tone } from '../../../ui/theme';
 import type { AbortReason, ConnectionTestReport } from './connection-test';
 
@@ -24,8 +24,9 @@ export const ABORT_MESSAGES: Record<AbortReason, string> = {
 };
 
 export interface TestedLink {
-  id: string;
+  networkId: string;
   type: LinkType;
+  name: string;
   steps: ConnectionTestStepEvent[];
 }
 
@@ -36,10 +37,11 @@ export interface TestSummary {
 
 /** In the order of the Live screen's chips, whichever link answered first. */
 export function listTestedLinks({ steps }: ConnectionTestReport): TestedLink[] {
-  const links = uniqBy(steps, ({ linkId }) => linkId).map(({ linkId, linkType }) => ({
-    id: linkId,
+  const links = uniqBy(steps, ({ networkId }) => networkId).map(({ networkId, linkType, linkName }) => ({
+    networkId,
     type: linkType,
-    steps: steps.filter((step) => step.linkId === linkId),
+    name: linkName,
+    steps: steps.filter((step) => step.networkId === networkId),
   }));
   return sortBy(links, [({ type }) => LINK_TYPES.indexOf(type)]);
 }
@@ -55,7 +57,7 @@ export function summarizeReport(report: ConnectionTestReport): TestSummary {
 
   const stepLabel = STEP_LABELS[failure.step];
   const hasPassingLink = listTestedLinks(report).some(
-    ({ id }) => !failures.some(({ linkId }) => linkId === id),
+    (link) => !failures.some(({ networkId }) => networkId === link.networkId),
   );
   if (!hasPassingLink) {
     return {
@@ -65,6 +67,6 @@ export function summarizeReport(report: ConnectionTestReport): TestSummary {
   }
   return {
     tone: 'warning',
-    text: `${stepLabel} failed on ${LINK_LABELS[failure.linkType]}. You can stream without it. Check its signal, and that it has internet access.`,
+    text: `${stepLabel} failed on ${failure.linkName}. You can stream without it. Check its signal, and that it has internet access.`,
   };
 }

@@ -1,17 +1,22 @@
-import { sumBy } from 'es-toolkit';
-import { EthernetPort, type IconNode, Signal, Wifi } from 'lucide';
+import { sumBy, uniqBy } from 'es-toolkit';
+import { EthernetPort, type IconNode, Signal, Smartphone, Wifi } from 'lucide';
 import type { LinkType } from 'stream-engine';
-import { getLinkDisplay } from '../../../shell/live/link-display';
-import { LINK_LABELS, LINK_TYPES } from '../../../stream/messages';
 import { formatMbps } from '../../../ui/format';
 import { linkColors } from '../../../ui/theme';
 import { createGraphPath, GRAPH_HEIGHT, GRAPH_WIDTH, getAxisMax } from '../../health/graph-path';
 import { HISTORY_SAMPLE_COUNT } from '../../health/stats-history';
+import { BUILT_IN_LINKS, isBuiltInLink, type NamedLink } from '../../links/link';
+import { getLinkDisplay } from '../../links/link-display';
 import type { LinkSample, StateMessage, StatsSample } from '../protocol';
 import type { PanelConnection } from './connection';
 import { createIcon, getElement, setText } from './dom';
 
-const LINK_ICONS: Record<LinkType, IconNode> = { wifi: Wifi, cellular: Signal, ethernet: EthernetPort };
+const LINK_ICONS: Record<LinkType, IconNode> = {
+  wifi: Wifi,
+  cellular: Signal,
+  ethernet: EthernetPort,
+  relay: Smartphone,
+};
 const MIN_AXIS_KBPS = 1000;
 
 function createCard(type: LinkType): HTMLElement {
@@ -19,60 +24,76 @@ function createCard(type: LinkType): HTMLElement {
     '.link',
     document.importNode(getElement<HTMLTemplateElement>('#link-card').content, true),
   );
-  card.setAttribute('aria-label', LINK_LABELS[type]);
   card.style.setProperty('--linkColor', linkColors[type]);
   getElement('header', card).prepend(createIcon(LINK_ICONS[type]));
   getElement('.graph', card).setAttribute('viewBox', `0 0 ${GRAPH_WIDTH} ${GRAPH_HEIGHT}`);
-  setText(getElement('h2', card), LINK_LABELS[type]);
   return card;
 }
 
-function getLinks(sample: StatsSample | undefined, type: LinkType): LinkSample[] {
-  return sample?.links.filter((link) => link.type === type) ?? [];
+function getLinks(sample: StatsSample | undefined, linkId: string): LinkSample[] {
+  return sample?.links.filter((link) => link.id === linkId) ?? [];
 }
 
-function getSendRatesKbps(history: StatsSample[], type: LinkType): number[] {
-  return history.map((sample) => sumBy(getLinks(sample, type), (link) => link.sendKbps));
+function getSendRatesKbps(history: StatsSample[], linkId: string): number[] {
+  return history.map((sample) => sumBy(getLinks(sample, linkId), (link) => link.sendKbps));
 }
 
-function renderCard(card: HTMLElement, type: LinkType, state: StateMessage, history: StatsSample[]): void {
-  const network = state.networks.find((candidate) => candidate.type === type);
-  const links = getLinks(history.at(-1), type);
+function listLinks(state: StateMessage, history: StatsSample[]): NamedLink[] {
+  const sampledLinks = history.flatMap((sample) => sample.links);
+  return uniqBy([...BUILT_IN_LINKS, ...state.networks, ...sampledLinks], ({ id }) => id);
+}
+
+function renderCard(
+  card: HTMLElement,
+  link: NamedLink,
+  state: StateMessage,
+  history: StatsSample[],
+  axisMaxKbps: number,
+): void {
+  const network = state.networks.find(({ id }) => id === link.id);
+  const links = getLinks(history.at(-1), link.id);
   const upLink = links.find(({ up }) => up);
-  const ratesKbps = getSendRatesKbps(history, type);
+  const ratesKbps = getSendRatesKbps(history, link.id);
   const { text, tone } = getLinkDisplay({
     links,
     mode: network?.mode ?? 'on',
     isAvailable: network !== undefined,
     isStreaming: state.isActive,
   });
-  card.hidden = type === 'ethernet' && !network && !ratesKbps.some((rateKbps) => rateKbps > 0);
+  card.setAttribute('aria-label', link.name);
+  setText(getElement('h2', card), link.name);
+  card.hidden = !isBuiltInLink(link) && !network && !ratesKbps.some((rateKbps) => rateKbps > 0);
   setText(getElement('.status', card), upLink ? 'Up' : text, tone);
   setText(getElement('.send', card), upLink ? `${formatMbps(ratesKbps.at(-1) ?? 0)} Mbps` : '—');
   setText(getElement('.rtt', card), upLink ? `${upLink.rttMs} ms` : '—');
   setText(getElement('.loss', card), upLink ? `${upLink.lossPct.toFixed(1)} %` : '—');
-
-  // One scale for all links, so their graphs can be compared.
-  const axisMaxKbps = getAxisMax([
-    MIN_AXIS_KBPS,
-    ...LINK_TYPES.flatMap((linkType) => getSendRatesKbps(history, linkType)),
-  ]);
   setText(getElement('.axis-max', card), `${formatMbps(axisMaxKbps)} Mbps`);
   getElement('.graph path', card).setAttribute('d', createGraphPath(ratesKbps, axisMaxKbps));
 }
 
 export function mountLinkCards({ events }: PanelConnection): void {
-  const cards = new Map(LINK_TYPES.map((type) => [type, createCard(type)]));
+  const cards = new Map<string, HTMLElement>();
   let state: StateMessage | undefined;
   let history: StatsSample[] = [];
 
-  getElement('#links').append(...cards.values());
+  function getOrAppendCard({ id, type }: NamedLink): HTMLElement {
+    const card = cards.get(id) ?? getElement('#links').appendChild(createCard(type));
+    cards.set(id, card);
+    return card;
+  }
+
   events.on('message', (message) => {
     if (message.type === 'state') state = message;
     if (message.type === 'history') history = message.samples;
     if (message.type === 'stats') history = [...history, message].slice(-HISTORY_SAMPLE_COUNT);
     if (!state) return;
     if (!state.isActive) history = [];
-    for (const [type, card] of cards) renderCard(card, type, state, history);
+    const links = listLinks(state, history);
+    // One scale for all links, so their graphs can be compared.
+    const axisMaxKbps = getAxisMax([
+      MIN_AXIS_KBPS,
+      ...links.flatMap(({ id }) => getSendRatesKbps(history, id)),
+    ]);
+    for (const link of links) renderCard(getOrAppendCard(link), link, state, history, axisMaxKbps);
   });
 }

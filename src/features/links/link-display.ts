@@ -9,7 +9,7 @@ export interface LinkDisplay {
 }
 
 interface LinkDisplayInputs {
-  /** The stats of the links of one type. */
+  /** The stats of one link: an entry for each of its networks. */
   links: Pick<LinkStat, 'up' | 'sendKbps'>[];
   mode: LinkMode;
   isAvailable: boolean;

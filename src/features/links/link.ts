@@ -1,0 +1,30 @@
+import type { LinkIdentity } from 'stream-engine';
+import { LINK_LABELS } from '../../stream/messages';
+
+export interface NamedLink extends LinkIdentity {
+  /** Unique among the links. */
+  name: string;
+}
+
+export interface Link extends NamedLink {
+  /** Whether its network or relay is connected, whatever its mode. */
+  isAvailable: boolean;
+}
+
+/** Every phone has these, so they are shown also while they are disconnected. */
+export const BUILT_IN_LINKS: NamedLink[] = [
+  { id: 'wifi', type: 'wifi', name: LINK_LABELS.wifi },
+  { id: 'cellular', type: 'cellular', name: LINK_LABELS.cellular },
+];
+
+export function isBuiltInLink({ id }: LinkIdentity): boolean {
+  return BUILT_IN_LINKS.some((link) => link.id === id);
+}
+
+export function isLinkPresent(link: Link): boolean {
+  return link.isAvailable || isBuiltInLink(link);
+}
+
+export function getLinkName(links: NamedLink[], { id, type }: LinkIdentity): string {
+  return links.find((link) => link.id === id)?.name ?? LINK_LABELS[type];
+}
