@@ -53,36 +53,45 @@ test('Mute sends silence until Unmute', async ({ app, phone, received }) => {
   await waitForLevel(received, builtIn.peakDbfs);
 });
 
-test('camera controls: focus, zoom, lens and torch each change the output', async ({
-  app,
-  page,
-  phone,
-  received,
-}) => {
+test.describe('camera controls', () => {
   const showsSunAt = (frame, x, y) => isCloseColor(frame.getColor(x, y), WHITE);
-  const preview = app.getByTestId('preview');
-  await phone.goLive();
-  const { red: skyRed } = (await received.waitForFrame((frame) => showsSunAt(frame, 0.25, 0.28))).getColor(
-    0.5,
-    0.3,
-  );
+  const showsDefaultFraming = (frame) => showsSunAt(frame, 0.25, 0.28);
 
-  await test.step('tap to focus', async () => {
-    const { x, y, width, height } = await getBox(preview);
+  test.beforeEach(async ({ phone, received }) => {
+    await phone.goLive();
+    await received.waitForFrame(showsDefaultFraming);
+  });
+
+  test('a tap sets the focus point', async ({ app, page, received }) => {
+    const { x, y, width, height } = await getBox(app.getByTestId('preview'));
+
     await page.mouse.click(x + 0.4 * width, y + 0.6 * height);
+
     await received.waitForFrame((frame) => isCloseColor(frame.getColor(0.4, 0.6), GREEN, 60));
   });
-  await test.step('pinch to zoom', async () => {
-    await pinchElement(preview, 80, 240);
-    await received.waitForFrame((frame) => !showsSunAt(frame, 0.25, 0.28));
+
+  test('a pinch zooms the output', async ({ app, received }) => {
+    await pinchElement(app.getByTestId('preview'), 80, 240);
+
+    await received.waitForFrame((frame) => !showsDefaultFraming(frame));
   });
-  await test.step('lens', async () => {
+
+  test('the ultra wide lens replaces a zoomed view with its full view', async ({ app, received }) => {
+    await pinchElement(app.getByTestId('preview'), 80, 240);
+    await received.waitForFrame((frame) => !showsDefaultFraming(frame));
+
     await tapButtons(app, 'Tools');
     await app.getByRole('radio', { name: 'Ultra wide' }).click();
+
     await received.waitForFrame((frame) => showsSunAt(frame, 0.375, 0.39));
   });
-  await test.step('torch', async () => {
+
+  test('the torch brightens the output', async ({ app, received }) => {
+    const { red: skyRed } = (await received.waitForFrame()).getColor(0.5, 0.3);
+
+    await tapButtons(app, 'Tools');
     await app.getByRole('switch', { name: 'Torch' }).click();
+
     await received.waitForFrame((frame) => frame.getColor(0.5, 0.3).red > skyRed + 40);
   });
 });
