@@ -28,6 +28,14 @@ test('frames that a late camera took behind a cover are not painted', async () =
   expect(getLayerIds()).toEqual(['back', 'front']);
 });
 
+test('the cameras leave the scene before the page of their cover is closed', async () => {
+  const { runtime, device, getLayerIds } = await launchWithCover();
+  const layerIdsAtClose = [];
+  device.closeWebLayer.mockImplementation(() => layerIdsAtClose.push(getLayerIds()));
+  runtime.browserSources.setEnabled(COVER_ID, false);
+  expect(layerIdsAtClose).toEqual([[]]);
+});
+
 test('a launch that has lost its cover to damage starts in Privacy', async () => {
   const { storage } = await launchWithCover();
 

@@ -52,6 +52,17 @@ describe.each([
     expect(listLoadedLayers(app)).toEqual(expectedLayers);
   });
 
+  test('sets the scene before it deletes a marker', async () => {
+    const app = await launchWithAllLayers();
+    listLoadedLayers(app);
+    const layerCounts = [];
+    vi.spyOn(app.storage.markerFiles, 'deleteFile').mockImplementationOnce(() =>
+      layerCounts.push(app.getLayerIds().length),
+    );
+    await hideLayer(app);
+    expect(layerCounts).toEqual([expectedLayers.length]);
+  });
+
   test('survives a restart with a full disk', async () => {
     const app = await launchWithAllLayers();
     app.storage.sql.setReadOnly(true);

@@ -30,6 +30,13 @@ test('it stops, and says why, when only cellular is left', async () => {
   expect(runtime.remote.status.getState()).toEqual({ state: 'failed', problem: 'noLanAddress' });
 });
 
+test('disabling the panel signs operators out before the server stops', async () => {
+  const { connectClient, core, runtime } = await launchTestPanel();
+  await connectClient();
+  await runtime.remote.setEnabled(false);
+  expect(core.commands.slice(-2)).toMatchObject([{ type: 'closePanelClient' }, { type: 'stopPanel' }]);
+});
+
 test('it stops when the LAN address changes', async () => {
   const { core, runtime } = await launchTestPanel();
   core.emitEvent({ type: 'networks', networks: [OTHER_WIFI] });
