@@ -27,17 +27,21 @@ export function emulateDisk(
   sendCommand: (command: CoreCommand) => void,
 ): EmulatedDisk {
   const isNearlyFull = (): boolean => environment.getState().isDiskNearlyFull;
+  let recordingOutputId: number | undefined;
   return {
-    mapCommand: (command) =>
-      command.type === 'startRecording' && isNearlyFull()
-        ? { ...command, minFreeBytes: UNAVAILABLE_BYTES }
-        : command,
+    mapCommand: (command) => {
+      if (command.type !== 'startOutput' || command.kind !== 'recording') return command;
+      recordingOutputId = command.outputId;
+      return isNearlyFull() ? { ...command, minFreeBytes: UNAVAILABLE_BYTES } : command;
+    },
     mapEvent: (event) =>
       event.type === 'recordingStopped' && event.reason === 'requested' && isNearlyFull()
         ? { ...event, reason: 'lowDiskSpace' }
         : event,
     close: environment.subscribe((state, previous) => {
-      if (state.isDiskNearlyFull && !previous.isDiskNearlyFull) sendCommand({ type: 'stopRecording' });
+      const hasFilled = state.isDiskNearlyFull && !previous.isDiskNearlyFull;
+      if (hasFilled && recordingOutputId !== undefined)
+        sendCommand({ type: 'stopOutput', outputId: recordingOutputId });
     }),
   };
 }

@@ -34,10 +34,10 @@ export function App({ services, onReady }: AppProps): ReactElement {
   useEffect(() => {
     if (runtime) onReady?.(runtime);
   }, [runtime, onReady]);
-  // Swiping the app away on Android unmounts it while the stream goes on, which must not leave the user on air.
+  // Swiping the app away on Android unmounts it while the stream or recording goes on, so the camera must be hidden.
   useEffect(
     () => () => {
-      if (runtime?.session.status.getState().isActive) runtime.privacy.setEnabled(true, 'appClosed');
+      if (runtime?.encoding.isActive.getState()) runtime.privacy.setEnabled(true, 'appClosed');
     },
     [runtime],
   );

@@ -3,7 +3,7 @@ import type { CapacityEvent, CoreEventOfType } from 'stream-engine';
 import { createStillSceneDetector } from './bitrate-still-scene';
 
 export const POLICY_EVENT_TYPES = ['capacity', 'motion'] as const;
-export type PolicyEvent = CoreEventOfType<(typeof POLICY_EVENT_TYPES)[number]>;
+export type PolicyEvent = CapacityEvent | CoreEventOfType<'motion'>;
 
 export interface BitrateSettings {
   minKbps: number;

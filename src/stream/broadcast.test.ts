@@ -4,7 +4,7 @@ import { launchTestApp, TEST_DESTINATION } from '../../test/stand-ins/app';
 test('the core gets the active destination with its secrets', async () => {
   const { core, goLive } = await launchTestApp();
   await goLive();
-  expect(core.getCommands('start')[0].server).toEqual({
+  expect(core.getStartedOutputs('srt')[0].server).toEqual({
     host: 'relay.example.com',
     port: 5000,
     bonding: true,
@@ -72,7 +72,7 @@ test('stop cancels a start that is still reading the keychain', async () => {
   const pendingStart = runtime.broadcast.startStream();
   runtime.broadcast.stopStream();
   await pendingStart;
-  expect(core.getCommands('start')).toEqual([]);
+  expect(core.getStartedOutputs('srt')).toEqual([]);
 });
 
 test('a lower maximum bitrate reaches the encoder while live', async () => {

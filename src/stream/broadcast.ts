@@ -1,19 +1,16 @@
 import { attemptAsync } from 'es-toolkit';
-import type { DeviceLayer, Scene, ServerConfig, StreamVideoCodec } from 'stream-engine';
+import type { ServerConfig } from 'stream-engine';
 import { createDerivedStore, createStore, type ReadonlyStore, watchDerived } from '../lib/state/store';
-import { getAudioFormat } from './audio-format';
 import type { BitrateSettings } from './bitrate-policy';
-import type { DeviceEncoders } from './device-encoders';
-import type { Environment, NetworkCounts } from './environment';
-import type { PermissionStatuses } from './permissions';
-import { canCapture } from './permissions';
+import type { NetworkCounts } from './environment';
+import { type CaptureRefusal, getCaptureRefusal, getMediaConfig, type MediaSources } from './media-config';
 import type { Session } from './session';
 import type { Settings } from './settings';
 
 /** A streamer who has been offline this long may no longer expect to be on air. */
 const LONG_OUTAGE_MS = 10 * 60_000;
 
-export type StartRefusal = 'noDestination' | 'permissionsMissing' | 'appNotVisible' | 'credentialsUnreadable';
+export type StartRefusal = 'noDestination' | CaptureRefusal | 'credentialsUnreadable';
 
 /** Go Live and Stop, for the phone's buttons and the remote panel alike. */
 export interface Broadcast {
@@ -24,23 +21,13 @@ export interface Broadcast {
   stopStream(): void;
 }
 
-interface Dependencies<Destination> {
-  device: DeviceLayer;
-  encoders: DeviceEncoders;
-  environment: ReadonlyStore<Environment>;
-  permissions: ReadonlyStore<PermissionStatuses>;
+interface Dependencies<Destination> extends MediaSources {
   session: Session;
-  settings: ReadonlyStore<Settings>;
   destinations: {
     active: ReadonlyStore<Destination | undefined>;
     readServerConfig(destination: Destination): Promise<ServerConfig>;
   };
   networkCounts: ReadonlyStore<NetworkCounts>;
-  scene: ReadonlyStore<Scene>;
-}
-
-function resolveCodec(codec: StreamVideoCodec, device: DeviceLayer): StreamVideoCodec {
-  return codec === 'hevc' && device.isHevcSupported() ? 'hevc' : 'h264';
 }
 
 function getBitrateSettings(settings: Settings): BitrateSettings {
@@ -54,7 +41,7 @@ function getBitrateSettings(settings: Settings): BitrateSettings {
 export function createBroadcast<Destination extends { name: string }>(
   dependencies: Dependencies<Destination>,
 ): Broadcast {
-  const { session, settings, destinations, permissions, environment, encoders, device, scene } = dependencies;
+  const { session, settings, destinations } = dependencies;
   const startedName = createStore<string | undefined>(() => undefined);
   let stopCount = 0;
 
@@ -62,24 +49,20 @@ export function createBroadcast<Destination extends { name: string }>(
     if (session.status.getState().isActive) return undefined;
     const destination = destinations.active.getState();
     if (!destination) return 'noDestination';
-    if (!canCapture(permissions.getState())) return 'permissionsMissing';
-    if (!environment.getState().isVisible) return 'appNotVisible';
+    const refusal = getCaptureRefusal(dependencies);
+    if (refusal) return refusal;
 
     const stopCountAtStart = stopCount;
     const [, server] = await attemptAsync(() => destinations.readServerConfig(destination));
     if (!server) return 'credentialsUnreadable';
     if (stopCount !== stopCountAtStart || session.status.getState().isActive) return undefined;
 
-    const current = settings.getState();
-    const { widthPx, heightPx, fps } = scene.getState();
     startedName.setState(destination.name);
-    encoders.setVideoFormat({ widthPx, heightPx, fps });
     // The session keeps this copy, so editing or deleting the destination cannot cut the stream.
     session.start({
       server,
-      videoCodec: resolveCodec(current.codec, device),
-      audio: { ...getAudioFormat(current), bitrateKbps: current.audioBitrateKbps },
-      bitrate: getBitrateSettings(current),
+      ...getMediaConfig(dependencies),
+      bitrate: getBitrateSettings(settings.getState()),
       holdAfterOutageMs: LONG_OUTAGE_MS,
     });
     return undefined;

@@ -1,12 +1,12 @@
 import type { DeviceEvents } from 'stream-engine';
 import { createStore, type ReadonlyStore, watchDerived } from '../lib/state/store';
+import type { Encoding } from './encoding';
 import type { Environment } from './environment';
 import type { PermissionStatuses } from './permissions';
 import { canCapture } from './permissions';
-import type { Session } from './session';
 
 export interface CaptureStatus {
-  /** The cameras and microphone run while the app is visible or streaming. */
+  /** The cameras and microphone run while the app is visible, streaming or recording. */
   isEnabled: boolean;
   /** A call holds the microphone. The video pauses with it. */
   isInterrupted: boolean;
@@ -16,20 +16,20 @@ interface Dependencies {
   deviceEvents: DeviceEvents;
   environment: ReadonlyStore<Environment>;
   permissions: ReadonlyStore<PermissionStatuses>;
-  session: Session;
+  encoding: Encoding;
 }
 
 export function createCaptureStatus({
   permissions,
   environment,
-  session,
+  encoding,
   deviceEvents,
 }: Dependencies): ReadonlyStore<CaptureStatus> {
   const store = createStore<CaptureStatus>(() => ({ isEnabled: false, isInterrupted: false }));
   watchDerived(
     () =>
       canCapture(permissions.getState()) &&
-      (environment.getState().isVisible || session.status.getState().isActive),
+      (environment.getState().isVisible || encoding.isActive.getState()),
     // A stopped microphone reports no end to its interruption.
     (isEnabled) => store.setState(isEnabled ? { isEnabled } : { isEnabled, isInterrupted: false }),
   );

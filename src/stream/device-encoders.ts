@@ -6,12 +6,8 @@ const RESTART_DELAY_MS = 500;
 /** An encoder that fails again sooner than this has not recovered. */
 const STABLE_AFTER_MS = 2000;
 
-type VideoFormat = Pick<EncoderConfig, 'widthPx' | 'heightPx' | 'fps'>;
-
 export interface DeviceEncoders extends Encoders {
   isRestarting: ReadonlyStore<boolean>;
-  /** Applies to the next `start`. */
-  setVideoFormat(format: VideoFormat): void;
   /** Treats the running encoders as failed. */
   scheduleRestart(): void;
   /**
@@ -21,10 +17,9 @@ export interface DeviceEncoders extends Encoders {
   flushFrames(onFlushed: () => void): void;
 }
 
-/** The device's hardware encoders. One that fails during a stream is restarted until it works. */
+/** The device's hardware encoders. One that fails after its start is restarted until it works. */
 export function createDeviceEncoders(device: DeviceLayer, deviceEvents: DeviceEvents): DeviceEncoders {
   const isRestarting = createStore(() => false);
-  let videoFormat: VideoFormat | undefined;
   let runningConfig: EncoderConfig | undefined;
   let restartTimer: ReturnType<typeof setTimeout> | undefined;
   let pendingFlush: { onFlushed: () => void } | undefined;
@@ -53,9 +48,6 @@ export function createDeviceEncoders(device: DeviceLayer, deviceEvents: DeviceEv
 
   return {
     isRestarting,
-    setVideoFormat: (format) => {
-      videoFormat = format;
-    },
     scheduleRestart,
     flushFrames: (onFlushed) => {
       if (!runningConfig) return;
@@ -64,10 +56,10 @@ export function createDeviceEncoders(device: DeviceLayer, deviceEvents: DeviceEv
       clearTimeout(restartTimer);
       restartEncoders();
     },
-    start: async ({ videoCodec, bitrateKbps, audio }) => {
-      if (!videoFormat || !audio) throw new Error('start needs a video format and config.audio');
+    start: async ({ videoCodec, video, bitrateKbps, audio }) => {
+      if (!video || !audio) throw new Error('start needs config.video and config.audio');
       runningConfig = {
-        ...videoFormat,
+        ...video,
         videoCodec,
         keyframeIntervalSeconds: KEYFRAME_INTERVAL_SECONDS,
         videoBitrateKbps: bitrateKbps,

@@ -1,15 +1,21 @@
 import type { CoreClient } from 'stream-engine';
 import type { DeviceEncoders } from './device-encoders';
+import type { Encoding } from './encoding';
 import type { Session } from './session';
 
 /** Leaves restarted encoders time to produce a frame. */
 const STALL_RESTART_INTERVAL_MS = 5000;
 
 /** Restarts the encoders while a track is stalled, and before a held output is released. */
-export function superviseEncoders(session: Session, encoders: DeviceEncoders, core: CoreClient): void {
+export function superviseEncoders(
+  session: Session,
+  encoding: Encoding,
+  encoders: DeviceEncoders,
+  core: CoreClient,
+): void {
   let stallTimer: ReturnType<typeof setInterval> | undefined;
 
-  session.stalledTracks.subscribe((tracks, previousTracks) => {
+  encoding.stalledTracks.subscribe((tracks, previousTracks) => {
     if (tracks.length === 0) {
       clearInterval(stallTimer);
     } else if (previousTracks.length === 0) {
@@ -18,7 +24,7 @@ export function superviseEncoders(session: Session, encoders: DeviceEncoders, co
     }
   });
 
-  session.events.on('outputReleasable', () =>
-    encoders.flushFrames(() => core.send({ type: 'releaseOutput' })),
+  session.events.on('outputReleasable', (outputId) =>
+    encoders.flushFrames(() => core.send({ type: 'releaseOutput', outputId })),
   );
 }

@@ -2,6 +2,7 @@ import type { CameraFacing, Scene, SceneLayer } from 'stream-engine';
 import { createDerivedStore, type ReadonlyStore } from '../lib/state/store';
 import type { CaptureStatus } from './capture-status';
 import { type Compositor, PRIVACY_CARD_ID } from './compositor';
+import type { Encoding } from './encoding';
 import { findCameraLayers } from './scene';
 import type { Session } from './session';
 
@@ -65,18 +66,19 @@ interface Dependencies {
   compositor: Compositor;
   microphone: ReadonlyStore<{ isSilent: boolean }>;
   privacy: ReadonlyStore<{ isCardShown: boolean; isMuted: boolean }>;
+  encoding: Encoding;
   session: Session;
 }
 
 export function createOnAirStore(dependencies: Dependencies): ReadonlyStore<OnAir> {
-  const { captureStatus, microphone, privacy, session } = dependencies;
+  const { captureStatus, encoding, microphone, privacy, session } = dependencies;
   const { delivery } = dependencies.cameraManager;
   const { scene } = dependencies.compositor;
 
   return createDerivedStore(() => {
     const { isCardShown, isMuted } = privacy.getState();
     const { isSilent } = microphone.getState();
-    const stalledTracks = session.stalledTracks.getState();
+    const stalledTracks = encoding.stalledTracks.getState();
     return getOnAir({
       scene: scene.getState(),
       deliveringFacings: delivery.getState().deliveringFacings,

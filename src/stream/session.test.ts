@@ -25,7 +25,7 @@ function createFixture() {
       core.emitEvent({
         type: 'commandRejected',
         message: 'server.host is invalid',
-        sessionId: core.getSessionId(),
+        outputId: core.getStartedOutputs('srt').at(-1)?.outputId,
       }),
     connect: () => core.emitEvent({ type: 'connected', latencyMs: 2000 }),
     drop: () => core.emitEvent({ type: 'disconnected', cause: 'allLinksDown', isRetrying: true }),
@@ -90,9 +90,9 @@ test.each([
 ])('a queued $type event of the previous stream leaves the next one connecting', (event) => {
   const { core, runSteps } = createFixture();
   runSteps('start');
-  const sessionId = core.getSessionId();
+  const outputId = core.getStartedOutputs('srt').at(-1)?.outputId;
   runSteps('stop', 'start');
-  core.emitEvent({ ...event, sessionId });
+  core.emitEvent({ ...event, outputId });
   expect(runSteps().state).toBe('connecting');
 });
 
@@ -148,7 +148,9 @@ test('after any sequence of events, the core and encoders run exactly while the 
     const { core, encoders, runSteps } = createFixture();
     for (const name of steps) {
       const expectedCount = Number(runSteps(name).isActive);
-      expect(core.getCommands('start').length - core.getCommands('stop').length).toBe(expectedCount);
+      expect(core.getStartedOutputs('srt').length - core.getCommands('stopOutput').length).toBe(
+        expectedCount,
+      );
       expect(encoders.start.mock.calls.length - encoders.stop.mock.calls.length).toBe(expectedCount);
     }
   });

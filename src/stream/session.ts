@@ -1,5 +1,5 @@
 import { createNanoEvents, type Emitter } from 'nanoevents';
-import type { LinkStat, StreamConfig, StreamEngine, Track } from 'stream-engine';
+import type { LinkStat, StreamConfig, StreamEngine } from 'stream-engine';
 import { createActor } from 'xstate';
 import { createStore, type Store } from '../lib/state/store';
 import type { Clock } from '../services/services';
@@ -14,7 +14,7 @@ import { type FailureCause, type SessionState, sessionMachine } from './session-
 
 export interface SessionStatus {
   state: SessionState;
-  /** Whether the encoders and the transport run. True in the Error state while it is still retrying. */
+  /** Whether the stream's output runs. True in the Error state while it is still retrying. */
   isActive: boolean;
   /** When the stream first went live, in Unix time. For durations, use `getElapsedMs`. */
   startedAtMs?: number;
@@ -26,7 +26,10 @@ export interface SessionStats {
   links: LinkStat[];
 }
 
-export type SessionConfig = Pick<StreamConfig, 'server' | 'videoCodec' | 'audio' | 'holdAfterOutageMs'> & {
+export type SessionConfig = Pick<
+  StreamConfig,
+  'server' | 'videoCodec' | 'video' | 'audio' | 'holdAfterOutageMs'
+> & {
   bitrate: BitrateSettings;
 };
 
@@ -35,14 +38,12 @@ interface SessionEvents {
   /** The server is back and the core holds the output. A listener must hide what it hides synchronously. */
   longOutage: () => void;
   /** Follows `longOutage`, once its listeners have run. */
-  outputReleasable: () => void;
+  outputReleasable: (outputId: number) => void;
 }
 
 export interface Session {
   status: Store<SessionStatus>;
   stats: Store<SessionStats>;
-  /** The tracks whose frames have stopped entering the core. */
-  stalledTracks: Store<Track[]>;
   events: Emitter<SessionEvents>;
   /** The time since the stream first went live, or 0 before that. */
   getElapsedMs(): number;
@@ -53,14 +54,12 @@ export interface Session {
 }
 
 const EMPTY_STATS: SessionStats = { bitrateKbps: 0, links: [] };
-const NO_TRACKS: Track[] = [];
 
 /** Runs the session machine and the bitrate policy on the engine's events. */
 export function createSession(engine: StreamEngine, clock: Clock): Session {
   const actor = createActor(sessionMachine).start();
   const status = createStore<SessionStatus>(() => ({ state: 'idle', isActive: false }));
   const stats = createStore(() => EMPTY_STATS);
-  const stalledTracks = createStore(() => NO_TRACKS);
   const events = createNanoEvents<SessionEvents>();
   /** Set exactly while the engine runs. */
   let policy: BitratePolicy | undefined;
@@ -87,7 +86,6 @@ export function createSession(engine: StreamEngine, clock: Clock): Session {
     policy = undefined;
     engine.stop();
     stats.setState(EMPTY_STATS);
-    stalledTracks.setState(NO_TRACKS, true);
   }
 
   function applyDecision(getDecision: (policy: BitratePolicy) => BitrateDecision | undefined): void {
@@ -114,16 +112,13 @@ export function createSession(engine: StreamEngine, clock: Clock): Session {
   engine.on('disconnected', ({ cause, isRetrying }) =>
     actor.send({ type: isRetrying ? 'disconnected' : 'failed', cause, nowMs: clock.getTimeMs() }),
   );
-  engine.on('outputHeld', () => {
+  engine.on('outputHeld', ({ outputId }) => {
     if (policy) events.emit('longOutage');
-    events.emit('outputReleasable');
+    events.emit('outputReleasable', outputId);
   });
-  engine.on('tracksChanged', (event) => {
-    if (policy) stalledTracks.setState(event.stalledTracks, true);
-  });
-  // Only the rejection of `start` has a `sessionId`, and no other event follows it.
-  engine.on('commandRejected', ({ sessionId }) => {
-    if (sessionId === undefined || status.getState().state !== 'connecting') return;
+  // No other event follows the rejection of `startOutput`.
+  engine.on('commandRejected', ({ outputId }) => {
+    if (outputId === undefined || status.getState().state !== 'connecting') return;
     actor.send({ type: 'failed', cause: 'invalidConfig', nowMs: clock.getTimeMs() });
   });
   engine.on('stats', ({ bitrateKbps, links }) => {
@@ -138,7 +133,6 @@ export function createSession(engine: StreamEngine, clock: Clock): Session {
   return {
     status,
     stats,
-    stalledTracks,
     events,
     getElapsedMs: () => {
       const { firstLiveAtMs } = actor.getSnapshot().context;

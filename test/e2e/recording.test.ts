@@ -1,6 +1,8 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+import { chunk } from 'es-toolkit';
+import { identifyCamera } from './support/bitmap';
 import { expect, test } from './support/fixtures';
 import { tapButtons } from './support/gestures';
 import { getLongestGapMs } from './support/received-stream';
@@ -12,6 +14,40 @@ function readAudioTimesMs(filePath) {
   const { frames } = JSON.parse(execFileSync('ffprobe', [...flags, filePath], { encoding: 'utf8' }));
   return frames.map((frame) => frame.pts_time * 1000);
 }
+
+/** Returns ffmpeg's errors, and the camera that the top center of each video frame shows. */
+function decodeVideo(filePath) {
+  const flags =
+    '-vf crop=2:2:iw/2:ih/20,scale=1:1 -vsync passthrough -enc_time_base 1/90000 -pix_fmt rgb24 -f rawvideo -'.split(
+      ' ',
+    );
+  const { stdout, stderr } = spawnSync('ffmpeg', ['-v', 'error', '-i', filePath, ...flags]);
+  const cameras = chunk([...stdout], 3).map(([red, green, blue]) => identifyCamera({ red, green, blue }));
+  return { errors: stderr.toString(), cameras };
+}
+
+test('recording: with no stream it plays in ffmpeg, with the card while Privacy is on', async ({
+  app,
+  phone,
+  backend,
+}) => {
+  const getElapsedMs = () => phone.evaluate(({ recorder }) => recorder.getElapsedMs());
+  await tapButtons(app, 'Tools', 'Start recording', 'Close');
+  await expect(app.getByLabel(/Recorded time: 0:00:(0[4-9]|[1-5])/)).toBeVisible();
+  await expect(app.getByLabel('State: Idle')).toBeVisible();
+  await tapButtons(app, 'Privacy');
+  await expect.poll(getElapsedMs).toBeGreaterThan((await getElapsedMs()) + 2000);
+  await tapButtons(app, 'Tools', 'Stop recording');
+  await phone.restart();
+
+  const filePath = path.join(backend.recordingsDirectory, readdirSync(backend.recordingsDirectory)[0]);
+  const { errors, cameras } = decodeVideo(filePath);
+  expect(errors).toBe('');
+  expect(cameras).toContain('back');
+  expect(cameras.at(-1)).toBeUndefined();
+  const timesMs = readAudioTimesMs(filePath);
+  expect(timesMs.at(-1) - timesMs[0]).toBeGreaterThan(3000);
+});
 
 test('recording: the local copy has no gap where the stream has one', async ({
   app,

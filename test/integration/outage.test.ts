@@ -3,7 +3,7 @@ import { describe, expect } from 'vitest';
 import { CLIP_FRAME_COUNT, decodePixelHashes, encodeClip } from './support/clip';
 import { test } from './support/fixtures';
 import { AUDIO_PID, readPackets, takeVideoFrames, VIDEO_PID } from './support/mpeg-ts';
-import { CELLULAR_ADDRESS, NETWORKS, WIFI_ADDRESS } from './support/test-core';
+import { CELLULAR_ADDRESS, MEDIA_ID, NETWORKS, STREAM_OUTPUT_ID, WIFI_ADDRESS } from './support/test-core';
 import { waitFor } from './support/wait-for';
 
 /** The core emits one stats event a second. */
@@ -19,7 +19,7 @@ async function startHeldStream({ core, servers, loopClip, directory }) {
   await core.waitForEvent('connected');
   core.send({ type: 'setNetworks', networks: [] });
   await waitForStats(core, 8);
-  core.send({ type: 'startRecording', path: recordingPath, minFreeBytes: 0 });
+  core.startRecording(recordingPath);
   loopClip(clip);
   core.send({ type: 'setNetworks', networks: NETWORKS });
   await core.waitForEvent('outputHeld');
@@ -33,7 +33,7 @@ describe.concurrent('after a long outage', () => {
     const stream = Buffer.concat(listener.chunks);
     expect([...readPackets(stream, VIDEO_PID), ...readPackets(stream, AUDIO_PID)]).toEqual([]);
 
-    core.send({ type: 'releaseOutput' });
+    core.send({ type: 'releaseOutput', outputId: STREAM_OUTPUT_ID });
     expect(await decodePixelHashes(await listener.waitForFrames(32))).toHaveLength(32);
   });
 
@@ -75,14 +75,14 @@ describe.concurrent.each([true, false])('with bonding %s', (bonding) => {
   });
 });
 
-test.concurrent('a stream without frames reports both tracks, with its sessionId', async ({
+test.concurrent('a stream without frames reports both tracks, with its mediaId', async ({
   core,
   servers,
 }) => {
-  core.startStream({ port: (await servers.startListener()).port }, { sessionId: 7 });
+  core.startStream({ port: (await servers.startListener()).port });
   expect(await core.waitForEvent('tracksChanged')).toEqual({
     type: 'tracksChanged',
     stalledTracks: ['video', 'audio'],
-    sessionId: 7,
+    mediaId: MEDIA_ID,
   });
 });

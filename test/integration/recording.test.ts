@@ -9,16 +9,17 @@ import {
 } from './support/clip';
 import { test } from './support/fixtures';
 import { takeVideoFrames } from './support/mpeg-ts';
+import { RECORDING_OUTPUT_ID } from './support/test-core';
 import { waitFor } from './support/wait-for';
 
 async function startRecording(core, servers, path, minFreeBytes = 0) {
   core.startStream({ port: (await servers.startListener()).port });
   await core.waitForEvent('connected');
-  core.send({ type: 'startRecording', path, minFreeBytes });
+  core.startRecording(path, minFreeBytes);
 }
 
 describe.concurrent('a recording', () => {
-  test('has every frame although the network is gone, and ends with the stream', async ({
+  test('has every frame although the network is gone, and ends with the media', async ({
     core,
     servers,
     directory,
@@ -29,13 +30,30 @@ describe.concurrent('a recording', () => {
     core.send({ type: 'setNetworks', networks: [] });
     await playClip(core, clip, { loopCount: 1 });
     await core.waitForEvent('disconnected');
-    core.send({ type: 'stop' });
+    core.send({ type: 'stopMedia' });
 
     const event = await core.waitForEvent('recordingStopped');
     const recording = await readFile(path);
     expect(event).toMatchObject({ path, reason: 'requested', sizeBytes: recording.length });
     expect(await decodePixelHashes(recording)).toEqual(clip.pixelHashes);
     expect(await measureSyncErrorMs(recording, clip)).toBeLessThan(40);
+  });
+
+  test('has every frame although a stream starts and stops', async ({ core, servers, directory }) => {
+    const clip = await encodeClip('h264');
+    const path = `${directory}/walk.ts`;
+    const listener = await servers.startListener();
+    core.startMedia();
+    core.startRecording(path);
+    const playback = playClip(core, clip, { loopCount: 1 });
+    core.startSrtOutput({ port: listener.port });
+    await core.waitForEvent('connected');
+    core.stopStream();
+    await playback;
+    core.send({ type: 'stopOutput', outputId: RECORDING_OUTPUT_ID });
+
+    expect(await core.waitForEvent('recordingStopped')).toMatchObject({ outputId: RECORDING_OUTPUT_ID });
+    expect(await decodePixelHashes(await readFile(path))).toEqual(clip.pixelHashes);
   });
 
   test('plays after the process is killed', async ({ core, servers, directory }) => {

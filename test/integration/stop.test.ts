@@ -6,7 +6,7 @@ import { NETWORKS } from './support/test-core';
 
 /** Stops the stream, feeds the core a whole clip, and returns the types of the packets before and after the stop. */
 async function stopAndKeepEncoding(core, capture) {
-  core.send({ type: 'stop' });
+  core.stopStream();
   // Commands run in order, so this echo shows that `stop` has run.
   core.send({ type: 'setNetworks', networks: NETWORKS });
   await core.waitForEvent('networks', 1);

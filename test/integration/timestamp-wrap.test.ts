@@ -19,7 +19,7 @@ test('playback is continuous across the 33-bit timestamp wrap', async ({ core, s
   const path = `${directory}/walk.ts`;
   const startTimeUs = Math.floor(WRAP_TIME_S - 3) * 1e6;
   core.startStream({ port: (await servers.startListener()).port });
-  core.send({ type: 'startRecording', path, minFreeBytes: 0 });
+  core.startRecording(path);
   advanceTimeline(core, startTimeUs);
   await playClip(core, clip, { startTimeUs, loopCount: 1 });
   await core.close();

@@ -1,4 +1,4 @@
-import type { TaggedCoreEvent } from 'stream-engine';
+import type { CoreEvent } from 'stream-engine';
 import { createTestCore } from '../stand-ins/core';
 import { WIFI } from '../stand-ins/panel';
 import type { Environment } from './environment';
@@ -7,19 +7,21 @@ import { createStreamModel } from './stream-model';
 /** Acts on the commands that the core stand-in receives. Its events reach the app one step late. */
 export function createCoreModel(environment: Environment) {
   const core = createTestCore();
-  const queuedEvents: TaggedCoreEvent[] = [];
+  const queuedEvents: CoreEvent[] = [];
   let stream: ReturnType<typeof createStreamModel> | undefined;
+  let streamOutputId: number | undefined;
   let hasNetwork = false;
 
   core.sendCommand = (json) => {
-    const { type, sessionId, holdAfterOutageMs } = JSON.parse(json);
-    if (type === 'start') {
+    const { type, kind, outputId, holdAfterOutageMs } = JSON.parse(json);
+    if (type === 'startOutput' && kind === 'srt') {
+      streamOutputId = outputId;
       stream = createStreamModel(environment, holdAfterOutageMs, (event) =>
-        queuedEvents.push({ ...event, sessionId }),
+        queuedEvents.push({ ...event, outputId }),
       );
     }
-    if (type === 'releaseOutput') stream?.releaseOutput();
-    if (type === 'stop') stream = undefined;
+    if (type === 'releaseOutput' && outputId === streamOutputId) stream?.releaseOutput();
+    if (type === 'stopOutput' && outputId === streamOutputId) stream = undefined;
   };
 
   function reportNetworks() {

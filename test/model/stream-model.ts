@@ -18,7 +18,7 @@ const DISCONNECT_CAUSES: Partial<Record<Environment['network'], DisconnectCause>
   closesAfterHandshake: 'closedAfterHandshake',
 };
 
-/** The core from `start` to `stop`, as `protocol/transport.ts` describes it. */
+/** An SRT output and its media, as `protocol/transport.ts` describes it. */
 export function createStreamModel(
   environment: Environment,
   holdAfterOutageMs: number | undefined,

@@ -1,8 +1,8 @@
-import type { CoreChannel, CoreCommand, LinkStat, TaggedCoreEvent } from 'stream-engine';
+import type { CoreChannel, CoreCommand, CoreEvent, LinkStat, OutputConfig } from 'stream-engine';
 
 /** Records commands, and lets a test emit the core's events. */
 export function createTestCore() {
-  const commands: (CoreCommand & { sessionId?: number })[] = [];
+  const commands: CoreCommand[] = [];
   let listener = (_json: string) => {};
   const channel: CoreChannel = {
     sendCommand: (json) => void commands.push(JSON.parse(json)),
@@ -14,9 +14,11 @@ export function createTestCore() {
     ...channel,
     commands,
     getCommands: (type: CoreCommand['type']) => commands.filter((command) => command.type === type),
-    /** Of the latest `start`. An event without a `sessionId` belongs to the current stream. */
-    getSessionId: () => commands.findLast((command) => command.type === 'start')?.sessionId,
-    emitEvent: (event: TaggedCoreEvent) => listener(JSON.stringify(event)),
+    /** The `startOutput` commands of one kind. */
+    getStartedOutputs: (kind: OutputConfig['kind']) =>
+      commands.filter((command) => command.type === 'startOutput' && command.kind === kind),
+    /** The app treats an event without an id as one of the current media or stream. */
+    emitEvent: (event: Partial<CoreEvent>) => listener(JSON.stringify(event)),
   };
 }
 

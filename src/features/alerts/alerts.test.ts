@@ -52,8 +52,8 @@ async function launchLiveApp() {
 
 async function stopRecording({ runtime, core }) {
   await runtime.settings.update({ recordingEnabled: true });
-  const [{ path }] = core.getCommands('startRecording');
-  core.emitEvent({ type: 'recordingStopped', path, reason: 'lowDiskSpace' });
+  const [{ outputId, path }] = core.getStartedOutputs('recording');
+  core.emitEvent({ type: 'recordingStopped', outputId, path, reason: 'lowDiskSpace' });
 }
 
 async function exhaustAllowance({ runtime, core }) {

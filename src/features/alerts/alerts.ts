@@ -1,5 +1,6 @@
 import type { ReadonlyStore } from '../../lib/state/store';
 import type { SystemService } from '../../services/services';
+import type { Encoding } from '../../stream/encoding';
 import type { Notice } from '../../stream/notices/notice';
 import type { Notices } from '../../stream/notices/notices';
 import type { Session } from '../../stream/session';
@@ -17,6 +18,7 @@ function hasOutage(notices: Notice[]): boolean {
 }
 
 interface Dependencies {
+  encoding: Encoding;
   session: Session;
   settings: ReadonlyStore<Settings>;
   system: SystemService;
@@ -24,7 +26,10 @@ interface Dependencies {
 }
 
 /** Renders each notice's `alert` as vibrations and toasts. */
-export function startAlerts({ session, settings, system, showToast }: Dependencies, notices: Notices): void {
+export function startAlerts(
+  { encoding, session, settings, system, showToast }: Dependencies,
+  notices: Notices,
+): void {
   const suppressedIds = new Set<string>();
 
   function vibrate(pulseCount: number): void {
@@ -48,7 +53,7 @@ export function startAlerts({ session, settings, system, showToast }: Dependenci
   }
 
   notices.events.on('started', (notice) => {
-    const { isActive } = session.status.getState();
+    const isActive = encoding.isActive.getState();
     if (notice.alert === 'toast') showToast(notice.text);
     if (notice.alert === 'repeating' || (notice.alert === 'once' && isActive)) raiseWarning(notice);
   });

@@ -5,10 +5,10 @@ import { createDerivedStore, createStore, type ReadonlyStore, watchDerived } fro
 import type { StoredDocument } from '../../lib/storage/stored-document';
 import type { CameraCapabilities, CameraRequest, CameraService } from '../../services/camera-service';
 import type { CaptureStatus } from '../../stream/capture-status';
+import type { Encoding } from '../../stream/encoding';
 import { getFrameSize } from '../../stream/frame-size';
 import type { PermissionStatuses } from '../../stream/permissions';
 import { canCapture } from '../../stream/permissions';
-import type { Session } from '../../stream/session';
 import type { Settings } from '../../stream/settings';
 import { type CameraCapture, createCameraCapture } from './camera-capture';
 import {
@@ -40,7 +40,7 @@ interface Dependencies {
   device: DeviceLayer;
   deviceEvents: DeviceEvents;
   permissions: ReadonlyStore<PermissionStatuses>;
-  session: Session;
+  encoding: Encoding;
   settings: ReadonlyStore<Settings>;
   config: StoredDocument<CameraConfig>;
   pipLayout: StoredDocument<PipLayout>;
@@ -49,7 +49,15 @@ interface Dependencies {
 
 /** Decides which cameras run, from the settings and what the device supports. */
 export function createCameraManager(dependencies: Dependencies): CameraManager {
-  const { cameras: service, config, pipLayout, captureStatus, permissions, settings, session } = dependencies;
+  const {
+    cameras: service,
+    config,
+    pipLayout,
+    captureStatus,
+    permissions,
+    settings,
+    encoding,
+  } = dependencies;
   const capabilities = createStore<CameraCapabilities>(() => ({ cameras: [], concurrentPairs: [] }));
   const isListingFailed = createStore(() => false);
   const formats = createStore<Partial<Record<CameraFacing, CameraFormat>>>(() => ({}));
@@ -59,7 +67,7 @@ export function createCameraManager(dependencies: Dependencies): CameraManager {
 
   const selection = createDerivedStore(() => {
     const cameras = selectCameras(capabilities.getState(), config.getState(), pipLayout.getState());
-    const lockedFps = session.status.getState().isActive ? encoderFps : undefined;
+    const lockedFps = encoding.isActive.getState() ? encoderFps : undefined;
     return {
       cameras,
       mainCamera: cameras.find(({ facing }) => facing === pipLayout.getState().mainCamera) ?? cameras[0],
@@ -103,7 +111,7 @@ export function createCameraManager(dependencies: Dependencies): CameraManager {
   );
   watchDerived(createRequest, capture.setRequest);
   watchDerived(
-    () => session.status.getState().isActive,
+    () => encoding.isActive.getState(),
     (isActive) => {
       encoderFps = isActive ? selection.getState().fps : undefined;
     },

@@ -76,7 +76,7 @@ test('a stream does not start without its keys when secure storage has lost them
   const { runtime, storage, core } = await launchWithDestination();
   storage.secrets.entries.clear();
   expect(await runtime.broadcast.startStream()).toBe('credentialsUnreadable');
-  expect(core.getCommands('start')).toEqual([]);
+  expect(core.getStartedOutputs('srt')).toEqual([]);
 });
 
 test('at the destination limit, a new one is refused and an edit is saved', async () => {

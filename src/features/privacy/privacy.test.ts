@@ -108,7 +108,7 @@ test('the microphone stays muted until the card leaves the stream', async () => 
 
 test('the core is told to hold the output after ten minutes offline', async () => {
   const { core } = await launchLiveApp();
-  expect(core.getCommands('start')).toMatchObject([{ holdAfterOutageMs: 600_000 }]);
+  expect(core.getStartedOutputs('srt')).toMatchObject([{ holdAfterOutageMs: 600_000 }]);
 });
 
 test('a long outage keeps the camera and the audio, for the recording', async () => {

@@ -35,7 +35,11 @@ export function RecordingsScreen(): ReactElement {
         <SettingSwitch name="recordingEnabled" label="Record a local copy" />
       </Section>
       {files?.length === 0 && (
-        <EmptyState icon={Film} title="No recordings yet" message="Turn recording on, then go live." />
+        <EmptyState
+          icon={Film}
+          title="No recordings yet"
+          message="Turn the local copy on and go live, or tap Start recording in Tools."
+        />
       )}
       {files && files.length > 0 && (
         <Section title="On this phone">

@@ -14,7 +14,7 @@ test('nothing is recorded by default', async () => {
   const { core, goLive } = await launchTestApp();
   await goLive();
   await vi.advanceTimersByTimeAsync(0);
-  expect(core.getCommands('startRecording')).toEqual([]);
+  expect(core.getStartedOutputs('recording')).toEqual([]);
 });
 
 test('one recording spans an outage', async () => {
@@ -22,8 +22,8 @@ test('one recording spans an outage', async () => {
   core.emitEvent({ type: 'disconnected', cause: 'allLinksDown', isRetrying: true });
   core.emitEvent({ type: 'connected', latencyMs: 2000 });
   await vi.advanceTimersByTimeAsync(0);
-  expect(core.getCommands('startRecording')).toHaveLength(1);
-  expect(core.getCommands('stopRecording')).toEqual([]);
+  expect(core.getStartedOutputs('recording')).toHaveLength(1);
+  expect(core.getCommands('stopOutput')).toEqual([]);
 });
 
 test('the file name holds the start time', async () => {
@@ -32,8 +32,8 @@ test('the file name holds the start time', async () => {
 });
 
 function failRecording({ core }, reason) {
-  const { path } = core.getCommands('startRecording').at(-1);
-  core.emitEvent({ type: 'recordingStopped', path, sizeBytes: 1, reason });
+  const { outputId, path } = core.getStartedOutputs('recording').at(-1);
+  core.emitEvent({ type: 'recordingStopped', outputId, path, sizeBytes: 1, reason });
 }
 
 async function launchWithFullDisk() {
@@ -54,7 +54,7 @@ test('recording resumes in a new file when there is room', async () => {
   await vi.advanceTimersByTimeAsync(60_000);
   getFreeBytes.mockResolvedValue(2e9);
   await vi.advanceTimersByTimeAsync(7000);
-  const paths = core.getCommands('startRecording').map(({ path }) => path);
+  const paths = core.getStartedOutputs('recording').map(({ path }) => path);
   expect(new Set(paths).size).toBe(2);
   expect(runtime.recorder.getState()).toMatchObject({
     activeFileName: expect.any(String),
@@ -66,7 +66,7 @@ test('recording does not resume just above the limit', async () => {
   const { core, getFreeBytes } = await launchWithFullDisk();
   getFreeBytes.mockResolvedValue(505e6);
   await vi.advanceTimersByTimeAsync(60_000);
-  expect(core.getCommands('startRecording')).toHaveLength(1);
+  expect(core.getStartedOutputs('recording')).toHaveLength(1);
 });
 
 test('recording does not resume after the stream has stopped', async () => {
@@ -74,7 +74,7 @@ test('recording does not resume after the stream has stopped', async () => {
   runtime.broadcast.stopStream();
   getFreeBytes.mockResolvedValue(2e9);
   await vi.advanceTimersByTimeAsync(60_000);
-  expect(core.getCommands('startRecording')).toHaveLength(1);
+  expect(core.getStartedOutputs('recording')).toHaveLength(1);
   expect(runtime.recorder.getState().failure).toBeUndefined();
 });
 
@@ -87,6 +87,6 @@ test('retries that fail at once are reported as one failure', async () => {
     await vi.advanceTimersByTimeAsync(5100);
     failRecording(app, 'writeFailed');
   }
-  expect(app.core.getCommands('startRecording')).toHaveLength(4);
+  expect(app.core.getStartedOutputs('recording')).toHaveLength(4);
   expect([...failures]).toEqual(['writeFailed']);
 });

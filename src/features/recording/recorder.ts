@@ -1,10 +1,13 @@
 import { attemptAsync, orderBy } from 'es-toolkit';
 import type { CoreClient, RecordingStopReason } from 'stream-engine';
-import { createStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
-import type { StoredDocument } from '../../lib/storage/stored-document';
+import { createStore, type ReadonlyStore } from '../../lib/state/store';
 import type { RecordingFile, RecordingFiles } from '../../services/recording-files';
-import type { Session } from '../../stream/session';
-import type { Settings } from '../../stream/settings';
+import type { Clock } from '../../services/services';
+import {
+  createRecordingControl,
+  type RecordingControl,
+  type RecordingControlDependencies,
+} from './recording-control';
 
 /** Leaves room for the system and for the app's own database. */
 export const MIN_FREE_BYTES = 500_000_000;
@@ -19,13 +22,15 @@ export type RecordingFailure = Exclude<RecordingStopReason, 'requested'>;
 export interface RecorderState {
   /** The file being written. */
   activeFileName: string | undefined;
-  /** Why the recording has stopped during a stream. It resumes by itself, in a new file. */
+  /** Why the recording has stopped. It resumes by itself, in a new file. */
   failure: RecordingFailure | undefined;
   /** Newest first. Undefined until `refreshFiles` has run. */
   files: RecordingFile[] | undefined;
 }
 
-export interface Recorder extends ReadonlyStore<RecorderState> {
+export interface Recorder extends ReadonlyStore<RecorderState>, RecordingControl {
+  /** The duration of the file being written, or 0 if there is none. */
+  getElapsedMs(): number;
   refreshFiles(): Promise<void>;
   deleteFile(fileName: string): Promise<void>;
 }
@@ -39,27 +44,24 @@ export function parseRecordingDate(fileName: string): Date {
   return new Date(fileName.replace(/^stream-(.+T\d\d)-(\d\d)-(\d\d)-(\d+Z)\.ts$/, '$1:$2:$3.$4'));
 }
 
-interface Dependencies {
+interface Dependencies extends RecordingControlDependencies {
+  clock: Clock;
   core: CoreClient;
   recordingFiles: RecordingFiles;
-  session: Session;
-  settings: StoredDocument<Settings>;
   showToast(message: string): void;
 }
 
-/** Records from the moment a stream is first live until it stops, through any outage. */
-export function createRecorder({
-  core,
-  session,
-  settings,
-  recordingFiles,
-  showToast,
-}: Dependencies): Recorder {
+/** Runs a recording output while `shouldRecord` is true, and resumes it after a failure. */
+export function createRecorder(dependencies: Dependencies): Recorder {
+  const { clock, core, recordingFiles, showToast } = dependencies;
+  const control = createRecordingControl(dependencies);
   const store = createStore<RecorderState>(() => ({
     activeFileName: undefined,
     failure: undefined,
     files: undefined,
   }));
+  let activeOutputId: number | undefined;
+  let startedAtMs = 0;
   let resumeTimer: ReturnType<typeof setInterval> | undefined;
   let confirmationTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -69,13 +71,14 @@ export function createRecorder({
     else showToast('Could not list the recordings. Try again.');
   }
 
-  async function startRecording(): Promise<void> {
+  async function startOutput(): Promise<void> {
     const fileName = createFileName(new Date());
+    startedAtMs = clock.getTimeMs();
     store.setState({ activeFileName: fileName });
     try {
       const path = await recordingFiles.resolvePath(fileName);
       if (store.getState().activeFileName !== fileName) return;
-      core.send({ type: 'startRecording', path, minFreeBytes: MIN_FREE_BYTES });
+      activeOutputId = core.startOutput({ kind: 'recording', path, minFreeBytes: MIN_FREE_BYTES });
     } catch {
       if (store.getState().activeFileName === fileName) handleFailure('writeFailed');
     }
@@ -86,7 +89,7 @@ export function createRecorder({
     const { failure, activeFileName } = store.getState();
     if (!failure || activeFileName || (freeBytes ?? 0) < RESUME_FREE_BYTES) return;
     confirmationTimer = setTimeout(clearFailure, CONFIRMATION_DELAY_MS);
-    await startRecording();
+    await startOutput();
   }
 
   function clearTimers(): void {
@@ -95,9 +98,8 @@ export function createRecorder({
   }
 
   function handleFailure(failure: RecordingFailure): void {
-    clearTimers();
+    stopOutput(failure);
     resumeTimer = setInterval(resumeRecording, RESUME_INTERVAL_MS);
-    store.setState({ activeFileName: undefined, failure });
   }
 
   function clearFailure(): void {
@@ -105,20 +107,20 @@ export function createRecorder({
     store.setState({ failure: undefined });
   }
 
-  function stopRecording(): void {
-    if (store.getState().activeFileName) core.send({ type: 'stopRecording' });
-    store.setState({ activeFileName: undefined });
-    clearFailure();
+  function stopOutput(failure?: RecordingFailure): void {
+    clearTimers();
+    if (activeOutputId !== undefined) core.stopOutput(activeOutputId);
+    activeOutputId = undefined;
+    store.setState({ activeFileName: undefined, failure });
   }
 
-  watchDerived(
-    () => settings.getState().recordingEnabled && session.status.getState().startedAtMs !== undefined,
-    (shouldRecord) => (shouldRecord ? void startRecording() : stopRecording()),
-  );
-  core.on('recordingStopped', ({ path, reason }) => {
-    const { activeFileName } = store.getState();
-    if (activeFileName && path.endsWith(activeFileName)) {
-      if (reason === 'requested') store.setState({ activeFileName: undefined });
+  control.shouldRecord.subscribe((shouldRecord) => (shouldRecord ? void startOutput() : stopOutput()));
+  core.on('commandRejected', ({ outputId }) => {
+    if (outputId !== undefined && outputId === activeOutputId) handleFailure('writeFailed');
+  });
+  core.on('recordingStopped', ({ outputId, reason }) => {
+    if (outputId === activeOutputId) {
+      if (reason === 'requested') stopOutput();
       else handleFailure(reason);
     }
     if (store.getState().files) void refreshFiles();
@@ -126,6 +128,8 @@ export function createRecorder({
 
   return {
     ...store,
+    ...control,
+    getElapsedMs: () => (store.getState().activeFileName ? clock.getTimeMs() - startedAtMs : 0),
     refreshFiles,
     deleteFile: async (fileName) => {
       await recordingFiles.deleteFile(fileName);

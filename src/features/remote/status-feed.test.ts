@@ -76,6 +76,6 @@ test('no secret appears in any panel message or in the page', async () => {
     ...core.getCommands('startPanel'),
   ]);
   expect(sentText).toContain('alerts.example.com');
-  expect(JSON.stringify(core.getCommands('start'))).toContain('secret-');
+  expect(JSON.stringify(core.getStartedOutputs('srt'))).toContain('secret-');
   expect(sentText).not.toMatch(new RegExp(`secret-|${TEST_PIN}|relay\\.example\\.com`));
 });

@@ -25,7 +25,7 @@ function startHeadlessTask(): Promise<void> {
     };
     BackgroundActions.start(runTask, {
       taskName: 'Streaming',
-      taskTitle: 'Streaming',
+      taskTitle: 'Streaming or recording',
       taskDesc: 'The camera and microphone are in use. Tap to return.',
       taskIcon: { name: 'notification_icon', type: 'drawable' },
       color: colors.accent,

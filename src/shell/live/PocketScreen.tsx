@@ -20,9 +20,10 @@ const SLIDE_DISTANCE = TRACK_WIDTH - THUMB_SIZE;
 
 /** Cloth can press and hold, so unlocking takes a full slide, and notices have no actions. */
 export function PocketScreen(): ReactElement {
-  const { notices, pocketMode, session, system } = useRuntime();
+  const { notices, pocketMode, recorder, session, system } = useRuntime();
   const currentNotices = useStore(notices);
   const state = useStore(session.status, (status) => status.state);
+  const isRecording = useStore(recorder, ({ activeFileName }) => activeFileName !== undefined);
   const [thumbOffset, setThumbOffset] = useState(0);
   useEffect(() => system.interceptBackButton(noop), [system]);
 
@@ -44,7 +45,10 @@ export function PocketScreen(): ReactElement {
           ))}
         </ScrollView>
         <View style={styles.status}>
-          <AppText tone="textMuted">Pocket mode · {STATE_LABELS[state]}</AppText>
+          <AppText tone="textMuted">
+            Pocket mode · {STATE_LABELS[state]}
+            {isRecording && ' · Recording'}
+          </AppText>
           <View style={styles.readings}>
             <HeatChip />
             <BatteryChip />

@@ -22,10 +22,15 @@ export function StateBadge(): ReactElement {
   const { session, recorder } = useRuntime();
   const state = useStore(session.status, (status) => status.state);
   const isRecording = useStore(recorder, ({ activeFileName }) => activeFileName !== undefined);
+  const hasStarted = useStore(session.status, ({ startedAtMs }) => startedAtMs !== undefined);
   const { color, backgroundColor } = BADGE_COLORS[state];
+  const isOnlyRecording = isRecording && !hasStarted;
   return (
     <View
-      style={[styles.badge, { backgroundColor, borderColor: state === 'error' ? color : backgroundColor }]}
+      style={[
+        styles.badge,
+        { backgroundColor, borderColor: state === 'error' || isOnlyRecording ? color : backgroundColor },
+      ]}
     >
       <AppText
         variant="chip"
@@ -36,9 +41,22 @@ export function StateBadge(): ReactElement {
         {STATE_LABELS[state]}
       </AppText>
       <View style={styles.badgeRow}>
-        <ElapsedTime color={color} />
+        {isOnlyRecording ? (
+          <ElapsedTime label="Recorded time" color={color} isRunning getElapsedMs={recorder.getElapsedMs} />
+        ) : (
+          <ElapsedTime
+            label="Elapsed time"
+            color={color}
+            isRunning={hasStarted}
+            getElapsedMs={session.getElapsedMs}
+          />
+        )}
         {isRecording && (
-          <AppText variant="chipCaption" aria-label="Recording" style={{ color }}>
+          <AppText
+            variant="chipCaption"
+            aria-label="Recording"
+            style={{ color: state === 'idle' ? colors.danger : color }}
+          >
             REC
           </AppText>
         )}
@@ -47,19 +65,24 @@ export function StateBadge(): ReactElement {
   );
 }
 
-function ElapsedTime({ color }: { color: string }): ReactElement {
-  const { session } = useRuntime();
-  const hasStarted = useStore(session.status, ({ startedAtMs }) => startedAtMs !== undefined);
-  const [elapsedMs, setElapsedMs] = useState(session.getElapsedMs);
+interface ElapsedTimeProps {
+  label: string;
+  color: string;
+  isRunning: boolean;
+  getElapsedMs: () => number;
+}
+
+function ElapsedTime({ label, color, isRunning, getElapsedMs }: ElapsedTimeProps): ReactElement {
+  const [elapsedMs, setElapsedMs] = useState(getElapsedMs);
   useEffect(() => {
-    setElapsedMs(session.getElapsedMs());
-    if (!hasStarted) return undefined;
-    const timer = setInterval(() => setElapsedMs(session.getElapsedMs()), 1000);
+    setElapsedMs(getElapsedMs());
+    if (!isRunning) return undefined;
+    const timer = setInterval(() => setElapsedMs(getElapsedMs()), 1000);
     return () => clearInterval(timer);
-  }, [session, hasStarted]);
+  }, [getElapsedMs, isRunning]);
   const text = formatDuration(elapsedMs);
   return (
-    <AppText variant="smallLabel" aria-label={`Elapsed time: ${text}`} style={{ color }}>
+    <AppText variant="smallLabel" aria-label={`${label}: ${text}`} style={{ color }}>
       {text}
     </AppText>
   );

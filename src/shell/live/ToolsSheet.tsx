@@ -11,6 +11,7 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { Dialog } from '../../ui/Dialog';
 import { Divider } from '../../ui/Section';
 import { useRuntime } from '../runtime/use-runtime';
+import { RecordButton } from './RecordButton';
 
 export function ToolsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { microphone, pocketMode } = useRuntime();
@@ -30,12 +31,17 @@ export function ToolsSheet({ onClose }: { onClose: () => void }): ReactElement {
       <ButtonRow>
         <Button label="Pocket mode" icon={Lock} onPress={() => pocketMode.setEnabled(true)} />
         <Button label="PiP Designer" icon={Move} onPress={openDesigner} />
+        <RecordButton />
       </ButtonRow>
       <CameraTools />
       <Divider />
       <MicrophoneTools microphone={microphone} />
       <Divider />
-      <SettingSwitch name="recordingEnabled" label="Record a local copy" />
+      <SettingSwitch
+        name="recordingEnabled"
+        label="Record a local copy"
+        hint="Starts and stops with each stream"
+      />
     </Dialog>
   );
 }

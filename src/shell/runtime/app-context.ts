@@ -6,6 +6,7 @@ import { loadDocument, type StoredDocument } from '../../lib/storage/stored-docu
 import type { Services } from '../../services/services';
 import { createDeviceEncoders, type DeviceEncoders } from '../../stream/device-encoders';
 import { superviseEncoders } from '../../stream/encoder-supervisor';
+import { createEncoding, type Encoding } from '../../stream/encoding';
 import { createEnvironment, type Environment } from '../../stream/environment';
 import { loadPermissions, type Permissions } from '../../stream/permissions';
 import { createSession, type Session } from '../../stream/session';
@@ -28,6 +29,7 @@ export interface AppContext extends Omit<Services, 'core' | 'permissions'>, Comm
   permissions: Permissions;
   settings: StoredDocument<Settings>;
   encoders: DeviceEncoders;
+  encoding: Encoding;
   session: Session;
 }
 
@@ -43,8 +45,10 @@ export async function loadAppContext(
     loadDocument(storage, SETTINGS_DOCUMENT),
   ]);
   const encoders = createDeviceEncoders(services.device, deviceEvents);
-  const session = createSession(createStreamEngine(core, encoders), services.clock);
-  superviseEncoders(session, encoders, core);
+  const engine = createStreamEngine(core, encoders);
+  const encoding = createEncoding(engine.media, core);
+  const session = createSession(engine, services.clock);
+  superviseEncoders(session, encoding, encoders, core);
   return {
     ...services,
     ...storage,
@@ -54,6 +58,7 @@ export async function loadAppContext(
     permissions,
     settings,
     encoders,
+    encoding,
     session,
   };
 }

@@ -8,11 +8,11 @@ const CHAT_OVERLAY_ID = 'chat';
 
 type Dependencies = Pick<
   StreamFeatures,
-  'broadcast' | 'browserSources' | 'cameraManager' | 'pipLayout' | 'privacy'
+  'broadcast' | 'browserSources' | 'cameraManager' | 'pipLayout' | 'privacy' | 'recorder'
 >;
 
 export function bindCommands(
-  { broadcast, browserSources, cameraManager, pipLayout, privacy }: Dependencies,
+  { broadcast, browserSources, cameraManager, pipLayout, privacy, recorder }: Dependencies,
   chat: Chat,
 ): Commands {
   function listOverlays(): Overlay[] {
@@ -32,6 +32,8 @@ export function bindCommands(
   return createCommands(controls, {
     startStream: broadcast.startStream,
     stopStream: broadcast.stopStream,
+    startRecording: recorder.startRecording,
+    stopRecording: recorder.stopRecording,
     setMainCamera: (mainCamera) => void pipLayout.update({ mainCamera }),
     setPrivacy: privacy.setEnabled,
     setMute: privacy.setMuted,

@@ -80,7 +80,7 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
   });
   const heat = createHeatMonitor(context);
   const microphone = createMicrophone({ ...context, captureStatus });
-  const recorder = createRecorder(context);
+  const recorder = createRecorder({ ...context, scene: compositor.scene });
   const onAir = createOnAirStore({
     ...context,
     cameraManager,

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { CameraSettingsSection } from '../../features/cameras/CameraSettingsSection';
 import { ChatSettingsSection } from '../../features/chat/ChatSettingsSection';
 import { RemoteSection } from '../../features/remote/RemoteSection';
+import { useStore } from '../../lib/state/use-store';
 import { SettingNumber, SettingSwitch } from '../../stream/components/SettingFields';
-import { useIsStreaming } from '../../stream/components/use-is-streaming';
 import { Notice } from '../../ui/Notice';
 import { LinkRow } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
@@ -13,12 +13,15 @@ import { useRuntime } from '../runtime/use-runtime';
 import { AudioSection, BitrateSection, VideoSection } from './EncodingSections';
 
 export function SettingsScreen(): ReactElement {
-  const { remote } = useRuntime();
-  const isStreaming = useIsStreaming();
+  const { encoding, remote } = useRuntime();
+  const isEncoding = useStore(encoding.isActive);
   return (
     <Screen title="Settings">
-      {isStreaming && (
-        <Notice tone="textMuted" text="The video and sound formats are locked while you are live." />
+      {isEncoding && (
+        <Notice
+          tone="textMuted"
+          text="The video and sound formats are locked while you are live or recording."
+        />
       )}
       <Section>
         <LinkRow
@@ -33,13 +36,13 @@ export function SettingsScreen(): ReactElement {
         />
         <LinkRow
           label="Recordings"
-          hint="Local copies of your streams"
+          hint="Videos saved on this phone"
           onPress={() => router.navigate('/recordings')}
         />
       </Section>
       <BitrateSection />
-      <VideoSection isLocked={isStreaming} />
-      <AudioSection isLocked={isStreaming} />
+      <VideoSection isLocked={isEncoding} />
+      <AudioSection isLocked={isEncoding} />
       <CameraSettingsSection />
       <Section title="Heat and alerts">
         <SettingNumber name="tempWarnC" label="Warning temperature" unit="°C" />

@@ -8,6 +8,8 @@ type CommandResult = Promise<CommandRefusal | undefined>;
 export interface Buttons {
   startStream(): CommandResult;
   stopStream(): CommandResult;
+  startRecording(): CommandResult;
+  stopRecording(): CommandResult;
   swapCameras(): CommandResult;
   togglePip(): CommandResult;
   toggleMute(): CommandResult;
@@ -27,6 +29,8 @@ export function createButtons({ controls, runCommand }: Commands): Buttons {
   return {
     startStream: () => runAction({ type: 'startStream' }),
     stopStream: () => runAction({ type: 'stopStream' }),
+    startRecording: () => runAction({ type: 'startRecording' }),
+    stopRecording: () => runAction({ type: 'stopRecording' }),
     swapCameras: () => runAction(resolveSwap(controls.getState())),
     togglePip: () => runAction(resolveSwitch(controls.getState(), 'setPip')),
     toggleMute: () => tapSwitch('setMute'),

@@ -1,5 +1,6 @@
 import type { CameraFacing } from 'stream-engine';
 import type { StartRefusal } from '../broadcast';
+import type { RecordingRefusal } from '../media-config';
 
 export type SwitchType = 'setPrivacy' | 'setMute' | 'setPip';
 
@@ -9,6 +10,8 @@ export type CommandAction =
   | { type: 'stopStream' }
   | { type: 'setMainCamera'; facing: CameraFacing }
   | { type: SwitchType; enabled: boolean }
+  | { type: 'startRecording' }
+  | { type: 'stopRecording' }
   | { type: 'setOverlay'; idOrName: string; enabled: boolean };
 
 export interface CommandSource {
@@ -18,4 +21,5 @@ export interface CommandSource {
 export type Command = CommandAction & { source: CommandSource };
 
 /** `REFUSAL_MESSAGES` has the text of each code. */
-export type CommandRefusal = StartRefusal | 'pipUnsupported' | 'overlayNotFound' | 'overlayAmbiguous';
+export type CommandRefusal =
+  StartRefusal | RecordingRefusal | 'pipUnsupported' | 'overlayNotFound' | 'overlayAmbiguous';

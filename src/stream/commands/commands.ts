@@ -4,10 +4,12 @@ import type { ReadonlyStore } from '../../lib/state/store';
 import type { Command, CommandAction, CommandRefusal } from './command';
 import { type ControlState, findOverlays } from './control-state';
 
-/** The shell binds these to the features. Only `startStream` may be asynchronous. */
+/** The shell binds these to the features. Only `startStream` and `startRecording` may be asynchronous. */
 export interface CommandHandlers {
   startStream(): Promise<CommandRefusal | undefined>;
   stopStream(): void;
+  startRecording(): Promise<CommandRefusal | undefined>;
+  stopRecording(): void;
   setMainCamera(facing: CameraFacing): void;
   setPrivacy(enabled: boolean): void;
   setMute(enabled: boolean): void;
@@ -27,7 +29,7 @@ export interface Commands {
   runCommand(command: Command): Promise<CommandRefusal | undefined>;
 }
 
-type SynchronousAction = Exclude<CommandAction, { type: 'startStream' }>;
+type SynchronousAction = Exclude<CommandAction, { type: 'startStream' | 'startRecording' }>;
 
 export function createCommands(controls: ReadonlyStore<ControlState>, handlers: CommandHandlers): Commands {
   const events = createNanoEvents<CommandEvents>();
@@ -44,6 +46,9 @@ export function createCommands(controls: ReadonlyStore<ControlState>, handlers: 
     switch (action.type) {
       case 'stopStream':
         handlers.stopStream();
+        return undefined;
+      case 'stopRecording':
+        handlers.stopRecording();
         return undefined;
       case 'setMainCamera':
         handlers.setMainCamera(action.facing);
@@ -65,7 +70,10 @@ export function createCommands(controls: ReadonlyStore<ControlState>, handlers: 
     controls,
     events,
     runCommand: async (command) => {
-      const refusal = command.type === 'startStream' ? await handlers.startStream() : applyAction(command);
+      const refusal =
+        command.type === 'startStream' || command.type === 'startRecording'
+          ? await handlers[command.type]()
+          : applyAction(command);
       events.emit('finished', command, refusal);
       return refusal;
     },

@@ -1,8 +1,9 @@
-import { START_REFUSAL_MESSAGES } from '../messages';
+import { FAILURE_MESSAGES, START_REFUSAL_MESSAGES } from '../messages';
 import type { CommandRefusal } from './command';
 
 export const REFUSAL_MESSAGES: Record<CommandRefusal, string> = {
   ...START_REFUSAL_MESSAGES,
+  encoderFailed: FAILURE_MESSAGES.encoderFailed,
   pipUnsupported: 'PiP is not available. This phone runs one camera at a time.',
   overlayNotFound: 'No overlay has that name or ID.',
   overlayAmbiguous: 'Several overlays have that name. Use an ID, or rename one.',

@@ -1,4 +1,5 @@
 import type { ReadonlyStore } from '../../lib/state/store';
+import type { Encoding } from '../encoding';
 import type { NetworkCounts } from '../environment';
 import type { Session } from '../session';
 import type { FailureCause } from '../session-machine';
@@ -6,7 +7,8 @@ import type { NoticeParameters } from './definition';
 import type { NoticeSource } from './notice';
 
 interface Dependencies {
-  session: Pick<Session, 'status' | 'stalledTracks'>;
+  session: Pick<Session, 'status'>;
+  encoding: Encoding;
   encoders: { isRestarting: ReadonlyStore<boolean> };
   environment: ReadonlyStore<{ isVisible: boolean }>;
   networkCounts: ReadonlyStore<NetworkCounts>;
@@ -24,6 +26,7 @@ function resolveCause(
 
 export function createSessionNotices({
   session,
+  encoding,
   encoders,
   environment,
   networkCounts,
@@ -32,13 +35,13 @@ export function createSessionNotices({
     listConditions: () => {
       const { cause, isActive } = session.status.getState();
       const isEncoderStopped =
-        encoders.isRestarting.getState() || session.stalledTracks.getState().length > 0;
+        encoders.isRestarting.getState() || encoding.stalledTracks.getState().length > 0;
       return [
         cause && {
           code: isActive ? 'streamDropped' : 'streamFailed',
           cause: resolveCause(cause, networkCounts.getState()),
         },
-        isActive && isEncoderStopped && { code: 'encoderStopped' },
+        encoding.isActive.getState() && isEncoderStopped && { code: 'encoderStopped' },
         !isActive && !environment.getState().isVisible && { code: 'appNotVisible' },
       ];
     },

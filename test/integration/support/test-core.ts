@@ -1,15 +1,20 @@
+import { omit, pick } from 'es-toolkit';
 import type {
   CoreCommand,
   CoreEvent,
   CoreEventOfType,
   DeviceNetwork,
+  MediaFormat,
   ServerConfig,
-  StreamConfig,
+  SrtOutputConfig,
 } from 'stream-engine';
 import { inject } from 'vitest';
 import { startCoreProcess } from '../../../dev/core/core-process';
 import { waitFor } from './wait-for';
 
+export const MEDIA_ID = 7;
+export const STREAM_OUTPUT_ID = 1;
+export const RECORDING_OUTPUT_ID = 2;
 export const WIFI_ADDRESS = '127.0.0.2';
 export const CELLULAR_ADDRESS = '127.0.0.3';
 export const NETWORKS: DeviceNetwork[] = [
@@ -17,7 +22,11 @@ export const NETWORKS: DeviceNetwork[] = [
   { id: 'cellular', type: 'cellular', isDefault: false, localAddress: CELLULAR_ADDRESS },
 ];
 
-export function createServerConfig(overrides: Partial<ServerConfig> & { port: number }): ServerConfig {
+const MEDIA_KEYS = ['videoCodec', 'audio'] as const;
+
+type ServerOverrides = Partial<ServerConfig> & { port: number };
+
+export function createServerConfig(overrides: ServerOverrides): ServerConfig {
   return { host: '127.0.0.1', bonding: false, latencyMs: 2000, ...overrides };
 }
 
@@ -32,6 +41,26 @@ export function startTestCore() {
   const getEvents = <Type extends CoreEvent['type']>(type: Type) =>
     events.filter((event): event is CoreEventOfType<Type> => event.type === type);
 
+  const startMedia = (overrides?: Partial<MediaFormat>) =>
+    send({
+      type: 'startMedia',
+      mediaId: MEDIA_ID,
+      videoCodec: 'h264',
+      audio: { sampleRateHz: 48_000, channelCount: 2, bitrateKbps: 128 },
+      ...overrides,
+    });
+  const startSrtOutput = (server: ServerOverrides, overrides?: Partial<SrtOutputConfig>) =>
+    send({
+      type: 'startOutput',
+      outputId: STREAM_OUTPUT_ID,
+      kind: 'srt',
+      server: createServerConfig(server),
+      bitrateKbps: 1000,
+      minBitrateKbps: 500,
+      maxBitrateKbps: 1000,
+      ...overrides,
+    });
+
   return {
     ...core,
     send,
@@ -45,16 +74,14 @@ export function startTestCore() {
         const otherEvents = events.filter(({ type }) => type !== 'stats' && type !== 'capacity');
         throw new Error(`No ${type} event at index ${index} among ${JSON.stringify(otherEvents)}`);
       }),
-    startStream: (server: Parameters<typeof createServerConfig>[0], overrides?: Partial<StreamConfig>) =>
-      send({
-        type: 'start',
-        server: createServerConfig(server),
-        videoCodec: 'h264',
-        audio: { sampleRateHz: 48_000, channelCount: 2, bitrateKbps: 128 },
-        bitrateKbps: 1000,
-        minBitrateKbps: 500,
-        maxBitrateKbps: 1000,
-        ...overrides,
-      }),
+    startMedia,
+    startSrtOutput,
+    startStream: (server: ServerOverrides, overrides: Partial<MediaFormat & SrtOutputConfig> = {}) => {
+      startMedia(pick(overrides, MEDIA_KEYS));
+      startSrtOutput(server, omit(overrides, MEDIA_KEYS));
+    },
+    stopStream: () => send({ type: 'stopOutput', outputId: STREAM_OUTPUT_ID }),
+    startRecording: (path: string, minFreeBytes = 0) =>
+      send({ type: 'startOutput', outputId: RECORDING_OUTPUT_ID, kind: 'recording', path, minFreeBytes }),
   };
 }

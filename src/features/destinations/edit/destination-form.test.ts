@@ -86,7 +86,9 @@ describe('pasting', () => {
 
     await goLive();
 
-    expect(core.getCommands('start')).toMatchObject([{ server: { streamId: '#!::r=live/walk,m=publish' } }]);
+    expect(core.getStartedOutputs('srt')).toMatchObject([
+      { server: { streamId: '#!::r=live/walk,m=publish' } },
+    ]);
   });
 });
 
