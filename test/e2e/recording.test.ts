@@ -104,3 +104,8 @@ test('recording: a nearly full disk stops it with a warning until there is room'
     .poll(() => phone.evaluate(({ recorder }) => recorder.getState()), { timeout: 20_000 })
     .toMatchObject({ activeFileName: expect.any(String), failure: undefined });
 });
+
+test('recording: the formats are locked with no stream', async ({ app }) => {
+  await tapButtons(app, 'Tools', 'Start recording', 'Close', 'Settings');
+  await expect(app.getByRole('radio', { name: '720p' })).toBeDisabled();
+});

@@ -1,5 +1,5 @@
 import CircleDot from 'lucide-react-native/icons/circle-dot';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { type ReactElement, useState } from 'react';
 import { useStore } from '../../lib/state/use-store';
 import { REFUSAL_MESSAGES } from '../../stream/commands/refusal-messages';
@@ -20,7 +20,7 @@ export function RecordButton(): ReactElement {
   }
 
   return isRecording ? (
-    <Button label="Stop recording" icon={Square} variant="latched" onPress={toggleRecording} />
+    <Button label="Stop recording" icon={CircleStop} variant="latched" onPress={toggleRecording} />
   ) : (
     <Button label="Start recording" icon={CircleDot} onPress={toggleRecording} />
   );
