@@ -25,7 +25,9 @@ export function createCoreBridge(environment: Store<Environment>, links: Emulate
 
   async function routeCommand(command: CoreCommand): Promise<CoreCommand> {
     if (!('server' in command)) return command;
-    return { ...command, server: { ...command.server, ...(await links.routeServer(command.server)) } };
+    if (!('protocol' in command.server))
+      Object.assign(command.server, await links.routeServer(command.server));
+    return command;
   }
 
   async function runCore(socket: WebSocket): Promise<void> {

@@ -1,5 +1,5 @@
 import { attemptAsync } from 'es-toolkit';
-import type { ServerConfig } from 'stream-engine';
+import type { StreamServerConfig } from 'stream-engine';
 import { createDerivedStore, createStore, type ReadonlyStore, watchDerived } from '../lib/state/store';
 import type { BitrateSettings } from './bitrate-policy';
 import type { NetworkCounts } from './environment';
@@ -25,7 +25,7 @@ interface Dependencies<Destination> extends MediaSources {
   session: Session;
   destinations: {
     active: ReadonlyStore<Destination | undefined>;
-    readServerConfig(destination: Destination): Promise<ServerConfig>;
+    readServerConfig(destination: Destination): Promise<StreamServerConfig>;
   };
   networkCounts: ReadonlyStore<NetworkCounts>;
 }

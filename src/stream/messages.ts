@@ -31,6 +31,14 @@ export const FAILURE_MESSAGES: Record<FailureCause, string> = {
   encryptionMismatch: 'Only one side has a passphrase. Set the same one on both, or on neither.',
   streamIdRefused: 'The server refused the stream ID. Check it, and that nobody else is using it.',
   rejected: 'The server refused the connection. Check the stream ID and passphrase.',
+  portBlocked: 'The server’s port is closed or blocked. Check the address, or try another network.',
+  certificateRefused:
+    'The server’s certificate is not trusted. Check the address and the phone’s date, or sign in to this Wi-Fi.',
+  tlsFailed: 'This port does not take a secure connection. Check the port, or use rtmp://.',
+  rtmpUnsupported: 'This port does not speak RTMP. Check the port, and whether the address needs rtmps://.',
+  appRefused: 'The server refused the address. Check the part after the host name.',
+  streamKeyRefused:
+    'The server refused the stream key. Copy it again, and check that nobody else is using it.',
   closedByServer: 'The server closed the connection.',
   mediaUnacknowledged: 'The server answers, but the stream is not reaching it. Try another network.',
   highLoss: 'Every link is losing too much data. Move to a better signal.',

@@ -11,9 +11,19 @@ export const STEP_LABELS: Record<ConnectionTestStep, string> = {
   handshake: 'SRT handshake',
   passphrase: 'Passphrase',
   streamId: 'Stream ID',
+  certificate: 'Certificate',
+  rtmpHandshake: 'RTMP handshake',
+  streamKey: 'Stream key',
 };
 
-export const STEP_ORDER = Object.keys(STEP_LABELS) as ConnectionTestStep[];
+export const STEP_ORDER: ConnectionTestStep[] = [
+  'lookup',
+  'registration',
+  'roundTrip',
+  'handshake',
+  'passphrase',
+  'streamId',
+];
 
 export const ABORT_MESSAGES: Record<AbortReason, string> = {
   noNetwork: FAILURE_MESSAGES.noNetwork,
