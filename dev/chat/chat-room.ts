@@ -23,6 +23,8 @@ export interface ChatRoom {
   /** Returns the message's id. */
   postMessage(message: ViewerMessage): string;
   postSubscription(subscription: ViewerAction & { months: number }): void;
+  /** Bits on Twitch, and Kicks on Kick. */
+  postTip(tip: ViewerAction & { amount: number; text: string }): void;
   postRaid(raid: ViewerAction & { viewerCount: number }): void;
   deleteMessage(deletion: RoomTarget & { id: string }): void;
   banUser(ban: ViewerAction): void;

@@ -28,14 +28,17 @@ export function createKickServer(): KickServer {
   const state: KickState = { appKey: 'local-app-key', isLookupBlocked: false };
   const feedsBySocket = new Map<WebSocket, Set<string>>();
 
-  function broadcastEvent({ channel }: RoomTarget, name: string, data: object): void {
-    const feedPrefix =
-      channel === undefined ? 'chatrooms.' : `chatrooms.${getKickIds(channel).chatroomId}.v2`;
+  function broadcastToFeeds(feedPrefix: string, event: string, data: object): void {
     for (const [socket, feeds] of feedsBySocket) {
       for (const feed of feeds) {
-        if (feed.startsWith(feedPrefix)) sendEvent(socket, `App\\Events\\${name}`, data, feed);
+        if (feed.startsWith(feedPrefix)) sendEvent(socket, event, data, feed);
       }
     }
+  }
+
+  function broadcastEvent({ channel }: RoomTarget, name: string, data: object): void {
+    const feedSuffix = channel === undefined ? '' : `${getKickIds(channel).chatroomId}.v2`;
+    broadcastToFeeds(`chatrooms.${feedSuffix}`, `App\\Events\\${name}`, data);
   }
 
   function acceptSocket(socket: WebSocket, url: string): void {
@@ -79,6 +82,16 @@ export function createKickServer(): KickServer {
     },
     postSubscription: ({ author, months, ...target }) =>
       broadcastEvent(target, 'SubscriptionEvent', { username: author, months }),
+    postTip: ({ author, amount, text, channel }) =>
+      broadcastToFeeds(
+        `channel_${channel === undefined ? '' : getKickIds(channel).channelId}`,
+        'KicksGifted',
+        {
+          sender: createUser(author),
+          gift: { amount },
+          message: text,
+        },
+      ),
     postRaid: ({ author, viewerCount, ...target }) =>
       broadcastEvent(target, 'StreamHostEvent', { host_username: author, number_viewers: viewerCount }),
     deleteMessage: ({ id, ...target }) =>

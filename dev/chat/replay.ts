@@ -13,6 +13,8 @@ export const REPLAY_STEPS: ((room: ChatRoom) => void)[] = [
   (room) => room.postMessage({ author: 'spam_bot', text: 'a moderator is about to ban me' }),
   (room) => room.postMessage({ author: 'Rahhal', color: '#B22222', text: 'مساء الخير من عمّان!' }),
   (room) => room.banUser({ author: 'spam_bot' }),
+  (room) => room.postMessage({ author: 'NightBus', text: '!uptime' }),
+  (room) => room.postTip({ author: 'FerryFan', amount: 500, text: 'for the next coffee' }),
   (room) => room.postRaid({ author: 'CoastCyclist', viewerCount: 128 }),
   (room) =>
     room.postMessage({

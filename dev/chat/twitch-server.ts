@@ -22,6 +22,11 @@ function getLogin(author: string): string {
   return author.toLowerCase().replace(/\W/g, '_');
 }
 
+function getUserPrefix(author: string): string {
+  const login = getLogin(author);
+  return `:${login}!${login}@${login}.tmi.twitch.tv`;
+}
+
 /** Positions count code points, with both ends included. */
 function createEmotesTag(text: string): string {
   const ranges = [...text.matchAll(PLATFORM_EMOTE.pattern)].map(({ 0: name, index }) => {
@@ -86,17 +91,23 @@ export function createTwitchServer(): TwitchServer {
     acceptSocket,
     postMessage: ({ author, text, color = '', badge, ...target }) => {
       const id = randomUUID();
-      const login = getLogin(author);
       const singleLineText = text.replace(/[\r\n]/g, ' ');
       const badges = badge ? `${badge}/1` : '';
       const tags = { ...createUserTags(author), id, badges, color: color, emotes: createEmotesTag(text) };
-      broadcastLine(target, tags, `:${login}!${login}@${login}.tmi.twitch.tv PRIVMSG`, singleLineText);
+      broadcastLine(target, tags, `${getUserPrefix(author)} PRIVMSG`, singleLineText);
       return id;
     },
     postSubscription: ({ author, months, ...target }) => {
       const tags = { 'msg-id': months > 1 ? 'resub' : 'sub', 'msg-param-cumulative-months': String(months) };
       broadcastLine(target, { ...createUserTags(author), ...tags }, `${SERVER_PREFIX} USERNOTICE`);
     },
+    postTip: ({ author, amount, text, ...target }) =>
+      broadcastLine(
+        target,
+        { ...createUserTags(author), bits: String(amount) },
+        `${getUserPrefix(author)} PRIVMSG`,
+        text,
+      ),
     postRaid: ({ author, viewerCount, ...target }) => {
       const tags = { 'msg-id': 'raid', 'msg-param-viewerCount': String(viewerCount) };
       broadcastLine(target, { ...createUserTags(author), ...tags }, `${SERVER_PREFIX} USERNOTICE`);

@@ -1,7 +1,7 @@
 import { vi } from 'vitest';
 import type { ChannelInput } from '../../src/features/chat/channels/channel-form';
 import type { Platform } from '../../src/features/chat/events/chat-events';
-import { MAX_COOLDOWN_MS } from '../../src/features/chat/overlay/chat-feed';
+import { MAX_COOLDOWN_MS } from '../../src/features/chat/history/chat-history';
 import { type createTestStorage, launchTestApp } from './app';
 import { createTestChatNetwork } from './chat-network';
 

@@ -10,6 +10,7 @@ import { Divider, Section } from '../../ui/Section';
 import { ChannelItem } from './channels/ChannelItem';
 import { MAX_CHANNEL_COUNT } from './channels/channel';
 import { ChatContext } from './context';
+import { FilterSection } from './FilterSection';
 import { StyleSection } from './StyleSection';
 
 export function ChatSection(): ReactElement {
@@ -46,6 +47,7 @@ export function ChatSection(): ReactElement {
         />
       </Section>
       {channels.length > 0 && <StyleSection />}
+      {channels.length > 0 && <FilterSection />}
     </>
   );
 }

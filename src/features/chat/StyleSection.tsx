@@ -52,6 +52,13 @@ export function StyleSection(): ReactElement {
         value={settings.maxLines}
         onChange={(maxLines) => chat.settings.update({ maxLines })}
       />
+      <SliderField
+        label="Fade lines after"
+        {...STYLE_RANGES.fadeAfterSeconds}
+        value={settings.fadeAfterSeconds}
+        formatValue={(seconds) => (seconds === 0 ? 'Never' : `${seconds} s`)}
+        onCommit={(fadeAfterSeconds) => chat.settings.update({ fadeAfterSeconds })}
+      />
       <ChoiceField
         label="Position"
         choices={POSITION_CHOICES}

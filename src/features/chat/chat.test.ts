@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
+import { getNumericId } from '../../../dev/chat/chat-room';
 import { launchChatApp } from '../../../test/stand-ins/chat-app';
 import { PLATFORMS } from './events/chat-events';
 
@@ -19,6 +20,39 @@ describe.each(PLATFORMS)('%s', (platform) => {
     room.postMessage({ author: 'Ada', text: 'hello' });
     await waitForTexts();
     expect(received).toMatchObject([{ event: { text: 'hello' }, channel: { id: channelId, platform } }]);
+  });
+
+  test('a message identifies its author', async () => {
+    const { room, received, waitForTexts } = await launchWithListener();
+    room.postMessage({ author: 'Ada', text: 'hello', badge: 'moderator' });
+    await waitForTexts();
+    expect(received[0].event).toMatchObject({
+      userId: String(getNumericId('Ada')),
+      login: 'ada',
+      badges: ['moderator'],
+    });
+  });
+
+  test('subs and tips are paid, unlike messages and raids', async () => {
+    const { room, received, waitForTexts } = await launchWithListener();
+    room.postSubscription({ author: 'Ada', months: 2 });
+    room.postTip({ author: 'Ada', amount: 100, text: 'hello' });
+    room.postMessage({ author: 'Ada', text: 'Cheer100' });
+    room.postRaid({ author: 'Ada', viewerCount: 5 });
+    await waitForTexts();
+    expect(received.map(({ event }) => event.isPaid)).toEqual([true, true, false, false]);
+  });
+
+  test.each([
+    ['@Walks, look left', true],
+    ['hi walks!', true],
+    ['@walks_fan hello', false],
+    ['follow twitch.tv/walks', false],
+  ])('"%s" has isMention %s', async (text, isMention) => {
+    const { room, received, waitForTexts } = await launchWithListener();
+    room.postMessage({ author: 'Ada', text });
+    await waitForTexts();
+    expect(received[0].event.isMention).toBe(isMention);
   });
 
   test('an event is published before the overlay shows it', async () => {

@@ -13,14 +13,20 @@ import {
   loadChannels,
 } from './channels/channels';
 import { createChatNotices } from './chat-notices';
-import { createChatFeed } from './overlay/chat-feed';
+import { createPostFilter, type PostFilter } from './filters/post-filter';
+import { createChatHistory, type HistoryEntry } from './history/chat-history';
 import { CHAT_SETTINGS_DOCUMENT } from './overlay/chat-settings';
+import { createOverlayLines } from './overlay/overlay-lines';
 import { type ChatStores, type StreamLayerDependencies, startStreamLayer } from './overlay/stream-layer';
 
 export interface Chat extends ChatStores {
   channels: Channels;
-  /** Every event of every channel, emitted before the feed, which delays and drops posts. */
+  /** Every event of every channel, emitted before the history, which delays and drops posts. */
   events: Emitter<ChannelEvents>;
+  /** What the streamer reads, oldest first. `lines` is the part that viewers see. */
+  history: ReadonlyStore<HistoryEntry[]>;
+  /** Tells whether the current rules hide a post from viewers. */
+  filter: ReadonlyStore<PostFilter>;
   setOverlayShown(isShown: boolean): void;
 }
 
@@ -32,17 +38,23 @@ interface Dependencies extends ChannelDependencies, StreamLayerDependencies {
 }
 
 export async function loadChat(dependencies: Dependencies): Promise<Chat> {
-  const { environment, pipLayout, cameraManager } = dependencies;
+  const { clock, environment, pipLayout, cameraManager } = dependencies;
   const settings = await loadDocument(dependencies, CHAT_SETTINGS_DOCUMENT);
-  const feed = createChatFeed(settings);
+  const history = createChatHistory(clock);
+  const filterRules = createDerivedStore(() =>
+    pick(settings.getState(), ['hidesCommands', 'hiddenUsers', 'hiddenWords']),
+  );
+  const filter = createDerivedStore(() => createPostFilter(filterRules.getState()));
   const events = createNanoEvents<ChannelEvents>();
-  const channels = await loadChannels(dependencies, feed, events);
+  const channels = await loadChannels(dependencies, history, events);
 
   const chat: Chat = {
     channels,
     events,
     settings,
-    lines: feed,
+    history,
+    filter,
+    lines: createOverlayLines({ clock, history, filter, settings }),
     streamGeometry: createDerivedStore(() => ({
       size: getFrameSize(dependencies.settings.getState()),
       inset: cameraManager.selection.getState().isPipActive

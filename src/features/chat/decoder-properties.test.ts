@@ -47,7 +47,7 @@ function createMutatedFrameArbitrary(cases) {
 
 describe.each([
   ['twitch', twitchCases, decodeTwitchFrame],
-  ['kick', kickCases, (frame) => decodeKickFrame(frame, 5550123)],
+  ['kick', kickCases, (frame) => decodeKickFrame(frame, { chatroomId: '5550123' })],
 ])('%s', (platform, cases, decodeFrame) => {
   const postsArbitrary = createMutatedFrameArbitrary(cases).map((frame) =>
     decodeFrame(frame).filter((event) => 'text' in event),

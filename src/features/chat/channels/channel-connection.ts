@@ -1,39 +1,37 @@
 import type { ChatSource, ChatSourceListener } from '../connection/chat-source';
 import { createEmoteCatalog } from '../emotes/emote-catalog';
+import type { FeedEvent } from '../events/chat-events';
+import type { ChatHistory, EventOrigin } from '../history/chat-history';
 import { createKickSource, type KickDependencies, type KickIdCache } from '../kick/kick-source';
-import type { ChatFeed } from '../overlay/chat-feed';
-import type { LineOrigin } from '../overlay/chat-line';
 import { createTwitchSource } from '../twitch/twitch-source';
 import type { Channel } from './channel';
 
 export interface ChannelConnection extends Pick<ChatSource, 'checkConnection'> {
-  /** Also takes the channel's lines off the overlay. */
+  /** Also removes the channel's posts from the history. */
   close(): void;
 }
 
-interface Dependencies extends KickDependencies, Pick<ChatSourceListener, 'onEvent' | 'onStatus'> {
-  feed: ChatFeed;
+interface Dependencies extends KickDependencies, Pick<ChatSourceListener, 'onStatus'> {
+  history: ChatHistory;
   kickIdCache: KickIdCache;
+  onEvent(event: FeedEvent, origin: EventOrigin): void;
 }
 
-/** Sends one channel's events to `onEvent`, and then to the feed with that channel's emotes. */
+/** Sends one channel's events to `onEvent`, with an origin that holds the channel's emotes. */
 export function openChannelConnection(
   { platform, name }: Channel,
   dependencies: Dependencies,
 ): ChannelConnection {
-  const { network, feed, kickIdCache, onEvent, onStatus } = dependencies;
+  const { network, history, kickIdCache, onEvent, onStatus } = dependencies;
   const emoteController = new AbortController();
-  const origin: LineOrigin = { platform };
+  const origin: EventOrigin = { platform };
   const listener: ChatSourceListener = {
     onStatus,
-    onEvent: (event) => {
-      onEvent(event);
-      feed.applyEvent(event, origin);
-    },
+    onEvent: (event) => onEvent(event, origin),
     onJoin: (emoteOwnerId) => {
       origin.findEmote ??= createEmoteCatalog(network, platform, emoteOwnerId, {
         signal: emoteController.signal,
-        onSetLoaded: feed.refreshLines,
+        onSetLoaded: () => history.invalidateEntries(origin),
       });
     },
   };
@@ -48,7 +46,7 @@ export function openChannelConnection(
     close: () => {
       source.disconnect();
       emoteController.abort();
-      feed.applyEvent({ type: 'clear' }, origin);
+      history.applyEvent({ type: 'clear' }, origin);
     },
   };
 }

@@ -4,15 +4,15 @@ import { createStore, type ReadonlyStore } from '../../../lib/state/store';
 import { type DocumentDependencies, loadDocument } from '../../../lib/storage/stored-document';
 import type { Clock, NetworkService } from '../../../services/services';
 import type { ConnectionStatus } from '../connection/chat-source';
-import type { FeedEvent } from '../events/chat-events';
+import { createPostFlagger, type ReceivedEvent } from '../events/post-flags';
+import type { ChatHistory } from '../history/chat-history';
 import { PUSHER_CREDENTIALS_DOCUMENT } from '../kick/pusher-credentials';
-import type { ChatFeed } from '../overlay/chat-feed';
 import { CHANNELS_DOCUMENT, type Channel, type ChannelList } from './channel';
 import { type ChannelConnection, openChannelConnection } from './channel-connection';
 import type { ChannelInput } from './channel-form';
 
 export interface ChannelEvents {
-  received(event: FeedEvent, channel: Channel): void;
+  received(event: ReceivedEvent, channel: Channel): void;
 }
 
 /** The saved channels and their connections. A change applies at once, and a failed write is retried. */
@@ -45,7 +45,7 @@ export interface ChannelDependencies extends DocumentDependencies {
 
 export async function loadChannels(
   dependencies: ChannelDependencies,
-  feed: ChatFeed,
+  history: ChatHistory,
   events: Emitter<ChannelEvents>,
 ): Promise<Channels> {
   const [document, pusherCredentials] = await Promise.all([
@@ -57,6 +57,11 @@ export async function loadChannels(
   const listChannels = (): Channel[] => document.getState().channels;
   const findChannel = (id: string): Channel | undefined =>
     listChannels().find((channel) => channel.id === id);
+  const addFlags = createPostFlagger(() =>
+    listChannels()
+      .filter(({ enabled }) => enabled)
+      .map(({ name }) => name),
+  );
 
   function updateChannel(id: string, changes: Partial<Channel>): void {
     void document.update({
@@ -68,13 +73,17 @@ export async function loadChannels(
     const { id } = channel;
     const connection = openChannelConnection(channel, {
       ...dependencies,
-      feed,
+      history,
       pusherCredentials,
       kickIdCache: {
         getIds: () => findChannel(id)?.kickIds,
         saveIds: (kickIds) => updateChannel(id, { kickIds }),
       },
-      onEvent: (event) => events.emit('received', event, findChannel(id) ?? channel),
+      onEvent: (decodedEvent, origin) => {
+        const event = addFlags(decodedEvent);
+        events.emit('received', event, findChannel(id) ?? channel);
+        history.applyEvent(event, origin);
+      },
       onStatus: (status) => statuses.setState({ [id]: status }),
     });
     connections.set(id, connection);

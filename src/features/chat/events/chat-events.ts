@@ -19,6 +19,7 @@ export interface MessageContent {
 /** A ban names its user by either field. */
 export interface UserReference {
   userId?: string;
+  /** In lower case. */
   login?: string;
 }
 
@@ -28,36 +29,42 @@ export interface Post extends MessageContent, UserReference {
   author: string;
   /** `#RRGGBB`, or null if the user has not chosen one. */
   color: string | null;
+  /** The author's badges in the room that delivered the post, such as `moderator`. */
+  badges: string[];
+  /** True for a `/me` message. */
+  action?: boolean;
   /** Set if the post came from another channel of a Twitch shared chat. */
   sourceRoomId?: string;
+  /** The same in each room's copy of a shared chat's post, and in each chunk of a Kick gift. */
+  sourceId?: string;
 }
 
 export interface ChatMessage extends Post {
   type: 'message';
-  badges: string[];
-  /** True for a `/me` message. */
-  action?: boolean;
   bits?: number;
   replyTo?: { id: string; author: string; text: string };
 }
 
 export interface ChatNotice extends Post {
   type: 'notice';
-  kind: 'sub' | 'resub' | 'gift' | 'raid' | 'announcement';
+  kind: 'sub' | 'resub' | 'gift' | 'kicks' | 'raid' | 'announcement' | 'other';
   /** The platform's own sentence for the notice. */
   system?: string;
   months?: number;
   viewers?: number;
+  /** The number of gifted subs or Kicks. */
   count?: number;
 }
+
+export type ChatPost = ChatMessage | ChatNotice;
 
 export type ModerationEvent =
   | { type: 'delete'; id: string }
   | ({ type: 'ban'; seconds: number | null } & UserReference)
   | { type: 'clear' };
 
-/** What changes the overlay. */
-export type FeedEvent = ChatMessage | ChatNotice | ModerationEvent;
+/** What changes the history. */
+export type FeedEvent = ChatPost | ModerationEvent;
 
 /** What concerns only the socket. */
 export type ConnectionEvent =

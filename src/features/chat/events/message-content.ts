@@ -29,6 +29,11 @@ export function normalizeAuthor(name: string): string {
   return truncateText(name.trim(), MAX_AUTHOR_CODE_POINTS);
 }
 
+/** For comparison only. Kick's links write a name's underscores as hyphens. */
+export function normalizeUserName(name: string): string {
+  return name.toLowerCase().replaceAll('-', '_');
+}
+
 export function parseColor(value: string | undefined): string | null {
   return value !== undefined && HEX_COLOR.test(value) ? value : null;
 }

@@ -3,10 +3,11 @@ import { expect, test } from 'vitest';
 import cases from '../../../../test/cases/kick.json';
 import { decodeKickFrame } from './decode-kick-frame';
 
-const CHATROOM_ID = 5550123;
+const CHATROOM_ID = '5550123';
+const IDS = { chatroomId: CHATROOM_ID, channelId: '77' };
 
 function decodeEvent(event, data, channel = `chatrooms.${CHATROOM_ID}.v2`) {
-  return decodeKickFrame(JSON.stringify({ event, channel, data: JSON.stringify(data) }), CHATROOM_ID);
+  return decodeKickFrame(JSON.stringify({ event, channel, data: JSON.stringify(data) }), IDS);
 }
 
 function decodeMessage(fields) {
@@ -15,15 +16,17 @@ function decodeMessage(fields) {
 }
 
 test.each(cases)('$note', ({ frame, expect: expectedEvents }) => {
-  const events = decodeKickFrame(frame, CHATROOM_ID).filter(({ data }) => !data?.includes('"chatroom_'));
+  const events = decodeKickFrame(frame, { chatroomId: CHATROOM_ID }).filter(
+    ({ data }) => !data?.includes('"chatroom_'),
+  );
   expect(events).toMatchObject(expectedEvents);
 });
 
-test('the handshake also subscribes to the feed of gifted subs', () => {
+test('the handshake also subscribes to the feeds of gifted subs and Kicks', () => {
   const feeds = decodeEvent('pusher:connection_established', {}).map(
     ({ data }) => JSON.parse(data).data.channel,
   );
-  expect(feeds).toContain('chatroom_5550123');
+  expect(feeds).toEqual(['chatrooms.5550123.v2', 'chatroom_5550123', 'channel_77']);
 });
 
 test('another chatroom’s event is ignored', () => {
@@ -69,4 +72,14 @@ test('emotes are found between any texts', () => {
     }),
     { seed: 20 },
   );
+});
+
+test.each([
+  ['for the ferry', 'for the ferry'],
+  [null, ''],
+])('Kicks with the message %j give a notice', (message, text) => {
+  const data = { message, sender: { id: 9, username: 'Ada' }, gift: { name: 'Hype', amount: 100 } };
+  expect(decodeEvent('KicksGifted', data, 'channel_77')).toMatchObject([
+    { kind: 'kicks', userId: '9', author: 'Ada', count: 100, text },
+  ]);
 });

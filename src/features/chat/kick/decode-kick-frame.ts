@@ -1,8 +1,9 @@
-import { inRange } from 'es-toolkit';
+import { compact, inRange } from 'es-toolkit';
 import { z } from 'zod';
 import { parseJson } from '../../../lib/parsing/parse-json';
 import type { ChatEvent } from '../events/chat-events';
 import { KICK_EVENT_SCHEMAS } from './kick-events';
+import type { KickIds } from './kick-ids';
 
 const frameSchema = z.object({
   event: z.string(),
@@ -28,28 +29,30 @@ function decodeError(data: unknown): ChatEvent[] {
 }
 
 /** Never throws: a frame that is malformed, unknown or for another chatroom gives no event. */
-export function decodeKickFrame(frame: string, chatroomId: string | number): ChatEvent[] {
+export function decodeKickFrame(frame: string, { chatroomId, channelId }: KickIds): ChatEvent[] {
   const envelope = frameSchema.safeParse(parseJson(frame)).data;
   if (!envelope) return [];
   const { event, channel } = envelope;
   const data = typeof envelope.data === 'string' ? parseJson(envelope.data) : envelope.data;
   const chatFeed = `chatrooms.${chatroomId}.v2`;
   const giftFeed = `chatroom_${chatroomId}`;
+  const kicksFeed = channelId && `channel_${channelId}`;
+  const feeds = compact([chatFeed, giftFeed, kicksFeed]);
 
   switch (event) {
     case 'pusher:connection_established':
-      return [chatFeed, giftFeed].map((feed) => ({
+      return feeds.map((feed) => ({
         type: 'send',
         data: encodePusherFrame('pusher:subscribe', { auth: '', channel: feed }),
       }));
     case 'pusher_internal:subscription_succeeded':
-      return channel === chatFeed ? [{ type: 'joined', roomId: String(chatroomId) }] : [];
+      return channel === chatFeed ? [{ type: 'joined', roomId: chatroomId }] : [];
     case 'pusher:ping':
       return [{ type: 'send', data: encodePusherFrame('pusher:pong') }];
     case 'pusher:error':
       return decodeError(data);
     default: {
-      if (channel !== chatFeed && channel !== giftFeed) return [];
+      if (!channel || !feeds.includes(channel)) return [];
       const feedEvent = KICK_EVENT_SCHEMAS.get(event)?.safeParse(data).data;
       return feedEvent ? [feedEvent] : [];
     }

@@ -19,10 +19,9 @@ function parseContent(content: string): MessageContent {
   return normalizeContent(text, emotes);
 }
 
-function createNotice(
-  fields: Pick<ChatNotice, 'kind' | 'author' | 'months' | 'viewers' | 'count'>,
-): ChatNotice {
-  return { type: 'notice', login: fields.author, color: null, text: '', emotes: [], ...fields };
+function createNotice(fields: Pick<ChatNotice, 'kind' | 'author'> & Partial<ChatNotice>): ChatNotice {
+  const login = fields.author.toLowerCase();
+  return { type: 'notice', login, color: null, badges: [], text: '', emotes: [], ...fields };
 }
 
 /** For a detail whose absence or new shape must not cost the whole event. */
@@ -66,6 +65,7 @@ const messageSchema = z
       type: 'message',
       id,
       userId: sender.id,
+      login: sender.username.toLowerCase(),
       author: sender.username,
       color: parseColor(sender.identity?.color),
       badges: sender.identity?.badges?.map(({ type }) => type) ?? [],
@@ -84,7 +84,7 @@ const banSchema = z
     ({ user, duration: minutes }): FeedEvent => ({
       type: 'ban',
       userId: user.id,
-      login: user.username,
+      login: user.username?.toLowerCase(),
       seconds: minutes ? minutes * 60 : null,
     }),
   );
@@ -97,10 +97,43 @@ const subscriptionSchema = z
     createNotice({ kind: months > 1 ? 'resub' : 'sub', author: username, months }),
   );
 
+/** A large gift comes in chunks. Each has some of the names, the whole total and the same correlation id. */
 const giftSchema = z
-  .object({ gifter_username: usernameSchema, gifted_usernames: z.array(z.unknown()) })
+  .object({
+    gifter_username: usernameSchema,
+    gifted_usernames: z.array(z.unknown()),
+    gifted_total: countSchema,
+    correlation_id: makeLenient(idSchema),
+    chunk_details: makeLenient(z.object({ correlation_id: idSchema })),
+  })
   .transform((gift) =>
-    createNotice({ kind: 'gift', author: gift.gifter_username, count: gift.gifted_usernames.length }),
+    createNotice({
+      kind: 'gift',
+      author: gift.gifter_username,
+      count: gift.gifted_total ?? gift.gifted_usernames.length,
+      sourceId: gift.chunk_details?.correlation_id ?? gift.correlation_id,
+    }),
+  );
+
+const kicksSchema = z
+  .object({
+    sender: z.object({
+      id: makeLenient(idSchema),
+      username: usernameSchema,
+      username_color: makeLenient(z.string()),
+    }),
+    gift: z.object({ amount: z.int().positive() }),
+    message: makeLenient(z.string()),
+  })
+  .transform(({ sender, gift, message = '' }) =>
+    createNotice({
+      kind: 'kicks',
+      userId: sender.id,
+      author: sender.username,
+      color: parseColor(sender.username_color),
+      count: gift.amount,
+      ...parseContent(message),
+    }),
   );
 
 const raidSchema = z
@@ -118,4 +151,5 @@ export const KICK_EVENT_SCHEMAS = new Map<string, z.ZodType<FeedEvent>>([
   ['App\\Events\\SubscriptionEvent', subscriptionSchema],
   ['App\\Events\\StreamHostEvent', raidSchema],
   ['GiftedSubscriptionsEvent', giftSchema],
+  ['KicksGifted', kicksSchema],
 ]);

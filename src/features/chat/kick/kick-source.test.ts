@@ -106,3 +106,33 @@ test('a cluster that would change the host is refused in favour of the built-in 
   await addChannel('kick');
   expect(network.sockets[0].url).toMatch(/^wss:\/\/ws-us2\.pusher\.com\/app\/34bf7a0ff419a2a775b9\?/);
 });
+
+test('a missing channel is not found even with a typed chatroom id', async () => {
+  const { addChannel, listStatuses } = await launchChatApp();
+  await addChannel('kick', { name: MISSING_CHANNEL, chatroomId: '1' });
+  expect(listStatuses()).toEqual(['not-found']);
+});
+
+test('Kicks on the channel’s feed reach the overlay', async () => {
+  const { addChannel, network, waitForTexts } = await launchChatApp();
+  await addChannel('kick');
+  network.kick.postTip({ author: 'Ada', amount: 100, text: '' });
+  expect(await waitForTexts()).toEqual(['Ada sent 100 Kicks']);
+});
+
+// Reported against another product: https://github.com/senchabot-opensource/monorepo/pull/693
+test('a gift that arrives in chunks shows once, with its total', async () => {
+  const { addChannel, network, waitForTexts } = await launchChatApp();
+  await addChannel('kick');
+  for (const chunkIndex of [0, 1]) {
+    const data = {
+      gifter_username: 'Ada',
+      gifted_usernames: Array(50).fill('viewer'),
+      gifted_total: 100,
+      chunk_details: { correlation_id: '42', chunk_index: chunkIndex, total_chunks: 2 },
+    };
+    const channel = `chatroom_${getChatroomId('walks')}`;
+    network.sockets[0].receiveFrame(JSON.stringify({ event: 'GiftedSubscriptionsEvent', channel, data }));
+  }
+  expect(await waitForTexts()).toEqual(['Ada gifted 100 subs']);
+});

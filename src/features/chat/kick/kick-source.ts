@@ -34,6 +34,8 @@ export function createKickSource(
     // A chatroom id that the user typed comes without the other ids, so the look-up is still tried.
     if (savedIds?.channelId) return savedIds;
     const result = await lookUpKickIds(network, name);
+    // Pusher confirms a subscription to any id, so only the look-up can tell that a channel is missing.
+    if (result === 'not-found') return result;
     if (typeof result === 'string') return savedIds ?? result;
     if (!signal.aborted) idCache.saveIds(result);
     return result;
@@ -51,7 +53,7 @@ export function createKickSource(
       url: getPusherUrl(pusherCredentials.getState()),
       openingFrames: [],
       pingFrame: encodePusherFrame('pusher:ping'),
-      decodeFrame: (frame) => decodeKickFrame(frame, ids.chatroomId),
+      decodeFrame: (frame) => decodeKickFrame(frame, ids),
       isImmediateRetryCode,
       unansweredJoinStatus: 'offline',
       getEmoteOwnerId: () => ids.userId,

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { getFrameSize } from '../../../stream/frame-size';
 import { RESOLUTIONS } from '../../../stream/settings';
+import { DEFAULT_INSET_DESIGN } from '../../cameras/pip-layout';
 import { getPrivateLayout, getStreamLayout } from './chat-layout';
 import { STYLE_RANGES } from './chat-settings';
 
@@ -38,6 +39,14 @@ test.each([
   ['bottom', { x: 480, y: 513, width: 960, height: 540 }],
 ])('the %s position', (position, expectedFrame) => {
   expect(getStreamLayout({ ...STYLE, position }, FULL_HD).frame).toEqual(expectedFrame);
+});
+
+test.each([42, 60])('at %i percent width the bottom box narrows beside the inset', (widthPct) => {
+  const style = { ...STYLE, position: 'bottom', widthPct };
+  const { x, y, width, height } = getStreamLayout(style, FULL_HD).frame;
+  const { frame } = getStreamLayout(style, { ...FULL_HD, inset: DEFAULT_INSET_DESIGN });
+  expect(frame).toMatchObject({ x, y, height });
+  expect(frame.width).toBeLessThan(width);
 });
 
 test('the box is inside the frame and has room for a line', () => {

@@ -1,7 +1,8 @@
+import { clamp } from 'es-toolkit';
 import type { LayerRect } from 'stream-engine';
 import type { FrameSize } from '../../../stream/frame-size';
 import type { InsetRect } from '../../cameras/pip-layout';
-import type { ChatStyle } from './chat-settings';
+import { type ChatStyle, STYLE_RANGES } from './chat-settings';
 
 const REFERENCE_SHORT_EDGE_PX = 480;
 const REFERENCE_MARGIN_PX = 12;
@@ -9,6 +10,8 @@ const REFERENCE_MARGIN_PX = 12;
 const BOTTOM_POSITION_HEIGHT_FRACTION = 0.5;
 /** The share of the spare width that lies left of the box. */
 const LEFT_SPACE_FRACTIONS = { left: 0, bottom: 0.5, right: 1 };
+/** Rather than become narrower than this beside the inset, the bottom box moves sideways. */
+const MIN_NARROWED_WIDTH_FRACTION = 1 / 3;
 const PRIVATE_MIN_WIDTH_DP = 280;
 /** Leaves the top of the Live screen to the status chips. */
 const PRIVATE_HEIGHT_FRACTION = 0.65;
@@ -26,17 +29,36 @@ export interface StreamGeometry {
   inset: InsetRect | undefined;
 }
 
+type Column = Pick<LayerRect, 'x' | 'width'>;
+
 function roundRect({ x, y, width, height }: LayerRect): LayerRect {
   return { x: Math.floor(x), y: Math.floor(y), width: Math.round(width), height: Math.round(height) };
 }
 
 /** The top and bottom of the tallest part of a column that the inset leaves free. */
-function findFreeSpan({ size, inset }: StreamGeometry, x: number, width: number): [number, number] {
+function findFreeSpan({ size, inset }: StreamGeometry, { x, width }: Column): [number, number] {
   const { widthPx, heightPx } = size;
   if (!inset || x >= (inset.x + inset.w) * widthPx || x + width <= inset.x * widthPx) return [0, heightPx];
   const insetTop = inset.y * heightPx;
   const insetBottom = (inset.y + inset.h) * heightPx;
   return insetTop > heightPx - insetBottom ? [0, insetTop] : [insetBottom, heightPx];
+}
+
+/** Narrows a column whose bottom the inset blocks, unless neither side of the inset has room for chat. */
+function fitBesideInset(geometry: StreamGeometry, column: Column, margin: number): Column {
+  const { size, inset } = geometry;
+  const [, bottom] = findFreeSpan(geometry, column);
+  if (!inset || bottom === size.heightPx) return column;
+
+  const isLeftWider = inset.x + inset.w / 2 >= 0.5;
+  const left = (isLeftWider ? 0 : inset.x + inset.w) * size.widthPx + margin;
+  const right = (isLeftWider ? inset.x : 1) * size.widthPx - margin;
+  if (right - left < (size.widthPx * STYLE_RANGES.widthPct.min) / 100) return column;
+
+  const uncoveredWidth = Math.min(right, column.x + column.width) - Math.max(left, column.x);
+  const minWidth = Math.min(column.width, right - left, size.widthPx * MIN_NARROWED_WIDTH_FRACTION);
+  const width = Math.max(uncoveredWidth, minWidth);
+  return { x: clamp(column.x, left, right - width), width };
 }
 
 /** In pixels of the stream. The box never covers the inset. */
@@ -49,11 +71,12 @@ export function getStreamLayout(
   const margin = REFERENCE_MARGIN_PX * scale;
   const width = (widthPx * widthPct) / 100;
   const x = margin + (widthPx - 2 * margin - width) * LEFT_SPACE_FRACTIONS[position];
-  const [top, bottom] = findFreeSpan(geometry, x, width);
+  const column = position === 'bottom' ? fitBesideInset(geometry, { x, width }, margin) : { x, width };
+  const [top, bottom] = findFreeSpan(geometry, column);
   const maxHeight = position === 'bottom' ? heightPx * BOTTOM_POSITION_HEIGHT_FRACTION : heightPx;
   const height = Math.min(maxHeight, bottom - top - 2 * margin);
   return {
-    frame: roundRect({ x, y: bottom - margin - height, width, height }),
+    frame: roundRect({ ...column, y: bottom - margin - height, height }),
     fontSizePx: fontSize * scale,
     position,
   };

@@ -41,7 +41,7 @@ function createMessageRow({ role, author, color, isAction, parts }: ChatLine): H
   name.style.color = color;
   const content = parts.map((part) => (typeof part === 'string' ? part : createEmoteStack(part)));
   const text = createElement('bdi', isAction ? 'action' : '', content);
-  const row = createElement('div', '', [name, ' ', text]);
+  const row = createElement('div', 'message', [name, ' ', text]);
   if (role) row.prepend(createIcon(role));
   return row;
 }

@@ -18,6 +18,7 @@ function renderChat({ fontSizePx, position, lines }: ChatView): void {
   for (const line of lines) {
     const element: HTMLElement =
       elementsByKey.get(line.key) ?? container.insertBefore(createLineElement(line), olderElement);
+    element.classList.toggle('fading', line.isFading === true);
     elementsByKey.set(line.key, element);
     olderElement = element;
   }

@@ -28,6 +28,12 @@ main {
   max-height: 100%;
 }
 
+/* `overlay-lines.ts` removes the line when the transition ends. */
+.fading {
+  opacity: 0;
+  transition: opacity 500ms;
+}
+
 [data-position="bottom"] .line {
   justify-content: center;
 }
@@ -43,6 +49,16 @@ main {
   border-radius: 0.45em;
   background: rgb(0 0 0 / 74%);
   overflow-wrap: anywhere;
+}
+
+/* One long message must not push out the rest. The padding keeps the first row's emotes unclipped. */
+.message {
+  display: -webkit-box;
+  margin-top: -0.2em;
+  padding-top: 0.2em;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 4;
 }
 
 .highlighted {

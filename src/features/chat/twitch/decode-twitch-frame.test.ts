@@ -83,3 +83,25 @@ test('an emote is found after any text', () => {
     { seed: 19 },
   );
 });
+
+test.each(['msg-id=viewermilestone', 'msg-id=sharedchatnotice;source-msg-id=viewermilestone'])(
+  'a notice of an unknown kind keeps the viewer’s message: %s',
+  (tags) => {
+    const frame = `@${tags};login=ada;system-msg=A\\sstreak :tmi.twitch.tv USERNOTICE #walks :ten in a row`;
+    expect(decodeTwitchFrame(frame)).toMatchObject([
+      { kind: 'other', author: 'ada', system: 'A streak', text: 'ten in a row' },
+    ]);
+  },
+);
+
+test('a notice of an unknown kind without a message gives no event', () => {
+  expect(decodeTwitchFrame('@msg-id=unraid;login=walks :tmi.twitch.tv USERNOTICE #walks')).toEqual([]);
+});
+
+test('a /me resub is unwrapped before its emotes are located', () => {
+  const frame =
+    '@msg-id=resub;emotes=25:6-10 :tmi.twitch.tv USERNOTICE #walks :\u0001ACTION waves Kappa\u0001';
+  expect(decodeTwitchFrame(frame)).toMatchObject([
+    { action: true, text: 'waves Kappa', emotes: [{ name: 'Kappa', offset: 6 }] },
+  ]);
+});

@@ -54,7 +54,9 @@ function parseCount(value: string | undefined): number | undefined {
   return value !== undefined && /^\d{1,9}$/.test(value) ? Number(value) : undefined;
 }
 
-function decodePost({ tags, nickname }: IrcLine, text: string): Post {
+function decodePost({ tags, nickname, trailing }: IrcLine): Post {
+  const action = trailing.startsWith(ACTION_PREFIX);
+  const text = action ? trailing.slice(ACTION_PREFIX.length).replace(CTCP_DELIMITER, '') : trailing;
   const login = tags.get('login') ?? nickname;
   const sourceRoomId = tags.get('source-room-id');
   return {
@@ -63,23 +65,21 @@ function decodePost({ tags, nickname }: IrcLine, text: string): Post {
     login,
     author: normalizeAuthor(tags.get('display-name')?.trim() || login || ''),
     color: parseColor(tags.get('color')),
+    badges: (tags.get('badges')?.split(',') ?? []).map((badge) => badge.replace(/\/.*/, '')),
+    action,
+    sourceId: tags.get('source-id'),
     sourceRoomId: sourceRoomId === tags.get('room-id') ? undefined : sourceRoomId,
     ...normalizeContent(text, parseEmoteRanges(text, tags.get('emotes'))),
   };
 }
 
 function decodeMessage(line: IrcLine): ChatMessage | undefined {
-  const { tags, trailing } = line;
-  const action = trailing.startsWith(ACTION_PREFIX);
-  const text = action ? trailing.slice(ACTION_PREFIX.length).replace(CTCP_DELIMITER, '') : trailing;
-  const post = decodePost(line, text);
+  const post = decodePost(line);
   if (!post.author || !post.text) return undefined;
   return {
     type: 'message',
     ...post,
-    action,
-    badges: (tags.get('badges')?.split(',') ?? []).map((badge) => badge.replace(/\/.*/, '')),
-    bits: parseCount(tags.get('bits')),
+    bits: parseCount(line.tags.get('bits')),
     replyTo: decodeReplyParent(line),
   };
 }
@@ -94,23 +94,27 @@ function decodeReplyParent({ tags }: IrcLine): ChatMessage['replyTo'] {
   };
 }
 
-function getNoticeKind({ tags }: IrcLine): ChatNotice['kind'] | undefined {
-  const noticeId = tags.get('msg-id');
+function getNoticeKind({ tags, trailing }: IrcLine): ChatNotice['kind'] | undefined {
+  const isFromOtherRoom = tags.get('msg-id') === 'sharedchatnotice';
+  const noticeId = tags.get(isFromOtherRoom ? 'source-msg-id' : 'msg-id');
+  const kind = NOTICE_KINDS.get(noticeId);
+  // Twitch keeps adding kinds, such as watch streaks. Their message is not sent as a PRIVMSG.
+  if (!kind) return trailing ? 'other' : undefined;
   // Another channel's subs and raids would read as this channel's own.
-  if (noticeId === 'sharedchatnotice' && tags.get('source-msg-id') === 'announcement') return 'announcement';
+  if (isFromOtherRoom && kind !== 'announcement') return undefined;
   // A batch of gifts has one notice of its own, with the count.
   if (noticeId === 'subgift' && tags.has('msg-param-community-gift-id')) return undefined;
-  return NOTICE_KINDS.get(noticeId);
+  return kind;
 }
 
 function decodeUserNotice(line: IrcLine): ChatNotice | undefined {
-  const { tags, trailing } = line;
+  const { tags } = line;
   const kind = getNoticeKind(line);
   if (!kind) return undefined;
   return {
     type: 'notice',
     kind,
-    ...decodePost(line, trailing),
+    ...decodePost(line),
     system: truncateText(tags.get('system-msg') ?? ''),
     months: parseCount(tags.get('msg-param-cumulative-months')),
     viewers: parseCount(tags.get('msg-param-viewerCount')),

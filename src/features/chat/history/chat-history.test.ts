@@ -110,3 +110,49 @@ test('2,000 messages a second give two updates a second', async () => {
   }
   expect(onUpdate).toHaveBeenCalledTimes(2);
 });
+
+test('the history keeps the newest 500 posts', async () => {
+  const { chat, room, waitForTexts } = await launchWithLines('twitch');
+  postNumbers(room, 600);
+  await waitForTexts();
+  expect(chat.history.getState().map(({ post }) => post.text)).toEqual(range(100, 600).map(String));
+});
+
+describe('two channels of one shared chat', () => {
+  /** The guest room's copy arrives before that of the room where the message was written. */
+  async function launchWithSharedMessage() {
+    const app = await launchChatApp();
+    await app.addChannel('twitch');
+    await app.addChannel('twitch', { name: 'guest' });
+    const events = [];
+    app.chat.events.on('received', (event) => events.push(event));
+    const [homeSocket, guestSocket] = app.network.sockets;
+    const tags = 'user-id=5;source-id=original;source-room-id=1;source-badges=moderator/1';
+    guestSocket.receiveFrame(`@${tags};room-id=2;id=copy :ada!ada@host PRIVMSG #guest :hello`);
+    homeSocket.receiveFrame(
+      `@${tags};room-id=1;id=original;badges=moderator/1 :ada!ada@host PRIVMSG #walks :hello`,
+    );
+    return { ...app, events, homeSocket };
+  }
+
+  test('a message shows once', async () => {
+    const { waitForTexts } = await launchWithSharedMessage();
+    expect(await waitForTexts()).toEqual(['hello']);
+  });
+
+  test('each copy is published, with the badges of its own room', async () => {
+    expect((await launchWithSharedMessage()).events).toMatchObject([
+      { isFromOtherRoom: true, isDuplicate: false, badges: [] },
+      { isFromOtherRoom: false, isDuplicate: true, badges: ['moderator'] },
+    ]);
+  });
+
+  test.each([
+    ['deletion', '@target-msg-id=original :tmi.twitch.tv CLEARMSG #walks :hello'],
+    ['ban', '@target-user-id=5 :tmi.twitch.tv CLEARCHAT #walks :ada'],
+  ])('a %s in one room removes the other room’s copy', async (_kind, frame) => {
+    const { homeSocket, waitForTexts } = await launchWithSharedMessage();
+    homeSocket.receiveFrame(frame);
+    expect(await waitForTexts()).toEqual([]);
+  });
+});
