@@ -10,6 +10,23 @@ export interface LinkConditions {
   isUplinkCut?: boolean;
   isDownlinkCut?: boolean;
   natGeneration?: number;
+  mtuBytes?: number;
+  reorderPct?: number;
+  reorderMs?: number;
+  grantIntervalMs?: number;
+  downlinkBatchMs?: number;
+}
+
+/** The simulator's `EncoderOptions`, whose header documents the fields and their defaults. */
+export interface EncoderOptions {
+  /** The maximum bitrate. */
+  videoKbps: number;
+  audioKbps?: number;
+  audioSkewPpm?: number;
+  responseMs?: number;
+  keyframeSizeFactor?: number;
+  overshootFactor?: number;
+  surgeFactor?: number;
 }
 
 export interface LinkChange {
@@ -24,8 +41,7 @@ export interface Scenario {
   links: LinkConditions[];
   changes?: LinkChange[];
   latencyMs: number;
-  /** `videoKbps` is the maximum bitrate. */
-  encoder: { videoKbps: number; audioKbps?: number; audioSkewPpm?: number };
+  encoder: EncoderOptions;
   /** False for plain SRT over the first link. */
   isBonding?: boolean;
   receiver?: {
@@ -34,7 +50,7 @@ export interface Scenario {
     broadcastsNaks?: boolean;
     ackThrottleFactor?: number;
   };
-  listener?: { repeatsNaks?: boolean };
+  listener?: { repeatsNaks?: boolean; reorderTolerance?: number; acknowledgesDroppedPackets?: boolean };
   /** The bitrate policy gets the events of this span only at its end, as when JavaScript is blocked. */
   blockedPolicy?: { fromS: number; toS: number };
   seed?: number;
