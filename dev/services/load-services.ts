@@ -9,6 +9,7 @@ import { connectCore } from './core';
 import { markerFiles } from './marker-files';
 import { network } from './network';
 import { permissions } from './permissions';
+import { RemoteImage } from './RemoteImage';
 import { recordingFiles } from './recording-files';
 import { secrets } from './secrets';
 import { system } from './system';
@@ -30,6 +31,6 @@ export const loadServices = once(async (): Promise<Services> => {
     recordingFiles,
     system,
     network,
-    views: { Preview, WebTile },
+    views: { Preview, RemoteImage, WebTile },
   };
 });

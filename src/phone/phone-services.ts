@@ -10,6 +10,7 @@ import { createPermissions } from './permissions';
 import { recordingFiles } from './recording-files';
 import { createPhoneSystem } from './system/phone-system';
 import { Preview } from './views/Preview';
+import { RemoteImage } from './views/RemoteImage';
 import { WebTile } from './views/WebTile';
 
 export function createPhoneServices(): Services {
@@ -34,6 +35,6 @@ export function createPhoneServices(): Services {
     recordingFiles,
     system,
     network: { fetch: (url, init) => fetch(url, init), openWebSocket: (url) => new WebSocket(url) },
-    views: { Preview, WebTile },
+    views: { Preview, RemoteImage, WebTile },
   };
 }

@@ -48,12 +48,19 @@ export interface WebTileProps {
   onLoad?: (runScript: (script: string) => void) => void;
 }
 
+export interface RemoteImageProps {
+  url: string;
+  onError: () => void;
+}
+
 /** Each view fills its parent and takes no touches. */
 export interface Views {
   /** The painted frame. At most one is mounted, in a parent of the scene's aspect ratio. With none, no preview is drawn. */
   Preview: ComponentType;
   /** A page laid out at `widthPx` by `heightPx`, scaled to fit, silent and transparent. */
   WebTile: ComponentType<WebTileProps>;
+  /** An image from the network, scaled to fit. */
+  RemoteImage: ComponentType<RemoteImageProps>;
 }
 
 /** Everything that differs between a phone and a computer. The entry hands it to `<App>`. */

@@ -55,6 +55,7 @@ export function Button({
         <AppText
           variant={layout === 'stacked' ? 'smallLabel' : 'strong'}
           numberOfLines={layout === 'stacked' ? 1 : undefined}
+          adjustsFontSizeToFit={layout === 'stacked'}
           style={[styles.label, layout === 'row' && styles.rowLabel, { color: foreground }]}
         >
           {label}
@@ -74,7 +75,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: sizes.buttonEdge,
   },
   row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
-  stacked: { minWidth: 64, minHeight: sizes.stackedButtonHeight, gap: 1, paddingHorizontal: spacing.xs },
+  stacked: { minHeight: sizes.stackedButtonHeight, gap: 1, paddingHorizontal: spacing.xs },
   icon: { width: sizes.touchTarget },
   label: { flexShrink: 1, textAlign: 'center' },
   rowLabel: { marginVertical: spacing.xs },

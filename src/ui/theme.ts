@@ -28,6 +28,15 @@ export const linkColors = {
   relay: '#FF9ED2',
 } as const;
 
+export const chatColors = {
+  twitch: '#B58AFF',
+  kick: '#53FC18',
+  vip: '#FF7AD9',
+  mention: '#6CC4FF',
+  mentionBackground: '#1C3140',
+  paidBackground: '#3B2F14',
+} as const;
+
 export type Tone = 'text' | 'textMuted' | 'good' | 'warning' | 'danger';
 
 export const fonts = { medium: 'SpaceGrotesk_500Medium', bold: 'SpaceGrotesk_700Bold' } as const;
@@ -43,6 +52,7 @@ export const radii = { chip: 8, button: 12, panel: 16 } as const;
 
 export const sizes = {
   touchTarget: 48,
+  stackedButtonWidth: 64,
   stackedButtonHeight: 52,
   buttonEdge: 3,
   icon: 20,

@@ -111,7 +111,7 @@ export async function launchTestApp(options: TestAppOptions = {}) {
       },
       ...options.network,
     },
-    views: { Preview: () => null, WebTile: () => null },
+    views: { Preview: () => null, RemoteImage: () => null, WebTile: () => null },
   });
   await vi.advanceTimersByTimeAsync(100);
 

@@ -10,7 +10,6 @@ import { Divider, Section } from '../../ui/Section';
 import { ChannelItem } from './channels/ChannelItem';
 import { MAX_CHANNEL_COUNT } from './channels/channel';
 import { ChatContext } from './context';
-import { FilterSection } from './FilterSection';
 import { StyleSection } from './StyleSection';
 
 export function ChatSection(): ReactElement {
@@ -47,7 +46,6 @@ export function ChatSection(): ReactElement {
         />
       </Section>
       {channels.length > 0 && <StyleSection />}
-      {channels.length > 0 && <FilterSection />}
     </>
   );
 }

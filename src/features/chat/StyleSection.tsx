@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { useStore } from '../../lib/state/use-store';
 import { ChoiceField } from '../../ui/ChoiceField';
+import { LinkRow } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { SliderField } from '../../ui/SliderField';
 import { SwitchRow } from '../../ui/SwitchRow';
@@ -30,6 +32,11 @@ export function StyleSection(): ReactElement {
         }
         value={settings.isOnStream}
         onChange={chat.setOverlayShown}
+      />
+      <LinkRow
+        label="Chat filters"
+        hint="Hide commands, bots and words from viewers"
+        onPress={() => router.navigate('/chat-filters')}
       />
       {settings.isOnStream && <StylePreview chatStyle={settings} geometry={geometry} />}
       <SliderField

@@ -1,63 +1,77 @@
 import { router } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Layers from 'lucide-react-native/icons/layers';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
+import Minimize from 'lucide-react-native/icons/minimize-2';
 import PictureInPicture from 'lucide-react-native/icons/picture-in-picture-2';
 import Settings from 'lucide-react-native/icons/settings';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
-import { Children, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 import { useStore } from '../../lib/state/use-store';
 import { REFUSAL_MESSAGES } from '../../stream/commands/refusal-messages';
 import { Button } from '../../ui/Button';
-import { spacing } from '../../ui/theme';
 import { useRuntime } from '../runtime/use-runtime';
-import { GoLiveButton } from './GoLiveButton';
+import type { LayoutProps } from './layout-props';
 
-interface ButtonGroupProps {
-  isVertical: boolean;
-}
-
-/** The buttons used during a stream, nearest the thumb. */
-export function PrimaryButtons({ isVertical }: ButtonGroupProps): ReactElement {
+export function PrivacyButton(): ReactElement {
   const { buttons, privacy } = useRuntime();
-  const isMuted = useStore(privacy, (state) => state.isMuted);
   const isPrivate = useStore(privacy, (state) => state.isEnabled);
   return (
-    <ButtonGroup isVertical={isVertical}>
-      <Button
-        layout="stacked"
-        label="Swap"
-        accessibilityLabel="Swap cameras"
-        icon={SwitchCamera}
-        onPress={buttons.swapCameras}
-      />
-      <Button
-        layout="stacked"
-        label={isMuted ? 'Unmute' : 'Mute'}
-        icon={isMuted ? MicOff : Mic}
-        variant={isMuted ? 'latched' : 'neutral'}
-        onPress={buttons.toggleMute}
-      />
-      <Button
-        layout="stacked"
-        label="Privacy"
-        accessibilityLabel={isPrivate ? 'End privacy' : 'Privacy'}
-        icon={EyeOff}
-        variant={isPrivate ? 'latched' : 'neutral'}
-        onPress={buttons.togglePrivacy}
-      />
-      <GoLiveButton />
-    </ButtonGroup>
+    <Button
+      layout="stacked"
+      label="Privacy"
+      accessibilityLabel={isPrivate ? 'End privacy' : 'Privacy'}
+      icon={EyeOff}
+      variant={isPrivate ? 'latched' : 'neutral'}
+      onPress={buttons.togglePrivacy}
+    />
   );
 }
 
-export function SecondaryButtons({
-  isVertical,
-  onOpenTools,
-}: ButtonGroupProps & { onOpenTools: () => void }): ReactElement {
+export function MuteButton(): ReactElement {
+  const { buttons, privacy } = useRuntime();
+  const isMuted = useStore(privacy, (state) => state.isMuted);
+  return (
+    <Button
+      layout="stacked"
+      label={isMuted ? 'Unmute' : 'Mute'}
+      icon={isMuted ? MicOff : Mic}
+      variant={isMuted ? 'latched' : 'neutral'}
+      onPress={buttons.toggleMute}
+    />
+  );
+}
+
+export function FoldButton({ areButtonsFolded, onFoldedChange }: LayoutProps): ReactElement {
+  const label = areButtonsFolded ? 'More' : 'Fold';
+  return (
+    <Button
+      layout="stacked"
+      label={label}
+      accessibilityLabel={`${label} buttons`}
+      icon={areButtonsFolded ? LayoutGrid : Minimize}
+      onPress={() => onFoldedChange(!areButtonsFolded)}
+    />
+  );
+}
+
+export function SwapButton(): ReactElement {
+  const { buttons } = useRuntime();
+  return (
+    <Button
+      layout="stacked"
+      label="Swap"
+      accessibilityLabel="Swap cameras"
+      icon={SwitchCamera}
+      onPress={buttons.swapCameras}
+    />
+  );
+}
+
+export function PipButton(): ReactElement {
   const { buttons, cameraManager, showToast } = useRuntime();
   const isPipActive = useStore(cameraManager.selection, (state) => state.isPipActive);
 
@@ -67,38 +81,28 @@ export function SecondaryButtons({
   }
 
   return (
-    <ButtonGroup isVertical={isVertical}>
-      <Button
-        layout="stacked"
-        label="Settings"
-        icon={Settings}
-        onPress={() => router.navigate('/settings')}
-      />
-      <Button layout="stacked" label="Overlays" icon={Layers} onPress={() => router.navigate('/overlays')} />
-      <Button
-        layout="stacked"
-        label={isPipActive ? 'PiP on' : 'PiP off'}
-        icon={PictureInPicture}
-        variant={isPipActive ? 'latched' : 'neutral'}
-        onPress={togglePip}
-      />
-      <Button layout="stacked" label="Tools" icon={SlidersHorizontal} onPress={onOpenTools} />
-    </ButtonGroup>
+    <Button
+      layout="stacked"
+      label={isPipActive ? 'PiP on' : 'PiP off'}
+      icon={PictureInPicture}
+      variant={isPipActive ? 'latched' : 'neutral'}
+      onPress={togglePip}
+    />
   );
 }
 
-function ButtonGroup({ isVertical, children }: PropsWithChildren<ButtonGroupProps>): ReactElement {
+export function ToolsButton({ onPress }: { onPress: () => void }): ReactElement {
+  return <Button layout="stacked" label="Tools" icon={SlidersHorizontal} onPress={onPress} />;
+}
+
+export function OverlaysButton(): ReactElement {
   return (
-    <View style={isVertical ? styles.column : styles.row}>
-      {Children.map(children, (child) => (
-        <View style={!isVertical && styles.rowCell}>{child}</View>
-      ))}
-    </View>
+    <Button layout="stacked" label="Overlays" icon={Layers} onPress={() => router.navigate('/overlays')} />
   );
 }
 
-const styles = StyleSheet.create({
-  column: { alignSelf: 'flex-start', gap: spacing.sm },
-  row: { flexDirection: 'row', gap: spacing.sm },
-  rowCell: { flex: 1 },
-});
+export function SettingsButton(): ReactElement {
+  return (
+    <Button layout="stacked" label="Settings" icon={Settings} onPress={() => router.navigate('/settings')} />
+  );
+}

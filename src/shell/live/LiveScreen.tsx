@@ -1,24 +1,18 @@
-import { useIsFocused } from 'expo-router';
+import { useFocusEffect, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PrivateChat } from '../../features/chat/PrivateChat';
 import { PermissionsGate } from '../../features/permissions/PermissionsGate';
 import { useStore } from '../../lib/state/use-store';
-import { PreviewFrame } from '../../stream/components/PreviewFrame';
-import { colors, sizes, spacing } from '../../ui/theme';
+import { useIsStreaming } from '../../stream/components/use-is-streaming';
+import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { colors } from '../../ui/theme';
 import { useIsLandscape } from '../../ui/use-is-landscape';
 import { useRuntime } from '../runtime/use-runtime';
-import { PrimaryButtons, SecondaryButtons } from './LiveButtons';
-import { LiveNotices } from './LiveNotices';
+import { LandscapeLayout } from './LandscapeLayout';
 import { PocketScreen } from './PocketScreen';
-import { PreviewGestures } from './PreviewGestures';
+import { PortraitLayout } from './PortraitLayout';
 import { ToolsSheet } from './ToolsSheet';
-import { TopBar } from './TopBar';
-
-/** In portrait the preview ends above the two rows of buttons, which would hide the inset of a portrait stream. */
-const BUTTON_ROWS_HEIGHT = 2 * sizes.stackedButtonHeight + 3 * spacing.sm;
 
 export function LiveScreen(): ReactElement {
   const { permissions, pocketMode } = useRuntime();
@@ -33,33 +27,48 @@ export function LiveScreen(): ReactElement {
 }
 
 function Viewfinder(): ReactElement {
-  const isLandscape = useIsLandscape();
-  const insets = useSafeAreaInsets();
+  const { buttons, chat, system } = useRuntime();
+  const Layout = useIsLandscape() ? LandscapeLayout : PortraitLayout;
+  const isStreaming = useIsStreaming();
+  const hasChat = useStore(chat.overlay, ({ isAvailable }) => isAvailable);
+  const [areButtonsFolded, setButtonsFolded] = useState(false);
+  const [isChatOpen, setChatOpen] = useState(false);
   const [areToolsOpen, setToolsOpen] = useState(false);
+  const [isConfirmingStop, setConfirmingStop] = useState(false);
+  if (isChatOpen && !hasChat) setChatOpen(false);
+  if (isConfirmingStop && !isStreaming) setConfirmingStop(false);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isChatOpen) return system.interceptBackButton(() => setChatOpen(false));
+      // Back would destroy Android's activity, and the camera session with it.
+      return isStreaming ? system.interceptBackButton(() => setConfirmingStop(true)) : undefined;
+    }, [isChatOpen, isStreaming, system]),
+  );
 
   return (
     <View style={styles.screen}>
-      <View style={[styles.preview, !isLandscape && { marginBottom: BUTTON_ROWS_HEIGHT + insets.bottom }]}>
-        <PreviewFrame>{(size) => <PreviewGestures size={size} />}</PreviewFrame>
-      </View>
-      <View style={[styles.controls, insets, isLandscape && styles.landscapeControls]}>
-        <View style={styles.status}>
-          <PrivateChat />
-          <TopBar />
-          <LiveNotices />
-        </View>
-        <SecondaryButtons isVertical={isLandscape} onOpenTools={() => setToolsOpen(true)} />
-        <PrimaryButtons isVertical={isLandscape} />
-      </View>
+      <Layout
+        areButtonsFolded={areButtonsFolded}
+        onFoldedChange={setButtonsFolded}
+        isChatOpen={isChatOpen}
+        onChatOpenChange={setChatOpen}
+        onOpenTools={() => setToolsOpen(true)}
+        onRequestStop={() => setConfirmingStop(true)}
+      />
       {areToolsOpen && <ToolsSheet onClose={() => setToolsOpen(false)} />}
+      {isConfirmingStop && (
+        <ConfirmDialog
+          title="Stop the stream?"
+          message="Your viewers will lose the picture."
+          confirmLabel="Stop stream"
+          cancelLabel="Keep streaming"
+          onConfirm={buttons.stopStream}
+          onClose={() => setConfirmingStop(false)}
+        />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.black },
-  preview: { flex: 1 },
-  controls: { position: 'absolute', gap: spacing.sm, padding: spacing.sm, pointerEvents: 'box-none' },
-  landscapeControls: { flexDirection: 'row' },
-  status: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
-});
+const styles = StyleSheet.create({ screen: { flex: 1, backgroundColor: colors.black } });

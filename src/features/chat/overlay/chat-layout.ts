@@ -12,9 +12,6 @@ const BOTTOM_POSITION_HEIGHT_FRACTION = 0.5;
 const LEFT_SPACE_FRACTIONS = { left: 0, bottom: 0.5, right: 1 };
 /** Rather than become narrower than this beside the inset, the bottom box moves sideways. */
 const MIN_NARROWED_WIDTH_FRACTION = 1 / 3;
-const PRIVATE_MIN_WIDTH_DP = 280;
-/** Leaves the top of the Live screen to the status chips. */
-const PRIVATE_HEIGHT_FRACTION = 0.65;
 
 export interface ChatLayout {
   /** The box that lines fill from the bottom up. */
@@ -80,15 +77,4 @@ export function getStreamLayout(
     fontSizePx: fontSize * scale,
     position,
   };
-}
-
-/** In density-independent pixels of the screen, so the text is readable however small the preview is. */
-export function getPrivateLayout(
-  { fontSize, widthPct, position }: ChatStyle,
-  area: { width: number; height: number },
-): ChatLayout {
-  const width = Math.min(area.width, Math.max(PRIVATE_MIN_WIDTH_DP, (area.width * widthPct) / 100));
-  const height = area.height * PRIVATE_HEIGHT_FRACTION;
-  const x = (area.width - width) * LEFT_SPACE_FRACTIONS[position];
-  return { frame: roundRect({ x, y: area.height - height, width, height }), fontSizePx: fontSize, position };
 }

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { OverlayTapTarget } from '../../features/chat/OverlayTapTarget';
+import { PreviewFrame } from '../../stream/components/PreviewFrame';
+import { PreviewGestures } from './PreviewGestures';
+
+/** With `onChatTap`, the chat lines in the frame are a button. */
+export function LivePreview({ onChatTap }: { onChatTap?: () => void }): ReactElement {
+  return (
+    <PreviewFrame>
+      {(size) => (
+        <>
+          <PreviewGestures size={size} />
+          {onChatTap && <OverlayTapTarget size={size} onTap={onChatTap} />}
+        </>
+      )}
+    </PreviewFrame>
+  );
+}

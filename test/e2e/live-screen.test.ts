@@ -1,0 +1,53 @@
+import { range } from 'es-toolkit';
+import { connectChatChannels } from './chat-channels';
+import { expect, test } from './support/fixtures';
+
+test.describe('in portrait', () => {
+  test.use({ initialEnvironment: { phoneSize: 'small', orientation: 'portrait' } });
+
+  test('chat below the preview marks paid events and mentions', async ({ app, phone, backend }) => {
+    await connectChatChannels(phone);
+    backend.chat.kick.postTip({ author: 'Ada', amount: 100, text: 'for the ferry' });
+    backend.chat.kick.postMessage({ author: 'Bo', text: '@walks look left' });
+    backend.chat.kick.postMessage({ author: 'Cy', text: 'hello' });
+
+    const findMarkedRows = (label: string) => app.locator(`[role=listitem]:has([aria-label="${label}"])`);
+    await expect(findMarkedRows('Paid')).toHaveText([/for the ferry/]);
+    await expect(findMarkedRows('Mentions you')).toHaveText([/look left/]);
+    const preview = await app.getByTestId('preview').boundingBox();
+    const chat = await app.getByRole('button', { name: 'Chat history' }).boundingBox();
+    expect(chat.y).toBeGreaterThan(preview.y + preview.height);
+  });
+});
+
+test('the chat history pauses while it is scrolled up', async ({ app, page, phone, backend }) => {
+  await connectChatChannels(phone);
+  for (const index of range(60)) backend.chat.twitch.postMessage({ author: 'Ada', text: `line ${index}` });
+  await app.getByRole('button', { name: 'Chat history' }).click();
+  await app.getByText('line 59').hover();
+  await page.mouse.wheel(0, -100);
+  await expect(app.getByRole('heading', { name: 'Paused' })).toBeVisible();
+
+  backend.chat.twitch.postMessage({ author: 'Bo', text: 'latest' });
+  await expect.poll(() => phone.evaluate(({ chat }) => chat.history.getState().length)).toBe(61);
+  await expect(app.getByText('latest')).toHaveCount(0);
+  await app.getByRole('button', { name: 'Newest' }).click();
+  await expect(app.getByText('latest')).toBeInViewport();
+});
+
+test('the buttons fold to Privacy, Mute and More, and come back', async ({ app }) => {
+  const buttons = app.getByRole('button', {
+    name: /^(Privacy|Mute|More|Fold|Go Live|Swap|PiP|Tools|Overlays|Settings)/,
+  });
+  await app.getByRole('button', { name: 'Fold buttons' }).click();
+  await expect(buttons).toHaveText(['Privacy', 'Mute', 'More']);
+  await app.getByRole('button', { name: 'More buttons' }).click();
+  await expect(buttons).toHaveCount(9);
+});
+
+test('Back asks before it stops the stream while Stop is folded away', async ({ app, phone }) => {
+  await app.getByRole('button', { name: 'Fold buttons' }).click();
+  await phone.goLive();
+  await phone.pressBack();
+  await expect(app.getByText('Stop the stream?')).toBeVisible();
+});
