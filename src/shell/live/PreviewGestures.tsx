@@ -5,6 +5,7 @@ import { useStore } from '../../lib/state/use-store';
 import type { Point } from '../../services/camera-service';
 import type { PreviewSize } from '../../stream/components/PreviewFrame';
 import { findCameraLayers, mapPointToSource } from '../../stream/scene';
+import { TapTarget } from '../../ui/TapTarget';
 import { colors, radii } from '../../ui/theme';
 import { useRuntime } from '../runtime/use-runtime';
 
@@ -47,23 +48,16 @@ export function PreviewGestures({ size }: { size: PreviewSize }): ReactElement {
       </GestureDetector>
       {focusPoint && <View style={[styles.focusMarker, { left: focusPoint.x, top: focusPoint.y }]} />}
       {insetLayer && (
-        // On Android a Pressable with no background would lose the tap to the gesture below it.
-        <GestureDetector gesture={Gesture.Tap().runOnJS(true).onStart(buttons.swapCameras)}>
-          <View
-            accessible
-            role="button"
-            aria-label="Make the inset the main camera"
-            accessibilityActions={[{ name: 'activate' }]}
-            onAccessibilityAction={buttons.swapCameras}
-            style={{
-              position: 'absolute',
-              left: insetLayer.frame.x * scale,
-              top: insetLayer.frame.y * scale,
-              width: insetLayer.frame.width * scale,
-              height: insetLayer.frame.height * scale,
-            }}
-          />
-        </GestureDetector>
+        <TapTarget
+          label="Make the inset the main camera"
+          onTap={buttons.swapCameras}
+          style={{
+            left: insetLayer.frame.x * scale,
+            top: insetLayer.frame.y * scale,
+            width: insetLayer.frame.width * scale,
+            height: insetLayer.frame.height * scale,
+          }}
+        />
       )}
     </>
   );
