@@ -1,6 +1,6 @@
 /** About the uplink buffer of a cellular modem. */
 const QUEUE_LIMIT_BYTES = 128 * 1024;
-const IP_AND_UDP_HEADER_BYTES = 28;
+export const IP_AND_UDP_HEADER_BYTES = 28;
 
 export interface PathConditions {
   isCut: boolean;

@@ -1,4 +1,4 @@
-import { createEmulatedPath } from './emulated-path';
+import { createEmulatedPath, IP_AND_UDP_HEADER_BYTES } from './emulated-path';
 import {
   connectUdp,
   type Endpoint,
@@ -17,6 +17,8 @@ export interface LinkConditions {
   isDownlinkCut: boolean;
   /** The uplink passes only control packets. */
   isDataBlocked: boolean;
+  /** The uplink drops larger IP packets, without an ICMP message. */
+  mtuBytes: number;
   /** The uplink's capacity, above zero. The downlink is unlimited. */
   rateKbps: number;
   /** In each direction. */
@@ -29,6 +31,7 @@ export const IDEAL_CONDITIONS: LinkConditions = {
   isUplinkCut: false,
   isDownlinkCut: false,
   isDataBlocked: false,
+  mtuBytes: 1500,
   rateKbps: Number.POSITIVE_INFINITY,
   delayMs: 0,
   lossPct: 0,
@@ -128,6 +131,7 @@ function createEmulatedLink(server: UdpServer, upstream: Endpoint): EmulatedLink
     conditions,
     send: (datagram, source) => {
       if (conditions.isDataBlocked && !((datagram[0] ?? 0) & CONTROL_FLAG)) return;
+      if (datagram.length + IP_AND_UDP_HEADER_BYTES > conditions.mtuBytes) return;
       uplink.transmit(datagram.length, () => forwardUpstream(datagram, source));
     },
     rebind,
