@@ -4,10 +4,29 @@
 //   0-3   payload length in bytes
 //   4-11  capture time in microseconds
 //   12    bits 1-7 are the kind; bit 0 may mark a keyframe and is ignored
+//
+// In the messages of capture-calls.ts the time is the current one, and the payload starts with the other
+// arguments, as 64-bit integers in the machine's byte order.
 
 const HEADER_BYTES = 13;
 const MAX_PAYLOAD_BYTES = 16 * 1024 * 1024;
-const MESSAGE_KINDS = ['video', 'audio', 'microphoneSamples', 'lumaThumbnail', 'command'] as const;
+const MESSAGE_KINDS = [
+  'video',
+  'audio',
+  'microphoneSamples',
+  'lumaThumbnail',
+  'command',
+  'aacFrame',
+  'setMuted',
+  'startPcmStage',
+  'readPcmFrames',
+  'stampCameraFrame',
+  'stampStillFrame',
+  'claimThumbnail',
+] as const;
+
+/** Starts an output line whose remainder is the JSON result of a call in capture-calls.ts. */
+export const REPLY_PREFIX = 'reply ';
 
 /** The output line by which the core's process asks for a keyframe. Every other line is a core event. */
 export const KEYFRAME_REQUEST_LINE = '{"type":"keyframeRequest"}';

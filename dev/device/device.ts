@@ -4,7 +4,7 @@ import type { CameraService } from '../../src/services/camera-service';
 import type { CoreConnection } from '../core/core-connection';
 import { environmentStore, watchEnvironment } from '../environment/environment-store';
 import { createAudioPipeline } from './audio/audio-pipeline';
-import { listMicrophones } from './audio/inputs';
+import { getMicrophoneAccess, listAudioOutputs, listMicrophones } from './audio/inputs';
 import { createCameras } from './cameras/cameras';
 import type { SourceImage } from './paint-scene';
 import { getCaptureTimeUs } from './ticker';
@@ -22,7 +22,7 @@ export function createDevice(core: CoreConnection): BrowserDevice {
   const sources = new Map<string, SourceImage>();
   const webPages = new Map<string, WebPage>();
   const cameras = createCameras(sources, (facing, format) => listener?.onCameraFormat(facing, format));
-  const video = createVideoPipeline(core, sources, cameras.captureFrames);
+  const video = createVideoPipeline(core, sources, cameras);
   const audio = createAudioPipeline(core);
   const runSerially = createSerialQueue();
   const reportEncoderError = (message: string): void => listener?.onEncoderError(message);
@@ -39,7 +39,8 @@ export function createDevice(core: CoreConnection): BrowserDevice {
       listener = nextListener;
       watchEnvironment(listMicrophones, nextListener.onMicrophones);
       watchEnvironment(({ heat }) => heat, nextListener.onHeat);
-      watchEnvironment(({ isCallActive }) => isCallActive, nextListener.onAudioInterruption);
+      watchEnvironment(listAudioOutputs, nextListener.onAudioOutputs);
+      watchEnvironment(getMicrophoneAccess, nextListener.onMicrophoneAccess);
     },
     setScene: video.setScene,
     getCameraFrameCount: cameras.getFrameCount,

@@ -9,13 +9,14 @@ const CODEC_OPTIONS = {
   hevc: { codec: 'hvc1.1.6.L123.B0', hevc: { format: 'annexb' } },
 } as const;
 
-export interface EncoderCallbacks {
+interface EncoderCallbacks {
   onFrame(data: Uint8Array, captureTimeUs: number): void;
   onError(message: string): void;
 }
 
 export interface CanvasEncoder {
-  encodeFrame(canvas: HTMLCanvasElement, captureTimeUs: number): void;
+  /** Copies the canvas at once, and encodes the copy when the core's frame clock has replied. */
+  encodeFrame(canvas: HTMLCanvasElement, pendingTimeUs: Promise<number> | number): Promise<void>;
   setBitrate(bitrateKbps: number): void;
   requestKeyframe(): void;
   close(): void;
@@ -49,12 +50,14 @@ export async function startVideoEncoder(
   let nextKeyframeAtUs = 0;
 
   return {
-    encodeFrame: (canvas, captureTimeUs) => {
-      if (encoder.state === 'closed' || encoder.encodeQueueSize >= MAX_QUEUED_FRAMES) return;
-      const keyFrame = captureTimeUs >= nextKeyframeAtUs;
-      if (keyFrame) nextKeyframeAtUs = captureTimeUs + config.keyframeIntervalSeconds * 1e6;
-      const frame = new VideoFrame(canvas, { timestamp: captureTimeUs });
-      encoder.encode(frame, { keyFrame });
+    encodeFrame: async (canvas, pendingTimeUs) => {
+      if (encoder.encodeQueueSize >= MAX_QUEUED_FRAMES) return;
+      const image = new VideoFrame(canvas, { timestamp: 0 });
+      const frame = new VideoFrame(image, { timestamp: await pendingTimeUs });
+      image.close();
+      const keyFrame = frame.timestamp >= nextKeyframeAtUs;
+      if (keyFrame) nextKeyframeAtUs = frame.timestamp + config.keyframeIntervalSeconds * 1e6;
+      if (encoder.state !== 'closed') encoder.encode(frame, { keyFrame });
       frame.close();
     },
     setBitrate: (bitrateKbps) => {

@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
-import type { EncoderConfig, Scene } from 'stream-engine';
+import type { CameraFacing, EncoderConfig, Scene } from 'stream-engine';
 import type { CoreConnection } from '../core/core-connection';
+import type { Cameras } from './cameras/cameras';
 import { createCanvasContext, createPixelReader, resizeCanvas } from './canvas';
 import { paintScene, type SourceImage } from './paint-scene';
 import { convertToLuma } from './pixels';
@@ -8,7 +9,6 @@ import { getCaptureTimeUs, startTicker } from './ticker';
 import { type CanvasEncoder, startVideoEncoder } from './video-encoder';
 
 const THUMBNAIL_SIZE = { widthPx: 64, heightPx: 36 };
-const THUMBNAIL_INTERVAL_MS = 200;
 
 /** The painted frame, which is also the preview. */
 export const outputContext = createCanvasContext({ widthPx: 1, heightPx: 1 }, { alpha: false });
@@ -20,40 +20,59 @@ export interface VideoPipeline {
   setBitrate(bitrateKbps: number): void;
 }
 
-/** At the scene's frame rate, calls `captureFrames`, paints `sources` and encodes the result. */
+function getMainCamera({ layers }: Scene): CameraFacing | undefined {
+  const sourceId = layers[0]?.sourceId;
+  return sourceId === 'front' || sourceId === 'back' ? sourceId : undefined;
+}
+
+/** Paints and encodes `sources` for each frame of the main camera, and each still frame of the core's clock. */
 export function createVideoPipeline(
   core: CoreConnection,
   sources: ReadonlyMap<string, SourceImage>,
-  captureFrames: () => void,
+  cameras: Cameras,
 ): VideoPipeline {
   const readThumbnail = createPixelReader(THUMBNAIL_SIZE);
   let scene: Scene | undefined;
   let encoder: CanvasEncoder | undefined;
   let stopPainting = noop;
 
-  function paintFrame(): void {
+  function paintFrame(timeUs: Promise<number> | number): void {
     if (!scene) return;
-    const captureTimeUs = getCaptureTimeUs();
-    captureFrames();
     resizeCanvas(outputContext.canvas, scene);
     paintScene(outputContext, scene, sources);
-    encoder?.encodeFrame(outputContext.canvas, captureTimeUs);
+    void encoder?.encodeFrame(outputContext.canvas, timeUs);
   }
 
-  function pushThumbnail(): void {
-    const sourceId = scene?.layers[0]?.sourceId;
-    const camera = sourceId === 'front' || sourceId === 'back' ? sources.get(sourceId) : undefined;
-    if (encoder && camera) core.pushLumaThumbnail(convertToLuma(readThumbnail(camera).data));
+  async function pushThumbnailIfDue(facing: CameraFacing): Promise<void> {
+    const image = sources.get(facing);
+    if (image && (await core.claimThumbnail()))
+      core.pushLumaThumbnail(convertToLuma(readThumbnail(image).data));
   }
 
-  startTicker(THUMBNAIL_INTERVAL_MS, pushThumbnail);
+  async function produceFrame(): Promise<void> {
+    const facing = scene && getMainCamera(scene);
+    const previousFrameCount = facing && cameras.getFrameCount(facing);
+    cameras.captureFrames();
+    if (facing && cameras.getFrameCount(facing) !== previousFrameCount) {
+      paintFrame(core.stampCameraFrame(cameras.getCaptureTimeMs(facing) * 1000, getCaptureTimeUs()));
+      if (encoder) await pushThumbnailIfDue(facing);
+    } else {
+      await paintStillFrameIfDue(facing !== undefined);
+    }
+  }
+
+  async function paintStillFrameIfDue(hasMainCamera: boolean): Promise<void> {
+    const timeUs = await core.stampStillFrame(hasMainCamera, getCaptureTimeUs());
+    if (timeUs !== null) paintFrame(timeUs);
+  }
+
   core.onKeyframeRequest(() => encoder?.requestKeyframe());
 
   return {
     setScene: (nextScene) => {
       if (nextScene.fps !== scene?.fps) {
         stopPainting();
-        stopPainting = startTicker(1000 / nextScene.fps, paintFrame);
+        stopPainting = startTicker(1000 / nextScene.fps, produceFrame);
       }
       scene = nextScene;
     },

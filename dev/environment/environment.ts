@@ -36,6 +36,8 @@ export interface Environment {
   qrCodeText: string;
   isHeadsetConnected: boolean;
   isMicrophoneSilent: boolean;
+  /** Another app records, so the capture gets silence, as on Android. */
+  isMicrophoneTaken: boolean;
 
   /** The app reads these three capabilities at launch. */
   supportsConcurrentCameras: boolean;
@@ -71,6 +73,7 @@ export const DEFAULT_ENVIRONMENT: Environment = {
   qrCodeText: '',
   isHeadsetConnected: true,
   isMicrophoneSilent: false,
+  isMicrophoneTaken: false,
   supportsConcurrentCameras: true,
   supportsStabilization: true,
   supportsHevc: false,

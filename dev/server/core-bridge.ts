@@ -37,6 +37,7 @@ export function createCoreBridge(environment: Store<Environment>, links: Emulate
     // A command may wait for a DNS look-up, and nothing may overtake it.
     const runSerially = createSerialQueue();
 
+    core.onReplyLine((line) => socket.send(line));
     core.setEventListener((json) => socket.send(JSON.stringify(disk.mapEvent(JSON.parse(json)))));
     core.onKeyframeRequest(() => socket.send(KEYFRAME_REQUEST_LINE));
     socket.on('message', (data: Buffer, isBinary) => {

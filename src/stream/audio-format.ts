@@ -1,5 +1,8 @@
 import type { Settings } from './settings';
 
+/** Below the noise of any working microphone in a quiet room. */
+export const SILENCE_THRESHOLD_DBFS = -70;
+
 interface AudioFormat {
   sampleRateHz: number;
   channelCount: number;

@@ -2,6 +2,8 @@ import type { DeviceEvents, DeviceLayer, EncoderConfig, Encoders } from 'stream-
 import { createStore, type ReadonlyStore } from '../lib/state/store';
 
 const KEYFRAME_INTERVAL_SECONDS = 2;
+/** Lower values starve keyframes. */
+const PEAK_BITRATE_RATIO = 1.2;
 const RESTART_DELAY_MS = 500;
 /** An encoder that fails again sooner than this has not recovered. */
 const STABLE_AFTER_MS = 2000;
@@ -63,6 +65,7 @@ export function createDeviceEncoders(device: DeviceLayer, deviceEvents: DeviceEv
         videoCodec,
         keyframeIntervalSeconds: KEYFRAME_INTERVAL_SECONDS,
         videoBitrateKbps: bitrateKbps,
+        peakBitrateRatio: PEAK_BITRATE_RATIO,
         audioBitrateKbps: audio.bitrateKbps,
         sampleRateHz: audio.sampleRateHz,
         channelCount: audio.channelCount,

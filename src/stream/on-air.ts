@@ -11,7 +11,7 @@ interface OnAirFacts {
   scene: Scene;
   /** The cameras that deliver frames. The painter holds the last frame of any other. */
   deliveringFacings: CameraFacing[];
-  /** False while the microphone is muted, held by a call or silent. */
+  /** False while the microphone is muted, held by a call or another app, or silent. */
   isMicrophoneAudible: boolean;
   /** Whether encoded frames of each track enter the core. */
   isVideoEncoded: boolean;
@@ -78,11 +78,12 @@ export function createOnAirStore(dependencies: Dependencies): ReadonlyStore<OnAi
   return createDerivedStore(() => {
     const { isCardShown, isMuted } = privacy.getState();
     const { isSilent } = microphone.getState();
+    const { isInterrupted, isMicrophoneTaken } = captureStatus.getState();
     const stalledTracks = encoding.stalledTracks.getState();
     return getOnAir({
       scene: scene.getState(),
       deliveringFacings: delivery.getState().deliveringFacings,
-      isMicrophoneAudible: !(isMuted || isCardShown || isSilent || captureStatus.getState().isInterrupted),
+      isMicrophoneAudible: !(isMuted || isCardShown || isSilent || isInterrupted || isMicrophoneTaken),
       isVideoEncoded: !stalledTracks.includes('video'),
       isAudioEncoded: !stalledTracks.includes('audio'),
       isAcknowledged: session.status.getState().state === 'live',

@@ -4,6 +4,8 @@ import type { DocumentDefinition } from '../lib/storage/stored-document';
 
 export const RESOLUTIONS = ['1080p', '720p', '480p'] as const;
 export const FRAME_RATES = [24, 25, 30, 60] as const;
+export const MAX_AUDIO_GAIN_DB = 24;
+export const MAX_AUDIO_DELAY_MS = 2000;
 
 const videoBitrateSchema = createIntegerRangeSchema(500, 20_000, 'kbps');
 const temperatureSchema = createRangeSchema(20, 70, '°C');
@@ -22,8 +24,11 @@ const settingsSchema = z
     audioBitrateKbps: createIntegerRangeSchema(64, 320, 'kbps'),
     sampleRateHz: z.literal([44_100, 48_000]),
     stereo: z.boolean(),
-    /** The name is kept so that a missing input can be named. Null is the system's default input. */
+    /** The name is kept so that a missing input can be named. Null is the default input. */
     microphone: z.object({ id: z.string(), name: z.string() }).nullable(),
+    audioGainDb: createIntegerRangeSchema(-MAX_AUDIO_GAIN_DB, MAX_AUDIO_GAIN_DB, 'dB'),
+    /** Positive plays the audio later. */
+    audioDelayMs: createIntegerRangeSchema(-MAX_AUDIO_DELAY_MS, MAX_AUDIO_DELAY_MS, 'ms'),
     tempWarnC: temperatureSchema,
     tempCritC: temperatureSchema,
     alertsEnabled: z.boolean(),
@@ -61,6 +66,8 @@ export const SETTINGS_DOCUMENT: DocumentDefinition<Settings> = {
     sampleRateHz: 48_000,
     stereo: false,
     microphone: null,
+    audioGainDb: 0,
+    audioDelayMs: 0,
     tempWarnC: 40,
     tempCritC: 45,
     alertsEnabled: true,

@@ -1,8 +1,9 @@
-import { type PropsWithChildren, type ReactElement, type ReactNode, useRef } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { MaxFontScaleContext } from './font-scale';
+import { HintedScrollView } from './HintedScrollView';
 import { colors, maxFontScales, radii, spacing } from './theme';
 import { useIsLandscape } from './use-is-landscape';
 
@@ -15,13 +16,22 @@ interface DialogProps extends PropsWithChildren {
   footer?: ReactNode;
   /** A sheet sits at the thumb's corner and leaves part of the preview in view. */
   isSheet?: boolean;
+  /** A new value scrolls the content back to its start. */
+  contentKey?: string;
 }
 
 /** Open for as long as it is mounted. */
-export function Dialog({ title, onClose, action, footer, isSheet, children }: DialogProps): ReactElement {
+export function Dialog({
+  title,
+  onClose,
+  action,
+  footer,
+  isSheet,
+  contentKey,
+  children,
+}: DialogProps): ReactElement {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const insetStyle = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
-  const scrollView = useRef<ScrollView>(null);
   const sheetStyle = useIsLandscape() ? styles.sideSheet : styles.bottomSheet;
   return (
     <Modal
@@ -31,30 +41,28 @@ export function Dialog({ title, onClose, action, footer, isSheet, children }: Di
       aria-label={title}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
-      onShow={() => scrollView.current?.flashScrollIndicators()}
     >
       <View style={[styles.backdrop, isSheet ? styles.sheetBackdrop : styles.dialogBackdrop, insetStyle]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.frame, isSheet && sheetStyle]}>
           <View style={[styles.panel, isSheet && styles.sheetPanel]}>
-            <View style={styles.header}>
+            <View style={[styles.header, isSheet && styles.sheetHeader]}>
               <AppText variant="title" role="heading" numberOfLines={3} style={styles.title}>
                 {title}
               </AppText>
               {action}
             </View>
-            <ScrollView
-              ref={scrollView}
-              persistentScrollbar
+            <HintedScrollView
+              key={contentKey}
               contentContainerStyle={[styles.content, footer !== undefined && styles.contentAboveFooter]}
             >
               <MaxFontScaleContext value={isSheet ? maxFontScales.medium : Infinity}>
                 {children}
               </MaxFontScaleContext>
-            </ScrollView>
+            </HintedScrollView>
             {footer && (
               <MaxFontScaleContext value={maxFontScales.medium}>
-                <View style={styles.footer}>{footer}</View>
+                <View style={!isSheet && styles.footer}>{footer}</View>
               </MaxFontScaleContext>
             )}
           </View>
@@ -87,6 +95,7 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     paddingBottom: spacing.sm,
   },
+  sheetHeader: { paddingTop: spacing.sm },
   title: { flex: 1 },
   footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: 0 },

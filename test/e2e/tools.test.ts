@@ -22,6 +22,7 @@ test('microphone: the chosen input is metered and streamed, and is used again af
 }) => {
   await phone.goLive();
   await tapButtons(app, 'Tools');
+  await app.getByRole('tab', { name: 'Sound' }).click();
   await app.getByRole('radio', { name: headset.name }).click();
   await expect(app.getByText(`${headset.peakDbfs} dB`)).toBeVisible();
   await tapButtons(app, 'Close');
@@ -81,6 +82,7 @@ test.describe('camera controls', () => {
     await received.waitForFrame((frame) => !showsDefaultFraming(frame));
 
     await tapButtons(app, 'Tools');
+    await app.getByRole('tab', { name: 'Camera' }).click();
     await app.getByRole('radio', { name: 'Ultra wide' }).click();
 
     await received.waitForFrame((frame) => showsSunAt(frame, 0.375, 0.39));
@@ -90,6 +92,7 @@ test.describe('camera controls', () => {
     const { red: skyRed } = (await received.waitForFrame()).getColor(0.5, 0.3);
 
     await tapButtons(app, 'Tools');
+    await app.getByRole('tab', { name: 'Camera' }).click();
     await app.getByRole('switch', { name: 'Torch' }).click();
 
     await received.waitForFrame((frame) => frame.getColor(0.5, 0.3).red > skyRed + 40);

@@ -66,7 +66,7 @@ describe.each([
 });
 
 test.each([
-  ['EncodedFrames', 'encoded_frames_jni.cpp'],
+  ['NativeCore', 'native_core_jni.cpp'],
   ['Painter', 'painter_jni.cpp'],
 ])('the external functions of %s match their definitions in %s', (objectName, jniFileName) => {
   const readSource = (fileName: string) =>

@@ -62,7 +62,7 @@ export function createTestDevice(capabilities: CameraCapabilities) {
   const device = {
     setListener: (listener) => {
       state.listener = listener;
-      listener.onMicrophones([{ id: 'built-in', name: 'Built-in' }]);
+      listener.onMicrophones([{ id: 'built-in', name: 'Built-in', kind: 'builtIn' }]);
     },
     setScene: (scene) => {
       state.scene = scene;

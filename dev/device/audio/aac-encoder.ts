@@ -1,21 +1,20 @@
 import type { EncoderConfig } from 'stream-engine';
 import { openBackendSocket } from '../../backend-client';
-import type { EncoderCallbacks } from '../video-encoder';
 
-const SAMPLES_PER_FRAME = 1024;
 /** ffmpeg's encoder emits one frame before the first input sample. */
-const PRIMING_SAMPLES = 1024;
+export const PRIMING_LENGTH = 1024;
 
 export interface AacEncoder {
-  /** Takes an unbroken sequence of interleaved blocks. `captureTimeUs` is the time of the first sample. */
-  encodeSamples(samples: Int16Array<ArrayBuffer>, captureTimeUs: number): void;
+  /** Takes interleaved 16-bit samples. Does nothing after `close`. */
+  encodeFrame(pcm: Uint8Array<ArrayBuffer>): void;
   close(): void;
 }
 
 /** Encodes through ffmpeg in the backend. */
 export async function startAacEncoder(
   { sampleRateHz, channelCount, audioBitrateKbps }: EncoderConfig,
-  { onFrame, onError }: EncoderCallbacks,
+  onFrame: (data: Uint8Array) => void,
+  onError: (message: string) => void,
 ): Promise<AacEncoder> {
   const socket = openBackendSocket('aac', { sampleRateHz, channelCount, bitrateKbps: audioBitrateKbps });
   await new Promise((resolve, reject) => {
@@ -23,18 +22,12 @@ export async function startAacEncoder(
     socket.onclose = () => reject(new Error('The backend refused the AAC encoder socket'));
   });
 
-  let startTimeUs: number | undefined;
-  let sampleIndex = -PRIMING_SAMPLES;
   socket.onclose = () => onError('The AAC encoder exited');
-  socket.onmessage = ({ data }) => {
-    onFrame(new Uint8Array(data), (startTimeUs ?? 0) + (sampleIndex * 1e6) / sampleRateHz);
-    sampleIndex += SAMPLES_PER_FRAME;
-  };
+  socket.onmessage = ({ data }) => onFrame(new Uint8Array(data));
 
   return {
-    encodeSamples: (samples, captureTimeUs) => {
-      startTimeUs ??= captureTimeUs;
-      socket.send(samples);
+    encodeFrame: (pcm) => {
+      if (socket.readyState === WebSocket.OPEN) socket.send(pcm);
     },
     close: () => {
       socket.onclose = null;

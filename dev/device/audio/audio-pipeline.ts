@@ -3,13 +3,11 @@ import type { DeviceLayer, EncoderConfig, MicrophoneConfig } from 'stream-engine
 import type { CoreConnection } from '../../core/core-connection';
 import { environmentStore } from '../../environment/environment-store';
 import { getCaptureTimeUs, startTicker } from '../ticker';
-import { type AacEncoder, startAacEncoder } from './aac-encoder';
+import { type AacEncoder, PRIMING_LENGTH, startAacEncoder } from './aac-encoder';
 import { type AudioInput, openAudioInput } from './inputs';
 
 const BLOCK_INTERVAL_MS = 20;
 const MAX_SAMPLE = 32_767;
-/** Blocks are stamped when they are read, which is after the computer's microphone captured them. */
-const MAX_INPUT_LATENCY_US = 100_000;
 
 export interface AudioPipeline {
   microphone: Pick<DeviceLayer, 'startMicrophone' | 'stopMicrophone' | 'setMuted'>;
@@ -23,23 +21,28 @@ function interleaveSamples(mono: Float32Array, channelCount: number): Int16Array
   );
 }
 
-/** The capture clock decides how many samples are due, so the encoder gets silence while no input delivers. */
+/** Connects the microphone and the AAC encoder to the core's PCM stage. */
 export function createAudioPipeline(core: CoreConnection): AudioPipeline {
   let microphoneConfig: MicrophoneConfig | undefined;
   let input: AudioInput | undefined;
-  let encoding: { encoder: AacEncoder; config: EncoderConfig } | undefined;
-  let mutedUntilUs = Number.POSITIVE_INFINITY;
+  let encoder: AacEncoder | undefined;
   let blockStartUs = getCaptureTimeUs();
 
-  function captureBlock({ sampleRateHz, channelCount }: MicrophoneConfig): void {
-    const sampleCount = Math.floor(((getCaptureTimeUs() - blockStartUs) * sampleRateHz) / 1e6);
-    if (sampleCount <= 0) return;
-    const { isCallActive, isMicrophoneSilent } = environmentStore.getState();
-    const mono = input?.readSamples(sampleCount) ?? new Float32Array(sampleCount);
-    const samples = interleaveSamples(isCallActive || isMicrophoneSilent ? mono.fill(0) : mono, channelCount);
-    if (input && !isCallActive) core.pushMicrophoneSamples(samples);
-    encoding?.encoder.encodeSamples(blockStartUs < mutedUntilUs ? samples.fill(0) : samples, blockStartUs);
-    blockStartUs += (sampleCount * 1e6) / sampleRateHz;
+  function captureBlock(nowUs: number): void {
+    const { isCallActive, isMicrophoneSilent, isMicrophoneTaken } = environmentStore.getState();
+    if (!input || !microphoneConfig || isCallActive) {
+      blockStartUs = nowUs;
+      return;
+    }
+    const { sampleRateHz, channelCount } = microphoneConfig;
+    const mono = input.readSamples(Math.max(0, Math.floor(((nowUs - blockStartUs) * sampleRateHz) / 1e6)));
+    if (isMicrophoneSilent || isMicrophoneTaken) mono.fill(0);
+    core.pushMicrophoneSamples(interleaveSamples(mono, channelCount), blockStartUs, nowUs);
+    blockStartUs += (mono.length * 1e6) / sampleRateHz;
+  }
+
+  async function encodeDueFrames({ encodeFrame }: AacEncoder, nowUs: number): Promise<void> {
+    for (const frame of await core.readPcmFrames(nowUs)) encodeFrame(frame);
   }
 
   function stopMicrophone(): void {
@@ -49,9 +52,9 @@ export function createAudioPipeline(core: CoreConnection): AudioPipeline {
   }
 
   startTicker(BLOCK_INTERVAL_MS, () => {
-    const format = encoding?.config ?? microphoneConfig;
-    if (format) captureBlock(format);
-    else blockStartUs = getCaptureTimeUs();
+    const nowUs = getCaptureTimeUs();
+    captureBlock(nowUs);
+    if (encoder) void encodeDueFrames(encoder, nowUs);
   });
 
   return {
@@ -64,16 +67,15 @@ export function createAudioPipeline(core: CoreConnection): AudioPipeline {
         input = openedInput;
       },
       stopMicrophone,
-      setMuted: (isMuted) => {
-        mutedUntilUs = isMuted ? Number.POSITIVE_INFINITY : getCaptureTimeUs() + MAX_INPUT_LATENCY_US;
-      },
+      setMuted: (isMuted) => core.setMuted(isMuted, getCaptureTimeUs()),
     },
     startEncoder: async (config, onError) => {
-      encoding = { config, encoder: await startAacEncoder(config, { onFrame: core.pushAudio, onError }) };
+      encoder = await startAacEncoder(config, core.pushAacFrame, onError);
+      core.startPcmStage({ ...config, primingLength: PRIMING_LENGTH }, getCaptureTimeUs());
     },
     stopEncoder: () => {
-      encoding?.encoder.close();
-      encoding = undefined;
+      encoder?.close();
+      encoder = undefined;
     },
   };
 }

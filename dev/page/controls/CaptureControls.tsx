@@ -48,8 +48,9 @@ export function CaptureControls(): ReactElement {
         />
       </ControlRow>
       <ControlRow label="Microphones">
-        <FlagButton label="Headset plugged in" flag="isHeadsetConnected" />
+        <FlagButton label="Earbuds" flag="isHeadsetConnected" />
         <FlagButton label="Silent" flag="isMicrophoneSilent" />
+        <FlagButton label="In use" flag="isMicrophoneTaken" />
       </ControlRow>
     </ControlGroup>
   );

@@ -1,23 +1,23 @@
-import { clamp, unionBy } from 'es-toolkit';
+import { unionBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { useStore } from '../../lib/state/use-store';
 import { StreamContext } from '../../stream/components/context';
+import { MAX_AUDIO_GAIN_DB } from '../../stream/settings';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { Field } from '../../ui/Field';
-import { colors } from '../../ui/theme';
+import { SliderField } from '../../ui/SliderField';
+import { DelayField } from './DelayField';
+import { describeLevel, LevelBar, useLevelDbfs } from './LevelBar';
 import type { Microphone } from './microphone';
 
 const DEFAULT_INPUT = { value: '', label: 'Default' };
-const METER_FLOOR_DBFS = -60;
-/** Peaks above this are about to clip. */
-const LOUD_DBFS = -3;
 
 export function MicrophoneTools({ microphone }: { microphone: Microphone }): ReactElement {
   const { notices, settings } = useRequiredContext(StreamContext);
   const connectedInputs = useStore(microphone, (state) => state.inputs);
   const chosenInput = useStore(settings, (state) => state.microphone);
+  const gainDb = useStore(settings, (state) => state.audioGainDb);
   const inputNotices = useStore(notices).filter(
     ({ code }) => code === 'microphoneDisconnected' || code === 'microphoneSilent',
   );
@@ -32,37 +32,25 @@ export function MicrophoneTools({ microphone }: { microphone: Microphone }): Rea
         onChange={(id) => settings.update({ microphone: inputs.find((input) => input.id === id) ?? null })}
       />
       <LevelMeter microphone={microphone} />
+      <SliderField
+        label="Gain"
+        hint="A limiter keeps loud sounds from distorting."
+        value={gainDb}
+        min={-MAX_AUDIO_GAIN_DB}
+        max={MAX_AUDIO_GAIN_DB}
+        formatValue={(value) => `${value > 0 ? '+' : ''}${value} dB`}
+        onChange={(audioGainDb) => settings.update({ audioGainDb })}
+      />
+      <DelayField />
     </>
   );
 }
 
 function LevelMeter({ microphone }: { microphone: Microphone }): ReactElement {
-  const levelDbfs = useStore(microphone.peakDbfs, (peak) => Math.round(clamp(peak, METER_FLOOR_DBFS, 0)));
-  const levelPct = Math.round(100 * (1 - levelDbfs / METER_FLOOR_DBFS));
-  const backgroundColor = levelDbfs > LOUD_DBFS ? colors.danger : colors.good;
+  const levelDbfs = useLevelDbfs(microphone);
   return (
-    <Field label="Level" valueText={levelPct === 0 ? 'Silent' : `${levelDbfs} dB`}>
-      <View
-        accessible
-        role="progressbar"
-        aria-label="Microphone level"
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={levelPct}
-        style={styles.track}
-      >
-        <View style={{ width: `${levelPct}%`, backgroundColor }} />
-      </View>
+    <Field label="Level" valueText={describeLevel(levelDbfs)}>
+      <LevelBar levelDbfs={levelDbfs} height={12} />
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  track: {
-    height: 12,
-    flexDirection: 'row',
-    borderRadius: 4,
-    overflow: 'hidden',
-    backgroundColor: colors.background,
-  },
-});

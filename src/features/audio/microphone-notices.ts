@@ -20,11 +20,12 @@ export function createMicrophoneNotices({
   return {
     listConditions: () => {
       const { inputs, isSilent } = microphone.getState();
-      const { isEnabled, isInterrupted } = captureStatus.getState();
+      const { isEnabled, isInterrupted, isMicrophoneTaken } = captureStatus.getState();
       const chosenInput = settings.getState().microphone;
       const isInputMissing = isEnabled && chosenInput && !inputs.some(({ id }) => id === chosenInput.id);
       return [
         isInterrupted && { code: 'callInProgress' },
+        isMicrophoneTaken && { code: 'microphoneTaken' },
         !!isInputMissing && { code: 'microphoneDisconnected', name: chosenInput.name },
         isSilent && !privacy.isOutputMuted.getState() && { code: 'microphoneSilent' },
       ];

@@ -1,95 +1,82 @@
-import type {
-  CoreClient,
-  DeviceEvents,
-  DeviceLayer,
-  MicrophoneConfig,
-  Microphone as MicrophoneInput,
-} from 'stream-engine';
-import { createStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
-import type { StoredDocument } from '../../lib/storage/stored-document';
-import { getAudioFormat } from '../../stream/audio-format';
-import type { CaptureStatus } from '../../stream/capture-status';
+import type { AudioPortKind, MicrophoneConfig, Microphone as MicrophoneInput } from 'stream-engine';
+import { createDerivedStore, createStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
+import { getAudioFormat, SILENCE_THRESHOLD_DBFS } from '../../stream/audio-format';
 import type { Settings } from '../../stream/settings';
+import { createCaptureSupervisor, type SupervisorDependencies } from './capture-supervisor';
+import { nameInput, selectInput } from './input-choice';
 
 const SILENCE_DBFS = -96;
-/** Below the noise of any working microphone in a quiet room. */
-const SILENCE_THRESHOLD_DBFS = -70;
 const SILENCE_WARNING_AFTER_MS = 8000;
-const RESTART_DELAY_MS = 500;
 
 export interface MicrophoneState {
   inputs: MicrophoneInput[];
+  /** Where the phone plays sound. Before Android 13 it lists every connected output. */
+  outputKinds: AudioPortKind[];
   isSilent: boolean;
 }
 
 export interface Microphone extends ReadonlyStore<MicrophoneState> {
+  /** The input that the phone records from. */
+  activeInput: ReadonlyStore<MicrophoneInput | undefined>;
+  /** Before gain and muting. */
   peakDbfs: ReadonlyStore<number>;
 }
 
-interface Dependencies {
-  core: CoreClient;
-  device: DeviceLayer;
-  deviceEvents: DeviceEvents;
-  settings: StoredDocument<Settings>;
-  captureStatus: ReadonlyStore<CaptureStatus>;
+interface Dependencies extends SupervisorDependencies {
+  settings: ReadonlyStore<Settings>;
 }
 
 export function createMicrophone(dependencies: Dependencies): Microphone {
-  const { core, device, deviceEvents, settings, captureStatus } = dependencies;
-  const store = createStore<MicrophoneState>(() => ({ inputs: [], isSilent: false }));
+  const { core, deviceEvents, settings, captureStatus } = dependencies;
+  const store = createStore<MicrophoneState>(() => ({ inputs: [], outputKinds: [], isSilent: false }));
   const peakDbfs = createStore(() => SILENCE_DBFS);
-  let runningConfig: MicrophoneConfig | undefined;
-  let restartTimer: ReturnType<typeof setTimeout> | undefined;
+  const supervisor = createCaptureSupervisor(dependencies);
   let silenceTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const findChosenInput = (): MicrophoneInput | undefined =>
-    store.getState().inputs.find(({ id }) => id === settings.getState().microphone?.id);
+  const getSelectedInput = (): MicrophoneInput | undefined =>
+    selectInput(store.getState().inputs, settings.getState().microphone?.id);
+  const activeInput = createDerivedStore(
+    () => store.getState().inputs.find(({ isRouted }) => isRouted) ?? getSelectedInput(),
+  );
 
-  /** Falls back to the default input while the chosen one is missing. */
   function createConfig(): MicrophoneConfig | undefined {
     if (!captureStatus.getState().isEnabled) return undefined;
-    return { microphoneId: findChosenInput()?.id, ...getAudioFormat(settings.getState()) };
-  }
-
-  function startCapture(config: MicrophoneConfig): void {
-    if (config === runningConfig) device.startMicrophone(config).catch(() => scheduleRestart(config));
-  }
-
-  function scheduleRestart(config: MicrophoneConfig): void {
-    if (config !== runningConfig) return;
-    clearTimeout(restartTimer);
-    restartTimer = setTimeout(() => startCapture(config), RESTART_DELAY_MS);
+    return { microphoneId: getSelectedInput()?.id, ...getAudioFormat(settings.getState()) };
   }
 
   /** A timer, because an input that has stopped delivering sends no level events. */
   function restartSilenceTimer(): void {
     clearTimeout(silenceTimer);
     if (store.getState().isSilent) store.setState({ isSilent: false });
-    if (!runningConfig || captureStatus.getState().isInterrupted) return;
+    const { isEnabled, isInterrupted, isMicrophoneTaken } = captureStatus.getState();
+    if (!isEnabled || isInterrupted || isMicrophoneTaken) {
+      peakDbfs.setState(SILENCE_DBFS);
+      return;
+    }
     silenceTimer = setTimeout(() => {
       store.setState({ isSilent: true });
       peakDbfs.setState(SILENCE_DBFS);
     }, SILENCE_WARNING_AFTER_MS);
   }
 
-  deviceEvents.on('onMicrophones', (inputs) => store.setState({ inputs }));
-  deviceEvents.on('onMicrophoneError', () => {
-    if (runningConfig) scheduleRestart(runningConfig);
-  });
+  deviceEvents.on('onMicrophones', (inputs) => store.setState({ inputs: inputs.map(nameInput) }));
+  deviceEvents.on('onAudioOutputs', (outputKinds) => store.setState({ outputKinds }));
   core.on('audioLevel', (level) => {
     peakDbfs.setState(level.peakDbfs);
     if (level.peakDbfs > SILENCE_THRESHOLD_DBFS) restartSilenceTimer();
   });
+  watchDerived(
+    () => ({ gainDb: settings.getState().audioGainDb, delayMs: settings.getState().audioDelayMs }),
+    (processing) => core.send({ type: 'setAudioProcessing', ...processing }),
+  );
   watchDerived(createConfig, (config) => {
-    runningConfig = config;
-    if (config) startCapture(config);
-    else device.stopMicrophone();
+    supervisor.setConfig(config);
     restartSilenceTimer();
+  });
+  activeInput.subscribe((input) => {
+    if (input?.id !== getSelectedInput()?.id) supervisor.startCapture();
   });
   captureStatus.subscribe(restartSilenceTimer);
 
-  return {
-    ...store,
-    peakDbfs,
-  };
+  return { ...store, activeInput, peakDbfs };
 }

@@ -16,6 +16,7 @@ export function CameraTools(): ReactNode {
   if (!mainCamera) return null;
   return (
     <>
+      {hasTorch && <SwitchRow label="Torch" value={isTorchOn} onChange={cameraControls.setTorch} />}
       {lenses.length > 1 && (
         <ChoiceField
           label="Lens"
@@ -37,7 +38,6 @@ export function CameraTools(): ReactNode {
           onChange={cameraControls.setZoom}
         />
       )}
-      {hasTorch && <SwitchRow label="Torch" value={isTorchOn} onChange={cameraControls.setTorch} />}
     </>
   );
 }

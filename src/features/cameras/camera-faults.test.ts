@@ -61,7 +61,7 @@ test.each([
 
 test.each([
   ['PiP off', ({ runtime }) => runtime.cameraManager.setPipEnabled(false)],
-  ['a call', ({ deviceState }) => deviceState.listener.onAudioInterruption(true)],
+  ['a call', ({ deviceState }) => deviceState.listener.onMicrophoneAccess({ isInCall: true })],
 ])('%s does not end the notice of a stopped camera', async (_name, applyChange) => {
   const app = await launchWithStalledCameras(['back']);
   const onEnded = vi.fn();

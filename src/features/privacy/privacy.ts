@@ -35,6 +35,7 @@ function loadState(markerFiles: MarkerFiles): PrivacyState {
 }
 
 interface Dependencies {
+  captureStatus: ReadonlyStore<{ isInterrupted: boolean }>;
   databaseWrites: RetryQueue;
   device: DeviceLayer;
   markerFiles: MarkerFiles;
@@ -47,7 +48,7 @@ export function createPrivacy(
   webLayers: WebLayers,
   capture: CameraCapture,
 ): Privacy {
-  const { databaseWrites, device, markerFiles, session, settings } = dependencies;
+  const { captureStatus, databaseWrites, device, markerFiles, session, settings } = dependencies;
   const store = createStore(() => loadState(markerFiles));
   const isOutputMuted = createDerivedStore(() => store.getState().isMuted || store.getState().isCardShown);
   let changeCount = 0;
@@ -75,7 +76,11 @@ export function createPrivacy(
     if (error) void databaseWrites.runTask('privacy', async () => writeState());
   }
 
-  watchDerived(isOutputMuted.getState, (isMuted) => device.setMuted(isMuted));
+  // Android does not silence every capture during a call.
+  watchDerived(
+    () => isOutputMuted.getState() || captureStatus.getState().isInterrupted,
+    (isMuted) => device.setMuted(isMuted),
+  );
   if (store.getState().cause === 'unreadable') saveSwitches();
   // The card is rendered in advance, so it is ready for the frame after the tap.
   watchDerived(() => createCardLayer(PRIVACY_CARD_ID, settings.getState()), webLayers.setLayer);

@@ -2,19 +2,40 @@ import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import Move from 'lucide-react-native/icons/move';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { MicrophoneTools } from '../../features/audio/MicrophoneTools';
 import { CameraTools } from '../../features/cameras/CameraTools';
 import { SettingSwitch } from '../../stream/components/SettingFields';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Dialog } from '../../ui/Dialog';
-import { Divider } from '../../ui/Section';
+import { Tabs } from '../../ui/Tabs';
 import { useRuntime } from '../runtime/use-runtime';
 import { RecordButton } from './RecordButton';
 
+const TAB_LABELS = ['General', 'Camera', 'Sound'] as const;
+
 export function ToolsSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { microphone, pocketMode } = useRuntime();
+  const { microphone } = useRuntime();
+  const [tab, setTab] = useState<(typeof TAB_LABELS)[number]>('General');
+  return (
+    <Dialog
+      isSheet
+      title="Tools"
+      onClose={onClose}
+      action={<Button label="Close" icon={X} layout="icon" onPress={onClose} />}
+      footer={<Tabs labels={TAB_LABELS} selectedLabel={tab} onSelect={setTab} />}
+      contentKey={tab}
+    >
+      {tab === 'General' && <GeneralTools onClose={onClose} />}
+      {tab === 'Camera' && <CameraTools />}
+      {tab === 'Sound' && <MicrophoneTools microphone={microphone} />}
+    </Dialog>
+  );
+}
+
+function GeneralTools({ onClose }: { onClose: () => void }): ReactElement {
+  const { pocketMode } = useRuntime();
 
   function openDesigner(): void {
     onClose();
@@ -22,26 +43,17 @@ export function ToolsSheet({ onClose }: { onClose: () => void }): ReactElement {
   }
 
   return (
-    <Dialog
-      isSheet
-      title="Tools"
-      onClose={onClose}
-      action={<Button label="Close" icon={X} layout="icon" onPress={onClose} />}
-    >
+    <>
       <ButtonRow>
         <Button label="Pocket mode" icon={Lock} onPress={() => pocketMode.setEnabled(true)} />
         <Button label="PiP Designer" icon={Move} onPress={openDesigner} />
         <RecordButton />
       </ButtonRow>
-      <CameraTools />
-      <Divider />
-      <MicrophoneTools microphone={microphone} />
-      <Divider />
       <SettingSwitch
         name="recordingEnabled"
         label="Record a local copy"
         hint="Starts and stops with each stream"
       />
-    </Dialog>
+    </>
   );
 }

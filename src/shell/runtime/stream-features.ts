@@ -68,7 +68,7 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
   const captureStatus = createCaptureStatus(context);
   const cameraManager = createCameraManager({ ...context, config: cameraConfig, pipLayout, captureStatus });
   const webLayers = createWebLayers(context);
-  const privacy = createPrivacy(context, webLayers, cameraManager.capture);
+  const privacy = createPrivacy({ ...context, captureStatus }, webLayers, cameraManager.capture);
   const hasCoveredFrames = trackCoveredFrames(cameraManager.capture);
   const compositor = createCompositor({
     ...context,

@@ -74,6 +74,12 @@ const DEFINITIONS = {
     advice: 'Using the default microphone.',
     alert: 'once',
   },
+  microphoneTaken: {
+    severity: 'warning',
+    summary: 'Another app is using the microphone.',
+    affects: 'audio',
+    alert: 'once',
+  },
   microphoneSilent: {
     severity: 'warning',
     summary: 'The microphone is silent.',
