@@ -1,7 +1,12 @@
 import type { DestinationInput } from '../../src/features/destinations/destinations';
 
 /** The backend maps this reserved name to its ephemeral ports, so a saved destination stays valid. */
-export const LOCAL_RECEIVER = { host: 'receiver.test', srtlaPort: 5000, srtPort: 4000 } as const;
+export const LOCAL_RECEIVER = {
+  host: 'receiver.test',
+  srtlaPort: 5000,
+  srtPort: 4000,
+  rtmpPort: 1935,
+} as const;
 
 export const LOCAL_DESTINATION: DestinationInput = {
   name: 'Local receiver',

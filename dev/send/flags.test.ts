@@ -20,6 +20,19 @@ test('an srt URL uses the default route', () => {
   expect(networks).toEqual([{ id: 'ethernet-0', type: 'ethernet', isDefault: true }]);
 });
 
+test.each([
+  [
+    'rtmp://localhost/live/walk',
+    { protocol: 'rtmp', host: 'localhost', port: 1935, app: 'live', streamKey: 'walk' },
+  ],
+  [
+    'rtmps://[::1]/live/east/walk?token=a/b',
+    { protocol: 'rtmps', host: '::1', port: 443, app: 'live/east', streamKey: 'walk?token=a/b' },
+  ],
+])('%s ends in the stream key', (url, expected) => {
+  expect(parseLine(`--url ${url}`).config.server).toEqual(expected);
+});
+
 test('--backup sets the mode of one link type', () => {
   expect(parseLine('--url srtla://localhost:5000 --backup cellular').linkModes).toEqual({
     wifi: 'on',
@@ -29,10 +42,10 @@ test('--backup sets the mode of one link type', () => {
 });
 
 test.each([
-  ['--fixed', '--url must be srt://HOST:PORT'],
-  ['--url rtmp://localhost:1935', '--url must be srt://HOST:PORT'],
-  ['--url srt://localhost', '--url must be srt://HOST:PORT'],
-  ['--url srt://localhost:1?streamid=walk', '--url must be srt://HOST:PORT'],
+  ['--fixed', '--url must be srt[la]://HOST:PORT'],
+  ['--url rtmp://localhost:1935', '--url must be srt[la]://HOST:PORT'],
+  ['--url srt://localhost', '--url must be srt[la]://HOST:PORT'],
+  ['--url srt://localhost:1?streamid=walk', '--url must be srt[la]://HOST:PORT'],
   ['--url srt://localhost:1 --link radio=127.0.0.2', '--link needs the type'],
   ['--url srt://localhost:1 --link wifi', '--link needs an IPv4 address'],
   ['--url srt://localhost:1 --latency 2s', '--latency must be an integer from 20 to 8000'],

@@ -1,9 +1,10 @@
 import { parseArgs } from 'node:util';
-import type { DeviceNetwork, LinkMode, NetworkType } from 'stream-engine';
+import type { DeviceNetwork, LinkMode, NetworkType, RtmpServerConfig } from 'stream-engine';
 import { z } from 'zod';
 import type { SessionConfig } from '../../src/stream/session';
 
-const USAGE = `Usage: npm run -s send -- --url srt[la]://HOST:PORT [FLAGS] < FRAMES
+const USAGE = `Usage: npm run -s send -- --url URL [FLAGS] < FRAMES
+  --url URL            srt[la]://HOST:PORT or rtmp[s]://HOST[:PORT]/APP/KEY
   --link TYPE=ADDRESS  a wifi, cellular or ethernet link and its source address; repeatable
   --backup TYPE        links of this type carry only what the others cannot; repeatable
   --latency MS         SRT latency (default 2000)
@@ -20,15 +21,20 @@ export interface SendOptions {
 }
 
 const linkTypeSchema = z.enum(['wifi', 'cellular', 'ethernet'], 'needs the type wifi, cellular or ethernet');
-const URL_MESSAGE = 'must be srt://HOST:PORT or srtla://HOST:PORT';
+const URL_MESSAGE = 'must be srt[la]://HOST:PORT or rtmp[s]://HOST[:PORT]/APP/KEY';
+const RTMP_PATH_PATTERN = /^\/(.+)\/([^/]+)$/;
 const PASSPHRASE_MESSAGE = 'must have 10 to 79 characters';
 
 const flagsSchema = z
   .object({
     url: z
-      .url({ protocol: /^srt(la)?$/, error: URL_MESSAGE })
+      .url({ protocol: /^(srt|srtla|rtmps?)$/, error: URL_MESSAGE })
       .transform((text) => new URL(text))
-      .refine((url) => Number(url.port) > 0 && url.search === '', URL_MESSAGE),
+      .refine(
+        (url) =>
+          isRtmpUrl(url) ? RTMP_PATH_PATTERN.test(url.pathname) : Number(url.port) > 0 && url.search === '',
+        URL_MESSAGE,
+      ),
     link: z.array(
       z
         .string()
@@ -72,14 +78,16 @@ export function parseFlags(args: string[]): SendOptions {
   const getLinkMode = (type: NetworkType): LinkMode => (flags.backup.includes(type) ? 'backup' : 'on');
   return {
     config: {
-      server: {
-        host: flags.url.hostname.replace(/^\[|\]$/g, ''),
-        port: Number(flags.url.port),
-        bonding: flags.url.protocol === 'srtla:',
-        latencyMs: flags.latency,
-        passphrase: flags.passphrase,
-        streamId: flags['stream-id'],
-      },
+      server: isRtmpUrl(flags.url)
+        ? parseRtmpUrl(flags.url)
+        : {
+            host: getHost(flags.url),
+            port: Number(flags.url.port),
+            bonding: flags.url.protocol === 'srtla:',
+            latencyMs: flags.latency,
+            passphrase: flags.passphrase,
+            streamId: flags['stream-id'],
+          },
       videoCodec: 'h264',
       bitrate: { minKbps: flags['min-kbps'], maxKbps: flags['max-kbps'], isAdaptive: !flags.fixed },
     },
@@ -89,6 +97,26 @@ export function parseFlags(args: string[]): SendOptions {
       cellular: getLinkMode('cellular'),
       ethernet: getLinkMode('ethernet'),
     },
+  };
+}
+
+function isRtmpUrl(url: URL): boolean {
+  return url.protocol.startsWith('rtmp');
+}
+
+function getHost(url: URL): string {
+  return url.hostname.replace(/^\[|\]$/g, '');
+}
+
+function parseRtmpUrl(url: URL): RtmpServerConfig {
+  const usesTls = url.protocol === 'rtmps:';
+  const [, app = '', streamKey = ''] = RTMP_PATH_PATTERN.exec(url.pathname) ?? [];
+  return {
+    protocol: usesTls ? 'rtmps' : 'rtmp',
+    host: getHost(url),
+    port: Number(url.port) || (usesTls ? 443 : 1935),
+    app,
+    streamKey: streamKey + url.search,
   };
 }
 

@@ -25,8 +25,11 @@ export function createCoreBridge(environment: Store<Environment>, links: Emulate
 
   async function routeCommand(command: CoreCommand): Promise<CoreCommand> {
     if (!('server' in command)) return command;
-    if (!('protocol' in command.server))
-      Object.assign(command.server, await links.routeServer(command.server));
+    const { server } = command;
+    Object.assign(
+      server,
+      await ('protocol' in server ? links.routeRtmpServer(server) : links.routeServer(server)),
+    );
     return command;
   }
 

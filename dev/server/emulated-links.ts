@@ -4,7 +4,8 @@ import type { Store } from '../../src/lib/state/store';
 import type { Environment } from '../environment/environment';
 import { LOCAL_RECEIVER } from '../environment/local-receiver';
 import { isLinkUp, LINK_ADDRESSES, LINK_NAMES, type LinkName, listNetworks } from '../environment/networks';
-import { type LinkEmulator, startLinkEmulator } from '../network/link-emulator';
+import { startLinkEmulator } from '../network/link-emulator';
+import { type LinkControls, startTcpLinkEmulator } from '../network/tcp-link-emulator';
 import { type Endpoint, formatEndpoint, LOOPBACK_ADDRESS } from '../network/udp';
 import type { Receiver } from './receiver';
 
@@ -21,6 +22,8 @@ const UNRESOLVABLE_HOST = 'unknown..invalid';
 export interface EmulatedLinks {
   /** Returns the endpoint through which the core, bound to loopback addresses, reaches `server`. */
   routeServer(server: Endpoint): Promise<Endpoint>;
+  /** The same for RTMP. A real server is reached directly, because TLS and RTMP send its name. */
+  routeRtmpServer(server: Endpoint): Promise<Endpoint>;
   close(): Promise<unknown>;
 }
 
@@ -29,7 +32,7 @@ export function createEmulatedLinks(
   receiver: Receiver,
   isHostAllowed: (host: string) => boolean,
 ): EmulatedLinks {
-  const emulatorsByUpstream = new Map<string, LinkEmulator>();
+  const emulatorsByUpstream = new Map<string, LinkControls>();
   environment.subscribe((state) => {
     for (const emulator of emulatorsByUpstream.values()) applyEnvironment(emulator, state);
   });
@@ -43,23 +46,31 @@ export function createEmulatedLinks(
     return result ? { host: result.address, port } : undefined;
   }
 
+  async function emulateLinks(protocol: 'udp' | 'tcp', upstream: Endpoint): Promise<Endpoint> {
+    const startEmulator = protocol === 'udp' ? startLinkEmulator : startTcpLinkEmulator;
+    const key = `${protocol} ${formatEndpoint(upstream)}`;
+    const emulator =
+      emulatorsByUpstream.get(key) ??
+      (await startEmulator({ upstream, linkAddresses: Object.values(LINK_ADDRESSES) }));
+    emulatorsByUpstream.set(key, emulator);
+    applyEnvironment(emulator, environment.getState());
+    return { host: LOOPBACK_ADDRESS, port: emulator.port };
+  }
+
   return {
     routeServer: async (server) => {
       const upstream = await resolveServer(server);
-      if (!upstream) return { host: UNRESOLVABLE_HOST, port: server.port };
-      const key = formatEndpoint(upstream);
-      const emulator =
-        emulatorsByUpstream.get(key) ??
-        (await startLinkEmulator({ upstream, linkAddresses: Object.values(LINK_ADDRESSES) }));
-      emulatorsByUpstream.set(key, emulator);
-      applyEnvironment(emulator, environment.getState());
-      return { host: LOOPBACK_ADDRESS, port: emulator.port };
+      return upstream ? emulateLinks('udp', upstream) : { host: UNRESOLVABLE_HOST, port: server.port };
+    },
+    routeRtmpServer: async ({ host, port }) => {
+      if (host === LOCAL_RECEIVER.host) return emulateLinks('tcp', receiver.resolvePort(port));
+      return { host: isHostAllowed(host) ? host : UNRESOLVABLE_HOST, port };
     },
     close: () => Promise.all([...emulatorsByUpstream.values()].map((emulator) => emulator.close())),
   };
 }
 
-function applyEnvironment(emulator: LinkEmulator, environment: Environment): void {
+function applyEnvironment(emulator: LinkControls, environment: Environment): void {
   emulator.setDefaultLink(listNetworks(environment)[0]?.localAddress);
   for (const name of LINK_NAMES) {
     const isCut = !isLinkUp(environment, name);

@@ -5,10 +5,13 @@ import { test as baseTest, expect } from 'vitest';
 import { startLinkEmulator } from '../../../dev/network/link-emulator';
 import { type SrtListenerOptions, startSrtListener } from '../../../dev/network/srt-listener';
 import { type SrtlaReceiverOptions, startSrtlaReceiver } from '../../../dev/network/srtla-receiver';
+import { startTcpServer } from '../../../dev/network/tcp';
+import { startTcpLinkEmulator } from '../../../dev/network/tcp-link-emulator';
 import { type Clip, type PlayOptions, playClip } from './clip';
 import { startMediaMtx } from './mediamtx';
 import { takeVideoFrames } from './mpeg-ts';
 import { startPacketCapture } from './packet-capture';
+import { startMediaMtxRtmp, startNginxRtmp } from './rtmp-servers';
 import { CELLULAR_ADDRESS, startTestCore, WIFI_ADDRESS } from './test-core';
 import { waitFor } from './wait-for';
 
@@ -85,6 +88,17 @@ function createServerFactory(directory: string) {
       await server.waitForLog('listener opened');
       return server;
     },
+    startMediaMtxRtmp: async (certificateName?: string) =>
+      register(await startMediaMtxRtmp(directory, certificateName)),
+    startNginxRtmp: async (port?: number) => register(await startNginxRtmp(directory, port)),
+    startTcpServer: async (onConnection) => register(await startTcpServer(0, onConnection)),
+    startTcpEmulator: async (port: number) =>
+      register(
+        await startTcpLinkEmulator({
+          upstream: { host: '127.0.0.1', port },
+          linkAddresses: [WIFI_ADDRESS, CELLULAR_ADDRESS],
+        }),
+      ),
     closeAll: () => Promise.all(servers.map((server) => server.close())),
   };
 }

@@ -1,10 +1,7 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { expect } from 'vitest';
 import { findFreeUdpPort } from '../../../dev/network/udp';
-import { waitFor } from './wait-for';
+import { startServerProcess } from './server-process';
 
 /** MediaMTX has an SRT implementation of its own, in Go. It takes the stream id `publish:live`. */
 export async function startMediaMtx(directory: string, passphrase: string) {
@@ -20,21 +17,10 @@ export async function startMediaMtx(directory: string, passphrase: string) {
   };
   await writeFile(configPath, JSON.stringify(config));
 
-  const child = spawn('mediamtx', [configPath], { cwd: directory, stdio: ['ignore', 'pipe', 'inherit'] });
-  await once(child, 'spawn').catch(() => {
-    throw new Error('Missing system package: mediamtx (conda-forge or Homebrew)');
-  });
-  const exited = once(child, 'exit');
-  let log = '';
-  child.stdout.on('data', (chunk) => {
-    log += chunk;
-  });
-  return {
-    port,
-    waitForLog: (text: string) => waitFor(() => expect(log).toContain(text)),
-    close: async () => {
-      child.kill();
-      await exited;
-    },
-  };
+  const server = await startServerProcess(
+    ['mediamtx', configPath],
+    directory,
+    'mediamtx (conda-forge or Homebrew)',
+  );
+  return { ...server, port };
 }

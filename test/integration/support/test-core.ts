@@ -5,11 +5,14 @@ import type {
   CoreEventOfType,
   DeviceNetwork,
   MediaFormat,
+  RtmpOutputConfig,
+  RtmpServerConfig,
   ServerConfig,
   SrtOutputConfig,
 } from 'stream-engine';
 import { inject } from 'vitest';
 import { startCoreProcess } from '../../../dev/core/core-process';
+import { STREAM_KEY } from './rtmp-servers';
 import { waitFor } from './wait-for';
 
 export const MEDIA_ID = 7;
@@ -23,11 +26,17 @@ export const NETWORKS: DeviceNetwork[] = [
 ];
 
 const MEDIA_KEYS = ['videoCodec', 'audio'] as const;
+const BITRATES = { bitrateKbps: 1000, minBitrateKbps: 500, maxBitrateKbps: 1000 };
 
 type ServerOverrides = Partial<ServerConfig> & { port: number };
+type RtmpServerOverrides = Partial<RtmpServerConfig> & { port: number };
 
 export function createServerConfig(overrides: ServerOverrides): ServerConfig {
   return { host: '127.0.0.1', bonding: false, latencyMs: 2000, ...overrides };
+}
+
+export function createRtmpServerConfig(overrides: RtmpServerOverrides): RtmpServerConfig {
+  return { protocol: 'rtmp', host: 'localhost', app: 'live', streamKey: STREAM_KEY, ...overrides };
 }
 
 /** The core's process with two networks and a log of its events. */
@@ -55,9 +64,7 @@ export function startTestCore() {
       outputId: STREAM_OUTPUT_ID,
       kind: 'srt',
       server: createServerConfig(server),
-      bitrateKbps: 1000,
-      minBitrateKbps: 500,
-      maxBitrateKbps: 1000,
+      ...BITRATES,
       ...overrides,
     });
 
@@ -79,6 +86,20 @@ export function startTestCore() {
     startStream: (server: ServerOverrides, overrides: Partial<MediaFormat & SrtOutputConfig> = {}) => {
       startMedia(pick(overrides, MEDIA_KEYS));
       startSrtOutput(server, omit(overrides, MEDIA_KEYS));
+    },
+    startRtmpStream: (
+      server: RtmpServerOverrides,
+      overrides: Partial<MediaFormat & RtmpOutputConfig> = {},
+    ) => {
+      startMedia(pick(overrides, MEDIA_KEYS));
+      send({
+        type: 'startOutput',
+        outputId: STREAM_OUTPUT_ID,
+        kind: 'rtmp',
+        server: createRtmpServerConfig(server),
+        ...BITRATES,
+        ...omit(overrides, MEDIA_KEYS),
+      });
     },
     stopStream: () => send({ type: 'stopOutput', outputId: STREAM_OUTPUT_ID }),
     startRecording: (path: string, minFreeBytes = 0) =>
