@@ -9,6 +9,7 @@ export const LOCAL_RECEIVER = {
 } as const;
 
 export const LOCAL_DESTINATION: DestinationInput = {
+  kind: 'srt',
   name: 'Local receiver',
   url: `srtla://${LOCAL_RECEIVER.host}:${LOCAL_RECEIVER.srtlaPort}`,
   latencyMs: 2000,

@@ -2,7 +2,7 @@ import type { CoreClient, SharedMedia, Track } from 'stream-engine';
 import { createStore, type ReadonlyStore } from '../lib/state/store';
 
 /** The state of the media that the stream and the recording share. */
-export interface Encoding extends Pick<SharedMedia, 'acquireLease'> {
+export interface Encoding extends Pick<SharedMedia, 'acquireLease' | 'getVideoCodec'> {
   /** True while streaming or recording. */
   isActive: ReadonlyStore<boolean>;
   /** The tracks whose frames have stopped entering the core. */
@@ -21,5 +21,5 @@ export function createEncoding(media: SharedMedia, core: CoreClient): Encoding {
   core.on('tracksChanged', (event) => {
     if (media.isRunning()) stalledTracks.setState(event.stalledTracks, true);
   });
-  return { isActive, stalledTracks, acquireLease: media.acquireLease };
+  return { isActive, stalledTracks, acquireLease: media.acquireLease, getVideoCodec: media.getVideoCodec };
 }

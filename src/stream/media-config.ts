@@ -4,6 +4,7 @@ import { getAudioFormat } from './audio-format';
 import type { Environment } from './environment';
 import { canCapture, type PermissionStatuses } from './permissions';
 import type { Settings } from './settings';
+import { applyStreamLimits, type StreamLimits } from './stream-limits';
 
 export type CaptureRefusal = 'permissionsMissing' | 'appNotVisible';
 export type RecordingRefusal = CaptureRefusal | 'encoderFailed';
@@ -22,8 +23,11 @@ export function getCaptureRefusal({ permissions, environment }: MediaSources): C
   return environment.getState().isVisible ? undefined : 'appNotVisible';
 }
 
-export function getMediaConfig({ device, scene, settings }: MediaSources): MediaConfig {
-  const current = settings.getState();
+export function getMediaConfig(
+  { device, scene, settings }: MediaSources,
+  limits?: StreamLimits,
+): MediaConfig {
+  const current = applyStreamLimits(settings.getState(), limits);
   const { widthPx, heightPx, fps } = scene.getState();
   return {
     videoCodec: current.codec === 'hevc' && device.isHevcSupported() ? 'hevc' : 'h264',

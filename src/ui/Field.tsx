@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
+import { ErrorAnchor } from './ErrorAnchor';
 import { spacing } from './theme';
 import { useAnnouncement } from './use-announcement';
 
@@ -21,7 +22,7 @@ export function Field({
 }: PropsWithChildren<FieldProps & { valueText?: string }>): ReactElement {
   useAnnouncement(error);
   return (
-    <View style={styles.field}>
+    <ErrorAnchor hasError={error !== undefined} style={styles.field}>
       <View style={styles.header}>
         <AppText style={styles.label}>{label}</AppText>
         {valueText !== undefined && <AppText variant="strong">{valueText}</AppText>}
@@ -37,7 +38,7 @@ export function Field({
           {hint}
         </AppText>
       )}
-    </View>
+    </ErrorAnchor>
   );
 }
 

@@ -1,7 +1,14 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { createContext, type PropsWithChildren, type ReactElement, type ReactNode, use } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  use,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { Banner } from './Banner';
@@ -24,9 +31,17 @@ export interface ScreenProps extends PropsWithChildren {
   error?: string;
   /** False if the child is a list that scrolls itself. Give it `contentStyle`. */
   isScrollable?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
-export function Screen({ title, action, error, isScrollable = true, children }: ScreenProps): ReactElement {
+export function Screen({
+  title,
+  action,
+  error,
+  isScrollable = true,
+  scrollRef,
+  children,
+}: ScreenProps): ReactElement {
   const banners = use(ScreenBannersContext);
   return (
     <SafeAreaView style={styles.screen}>
@@ -45,6 +60,7 @@ export function Screen({ title, action, error, isScrollable = true, children }: 
       </View>
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={KEYBOARD_OFFSET}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={contentStyle}

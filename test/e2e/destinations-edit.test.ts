@@ -116,3 +116,27 @@ test('keys that secure storage has lost are reported and can be entered again', 
   await expect(app.getByRole('radio', { name: 'Relay' })).toBeVisible();
   expect(await readSavedDestinations(phone)).toMatchObject([{ url: SAVED.url, streamId: 'new-key' }]);
 });
+
+test('an unusable paste is masked, since it may hold keys', async ({ app }) => {
+  await openNewDestination(app);
+  await getField(app, 'SRT URL').fill(FULL_URL.replace(':5000', ''));
+  await expect(app.getByRole('alert')).toContainText('Add the port');
+  await expect(getField(app, 'SRT URL')).toHaveAttribute('type', 'password');
+});
+
+test.describe('on a small phone in landscape', () => {
+  test.use({ initialEnvironment: { phoneSize: 'small', orientation: 'landscape' } });
+
+  test('each refused save scrolls to its cause', async ({ app }) => {
+    await openNewDestination(app);
+    await getField(app, 'Latency').fill('10');
+    await getField(app, 'SRT URL').fill(`URL: ${SAVED.url} Stream ID: first-id Stream ID: other-key`);
+
+    await getButton(app, 'Save').click();
+    await expect(app.getByText('Choose one below first')).toBeInViewport({ ratio: 1 });
+
+    await getButton(app, 'Stream ID …key (9 characters)').click();
+    await getButton(app, 'Save').click();
+    await expect(app.getByText('from 20 to 8000 ms')).toBeInViewport({ ratio: 1 });
+  });
+});

@@ -36,13 +36,13 @@ test('import: a scanned address is shown without its key, and saved only after I
   ]);
 });
 
-test('import: a code that is no SRT address is explained, and scanning goes on', async ({
+test('import: a code that is no streaming address is explained, and scanning goes on', async ({
   app,
   environment,
 }) => {
-  await environment.update({ qrCodeText: 'rtmp://scanned.test/live/key' });
+  await environment.update({ qrCodeText: 'rist://scanned.test:4000' });
   await openScanner(app);
-  await expect(app.getByRole('alert')).toContainText('RTMP is not supported');
+  await expect(app.getByRole('alert')).toContainText('not a streaming address');
 
   await environment.update({ qrCodeText: SCANNED_URL });
 
@@ -68,7 +68,7 @@ test('import: a pasted link saves the chosen destinations, and activates its sel
   const streams = [
     { name: 'Home', url: 'srt://home.test:4000' },
     { name: 'Spare', url: 'srt://spare.test:4000' },
-    { name: 'Direct', url: 'rtmp://ingest.test/live/key' },
+    { name: 'Direct', url: 'rist://ingest.test:4000' },
     { name: 'Relay', url: SCANNED_URL, selected: true },
   ];
   await openNewDestination(app);

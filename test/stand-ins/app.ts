@@ -14,6 +14,7 @@ import { createTestSecrets } from './secrets';
 import { createTestSql } from './sql';
 
 export const TEST_DESTINATION: DestinationInput = {
+  kind: 'srt',
   name: 'Relay',
   url: 'srtla://relay.example.com:5000',
   latencyMs: 2000,

@@ -51,7 +51,7 @@ export function DestinationsScreen(): ReactElement {
         <EmptyState
           icon={RadioTower}
           title="No destinations yet"
-          message="Add the SRT or SRTLA address of your relay, your streaming service or OBS at home."
+          message="Add your Twitch, Kick or YouTube stream key, or the address of your relay or OBS at home."
         >
           <View style={styles.emptyActions}>
             <ButtonRow>

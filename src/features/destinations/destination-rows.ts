@@ -1,11 +1,14 @@
 import type { Sql } from '../../lib/storage/sql';
 import type { KeyLengthBytes } from './address/limits';
+import type { DestinationKind } from './address/platforms';
 
 export interface Destination {
   id: string;
+  kind: DestinationKind;
   name: string;
-  /** Only the scheme, host and port. */
+  /** Only the scheme, host, port and RTMP application. */
   url: string;
+  /** RTMP ignores this, `bonding` and `keyLengthBytes`. */
   latencyMs: number;
   bonding: boolean;
   keyLengthBytes: KeyLengthBytes | null;
@@ -19,6 +22,7 @@ type DestinationRow = Omit<Destination, 'bonding'> & { bonding: number };
 
 const COLUMNS = [
   'id',
+  'kind',
   'name',
   'url',
   'latencyMs',

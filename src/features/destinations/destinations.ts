@@ -1,5 +1,5 @@
 import { omit } from 'es-toolkit';
-import type { ServerConfig } from 'stream-engine';
+import type { StreamServerConfig } from 'stream-engine';
 import { normalizeUnicode } from '../../lib/parsing/normalize-unicode';
 import { createSerialQueue } from '../../lib/state/serial-queue';
 import { createDerivedStore, createStore, type ReadonlyStore } from '../../lib/state/store';
@@ -7,23 +7,28 @@ import { createSecretVault, type VaultDependencies } from '../../lib/storage/sec
 import type { Sql } from '../../lib/storage/sql';
 import type { StoredDocument } from '../../lib/storage/stored-document';
 import type { Settings } from '../../stream/settings';
+import type { StreamLimits } from '../../stream/stream-limits';
+import { isRtmpUrl } from './address/address';
 import { MAX_DESTINATION_COUNT } from './address/limits';
+import { getPlatform } from './address/platforms';
 import {
   type Destination,
   deleteDestinationRow,
   readDestinationRows,
   writeDestinationRows,
 } from './destination-rows';
+import { createRtmpConfig } from './rtmp-config';
 
 /** On most relays the stream id is the key, so it is kept with the passphrase. Empty means none. */
 export interface Credentials {
   passphrase: string;
+  /** For RTMP, the stream key. */
   streamId: string;
 }
 
 export type DestinationInput = Pick<
   Destination,
-  'name' | 'url' | 'latencyMs' | 'bonding' | 'keyLengthBytes'
+  'kind' | 'name' | 'url' | 'latencyMs' | 'bonding' | 'keyLengthBytes'
 > &
   Credentials;
 
@@ -38,10 +43,12 @@ export interface Destinations extends ReadonlyStore<Destination[]> {
   /** Rejects if secure storage no longer has them, so a stream never goes out unencrypted by accident. */
   readCredentials(destination: Destination): Promise<Credentials>;
   /** Rejects like `readCredentials`. */
-  readServerConfig(destination: Destination): Promise<ServerConfig>;
+  readServerConfig(destination: Destination): Promise<StreamServerConfig>;
+  getLimits(destination: Destination): StreamLimits | undefined;
 }
 
-export function createServerConfig(input: DestinationInput): ServerConfig {
+export function createServerConfig(input: DestinationInput): StreamServerConfig {
+  if (isRtmpUrl(input.url)) return createRtmpConfig(input.url, input.streamId);
   const authority = input.url.slice(input.url.indexOf('://') + '://'.length);
   const portIndex = authority.lastIndexOf(':');
   return {
@@ -155,6 +162,7 @@ export async function loadDestinations(dependencies: Dependencies): Promise<Dest
     deleteDestination: (id) => runSerially(() => deleteDestination(id)),
     activateDestination: (id) => settings.update({ activeDestinationId: id }),
     readCredentials,
+    getLimits: ({ kind }) => getPlatform(kind)?.limits,
     readServerConfig: async (destination) =>
       createServerConfig({ ...destination, ...(await readCredentials(destination)) }),
   };

@@ -23,6 +23,7 @@ export const MIGRATIONS: readonly string[] = [
      sortOrder INTEGER NOT NULL
    ) STRICT;`,
   `CREATE TABLE damagedParts (part TEXT PRIMARY KEY, content TEXT, isAcknowledged INTEGER NOT NULL) STRICT;
+   ALTER TABLE destinations ADD COLUMN kind TEXT NOT NULL DEFAULT 'srt';
    ALTER TABLE browserSources ADD COLUMN role TEXT NOT NULL DEFAULT 'overlay';
    UPDATE documents
      SET json = json_object('bytesByMonth', json_object(json ->> 'month', json -> 'monthBytes'))

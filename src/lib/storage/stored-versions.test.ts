@@ -38,6 +38,7 @@ describe.each(MIGRATIONS.map((_, index) => index + 1))('data stored by schema ve
     const { destinations } = (await launchFromFixture(version)).runtime;
     expect(destinations.getState()).toMatchObject([
       {
+        kind: 'srt',
         name: 'Relay',
         url: 'srtla://relay.example.com:5000',
         latencyMs: 2000,
@@ -45,6 +46,7 @@ describe.each(MIGRATIONS.map((_, index) => index + 1))('data stored by schema ve
         keyLengthBytes: null,
       },
       {
+        kind: 'srt',
         name: 'OBS – café',
         url: 'srt://[2001:db8::1]:4000',
         latencyMs: 500,

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CameraSettingsSection } from '../../features/cameras/CameraSettingsSection';
 import { ChatSettingsSection } from '../../features/chat/ChatSettingsSection';
+import { PlatformLimitsNotice } from '../../features/destinations/PlatformLimitsNotice';
 import { RemoteSection } from '../../features/remote/RemoteSection';
 import { useStore } from '../../lib/state/use-store';
 import { SettingNumber, SettingSwitch } from '../../stream/components/SettingFields';
@@ -40,6 +41,7 @@ export function SettingsScreen(): ReactElement {
           onPress={() => router.navigate('/recordings')}
         />
       </Section>
+      <PlatformLimitsNotice />
       <BitrateSection />
       <VideoSection isLocked={isEncoding} />
       <AudioSection isLocked={isEncoding} />

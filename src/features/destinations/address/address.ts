@@ -1,5 +1,7 @@
 import type { KeyLengthBytes } from './limits';
 
+export const DEFAULT_RTMP_PORTS = { rtmp: 1935, rtmps: 443 };
+
 export interface Endpoint {
   /** In lower case. An IPv6 address has no brackets. */
   host: string;
@@ -8,6 +10,7 @@ export interface Endpoint {
 
 /** Null means that the text gave no value. */
 export interface SrtOptions {
+  /** For RTMP, the stream key. */
   streamId: string | null;
   passphrase: string | null;
   latencyMs: number | null;
@@ -15,9 +18,21 @@ export interface SrtOptions {
 }
 
 export interface Address extends Endpoint, SrtOptions {
-  protocol: 'srt' | 'srtla';
+  protocol: 'srt' | 'srtla' | 'rtmp' | 'rtmps';
+  /** RTMP only: the path before the key, with no slash at either end. */
+  app?: string;
   name: string | null;
   warnings: AddressWarning[];
+}
+
+export type KeyName = 'streamId' | 'passphrase';
+
+/** One possible reading of a key. */
+export interface KeyCandidate {
+  key: KeyName;
+  /** As the text has it. */
+  label: string;
+  value: string;
 }
 
 /** About a value, however it was entered. */
@@ -29,7 +44,14 @@ export type ValueWarning =
   | 'high-latency';
 
 /** About how the text was interpreted. */
-export type ParseWarning = 'latency-converted' | 'unknown-parameter' | 'text-ignored';
+export type ParseWarning =
+  | 'latency-converted'
+  | 'unknown-parameter'
+  | 'text-ignored'
+  | 'playback-left-out'
+  | 'stream-id-left-out'
+  | 'passphrase-left-out'
+  | 'latency-left-out';
 
 export type AddressWarning = ValueWarning | ParseWarning;
 
@@ -39,7 +61,8 @@ export type AddressError =
   | 'contains-space'
   | 'missing-scheme'
   | 'unsupported-scheme'
-  | 'rtmp-unsupported'
+  | 'key-needs-address'
+  | 'playback-address'
   | 'login-unsupported'
   | 'bad-host'
   | 'ipv6-needs-brackets'
@@ -72,7 +95,15 @@ export interface LinkEntry {
   options?: Record<string, string | undefined>;
 }
 
-/** The URL without its options, and so without secrets. */
-export function formatUrl({ protocol, host, port }: Address): string {
-  return `${protocol}://${host.includes(':') ? `[${host}]` : host}:${port}`;
+export function isRtmpUrl(url: string): boolean {
+  return /^\s*rtmps?:\/\//i.test(url);
+}
+
+/** The URL without its options or stream key, and so without secrets. */
+export function formatUrl({ protocol, host, port, app }: Address): string {
+  const origin = `${protocol}://${host.includes(':') ? `[${host}]` : host}`;
+  if (protocol === 'srt' || protocol === 'srtla') return `${origin}:${port}`;
+  const portText = port === DEFAULT_RTMP_PORTS[protocol] ? '' : `:${port}`;
+  // Without the final slash, the last of several segments would be read back as the key.
+  return `${origin}${portText}/${app}${app?.includes('/') ? '/' : ''}`;
 }

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { trimPastedText } from '../../../lib/parsing/trim-pasted-text';
+import type { Address } from './address';
 import { cleanAddressText } from './clean-text';
 import { isLoopbackHost, parseEndpoint } from './endpoint';
 
 const SCHEME_AND_HOST = /(srt(?:la)?:\/\/)(\[[\da-f:.]{0,45}\]|[^\s:/?]{0,253})(:\d+)/i;
 const LISTENER_MODE = /([?&]mode=)(?:listener|server)/gi;
 
-export function addScheme(text: string, protocol: 'srt' | 'srtla'): string {
+export function addScheme(text: string, protocol: Address['protocol']): string {
   return `${protocol}://${trimPastedText(text)}`;
 }
 

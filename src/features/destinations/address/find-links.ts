@@ -36,7 +36,8 @@ const ENDS_AT_PORT = /^[^?&]*:\d+\/?[.,;!]?$/;
 const SEPARATE_TEXT = /^[^\n]{0,40}(?::\s|:\/\/)|^\s+[-–—([]|^[^\S\n]*\n\s*\S+(?: \S|:)/;
 
 export interface FoundLinks {
-  links: string[];
+  /** `precedingText` reaches back to the previous link. */
+  links: { link: string; precedingText: string }[];
   /** The text around the links, with a line break in place of each. */
   otherText: string;
 }
@@ -72,7 +73,7 @@ function removeFinalPunctuation(link: string, isInSentence: boolean): string {
 
 /** Finds the links in a message, a command line or a copied page. */
 export function findLinks(text: string): FoundLinks | AddressFailure {
-  const links: string[] = [];
+  const links: FoundLinks['links'] = [];
   let otherText = '';
   let remaining = text;
 
@@ -85,7 +86,7 @@ export function findLinks(text: string): FoundLinks | AddressFailure {
 
     const isAtStart = links.length === 0 && index === 0;
     if (isAtStart && !delimitedLink && isEndAmbiguous(link, remaining)) return { error: 'contains-space' };
-    links.push(delimitedLink ?? removeFinalPunctuation(link, link !== text));
+    links.push({ link: delimitedLink ?? removeFinalPunctuation(link, link !== text), precedingText });
     otherText += `${precedingText}\n`;
   }
   return { links, otherText: otherText + remaining };

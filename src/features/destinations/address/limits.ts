@@ -1,5 +1,7 @@
 export const MAX_DESTINATION_COUNT = 200;
 export const MAX_NAME_LENGTH = 60;
+/** Leaves room for the number that makes a name unique. */
+export const MAX_BASE_NAME_LENGTH = MAX_NAME_LENGTH - ` ${MAX_DESTINATION_COUNT}`.length;
 /** Of a paste or a QR code. It holds a link with `MAX_DESTINATION_COUNT` typical destinations. */
 export const MAX_TEXT_LENGTH = 100_000;
 

@@ -135,8 +135,10 @@ describe('several destinations', () => {
   });
 
   test('an unusable connection is reported by name', () => {
-    const link = `larix://set/v1?conn[][url]=rtmp://a.example.com/k&conn[][name]=A&conn[][url]=${BASE_URL}`;
-    expect(parseAddress(link)).toMatchObject({ skippedEntries: [{ name: 'A', error: 'rtmp-unsupported' }] });
+    const link = `larix://set/v1?conn[][url]=rist://a.example.com:1&conn[][name]=A&conn[][url]=${BASE_URL}`;
+    expect(parseAddress(link)).toMatchObject({
+      skippedEntries: [{ name: 'A', error: 'unsupported-scheme' }],
+    });
   });
 
   test('Larix fields with escaped, numbered brackets are grouped by number', () => {

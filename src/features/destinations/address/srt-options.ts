@@ -31,7 +31,7 @@ interface Latency {
 }
 
 /** ffmpeg and OBS count microseconds and other tools milliseconds. The two valid ranges do not overlap. */
-function parseLatency(text: string | undefined): Latency | AddressFailure {
+export function parseLatency(text: string | undefined): Latency | AddressFailure {
   if (text === undefined) return { latencyMs: null, isConverted: false };
   const value = parseNumber(text, 'ms');
   if (Number.isNaN(value)) return { error: 'latency-not-a-number' };

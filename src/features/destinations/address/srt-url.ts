@@ -11,7 +11,6 @@ export function parseSrtUrl({ url, name, options: defaults }: LinkEntry): Addres
   const [, scheme, authority = '', path = '', query = ''] = URL_PARTS.exec(url.trim()) ?? [];
   const protocol = scheme?.toLowerCase();
   if (protocol === undefined) return { error: 'missing-scheme' };
-  if (protocol.startsWith('rtmp')) return { error: 'rtmp-unsupported' };
   if (protocol !== 'srt' && protocol !== 'srtla') return { error: 'unsupported-scheme' };
 
   const endpoint = parseEndpoint(authority);

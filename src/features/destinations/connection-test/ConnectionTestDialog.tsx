@@ -1,6 +1,6 @@
 import type { Unsubscribe } from 'nanoevents';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import type { ServerConfig } from 'stream-engine';
+import type { StreamServerConfig } from 'stream-engine';
 import { useRequiredContext } from '../../../lib/state/use-required-context';
 import { useIsStreaming } from '../../../stream/components/use-is-streaming';
 import { AppText } from '../../../ui/AppText';
@@ -11,10 +11,10 @@ import { Notice } from '../../../ui/Notice';
 import { DestinationsContext } from '../context';
 import { ConnectionTestTable } from './ConnectionTestTable';
 import { type ConnectionTestReport, startConnectionTest } from './connection-test';
-import { ABORT_MESSAGES, summarizeReport } from './report-summary';
+import { ABORT_MESSAGES, listSteps, summarizeReport } from './report-summary';
 
 interface ConnectionTestDialogProps {
-  server: ServerConfig;
+  server: StreamServerConfig;
   onClose: () => void;
 }
 
@@ -46,13 +46,15 @@ export function ConnectionTestDialog({ server, onClose }: ConnectionTestDialogPr
     <Dialog title="Connection test" footer={footer} onClose={onClose}>
       {!report && (
         <AppText tone="textMuted">
-          The server at {server.host} will see a short connection. No video or sound is sent, but a service
-          that starts by itself may show you as live for a moment.
+          The server at {server.host} will see a short connection. No video or sound is sent
+          {'protocol' in server
+            ? '.'
+            : ', but a service that starts by itself may show you as live for a moment.'}
         </AppText>
       )}
       {isStreaming && <Notice tone="warning" text={ABORT_MESSAGES.streamActive} />}
       {report && !isStreaming && <Notice {...summarizeReport(report)} />}
-      {report && report.steps.length > 0 && <ConnectionTestTable report={report} />}
+      {report && report.steps.length > 0 && <ConnectionTestTable report={report} steps={listSteps(server)} />}
     </Dialog>
   );
 }

@@ -7,7 +7,7 @@ import { AppText } from '../../../ui/AppText';
 import { MaxFontScaleContext } from '../../../ui/font-scale';
 import { colors, maxFontScales, sizes, spacing } from '../../../ui/theme';
 import type { ConnectionTestReport } from './connection-test';
-import { listTestedLinks, STEP_LABELS, STEP_ORDER, type TestedLink } from './report-summary';
+import { listTestedLinks, STEP_LABELS, type TestedLink } from './report-summary';
 
 const OUTCOMES = {
   passed: { label: 'passed', mark: <Check color={colors.good} size={sizes.icon} strokeWidth={3} /> },
@@ -31,8 +31,13 @@ const OUTCOMES = {
   },
 } satisfies Record<string, { label: string; mark: ReactNode }>;
 
+interface ConnectionTestTableProps {
+  report: ConnectionTestReport;
+  steps: ConnectionTestStep[];
+}
+
 /** One row per step, and one column per link. The columns cannot wrap, so the font scale is limited. */
-export function ConnectionTestTable({ report }: { report: ConnectionTestReport }): ReactElement {
+export function ConnectionTestTable({ report, steps }: ConnectionTestTableProps): ReactElement {
   const links = listTestedLinks(report);
   return (
     <MaxFontScaleContext value={maxFontScales.medium}>
@@ -47,7 +52,7 @@ export function ConnectionTestTable({ report }: { report: ConnectionTestReport }
             </View>
           ))}
         </View>
-        {STEP_ORDER.map((step) => (
+        {steps.map((step) => (
           <View key={step} style={[styles.row, styles.stepRow]}>
             <AppText variant="caption" style={styles.label}>
               {STEP_LABELS[step]}
@@ -57,7 +62,7 @@ export function ConnectionTestTable({ report }: { report: ConnectionTestReport }
                 key={link.networkId}
                 link={link}
                 step={step}
-                isRunning={report.status === 'running'}
+                isNextStep={report.status === 'running' && step === steps[link.steps.length]}
               />
             ))}
           </View>
@@ -70,13 +75,13 @@ export function ConnectionTestTable({ report }: { report: ConnectionTestReport }
 interface StepCellProps {
   link: TestedLink;
   step: ConnectionTestStep;
-  isRunning: boolean;
+  isNextStep: boolean;
 }
 
-function StepCell({ link, step, isRunning }: StepCellProps): ReactElement {
+function StepCell({ link, step, isNextStep }: StepCellProps): ReactElement {
   const event = link.steps.find((candidate) => candidate.step === step);
-  const isNextStep = step === STEP_ORDER[link.steps.length] && link.steps.at(-1)?.result !== 'failed';
-  const { label, mark } = OUTCOMES[event?.result ?? (isRunning && isNextStep ? 'pending' : 'unreached')];
+  const isPending = isNextStep && link.steps.at(-1)?.result !== 'failed';
+  const { label, mark } = OUTCOMES[event?.result ?? (isPending ? 'pending' : 'unreached')];
   const rttText = event?.rttMs === undefined ? undefined : `${Math.round(event.rttMs)} ms`;
   return (
     <View

@@ -3,11 +3,12 @@ import type {
   ConnectionTestAbortReason,
   ConnectionTestStepEvent,
   CoreClient,
-  ServerConfig,
+  StreamServerConfig,
 } from 'stream-engine';
 import type { ReadonlyStore } from '../../../lib/state/store';
 import type { Session } from '../../../stream/session';
 import { getLinkName, type Link } from '../../links/link';
+import { addTestParameter } from '../rtmp-config';
 
 /** Above the core's own timeouts, so it ends only a test that the core never finishes. */
 export const CONNECTION_TEST_TIMEOUT_MS = 45_000;
@@ -28,7 +29,7 @@ interface Dependencies {
 /** Calls the listener now and after each step. The returned function cancels the test. */
 export function startConnectionTest(
   { core, links, session }: Dependencies,
-  server: ServerConfig,
+  server: StreamServerConfig,
   listener: (report: ConnectionTestReport) => void,
 ): Unsubscribe {
   // A second connection with the same stream id can make a server drop the live one.
@@ -65,6 +66,9 @@ export function startConnectionTest(
   }
 
   listener(report);
-  core.send({ type: 'startConnectionTest', server });
+  core.send({
+    type: 'startConnectionTest',
+    server: 'protocol' in server ? addTestParameter(server) : server,
+  });
   return cancelTest;
 }

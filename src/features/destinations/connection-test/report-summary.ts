@@ -1,5 +1,10 @@
 import { maxBy, sortBy, uniqBy } from 'es-toolkit';
-import type { ConnectionTestStep, ConnectionTestStepEvent, LinkType } from 'stream-engine';
+import type {
+  ConnectionTestStep,
+  ConnectionTestStepEvent,
+  LinkType,
+  StreamServerConfig,
+} from 'stream-engine';
 import { FAILURE_MESSAGES, LINK_TYPES } from '../../../stream/messages';
 import type { Tone } from '../../../ui/theme';
 import type { AbortReason, ConnectionTestReport } from './connection-test';
@@ -16,7 +21,8 @@ export const STEP_LABELS: Record<ConnectionTestStep, string> = {
   streamKey: 'Stream key',
 };
 
-export const STEP_ORDER: ConnectionTestStep[] = [
+const RTMP_STEPS: ConnectionTestStep[] = ['lookup', 'roundTrip', 'certificate', 'rtmpHandshake', 'streamKey'];
+const SRT_STEPS: ConnectionTestStep[] = [
   'lookup',
   'registration',
   'roundTrip',
@@ -45,6 +51,10 @@ export interface TestSummary {
   text: string;
 }
 
+export function listSteps(server: StreamServerConfig): ConnectionTestStep[] {
+  return 'protocol' in server ? RTMP_STEPS : SRT_STEPS;
+}
+
 /** In the order of the Live screen's chips, whichever link answered first. */
 export function listTestedLinks({ steps }: ConnectionTestReport): TestedLink[] {
   const links = uniqBy(steps, ({ networkId }) => networkId).map(({ networkId, linkType, linkName }) => ({
@@ -62,7 +72,7 @@ export function summarizeReport(report: ConnectionTestReport): TestSummary {
 
   const failures = report.steps.filter(({ result }) => result === 'failed');
   // The link that got furthest says most about the server. The others may only lack signal.
-  const failure = maxBy(failures, ({ step }) => STEP_ORDER.indexOf(step));
+  const failure = maxBy(failures, ({ step }) => [...SRT_STEPS, ...RTMP_STEPS].indexOf(step));
   if (!failure) return { tone: 'good', text: 'Ready to stream. The server accepted the connection.' };
 
   const stepLabel = STEP_LABELS[failure.step];

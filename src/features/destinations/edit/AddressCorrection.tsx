@@ -5,6 +5,10 @@ import { TextField } from '../../../ui/TextField';
 import { addScheme, convertListenerToCaller, findListenerHost } from '../address/corrections';
 import { ERROR_MESSAGES } from '../address/messages';
 import { parseAddress } from '../address/parse-address';
+import type { DestinationKind } from '../address/platforms';
+
+const SRT_PROTOCOLS = ['srtla', 'srt'] as const;
+const RTMP_PROTOCOLS = ['rtmps', 'rtmp'] as const;
 
 interface CorrectionProps {
   text: string;
@@ -12,15 +16,25 @@ interface CorrectionProps {
 }
 
 /** Asks for what an unusable address lacks: its scheme, or the computer that listens. */
-export function AddressCorrection({ text, onCorrect }: CorrectionProps): ReactNode {
+export function AddressCorrection({
+  kind,
+  text,
+  onCorrect,
+}: CorrectionProps & { kind: DestinationKind }): ReactNode {
   const result = parseAddress(text);
   if (!('error' in result)) return null;
 
-  if (result.error === 'missing-scheme' && !('error' in parseAddress(addScheme(text, 'srt')))) {
+  const protocols = kind === 'srt' ? SRT_PROTOCOLS : RTMP_PROTOCOLS;
+  if (result.error === 'missing-scheme' && !('error' in parseAddress(addScheme(text, protocols[0])))) {
     return (
       <ButtonRow>
-        <Button label="Use srtla://" onPress={() => onCorrect(addScheme(text, 'srtla'))} />
-        <Button label="Use srt://" onPress={() => onCorrect(addScheme(text, 'srt'))} />
+        {protocols.map((protocol) => (
+          <Button
+            key={protocol}
+            label={`Use ${protocol}://`}
+            onPress={() => onCorrect(addScheme(text, protocol))}
+          />
+        ))}
       </ButtonRow>
     );
   }

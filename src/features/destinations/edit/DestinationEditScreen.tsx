@@ -59,7 +59,7 @@ function CredentialsGate({ destination }: { destination: Destination }): ReactEl
           <EmptyState
             icon={KeyRound}
             title="The saved keys could not be read"
-            message="The phone’s secure storage did not return the stream ID and passphrase. The rest of the destination is intact."
+            message="The phone’s secure storage did not return them. The rest of the destination is intact."
           />
           <ButtonRow>
             <Button label="Try again" onPress={loadCredentials} />

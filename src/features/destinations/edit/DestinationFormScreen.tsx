@@ -5,7 +5,9 @@ import { useStore } from '../../../lib/state/use-store';
 import { SAVE_FAILED_MESSAGE } from '../../../lib/storage/stored-document';
 import { useIsStreaming } from '../../../stream/components/use-is-streaming';
 import { Button } from '../../../ui/Button';
+import { type Choice, ChoiceField } from '../../../ui/ChoiceField';
 import { FormScreen } from '../../../ui/FormScreen';
+import { type DestinationKind, PLATFORMS } from '../address/platforms';
 import { DestinationsContext } from '../context';
 import { DeleteDestinationDialog } from '../DeleteDestinationDialog';
 import type { Destination } from '../destination-rows';
@@ -15,8 +17,18 @@ import { returnToList } from '../navigation';
 import { ConnectionSection } from './ConnectionSection';
 import type { DestinationForm } from './destination-form';
 import { KeysSection } from './KeysSection';
+import { MoreOptions } from './MoreOptions';
 import { ServerSection } from './ServerSection';
+import { StreamKeySection } from './StreamKeySection';
 import { useDestinationEditor } from './use-destination-editor';
+
+const KIND_CHOICES: Choice<DestinationKind>[] = [
+  { value: 'srt', label: 'SRT or SRTLA' },
+  { value: 'twitch', label: PLATFORMS.twitch.name },
+  { value: 'kick', label: PLATFORMS.kick.name },
+  { value: 'youtube', label: PLATFORMS.youtube.name },
+  { value: 'rtmp', label: 'Other RTMP' },
+];
 
 interface DestinationFormScreenProps {
   /** Absent for a new destination. */
@@ -61,13 +73,37 @@ export function DestinationFormScreen({
       closeScreen={returnToList}
     >
       {isStreaming && <NextStreamNotice />}
-      <ServerSection
-        editor={editor}
-        canScan={!destination && !isStreaming}
-        onImported={() => setDone(true)}
+      <ChoiceField
+        label="Stream to"
+        choices={KIND_CHOICES}
+        value={editor.values.kind}
+        onChange={editor.selectKind}
       />
-      <KeysSection editor={editor} autoFocus={autoFocusKeys} />
-      <ConnectionSection editor={editor} isStreaming={isStreaming} />
+      {editor.values.kind === 'srt' ? (
+        <>
+          <ServerSection
+            editor={editor}
+            canScan={!destination && !isStreaming}
+            onImported={() => setDone(true)}
+          />
+          <KeysSection editor={editor} autoFocus={autoFocusKeys} />
+          <ConnectionSection editor={editor} isStreaming={isStreaming} />
+        </>
+      ) : (
+        <>
+          <StreamKeySection
+            key={editor.values.kind}
+            editor={editor}
+            autoFocus={autoFocusKeys}
+            onImported={() => setDone(true)}
+          />
+          <MoreOptions
+            editor={editor}
+            isStreaming={isStreaming}
+            isInitiallyOpen={destination !== undefined}
+          />
+        </>
+      )}
       {destination && (
         <Button label="Delete destination" icon={Trash} onPress={() => setConfirmingDelete(true)} />
       )}

@@ -2,18 +2,18 @@ import { describe, expect, test } from 'vitest';
 import { launchTestApp, TEST_DESTINATION } from '../../../../test/stand-ins/app';
 import { parseAddress } from '../address/parse-address';
 import {
-  applyAddress,
   createFormSchema,
   createFormValues,
   EMPTY_FORM,
   listStaleKeys,
   resolveBonding,
 } from './destination-form';
+import { applyAddress } from './fill-form';
 
 const SAVED_FORM = createFormValues(TEST_DESTINATION);
 const schema = createFormSchema(['Café walk']);
 
-function pasteAddress(form, text) {
+function enterAddress(form, text) {
   return applyAddress(form, parseAddress(text));
 }
 
@@ -55,14 +55,15 @@ describe('validation', () => {
   });
 });
 
-describe('pasting', () => {
+describe('entering an address', () => {
   test('fills the other fields and leaves no secret in the URL', () => {
     const url = 'srt://a.example.com:4000?streamid=walk&passphrase=madeUpPass12&pbkeylen=32&latency=1500000';
-    const form = pasteAddress(
+    const form = enterAddress(
       EMPTY_FORM,
       `moblin://?${JSON.stringify({ streams: [{ name: 'Walk', url }] })}`,
     );
     expect(schema.parse(form)).toEqual({
+      kind: 'srt',
       name: 'Walk',
       url: 'srt://a.example.com:4000',
       streamId: 'walk',
@@ -75,13 +76,13 @@ describe('pasting', () => {
 
   test('keeps the fields that the address does not give', () => {
     const url = 'srtla://relay.example.com:5001';
-    expect(schema.parse(pasteAddress(SAVED_FORM, url))).toEqual({ ...TEST_DESTINATION, url });
+    expect(schema.parse(enterAddress(SAVED_FORM, url))).toEqual({ ...TEST_DESTINATION, url });
   });
 
   // Reported against another product: https://github.com/eerimoq/moblin/issues/15
   test('a pasted stream id that starts with #!:: reaches the core whole', async () => {
     const { runtime, core, goLive } = await launchTestApp();
-    const form = pasteAddress(EMPTY_FORM, 'srt://srs.example.com:10080?streamid=#!::r=live/walk,m=publish');
+    const form = enterAddress(EMPTY_FORM, 'srt://srs.example.com:10080?streamid=#!::r=live/walk,m=publish');
     await runtime.destinations.saveDestination(schema.parse({ ...form, name: 'SRS' }));
 
     await goLive();
@@ -99,17 +100,17 @@ describe('keys of another server', () => {
   });
 
   test('are only those that the new address did not replace', () => {
-    const form = pasteAddress(SAVED_FORM, 'srt://other.example.com:4000?streamid=other');
+    const form = enterAddress(SAVED_FORM, 'srt://other.example.com:4000?streamid=other');
     expect(listStaleKeys(form)).toEqual(['passphrase']);
   });
 
-  test('include those of an earlier paste that was never saved', () => {
-    const form = pasteAddress(EMPTY_FORM, 'srt://a.example.com:4000?streamid=first');
-    expect(listStaleKeys(pasteAddress(form, 'srt://b.example.com:4000'))).toEqual(['streamId']);
+  test('include those of an earlier address that was never saved', () => {
+    const form = enterAddress(EMPTY_FORM, 'srt://a.example.com:4000?streamid=first');
+    expect(listStaleKeys(enterAddress(form, 'srt://b.example.com:4000'))).toEqual(['streamId']);
   });
 
   test('do not include a key that was entered before any address', () => {
-    const form = pasteAddress({ ...EMPTY_FORM, streamId: 'walk' }, 'srt://a.example.com:4000');
+    const form = enterAddress({ ...EMPTY_FORM, streamId: 'walk' }, 'srt://a.example.com:4000');
     expect(listStaleKeys(form)).toEqual([]);
   });
 });
@@ -117,7 +118,7 @@ describe('keys of another server', () => {
 describe('bonding', () => {
   test('follows the scheme', () => {
     expect(resolveBonding(SAVED_FORM)).toBe(true);
-    expect(resolveBonding(pasteAddress(SAVED_FORM, 'srt://relay.example.com:4000'))).toBe(false);
+    expect(resolveBonding(enterAddress(SAVED_FORM, 'srt://relay.example.com:4000'))).toBe(false);
   });
 
   test('stays as the user set it in an earlier edit', () => {
@@ -126,6 +127,6 @@ describe('bonding', () => {
       url: 'srt://relay.example.com:5000',
       bonding: true,
     });
-    expect(resolveBonding(pasteAddress(form, 'srt://relay.example.com:5001'))).toBe(true);
+    expect(resolveBonding(enterAddress(form, 'srt://relay.example.com:5001'))).toBe(true);
   });
 });

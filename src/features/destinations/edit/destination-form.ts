@@ -1,8 +1,9 @@
+import { omit } from 'es-toolkit';
 import { z } from 'zod';
 import { parseNumber } from '../../../lib/parsing/parse-number';
 import { createIntegerRangeSchema } from '../../../lib/parsing/range-schema';
 import { trimPastedText } from '../../../lib/parsing/trim-pasted-text';
-import { type Address, formatUrl } from '../address/address';
+import { formatUrl, type KeyCandidate, type KeyName } from '../address/address';
 import {
   DEFAULT_LATENCY_MS,
   isValidPassphrase,
@@ -15,13 +16,13 @@ import {
 } from '../address/limits';
 import { ERROR_MESSAGES } from '../address/messages';
 import { parseAddress } from '../address/parse-address';
+import { type DestinationKind, getPlatform } from '../address/platforms';
 import { type Credentials, type DestinationInput, normalizeName } from '../destinations';
-
-export type KeyName = keyof Credentials;
 
 const KEY_NAMES: readonly KeyName[] = ['streamId', 'passphrase'];
 
 export interface DestinationForm extends Credentials {
+  kind: DestinationKind;
   name: string;
   url: string;
   latencyMs: string;
@@ -31,9 +32,14 @@ export interface DestinationForm extends Credentials {
   bondingChoice: boolean | null;
   /** The host that each key was entered for. Empty if the form had no valid URL then. */
   keyHosts: Record<KeyName, string>;
+  /** The readings of the last paste that the user has yet to choose from. */
+  keyCandidates: KeyCandidate[];
+  /** What the app filled in. The next paste resets each field that the user has not changed since. */
+  autofilled: Record<KeyName | 'name' | 'latencyMs', string>;
 }
 
 export const EMPTY_FORM: DestinationForm = {
+  kind: 'srt',
   name: '',
   url: '',
   latencyMs: String(DEFAULT_LATENCY_MS),
@@ -42,12 +48,26 @@ export const EMPTY_FORM: DestinationForm = {
   keyLengthBytes: 0,
   bondingChoice: null,
   keyHosts: { streamId: '', passphrase: '' },
+  keyCandidates: [],
+  autofilled: { name: '', streamId: '', passphrase: '', latencyMs: '' },
 };
 
 /** Empty if `url` is not valid. */
 export function getHost(url: string): string {
   const address = parseAddress(url);
   return 'error' in address ? '' : address.host;
+}
+
+export function getDefaultName({ kind, url }: Pick<DestinationForm, 'kind' | 'url'>): string {
+  return getPlatform(kind)?.name ?? getHost(url);
+}
+
+export function hasUrlField(kind: DestinationKind): boolean {
+  return getPlatform(kind)?.url === undefined;
+}
+
+export function hasSrtOptions({ kind, url }: DestinationForm): boolean {
+  return kind === 'srt' || (kind === 'kick' && /^\s*srt/i.test(url));
 }
 
 export function resolveBonding({
@@ -58,9 +78,10 @@ export function resolveBonding({
 }
 
 export function createFormValues(input: DestinationInput): DestinationForm {
-  const { name, url, streamId, passphrase, bonding } = input;
+  const { kind, name, url, streamId, passphrase, bonding } = input;
   const host = getHost(url);
   return {
+    kind,
     name,
     url,
     streamId,
@@ -69,22 +90,8 @@ export function createFormValues(input: DestinationInput): DestinationForm {
     keyLengthBytes: input.keyLengthBytes ?? 0,
     bondingChoice: bonding === resolveBonding({ url, bondingChoice: null }) ? null : bonding,
     keyHosts: { streamId: host, passphrase: host },
-  };
-}
-
-/** Moves the address's options into their own fields. A field that it does not give keeps its value. */
-export function applyAddress(form: DestinationForm, address: Address): DestinationForm {
-  const getKeyHost = (key: KeyName): string =>
-    address[key] === null && form.keyHosts[key] !== '' ? form.keyHosts[key] : address.host;
-  return {
-    ...form,
-    name: form.name || (address.name ?? ''),
-    url: formatUrl(address),
-    latencyMs: String(address.latencyMs ?? form.latencyMs),
-    streamId: address.streamId ?? form.streamId,
-    passphrase: address.passphrase ?? form.passphrase,
-    keyLengthBytes: address.keyLengthBytes ?? (address.passphrase === null ? form.keyLengthBytes : 0),
-    keyHosts: { streamId: getKeyHost('streamId'), passphrase: getKeyHost('passphrase') },
+    keyCandidates: [],
+    autofilled: { ...EMPTY_FORM.autofilled, name: getDefaultName(input) },
   };
 }
 
@@ -93,6 +100,18 @@ export function listStaleKeys(form: Pick<DestinationForm, 'url' | 'keyHosts' | K
   const host = getHost(form.url);
   if (host === '') return [];
   return KEY_NAMES.filter((key) => form[key] !== '' && !['', host].includes(form.keyHosts[key]));
+}
+
+function findKeyError(
+  form: Pick<DestinationForm, 'kind' | 'url' | 'keyHosts' | 'keyCandidates' | KeyName>,
+  key: KeyName,
+): string | undefined {
+  if (form.keyCandidates.some((candidate) => candidate.key === key)) return 'Choose one below first';
+  if (listStaleKeys(form).includes(key)) return 'Keep or remove this key first';
+  const platform = getPlatform(form.kind);
+  if (key !== 'streamId' || !platform) return undefined;
+  if (form.streamId === '') return `Paste your stream key. ${platform.keyLocation}`;
+  return /\s|:\/\//.test(form.streamId) ? 'This is more than a stream key. Copy only the key.' : undefined;
 }
 
 const textSchema = z.string().overwrite(trimPastedText);
@@ -108,6 +127,7 @@ const urlSchema = z.string().transform((text, context) => {
 export function createFormSchema(takenNames: string[]): z.ZodType<DestinationInput, DestinationForm> {
   return z
     .object({
+      kind: z.custom<DestinationKind>(),
       name: textSchema
         .min(1, 'Enter a name')
         .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`)
@@ -125,14 +145,17 @@ export function createFormSchema(takenNames: string[]): z.ZodType<DestinationInp
       keyLengthBytes: z.literal([0, ...KEY_LENGTHS_BYTES]),
       bondingChoice: z.boolean().nullable(),
       keyHosts: z.object({ streamId: z.string(), passphrase: z.string() }),
+      keyCandidates: z.custom<KeyCandidate[]>(),
+      autofilled: z.custom<DestinationForm['autofilled']>(),
     })
     .superRefine((form, context) => {
-      for (const key of listStaleKeys(form)) {
-        context.addIssue({ code: 'custom', path: [key], message: 'Keep or remove this key first' });
+      for (const key of KEY_NAMES) {
+        const message = findKeyError(form, key);
+        if (message) context.addIssue({ code: 'custom', path: [key], message });
       }
     })
-    .transform(({ bondingChoice, keyHosts: _keyHosts, keyLengthBytes, ...fields }) => ({
-      ...fields,
+    .transform(({ bondingChoice, keyLengthBytes, ...fields }) => ({
+      ...omit(fields, ['keyHosts', 'keyCandidates', 'autofilled']),
       bonding: resolveBonding({ url: fields.url, bondingChoice }),
       keyLengthBytes: fields.passphrase === '' || keyLengthBytes === 0 ? null : keyLengthBytes,
     }));

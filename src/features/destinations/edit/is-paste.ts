@@ -1,3 +1,5 @@
+import { parsePlatformKey } from '../address/platforms';
+
 const MIN_PASTE_LENGTH = 4;
 
 function getInsertedText(previous: string, next: string): string {
@@ -21,4 +23,14 @@ function getInsertedText(previous: string, next: string): string {
 export function isPaste(previous: string, next: string): boolean {
   const inserted = getInsertedText(previous, next);
   return inserted.length >= MIN_PASTE_LENGTH && /[:=%]/.test(inserted);
+}
+
+/** The platform key or RTMP address that an edit pasted, if any. Other text belongs to the edited field. */
+export function findPastedDestination(previous: string, next: string): string | undefined {
+  const inserted = getInsertedText(previous, next);
+  if (inserted.length < MIN_PASTE_LENGTH) return undefined;
+  // A paste over a selection can share its ends with the old text, and `inserted` then lacks them.
+  const isInsertion = previous.length + inserted.length === next.length;
+  const candidates = isInsertion ? [inserted, next] : [next, inserted];
+  return candidates.find((text) => /rtmps?:\/\//i.test(text) || parsePlatformKey(text));
 }

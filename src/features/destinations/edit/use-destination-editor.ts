@@ -1,33 +1,35 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { cloneDeep } from 'es-toolkit';
 import { useState } from 'react';
 import { type UseFormReturn, useForm } from 'react-hook-form';
-import type { ServerConfig } from 'stream-engine';
-import { formatUrl } from '../address/address';
+import type { StreamServerConfig } from 'stream-engine';
+import { formatUrl, type KeyName } from '../address/address';
 import { type ParsedAddress, parseAddress } from '../address/parse-address';
+import type { DestinationKind } from '../address/platforms';
 import { createServerConfig, type DestinationInput } from '../destinations';
-import {
-  applyAddress,
-  createFormSchema,
-  type DestinationForm,
-  getHost,
-  type KeyName,
-} from './destination-form';
+import { createFormSchema, type DestinationForm, getHost } from './destination-form';
+import { applyAddress, applyPaste, changeKind, fillName, type PasteTarget, setKey } from './fill-form';
 
-const OPTION_FIELDS = ['streamId', 'passphrase', 'latencyMs'] as const;
+const SERVER_FIELDS = ['url', 'streamId', 'passphrase', 'latencyMs'] as const;
+const ONLY_HOST_AND_PORT = /^\s*(?:\w+:\/\/[\w.:[\]-]*|[\w-]+[.:][\w.:-]*)?\/?$/;
 
 export interface DestinationEditor {
   form: UseFormReturn<DestinationForm, unknown, DestinationInput>;
   values: DestinationForm;
   /** The last address that filled the fields, for its warnings and its other destinations. */
   appliedAddress: ParsedAddress | undefined;
-  /** Replaces the URL and fills the other fields from it, or shows what is wrong with it. */
-  pasteUrl(text: string): void;
+  /** The URL field holds an unusable paste, which may contain keys. */
+  isUrlSecret: boolean;
+  /** Each kind keeps its own values until the form closes. */
+  selectKind(kind: DestinationKind): void;
+  /** Fills the fields from the text, or shows what is wrong with it. */
+  pasteText(text: string, target: PasteTarget): void;
   /** Fills the other fields from a typed URL. Validation calls it too: on a phone, a press causes no blur. */
   commitUrl(): void;
-  /** Records that the key's value is meant for the URL's current host. */
-  confirmKey(key: KeyName): void;
+  /** Sets the key, and records that it is meant for the URL's current host. */
+  confirmKey(key: KeyName, value: string): void;
   /** Returns the unsaved server, which needs no name, or shows the fields' errors. */
-  validateServer(): ServerConfig | undefined;
+  validateServer(): StreamServerConfig | undefined;
   /** Validates every field, and calls `onValid` only if all pass. */
   submitForm(onValid: (input: DestinationInput) => unknown): Promise<unknown>;
 }
@@ -42,34 +44,57 @@ export function useDestinationEditor(
     mode: 'onTouched',
   });
   const [appliedAddress, setAppliedAddress] = useState<ParsedAddress>();
+  const [hasUnusablePaste, setHasUnusablePaste] = useState(false);
+  const [draftsByKind] = useState(() => new Map<DestinationKind, DestinationForm>());
+  const values = form.watch();
+
+  function replaceValues(nextValues: DestinationForm): void {
+    form.setValues(fillName(nextValues, takenNames), { shouldDirty: true });
+    // The new values may have fixed errors that are showing.
+    for (const name of ['name', ...SERVER_FIELDS] as const) {
+      if (form.getFieldState(name).invalid) void form.trigger(name);
+    }
+  }
+
+  function saveDraft(): DestinationForm {
+    const draft = cloneDeep(form.getValues());
+    draftsByKind.set(draft.kind, draft);
+    return draft;
+  }
 
   function commitUrl(): void {
     const text = form.getValues('url');
     const address = parseAddress(text);
     if ('error' in address) return;
     if (text !== formatUrl(address)) setAppliedAddress(address);
-    form.setValues(applyAddress(form.getValues(), address), { shouldDirty: true });
-    // The new values may have fixed errors that are showing.
-    for (const name of ['name', ...OPTION_FIELDS] as const) {
-      if (form.getFieldState(name).invalid) void form.trigger(name);
-    }
+    setHasUnusablePaste(false);
+    replaceValues(applyAddress(form.getValues(), address));
   }
 
   return {
     form,
-    values: form.watch(),
+    values,
     appliedAddress,
+    isUrlSecret: hasUnusablePaste && !ONLY_HOST_AND_PORT.test(values.url),
     commitUrl,
-    pasteUrl: (text) => {
+    selectKind: (kind) => {
+      const draft = saveDraft();
       setAppliedAddress(undefined);
-      form.setValue('url', text, { shouldDirty: true, shouldTouch: true });
-      commitUrl();
-      void form.trigger('url');
+      form.clearErrors();
+      replaceValues(draftsByKind.get(kind) ?? changeKind(draft, kind));
     },
-    confirmKey: (key) => form.setValue(`keyHosts.${key}`, getHost(form.getValues('url'))),
+    pasteText: (text, target) => {
+      const { form: pasted, address } = applyPaste(saveDraft(), text, target);
+      const isUnusable = pasted.url !== '' && getHost(pasted.url) === '';
+      setAppliedAddress(address);
+      setHasUnusablePaste(isUnusable);
+      replaceValues(pasted);
+      if (isUnusable) form.setValue('url', pasted.url, { shouldTouch: true, shouldValidate: true });
+    },
+    confirmKey: (key, value) => replaceValues(setKey(form.getValues(), key, value)),
     validateServer: () => {
       commitUrl();
-      void form.trigger(['url', ...OPTION_FIELDS], { shouldFocus: true });
+      void form.trigger(SERVER_FIELDS, { shouldFocus: true });
       const input = createFormSchema([]).safeParse({ ...form.getValues(), name: 'Unnamed' }).data;
       return input && createServerConfig(input);
     },

@@ -16,7 +16,7 @@ import type { Address } from '../address/address';
 import { DESTINATION_LIMIT_MESSAGE, describeSkippedEntries, WARNING_MESSAGES } from '../address/messages';
 import type { ParsedAddress } from '../address/parse-address';
 import { DestinationsContext } from '../context';
-import { describeDestination } from '../describe-destination';
+import { describeDestination, getKeyLabel } from '../describe-destination';
 import { createInput, type ImportRefusal, importAddresses } from './import-addresses';
 
 const REFUSAL_MESSAGES: Record<ImportRefusal, string> = {
@@ -89,6 +89,12 @@ export function ImportDialog({ parsed, onImported, onClose }: ImportDialogProps)
           />
         ))}
       </View>
+      {parsed.keyCandidates.length > 0 && (
+        <Notice
+          tone="warning"
+          text="It is unclear which key belongs here, so it was left out. Edit the destination to enter it."
+        />
+      )}
       {describeSkippedEntries(parsed.skippedEntries).map((text) => (
         <Notice key={text} tone="warning" text={text} />
       ))}
@@ -105,7 +111,10 @@ interface AddressCardProps {
 
 function AddressCard({ address, isIncluded, onToggle }: AddressCardProps): ReactElement {
   const input = createInput(address);
-  const keyLabels = compact([input.streamId && 'stream ID', input.passphrase && 'passphrase']);
+  const keyLabels = compact([
+    input.streamId && getKeyLabel('streamId', input.url),
+    input.passphrase && 'passphrase',
+  ]);
   const hint = `${describeDestination(input)}\n${keyLabels.length > 0 ? `With ${keyLabels.join(' and ')}` : 'No keys'}`;
   return (
     <View style={styles.card}>

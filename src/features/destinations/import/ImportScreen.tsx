@@ -78,7 +78,7 @@ function Scanner(): ReactElement {
           ) : (
             <Notice
               tone="textMuted"
-              text="Point the camera at a code with an SRT address, or a Moblin or Larix link."
+              text="Point the camera at a code with an address, a stream key, or a Moblin or Larix link."
             />
           )}
           {scannedText !== undefined && scannedText === answeredText && (

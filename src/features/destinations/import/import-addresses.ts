@@ -1,19 +1,21 @@
 import { attemptAsync, isEqual } from 'es-toolkit';
 import type { Session } from '../../../stream/session';
 import { type Address, formatUrl } from '../address/address';
-import { DEFAULT_LATENCY_MS, MAX_DESTINATION_COUNT, MAX_NAME_LENGTH } from '../address/limits';
+import { detectKind } from '../address/destination-kind';
+import { DEFAULT_LATENCY_MS, MAX_BASE_NAME_LENGTH, MAX_DESTINATION_COUNT } from '../address/limits';
+import { getPlatform } from '../address/platforms';
 import type { Destination } from '../destination-rows';
 import { createServerConfig, type DestinationInput, type Destinations, normalizeName } from '../destinations';
 
 export type ImportRefusal = 'streaming' | 'limitReached' | 'saveFailed';
 
-/** Leaves room for the number that makes a name unique. */
-const MAX_BASE_NAME_LENGTH = MAX_NAME_LENGTH - ` ${MAX_DESTINATION_COUNT}`.length;
 const TRUNCATED_SURROGATE_PAIR = /[\ud800-\udbff]$/;
 
 export function createInput(address: Address): DestinationInput {
+  const kind = detectKind(address);
   return {
-    name: (address.name ?? address.host)
+    kind,
+    name: (address.name ?? getPlatform(kind)?.name ?? address.host)
       .slice(0, MAX_BASE_NAME_LENGTH)
       .replace(TRUNCATED_SURROGATE_PAIR, '')
       .trim(),

@@ -1,0 +1,23 @@
+import type { RtmpServerConfig } from 'stream-engine';
+import { findPlatformKind, PLATFORMS } from './address/platforms';
+import { parseRtmpUrl } from './address/rtmp-url';
+
+export function createRtmpConfig(url: string, streamKey: string): RtmpServerConfig {
+  const address = parseRtmpUrl({ url });
+  if ('error' in address) throw new Error(`url is not a valid RTMP address: ${address.error}`);
+  const { host, port, app } = address;
+  const protocol = address.protocol === 'rtmps' ? 'rtmps' : 'rtmp';
+  // A path of one segment is the application, even if it is secret and so stored as the key.
+  return app
+    ? { protocol, host, port, app, streamKey }
+    : { protocol, host, port, app: streamKey, streamKey: '' };
+}
+
+/** Adds the parameter with which the host's platform keeps the channel offline, if it has one. */
+export function addTestParameter(server: RtmpServerConfig): RtmpServerConfig {
+  const kind = findPlatformKind(server.host);
+  const parameter = kind && PLATFORMS[kind].testParameter;
+  return parameter
+    ? { ...server, streamKey: `${server.streamKey.replace(/\?.*/, '')}?${parameter}` }
+    : server;
+}
