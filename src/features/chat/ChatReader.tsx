@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { useStore } from '../../lib/state/use-store';
@@ -6,6 +6,7 @@ import { MaxFontScaleContext } from '../../ui/font-scale';
 import { maxFontScales } from '../../ui/theme';
 import { ChatContext } from './context';
 import { HistoryList } from './reader/HistoryList';
+import { watchPacedEntries } from './reader/pacing';
 import { RecentEntries } from './reader/RecentEntries';
 
 interface ChatReaderProps {
@@ -17,15 +18,21 @@ interface ChatReaderProps {
 /** Unfiltered chat for the streamer alone: the newest entries or, when open, the scrollable history. */
 export function ChatReader({ isOpen, onOpenChange, closedStyle }: ChatReaderProps): ReactElement {
   const { chat, views } = useRequiredContext(ChatContext);
-  // A deferred render yields to taps, so a raid does not delay Mute or Privacy.
-  const entries = [...useDeferredValue(useStore(chat.history))].reverse();
+  const [pacedEntries, setPacedEntries] = useState(chat.history.getState);
+  useEffect(() => watchPacedEntries(chat.history, setPacedEntries), [chat]);
+  const entries = [...pacedEntries].reverse();
   const filter = useStore(chat.filter);
   const fontSize = useStore(chat.settings, (settings) => settings.fontSize);
   const rowOptions = { views, filter, fontSize };
   return (
     <MaxFontScaleContext value={maxFontScales.medium}>
       {isOpen ? (
-        <HistoryList entries={entries} rowOptions={rowOptions} onClose={() => onOpenChange(false)} />
+        <HistoryList
+          entries={entries}
+          getSnapshot={() => [...chat.history.getState()].reverse()}
+          rowOptions={rowOptions}
+          onClose={() => onOpenChange(false)}
+        />
       ) : (
         <RecentEntries
           entries={entries}

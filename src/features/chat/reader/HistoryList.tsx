@@ -10,24 +10,26 @@ import { EntryRow, type RowOptions } from './EntryRow';
 import { EmptyMessage } from './RecentEntries';
 
 const PAUSE_SCROLL_OFFSET = 24;
-/** In list heights. A raid replaces every mounted row twice a second, so few are mounted off screen. */
+/** In list heights. Rows off screen are only of use while the list is scrolled. */
 const WINDOW_SIZES = { following: 2, paused: 7 };
 
 interface HistoryListProps {
   /** Newest first. */
   entries: HistoryEntry[];
+  /** The whole history, newest first. During a raid `entries` has gaps. */
+  getSnapshot: () => HistoryEntry[];
   rowOptions: RowOptions;
   onClose: () => void;
 }
 
 /** Follows new entries. Scrolled up, it shows a snapshot, so no row moves or expires while it is read. */
-export function HistoryList({ entries, rowOptions, onClose }: HistoryListProps): ReactElement {
+export function HistoryList({ entries, getSnapshot, rowOptions, onClose }: HistoryListProps): ReactElement {
   const list = useRef<FlatList<HistoryEntry>>(null);
   const [snapshot, setSnapshot] = useState<HistoryEntry[]>();
   const listedEntries = snapshot ?? entries;
 
   function handleScroll({ contentOffset }: NativeScrollEvent): void {
-    setSnapshot(contentOffset.y > PAUSE_SCROLL_OFFSET ? listedEntries : undefined);
+    setSnapshot(contentOffset.y > PAUSE_SCROLL_OFFSET ? (snapshot ?? getSnapshot()) : undefined);
   }
 
   return (
