@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { buildSync } from 'esbuild';
 
 const FEATURES_DIRECTORY = join(__dirname, '..', 'src', 'features');
+const STREAM_DIRECTORY = join(__dirname, '..', 'src', 'stream');
 
 function bundleFile(path: string): string {
   const { outputFiles } = buildSync({
@@ -29,13 +30,24 @@ function buildPage(pageDirectory: string): string {
     );
 }
 
+/** A directory without `index.html` holds a script that is injected into other pages. */
+function buildOutput(pageDirectory: string): { html: string } | { script: string } {
+  return existsSync(join(pageDirectory, 'index.html'))
+    ? { html: buildPage(pageDirectory) }
+    : { script: bundleFile(join(pageDirectory, 'main.ts')) };
+}
+
+const directories = [FEATURES_DIRECTORY, STREAM_DIRECTORY].flatMap((parent) =>
+  readdirSync(parent).map((name) => join(parent, name)),
+);
+
 // The output is committed, because `npm ci` compiles nothing. `--check` fails if it is stale.
-for (const feature of readdirSync(FEATURES_DIRECTORY)) {
-  const pageDirectory = join(FEATURES_DIRECTORY, feature, 'page');
+for (const directory of directories) {
+  const pageDirectory = join(directory, 'page');
   if (!existsSync(pageDirectory)) continue;
-  const outputDirectory = join(FEATURES_DIRECTORY, feature, 'generated');
+  const outputDirectory = join(directory, 'generated');
   const outputPath = join(outputDirectory, 'page.json');
-  const output = `${JSON.stringify({ html: buildPage(pageDirectory) })}\n`;
+  const output = `${JSON.stringify(buildOutput(pageDirectory))}\n`;
   if (!process.argv.includes('--check')) {
     mkdirSync(outputDirectory, { recursive: true });
     writeFileSync(outputPath, output);

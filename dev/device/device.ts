@@ -9,7 +9,7 @@ import { createCameras } from './cameras/cameras';
 import type { SourceImage } from './paint-scene';
 import { getCaptureTimeUs } from './ticker';
 import { createVideoPipeline } from './video-pipeline';
-import { openWebPage, type WebPage } from './web-page';
+import { createWebLayerHost } from './web-layer-host';
 
 export interface BrowserDevice {
   device: DeviceLayer;
@@ -20,18 +20,11 @@ export interface BrowserDevice {
 export function createDevice(core: CoreConnection): BrowserDevice {
   let listener: DeviceListener | undefined;
   const sources = new Map<string, SourceImage>();
-  const webPages = new Map<string, WebPage>();
   const cameras = createCameras(sources, (facing, format) => listener?.onCameraFormat(facing, format));
   const video = createVideoPipeline(core, sources, cameras);
   const audio = createAudioPipeline(core);
   const runSerially = createSerialQueue();
   const reportEncoderError = (message: string): void => listener?.onEncoderError(message);
-
-  function closeWebLayer(id: string): void {
-    webPages.get(id)?.close();
-    webPages.delete(id);
-    sources.delete(id);
-  }
 
   const device: DeviceLayer = {
     ...audio.microphone,
@@ -58,16 +51,7 @@ export function createDevice(core: CoreConnection): BrowserDevice {
         audio.stopEncoder();
       }),
     setVideoBitrate: video.setBitrate,
-    openWebLayer: (config) => {
-      webPages.get(config.id)?.close();
-      const webPage = openWebPage(config, (status) => {
-        if (status === 'loaded') sources.set(config.id, webPage.canvas);
-        listener?.onWebLayerStatus(config.id, status);
-      });
-      webPages.set(config.id, webPage);
-    },
-    closeWebLayer,
-    runWebLayerScript: (id, script) => webPages.get(id)?.runScript(script),
+    ...createWebLayerHost(sources, () => listener),
   };
 
   return { device, cameras: cameras.service };

@@ -1,36 +1,46 @@
-import type { WebLayerConfig, WebLayerStatus } from 'stream-engine';
+import type { WebLayerStatus } from 'stream-engine';
 import { createSerialQueue } from '../../src/lib/state/serial-queue';
 import { openBackendSocket } from '../backend-client';
 import { environmentStore, watchEnvironment } from '../environment/environment-store';
+import type { OpenRequest, PageEvent, PageRequest } from '../web-layer-protocol';
 import { createCanvasContext } from './canvas';
 import { unpremultiplyAlpha } from './pixels';
 
-export interface WebPage {
+export interface PageListener {
+  onStatus(status: WebLayerStatus, httpStatus: number): void;
+  onMessage(text: string): void;
+}
+
+export interface OpenPage {
   /** The page's latest frame. */
   canvas: HTMLCanvasElement;
+  setRate(fps: number): void;
   runScript(script: string): void;
   close(): void;
 }
 
 /** Opens a page in the backend's headless browser. As on a phone, it does not render while the screen is locked. */
-export function openWebPage(config: WebLayerConfig, onStatus: (status: WebLayerStatus) => void): WebPage {
-  const context = createCanvasContext(config, { willReadFrequently: true });
+export function openWebPage(request: OpenRequest, { onStatus, onMessage }: PageListener): OpenPage {
+  const { widthPx, heightPx } = request.config;
+  const context = createCanvasContext(request.config, { willReadFrequently: true });
   context.globalCompositeOperation = 'copy';
   const socket = openBackendSocket('web-layer');
   const runSerially = createSerialQueue();
   let latestPng: ArrayBuffer | undefined;
+  let isRunning = false;
   let hasFrame = false;
 
   async function drawFrame(png: ArrayBuffer): Promise<void> {
     if (png !== latestPng || environmentStore.getState().isScreenLocked) return;
     const bitmap = await createImageBitmap(new Blob([png]));
-    context.drawImage(bitmap, 0, 0, config.widthPx, config.heightPx);
+    context.drawImage(bitmap, 0, 0, widthPx, heightPx);
     bitmap.close();
-    const pixels = context.getImageData(0, 0, config.widthPx, config.heightPx);
+    const pixels = context.getImageData(0, 0, widthPx, heightPx);
     unpremultiplyAlpha(pixels.data);
     context.putImageData(pixels, 0, 0);
-    if (!hasFrame && socket.readyState === WebSocket.OPEN) onStatus('loaded');
+    if (hasFrame || !isRunning) return;
     hasFrame = true;
+    onStatus('loaded', 0);
   }
 
   function drawLatestFrame(): void {
@@ -38,21 +48,35 @@ export function openWebPage(config: WebLayerConfig, onStatus: (status: WebLayerS
     if (png) void runSerially(() => drawFrame(png));
   }
 
+  function sendRequest(pageRequest: PageRequest): void {
+    if (socket.readyState === WebSocket.OPEN) socket.send(JSON.stringify(pageRequest));
+  }
+
+  function handleEvent(event: PageEvent): void {
+    if ('text' in event) onMessage(event.text);
+    else onStatus(event.status, event.httpStatus);
+  }
+
   const unwatchLock = watchEnvironment(({ isScreenLocked }) => isScreenLocked, drawLatestFrame);
-  socket.onopen = () => socket.send(JSON.stringify(config));
-  socket.onclose = () => onStatus('crashed');
-  socket.onmessage = ({ data }: MessageEvent<WebLayerStatus | ArrayBuffer>) => {
-    if (typeof data === 'string') return onStatus(data);
+  socket.onopen = () => socket.send(JSON.stringify(request));
+  socket.onclose = () => onStatus('crashed', 0);
+  socket.onmessage = ({ data }: MessageEvent<string | ArrayBuffer>) => {
+    if (typeof data === 'string') return handleEvent(JSON.parse(data));
+    if (!isRunning) return;
     latestPng = data;
     drawLatestFrame();
   };
 
   return {
     canvas: context.canvas,
-    runScript: (script) => {
-      if (socket.readyState === WebSocket.OPEN) socket.send(script);
+    setRate: (fps) => {
+      isRunning = fps > 0;
+      hasFrame &&= isRunning;
+      sendRequest({ fps });
     },
+    runScript: (script) => sendRequest({ script }),
     close: () => {
+      isRunning = false;
       unwatchLock();
       socket.onclose = null;
       socket.close();

@@ -1,17 +1,18 @@
 import { on } from 'node:events';
-import { attemptAsync, delay, noop } from 'es-toolkit';
-import type { Browser, BrowserContext, CDPSession, Page } from 'playwright-core';
+import { noop } from 'es-toolkit';
+import type { Browser, BrowserContext, CDPSession, Page, Request } from 'playwright-core';
 import type { WebLayerConfig, WebLayerStatus } from 'stream-engine';
 import type { WebSocket } from 'ws';
+import type { OpenRequest, PageEvent, PageRequest } from '../web-layer-protocol';
 import type { RouteUrl } from './internet-proxy';
+import { createScreencast } from './screencast';
 
-const MIN_FRAME_INTERVAL_MS = 1000 / 30;
+/** The address of pasted HTML. Its request is answered in the browser, and reaches no socket. */
+const HTML_URL = 'http://web-layer.localhost/';
+const CHANNEL_SCRIPT = 'window.webLayer = { postMessage: (text) => window.postWebLayerMessage(text) };';
 
 export interface WebLayerRenderer {
-  /**
-   * Renders one page until the socket closes. The first message is its `WebLayerConfig`, and each later
-   * one is a script. It sends `failed` and `crashed` as text, and frames as PNG with premultiplied alpha.
-   */
+  /** Renders one page until the socket closes. `web-layer-protocol.ts` has the messages. */
   serveSocket(socket: WebSocket): Promise<void>;
   /** Kills the process of every open page. */
   crashPages(): void;
@@ -23,32 +24,48 @@ export function createWebLayerRenderer(
 ): WebLayerRenderer {
   const sessions = new Set<CDPSession>();
 
-  async function openPage(context: BrowserContext, config: WebLayerConfig, socket: WebSocket): Promise<Page> {
-    const sendStatus = (status: WebLayerStatus): void => socket.send(status);
-    await routeRequests(context, (url) => routeLayerUrl(url, config.id));
+  async function openPage(
+    context: BrowserContext,
+    { config, policy }: OpenRequest,
+    socket: WebSocket,
+  ): Promise<(request: PageRequest) => void> {
+    let hasFailed = false;
+    function sendEvent(event: PageEvent): void {
+      if (!hasFailed) socket.send(JSON.stringify(event));
+      hasFailed ||= 'status' in event;
+    }
+
+    // Chromium would stop pasted HTML from embedding a local page. `routeLayerUrl` still limits the hosts.
+    await context.grantPermissions(['local-network-access']);
+    await routeRequests(context, config, (url) => routeLayerUrl(url, config.id));
+    await context.exposeFunction('postWebLayerMessage', (text: string) => sendEvent({ text }));
+    await context.addInitScript(CHANNEL_SCRIPT + policy.frameScript);
     const page = await context.newPage();
     await page.setViewportSize({ width: config.widthPx, height: config.heightPx });
     const session = await context.newCDPSession(page);
     sessions.add(session);
-    page.on('close', () => sessions.delete(session)).on('crash', () => sendStatus('crashed'));
+    page.on('close', () => sessions.delete(session));
+    watchFailures(page, (status, httpStatus) => sendEvent({ status, httpStatus }));
 
     // Before the load, or the screencast can start with a frame that was painted on white.
     await session.send('Emulation.setDefaultBackgroundColorOverride', { color: { r: 0, g: 0, b: 0, a: 0 } });
-    const [error] = await attemptAsync(() => loadPage(page, config));
-    if (error) sendStatus('failed');
-    else await startScreencast(session, (png) => socket.send(png));
-    return page;
+    const setRate = createScreencast(page, session, (png) => hasFailed || socket.send(png));
+    page.goto(config.url ?? HTML_URL, { waitUntil: 'commit' }).catch(noop);
+    return (request) =>
+      'fps' in request ? setRate(request.fps) : void page.evaluate(request.script).catch(noop);
   }
 
   return {
     serveSocket: async (socket) => {
       const messages = on(socket, 'message', { close: ['close'] });
-      const context = await (await getBrowser()).newContext({ acceptDownloads: false, deviceScaleFactor: 1 });
+      // Like a phone's web view, a mobile context obeys the viewport tag that scales the page.
+      const options = { acceptDownloads: false, deviceScaleFactor: 1, isMobile: true };
+      const context = await (await getBrowser()).newContext(options);
       try {
-        let page: Page | undefined;
+        let handleRequest: ((request: PageRequest) => void) | undefined;
         for await (const [message] of messages) {
-          if (page) page.evaluate(String(message)).catch(noop);
-          else page = await openPage(context, JSON.parse(String(message)), socket);
+          if (handleRequest) handleRequest(JSON.parse(String(message)));
+          else handleRequest = await openPage(context, JSON.parse(String(message)), socket);
         }
       } finally {
         await context.close();
@@ -60,33 +77,38 @@ export function createWebLayerRenderer(
   };
 }
 
-async function routeRequests(context: BrowserContext, routeUrl: RouteUrl): Promise<void> {
+/** Watches every load of the main frame, also one that the page starts itself. */
+function watchFailures(page: Page, onFailure: (status: WebLayerStatus, httpStatus: number) => void): void {
+  const isMainDocument = (request: Request): boolean =>
+    request.isNavigationRequest() && request.frame() === page.mainFrame();
+  page.on('crash', () => onFailure('crashed', 0));
+  page.on('response', (response) => {
+    if (isMainDocument(response.request()) && response.status() >= 400)
+      onFailure('failed', response.status());
+  });
+  page.on('requestfailed', (request) => {
+    // A page that redirects while loading aborts its own navigation.
+    if (isMainDocument(request) && request.failure()?.errorText !== 'net::ERR_ABORTED')
+      onFailure('failed', 0);
+  });
+}
+
+async function routeRequests(
+  context: BrowserContext,
+  { html }: WebLayerConfig,
+  routeUrl: RouteUrl,
+): Promise<void> {
   await context.route('**', async (route) => {
+    const requestedUrl = route.request().url();
     try {
-      const url = routeUrl(route.request().url());
-      if (url === route.request().url()) await route.continue();
+      if (requestedUrl === HTML_URL)
+        return await route.fulfill({ contentType: 'text/html; charset=utf-8', body: html });
+      if (requestedUrl.startsWith(HTML_URL)) return await route.abort('namenotresolved');
+      const url = routeUrl(requestedUrl);
+      if (url === requestedUrl) await route.continue();
       else await route.fulfill({ response: await context.request.get(url) });
     } catch {
       await route.abort('internetdisconnected').catch(noop);
     }
   });
-}
-
-async function loadPage(page: Page, { url, html = '' }: WebLayerConfig): Promise<void> {
-  if (url === undefined) return page.setContent(html);
-  if (!/^https?:/i.test(url)) throw new Error('url must use the http or https scheme');
-  const response = await page.goto(url);
-  if (!response?.ok()) throw new Error(`The page has HTTP status ${response?.status()}`);
-}
-
-async function startScreencast(session: CDPSession, onFrame: (png: Buffer) => void): Promise<void> {
-  let acknowledgedAtMs = 0;
-  session.on('Page.screencastFrame', async ({ data, sessionId }) => {
-    onFrame(Buffer.from(data, 'base64'));
-    // Chromium encodes the next frame only after this one is acknowledged.
-    await delay(Math.max(0, acknowledgedAtMs + MIN_FRAME_INTERVAL_MS - performance.now()));
-    acknowledgedAtMs = performance.now();
-    session.send('Page.screencastFrameAck', { sessionId }).catch(noop);
-  });
-  await session.send('Page.startScreencast', { format: 'png', maxFramesInFlight: 1, sendLastFrame: true });
 }

@@ -42,9 +42,16 @@ export interface NetworkService {
   openWebSocket(url: string): WebSocket;
 }
 
+export interface WebPage extends WebLayerConfig {
+  /** The page's width in CSS pixels, which is scaled to `widthPx`. By default they are equal. */
+  layoutWidthPx?: number;
+  /** Added to the main frame, after its own styles. */
+  css?: string;
+}
+
 export interface WebTileProps {
-  page: WebLayerConfig;
-  /** Called after each load. Only the app's bundled pages are sent scripts. */
+  page: WebPage;
+  /** Called after each load. Only for the app's bundled pages, which are not sandboxed so that scripts reach them. */
   onLoad?: (runScript: (script: string) => void) => void;
 }
 

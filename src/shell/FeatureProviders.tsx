@@ -5,6 +5,7 @@ import { ChatContext } from '../features/chat/context';
 import { DestinationsContext } from '../features/destinations/context';
 import { HealthContext } from '../features/health/context';
 import { LinksContext } from '../features/links/context';
+import { PrivacyContext } from '../features/privacy/context';
 import { RecordingContext } from '../features/recording/context';
 import { StreamContext } from '../stream/components/context';
 import type { Runtime } from './runtime/runtime';
@@ -20,6 +21,7 @@ const CONTEXTS: FunctionComponent<ProviderProps<Runtime>>[] = [
   DestinationsContext,
   HealthContext,
   LinksContext,
+  PrivacyContext,
   RecordingContext,
 ];
 

@@ -6,15 +6,17 @@ import { getFrameSize } from './frame-size';
 import type { PermissionStatuses } from './permissions';
 import { canCapture } from './permissions';
 import {
+  convertAreaToPixels,
   createScene,
-  getFullFrame,
+  FULL_AREA,
   type SceneCamera,
   type SceneInputs,
   type SceneInset,
   type SceneOverlay,
 } from './scene';
 import type { Settings } from './settings';
-import { listAwaitedIds, type WebLayerState, type WebLayers } from './web-layers';
+import { listAwaitedIds } from './web/web-layer';
+import type { WebLayerState, WebLayers } from './web-layers';
 
 /** The web layer that replaces every other layer while `privacy.isCardShown`. */
 export const PRIVACY_CARD_ID = 'privacy-card';
@@ -57,19 +59,27 @@ export function createCompositor(dependencies: Dependencies): Compositor {
     return [findCamera(mainFacing), findCamera(insetFacing)];
   }
 
-  function isLayerShown({ page, status, hasFrame, isHiddenWhenFrozen }: WebLayerState): boolean {
+  function isLayerShown({
+    page,
+    status,
+    hasFrame,
+    isHiddenWhenFrozen,
+    isPrivate,
+    documentState,
+  }: WebLayerState): boolean {
     const isCard = page.id === PRIVACY_CARD_ID;
-    if (!hasFrame || isCard !== privacy.getState().isCardShown) return false;
+    if (!hasFrame || isPrivate || isCard !== privacy.getState().isCardShown) return false;
     // Pages stop rendering while the app is not visible.
-    const isRendering = status === 'loaded' && environment.getState().isVisible;
+    const isRendering =
+      status === 'loaded' && documentState?.status !== 'loading' && environment.getState().isVisible;
     return isRendering || !isHiddenWhenFrozen;
   }
 
   function listOverlays(): SceneOverlay[] {
     const layers = Object.values(webLayers.getState()).filter(isLayerShown);
-    return sortBy(layers, ['zIndex']).map(({ page, frame, opacity }) => ({
+    return sortBy(layers, ['zIndex']).map(({ page, frame, area = FULL_AREA, opacity }) => ({
       sourceId: page.id,
-      frame: frame ?? getFullFrame(getFrameSize(settings.getState())),
+      frame: frame ?? convertAreaToPixels(area, getFrameSize(settings.getState())),
       opacity,
     }));
   }

@@ -38,8 +38,10 @@ export interface SceneInputs {
   overlays: SceneOverlay[];
 }
 
+export const FULL_AREA: LayerRect = { x: 0, y: 0, width: 1, height: 1 };
+
 const PLAIN_LAYER: Omit<SceneLayer, 'sourceId' | 'frame'> = {
-  crop: { x: 0, y: 0, width: 1, height: 1 },
+  crop: FULL_AREA,
   rotationDegrees: 0,
   isMirrored: false,
   cornerRadiusPx: 0,
@@ -50,6 +52,16 @@ const PLAIN_LAYER: Omit<SceneLayer, 'sourceId' | 'frame'> = {
 
 export function getFullFrame({ widthPx, heightPx }: FrameSize): LayerRect {
   return { x: 0, y: 0, width: widthPx, height: heightPx };
+}
+
+/** `area` is in fractions of the frame. */
+export function convertAreaToPixels(area: LayerRect, { widthPx, heightPx }: FrameSize): LayerRect {
+  return {
+    x: Math.floor(area.x * widthPx),
+    y: Math.floor(area.y * heightPx),
+    width: Math.round(area.width * widthPx),
+    height: Math.round(area.height * heightPx),
+  };
 }
 
 export function createScene(inputs: SceneInputs): Scene {
@@ -64,14 +76,7 @@ export function createScene(inputs: SceneInputs): Scene {
 
 function createInsetLayer(camera: SceneCamera, inputs: SceneInputs): SceneLayer {
   const { inset, size } = inputs;
-  const x = Math.floor(inset.x * size.widthPx);
-  const y = Math.floor(inset.y * size.heightPx);
-  const frame = {
-    x,
-    y,
-    width: Math.round(inset.w * size.widthPx),
-    height: Math.round(inset.h * size.heightPx),
-  };
+  const frame = convertAreaToPixels({ x: inset.x, y: inset.y, width: inset.w, height: inset.h }, size);
   const scale = Math.min(size.widthPx, size.heightPx) / REFERENCE_SHORT_EDGE_PX;
   return {
     ...createCameraLayer(camera, frame, inputs),

@@ -1,32 +1,12 @@
 import { isEqual, omit } from 'es-toolkit';
-import type { DeviceEvents, DeviceLayer, LayerRect, WebLayerConfig } from 'stream-engine';
-import { getBackoffDelayMs } from '../lib/state/backoff';
+import type { DeviceEvents, DeviceLayer, WebLayerStatus } from 'stream-engine';
 import { createStore, type ReadonlyStore } from '../lib/state/store';
 import type { Clock } from '../services/services';
+import { createLoadRetries } from './web/load-retries';
+import type { LoadFailure, WebLayer, WebLayerState } from './web/web-layer';
+import { createLayerConfig, createLayerPolicy, parsePageReport } from './web/web-page';
 
-/** A page that crashes sooner than this after loading keeps its back-off, so a crash loop slows down. */
-const STABLE_AFTER_MS = 60_000;
-
-export interface WebLayer {
-  /** With neither `url` nor `html`, the layer is `failed` and no page is opened. */
-  page: WebLayerConfig;
-  /** Undefined fills the scene, whatever the size of the frame. */
-  frame?: LayerRect;
-  opacity: number;
-  /** Higher is drawn on top. Browser sources count up from 0. */
-  zIndex: number;
-  /** Leaves the scene while its page cannot render. Otherwise its last frame stays, as it may cover a camera. */
-  isHiddenWhenFrozen?: boolean;
-  /** No camera is painted while this layer has no frame. */
-  isRequired?: boolean;
-}
-
-export interface WebLayerState extends WebLayer {
-  /** A failed layer stays `failed` through its retries. */
-  status: 'loading' | 'loaded' | 'failed';
-  /** True from the first load: the device layer keeps the last frame through failures and reloads. */
-  hasFrame: boolean;
-}
+export type { WebLayer, WebLayerState };
 
 /** The off-screen pages of the scene, by id. A page that fails or crashes is reloaded with back-off. */
 export interface WebLayers extends ReadonlyStore<Record<string, WebLayerState>> {
@@ -35,21 +15,8 @@ export interface WebLayers extends ReadonlyStore<Record<string, WebLayerState>> 
   /** The compositor closes the page, once the scene no longer holds it. */
   removeLayer(id: string): void;
   reloadLayer(id: string): void;
-  /** For a failure that the device layer cannot see. */
-  reportFailure(id: string): void;
-}
-
-interface RetryState {
-  retryCount: number;
-  loadedAtMs?: number;
-  timer?: ReturnType<typeof setTimeout>;
-}
-
-/** The required layers that have no frame yet. */
-export function listAwaitedIds(layers: Record<string, WebLayerState>): string[] {
-  return Object.values(layers)
-    .filter(({ isRequired, hasFrame }) => isRequired && !hasFrame)
-    .map(({ page }) => page.id);
+  /** For a failure that neither the device layer nor the page can see. */
+  reportFailure(id: string, failure: LoadFailure): void;
 }
 
 interface Dependencies {
@@ -60,69 +27,74 @@ interface Dependencies {
 
 export function createWebLayers({ clock, device, deviceEvents }: Dependencies): WebLayers {
   const store = createStore<Record<string, WebLayerState>>(() => ({}));
-  const retries = new Map<string, RetryState>();
+  const retries = createLoadRetries(clock);
+  let loadCount = 0;
 
-  function resetRetries(id: string): void {
-    clearTimeout(retries.get(id)?.timer);
-    retries.delete(id);
+  function updateLayer(id: string, changes: Partial<WebLayerState>): void {
+    const layer = store.getState()[id];
+    if (layer) store.setState({ [id]: { ...layer, ...changes } });
   }
 
-  function loadPage({ page, isHiddenWhenFrozen }: WebLayer): void {
-    device.openWebLayer({ ...page, isHiddenWhenFrozen });
+  function loadPage(id: string): void {
+    const layer = store.getState()[id];
+    if (!layer) return;
+    const loadIndex = ++loadCount;
+    updateLayer(id, { loadIndex, documentState: undefined });
+    device.openWebLayer(
+      createLayerConfig(layer.page, layer.isHiddenWhenFrozen),
+      createLayerPolicy(layer.page, loadIndex),
+    );
   }
 
   function openLayer(layer: WebLayer): void {
-    resetRetries(layer.page.id);
-    const hasFrame = store.getState()[layer.page.id]?.hasFrame ?? false;
-    const hasContent = (layer.page.url ?? layer.page.html) !== undefined;
-    store.setState({ [layer.page.id]: { ...layer, status: hasContent ? 'loading' : 'failed', hasFrame } });
-    if (hasContent) loadPage(layer);
+    const { id, url, html, imageBase64 } = layer.page;
+    retries.resetRetries(id);
+    const hasFrame = store.getState()[id]?.hasFrame ?? false;
+    const status = (url ?? html ?? imageBase64) === undefined ? 'failed' : 'loading';
+    store.setState({ [id]: { ...layer, status, hasFrame, failure: undefined, documentState: undefined } });
+    if (status === 'loading') loadPage(id);
   }
 
-  function reportFailure(id: string): void {
-    const layer = store.getState()[id];
-    const { retryCount = 0, loadedAtMs = clock.getTimeMs(), timer } = retries.get(id) ?? {};
-    if (!layer || timer !== undefined) return;
-    const previousRetryCount = clock.getTimeMs() - loadedAtMs >= STABLE_AFTER_MS ? 0 : retryCount;
-    retries.set(id, {
-      retryCount: previousRetryCount,
-      timer: setTimeout(() => {
-        retries.set(id, { retryCount: previousRetryCount + 1 });
-        loadPage(layer);
-      }, getBackoffDelayMs(previousRetryCount)),
-    });
-    store.setState({ [id]: { ...layer, status: 'failed' } });
+  function reportFailure(id: string, failure: LoadFailure): void {
+    if (!store.getState()[id] || retries.isRetryScheduled(id)) return;
+    retries.scheduleRetry(id, () => loadPage(id));
+    updateLayer(id, { status: 'failed', failure, loadIndex: undefined, documentState: undefined });
   }
 
-  function reportLoad(id: string): void {
-    const layer = store.getState()[id];
-    const { retryCount = 0, timer } = retries.get(id) ?? {};
-    // A web view may report its own error page as loaded, after the failure.
-    if (!layer || timer !== undefined) return;
-    retries.set(id, { retryCount, loadedAtMs: clock.getTimeMs() });
-    store.setState({ [id]: { ...layer, status: 'loaded', hasFrame: true } });
+  function handleStatus(id: string, status: WebLayerStatus, httpStatus: number): void {
+    if (status === 'crashed') reportFailure(id, { cause: 'crash' });
+    else if (status === 'failed')
+      reportFailure(id, httpStatus ? { cause: 'http', httpStatus } : { cause: 'network' });
+    // A frame may have been on its way when the page failed.
+    else if (store.getState()[id]?.loadIndex !== undefined) {
+      retries.recordLoad(id);
+      updateLayer(id, { status, failure: undefined, hasFrame: true });
+    }
   }
 
-  deviceEvents.on('onWebLayerStatus', (id, status) =>
-    status === 'loaded' ? reportLoad(id) : reportFailure(id),
-  );
+  function handleMessage(id: string, text: string): void {
+    const report = parsePageReport(text);
+    if (!report || !('state' in report) || report.loadIndex !== store.getState()[id]?.loadIndex) return;
+    const { status, httpStatus } = report.state;
+    if (status !== 'failed') updateLayer(id, { documentState: report.state });
+    else reportFailure(id, httpStatus ? { cause: 'http', httpStatus } : { cause: 'embeddedFrame' });
+  }
+
+  deviceEvents.on('onWebLayerStatus', handleStatus);
+  deviceEvents.on('onWebLayerMessage', handleMessage);
 
   return {
     ...store,
     reportFailure,
     setLayer: (layer) => {
       const current = store.getState()[layer.page.id];
-      if (
-        current &&
-        isEqual(current.page, layer.page) &&
-        current.isHiddenWhenFrozen === layer.isHiddenWhenFrozen
-      )
-        store.setState({ [layer.page.id]: { ...current, ...layer } });
+      if (isEqual(current?.page, layer.page) && current?.isHiddenWhenFrozen === layer.isHiddenWhenFrozen)
+        updateLayer(layer.page.id, layer);
       else openLayer(layer);
     },
     removeLayer: (id) => {
       if (!store.getState()[id]) return;
-      resetRetries(id);
+      retries.resetRetries(id);
       store.setState(omit(store.getState(), [id]), true);
     },
     reloadLayer: (id) => {

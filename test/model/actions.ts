@@ -28,6 +28,8 @@ export type Action =
 
 export interface Scenario {
   platform: Platform;
+  /** An overlay is a cover only because its page is seen to be opaque. */
+  coverRole?: 'cover' | 'overlay';
   actions: Action[];
 }
 
@@ -124,13 +126,16 @@ async function runAction(simulation: Simulation, action: Action) {
 }
 
 /** Runs the actions on a new install that has the panel enabled, and an opaque source turned off. */
-export async function runScenario({ platform, actions }: Scenario) {
+export async function runScenario({ platform, coverRole = 'cover', actions }: Scenario) {
   const simulation = await startSimulation(platform);
   const { browserSources, remote } = simulation.getApp().runtime;
   await simulation.advanceTime(1000);
   await remote.pin.savePin(TEST_PIN);
   await remote.setEnabled(true);
-  await browserSources.saveSource({ name: 'Cover', role: 'cover', content: { html: COVER_HTML } }, COVER_ID);
+  await browserSources.saveSource(
+    { name: 'Cover', role: coverRole, content: { html: COVER_HTML } },
+    COVER_ID,
+  );
   await browserSources.setEnabled(COVER_ID, false);
 
   for (const action of actions) await runAction(simulation, action);

@@ -1,4 +1,5 @@
 import type { WebLayerConfig } from 'stream-engine';
+import { reportDocumentState } from '../stand-ins/web-page';
 import type { TestDevice } from './device-model';
 import type { Environment } from './environment';
 
@@ -12,6 +13,8 @@ interface Page {
   /** Undefined once the load has succeeded or failed. */
   loadEndsAtMs?: number;
   isLoaded: boolean;
+  /** From a rate above 0 until the next frame. */
+  isFrameRequested: boolean;
   /** The painter keeps the last frame through failures and reloads. */
   hasFrame: boolean;
 }
@@ -30,11 +33,16 @@ export function createPageModel(environment: Environment, { device, deviceState 
     if (page.loadEndsAtMs <= environment.nowMs && environment.screen === 'unlocked') {
       page.loadEndsAtMs = undefined;
       page.isLoaded = !isFailing;
-      page.hasFrame ||= page.isLoaded;
-      deviceState.listener.onWebLayerStatus(id, isFailing ? 'failed' : 'loaded');
+      if (isFailing) deviceState.listener.onWebLayerStatus(id, 'failed', 0);
+      else reportDocumentState({ device, deviceState }, id, { isOpaque: page.kind !== 'transparent' });
     } else if (page.isLoaded && isFailing) {
       page.isLoaded = false;
-      deviceState.listener.onWebLayerStatus(id, 'crashed');
+      deviceState.listener.onWebLayerStatus(id, 'crashed', 0);
+    }
+    if (page.isLoaded && page.isFrameRequested && environment.screen === 'unlocked') {
+      page.isFrameRequested = false;
+      page.hasFrame = true;
+      deviceState.listener.onWebLayerStatus(id, 'loaded', 0);
     }
   }
 
@@ -43,8 +51,12 @@ export function createPageModel(environment: Environment, { device, deviceState 
       kind: getPageKind(config),
       loadEndsAtMs: environment.nowMs + LOAD_DURATION_MS,
       isLoaded: false,
+      isFrameRequested: false,
       hasFrame: pages.get(config.id)?.hasFrame ?? false,
     });
+  });
+  device.setWebLayerRate.mockImplementation((id, fps) => {
+    pages.get(id).isFrameRequested = fps > 0;
   });
   device.closeWebLayer.mockImplementation((id) => void pages.delete(id));
 

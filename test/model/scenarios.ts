@@ -83,6 +83,7 @@ const episode = fc.oneof(
 /** Each scenario starts live, and ends with enough time for every statement to be checked. */
 export const scenarioArbitrary = createRecord({
   platform: fc.constantFrom('android', 'ios'),
+  coverRole: fc.constantFrom('cover', 'overlay'),
   actions: fc
     .array(episode, { minLength: 1, maxLength: 8 })
     .map((episodes) => [START, createWait(2000), ...episodes.flat(), createWait(9000)]),

@@ -86,6 +86,7 @@ export function createTestDevice(capabilities: CameraCapabilities) {
     startMicrophone: vi.fn<DeviceLayer['startMicrophone']>(async () => {}),
     stopMicrophone: vi.fn(),
     openWebLayer: vi.fn<DeviceLayer['openWebLayer']>(),
+    setWebLayerRate: vi.fn<DeviceLayer['setWebLayerRate']>(),
     closeWebLayer: vi.fn(),
     runWebLayerScript: vi.fn<DeviceLayer['runWebLayerScript']>(),
   } satisfies DeviceLayer;

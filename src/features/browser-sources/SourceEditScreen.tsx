@@ -1,37 +1,35 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { SAVE_FAILED_MESSAGE } from '../../lib/storage/stored-document';
-import { Button } from '../../ui/Button';
+import { getFrameSize } from '../../stream/frame-size';
 import { FormScreen } from '../../ui/FormScreen';
+import { FormSwitch } from '../../ui/FormSwitch';
 import { FormTextField } from '../../ui/FormTextField';
-import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { BrowserSourcesContext } from './context';
+import { SourceImageField, TextFields } from './GraphicFields';
+import { PageContentField, PageLayoutSection } from './PageFields';
 import { RoleField } from './RoleField';
-import { getDefaultName, type SourceInput, sourceFormSchema } from './source-content';
+import { getSourceKind, sourceKindSchema } from './source-content';
+import { createFormFields, createSourceInput, type SourceFormOutput, sourceFormSchema } from './source-form';
 
 export function SourceEditScreen(): ReactElement {
-  const { browserSources } = useRequiredContext(BrowserSourcesContext);
-  const { id } = useLocalSearchParams<{ id?: string }>();
-  const source = browserSources.getState().find((candidate) => candidate.id === id);
-  const [isContentShown, setContentShown] = useState(!source?.content);
-  // A default name is left empty, so that it follows a changed address.
-  const hasDefaultName = source?.content && source.name === getDefaultName(source.content);
+  const { browserSources, settings } = useRequiredContext(BrowserSourcesContext);
+  const parameters = useLocalSearchParams<{ id?: string; kind?: string }>();
+  const source = browserSources.getState().find(({ id }) => id === parameters.id);
+  const kind = source ? getSourceKind(source.content) : sourceKindSchema.catch('page').parse(parameters.kind);
+  const frame = getFrameSize(settings.getState());
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(sourceFormSchema),
-    defaultValues: {
-      name: hasDefaultName ? '' : (source?.name ?? ''),
-      content: source?.content?.url ?? source?.content?.html ?? '',
-      role: source?.role ?? 'overlay',
-    },
+    defaultValues: createFormFields(kind, source, frame),
   });
 
-  async function saveSource(input: SourceInput): Promise<void> {
+  async function saveSource(output: SourceFormOutput): Promise<void> {
     await browserSources
-      .saveSource(input, source?.id)
+      .saveSource(createSourceInput(output, source?.placement, frame), source?.id)
       .catch(() => setError('root', { message: SAVE_FAILED_MESSAGE }));
   }
 
@@ -45,21 +43,9 @@ export function SourceEditScreen(): ReactElement {
       onSave={handleSubmit(saveSource)}
     >
       <Section>
-        {isContentShown ? (
-          <FormTextField
-            control={control}
-            name="content"
-            label="URL or HTML"
-            hint="Paste a widget’s address, or a page of your own. Whatever it leaves transparent shows the camera."
-            placeholder="https://"
-            keyboardType="ascii-capable"
-            multiline
-          />
-        ) : (
-          <Row label="URL or HTML" hint="Hidden, because alert addresses hold account tokens">
-            <Button label="Show" onPress={() => setContentShown(true)} />
-          </Row>
-        )}
+        {kind === 'page' && <PageContentField control={control} isSaved={source?.content !== undefined} />}
+        {kind === 'text' && <TextFields control={control} />}
+        {kind === 'image' && <SourceImageField control={control} />}
         <FormTextField
           control={control}
           name="name"
@@ -67,12 +53,19 @@ export function SourceEditScreen(): ReactElement {
           placeholder="Optional"
           autoCapitalize="sentences"
         />
+        <FormSwitch
+          control={control}
+          name="isPrivate"
+          label="Only for me"
+          hint="Shows on your screen, and not on the stream"
+        />
         <Controller
           control={control}
           name="role"
           render={({ field }) => <RoleField value={field.value} onChange={field.onChange} />}
         />
       </Section>
+      {kind === 'page' && <PageLayoutSection control={control} />}
     </FormScreen>
   );
 }

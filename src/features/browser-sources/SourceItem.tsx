@@ -6,17 +6,19 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRequiredContext } from '../../lib/state/use-required-context';
-import { useStore } from '../../lib/state/use-store';
 import { Button } from '../../ui/Button';
 import { DeleteButton } from '../../ui/DeleteButton';
 import { useIsLargeText } from '../../ui/font-scale';
-import { Notice } from '../../ui/Notice';
+import { LinkRow } from '../../ui/Row';
 import { SliderField } from '../../ui/SliderField';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { colors, radii, spacing } from '../../ui/theme';
-import type { BrowserSource } from './browser-sources';
 import { BrowserSourcesContext } from './context';
-import { getUrlHost } from './source-content';
+import { SourceStatus } from './SourceStatus';
+import { SourceTile } from './SourceTile';
+import type { BrowserSource } from './source';
+import { getSourceKind } from './source-content';
+import { getUrlHost } from './source-url';
 
 interface SourceItemProps {
   source: BrowserSource;
@@ -24,35 +26,46 @@ interface SourceItemProps {
   isBottom: boolean;
 }
 
+function describeSource({ name, content, isPrivate }: BrowserSource): string | undefined {
+  if (isPrivate) return 'Only for me';
+  if (content?.html) return 'Pasted HTML';
+  const host = content?.url && getUrlHost(content.url);
+  return host === name ? undefined : host;
+}
+
 export function SourceItem({ source, isTop, isBottom }: SourceItemProps): ReactElement {
-  const { browserSources, buttons, webLayers, views } = useRequiredContext(BrowserSourcesContext);
+  const { browserSources, buttons, webLayers } = useRequiredContext(BrowserSourcesContext);
   const { id, name, content } = source;
-  const layer = useStore(webLayers, (layers) => layers[id]);
   const isLargeText = useIsLargeText();
-  const description = content && (content.url ? getUrlHost(content.url) : 'Pasted HTML');
 
   return (
     <View role="group" aria-label={name} style={styles.item}>
       <View style={isLargeText ? styles.stackedHeader : styles.header}>
-        <View style={styles.tile}>{layer?.status === 'loaded' && <views.WebTile page={layer.page} />}</View>
+        <View style={styles.tile}>
+          <SourceTile id={id} />
+        </View>
         <View style={!isLargeText && styles.title}>
           <SwitchRow
             label={name}
-            hint={description === name ? undefined : description}
+            hint={describeSource(source)}
             value={source.enabled}
             onChange={(enabled) => buttons.setOverlay(id, enabled)}
           />
         </View>
       </View>
-      {content && layer?.status === 'failed' && (
-        <Notice tone="warning" text="This page did not load. Trying again." />
-      )}
-      {!content && (
-        <Notice
-          tone="warning"
-          text="The saved address could not be read. Edit the source and paste it again."
+      <SourceStatus source={source} />
+      {getSourceKind(content) === 'page' && (
+        <SwitchRow
+          label="Sound"
+          accessibilityLabel={`Sound of ${name}`}
+          value={source.hasSound}
+          onChange={(hasSound) => browserSources.setOptions(id, { hasSound })}
         />
       )}
+      <LinkRow
+        label="Position and size"
+        onPress={() => router.navigate({ pathname: '/source-placement', params: { id } })}
+      />
       <SliderField
         label="Opacity"
         value={Math.round(source.opacity * 100)}
@@ -80,7 +93,7 @@ export function SourceItem({ source, isTop, isBottom }: SourceItemProps): ReactE
           label={`Reload ${name}`}
           icon={RotateCw}
           layout="icon"
-          disabled={!layer}
+          disabled={!source.enabled}
           onPress={() => webLayers.reloadLayer(id)}
         />
         <Button

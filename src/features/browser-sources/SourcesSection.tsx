@@ -1,9 +1,13 @@
 import { router } from 'expo-router';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Type from 'lucide-react-native/icons/type';
 import { Fragment, type ReactElement } from 'react';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { useStore } from '../../lib/state/use-store';
 import { AddButton } from '../../ui/AddButton';
 import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Notice } from '../../ui/Notice';
 import { Divider, Section } from '../../ui/Section';
 import { MAX_SOURCE_COUNT } from './browser-sources';
@@ -17,10 +21,12 @@ export function SourcesSection(): ReactElement {
   return (
     <Section
       title="Browser sources"
-      note="The first source is drawn on top. Their sound is not mixed into the stream, and they hold their last picture while the screen is locked; pocket mode keeps them running."
+      note="The first source is drawn on top. Their sound plays on this phone, so viewers hear it only if the microphone picks it up; Privacy silences it. They hold their last picture while the screen is locked; pocket mode keeps them running."
     >
       {sources.length === 0 && (
-        <AppText tone="textMuted">Put alerts, a map or your own HTML over the picture.</AppText>
+        <AppText tone="textMuted">
+          Put alerts, a map, your own HTML, text or an image over the picture.
+        </AppText>
       )}
       {[...sources].reverse().map((source, index) => (
         <Fragment key={source.id}>
@@ -37,6 +43,16 @@ export function SourcesSection(): ReactElement {
         maxItemCount={MAX_SOURCE_COUNT}
         onPress={() => router.navigate('/browser-source')}
       />
+      {sources.length < MAX_SOURCE_COUNT && (
+        <ButtonRow>
+          <Button label="Add text" icon={Type} onPress={() => router.navigate('/browser-source?kind=text')} />
+          <Button
+            label="Add image"
+            icon={ImageIcon}
+            onPress={() => router.navigate('/browser-source?kind=image')}
+          />
+        </ButtonRow>
+      )}
     </Section>
   );
 }

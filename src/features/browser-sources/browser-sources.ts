@@ -1,34 +1,33 @@
-import { clamp, pick, sortBy } from 'es-toolkit';
-import { parseJson } from '../../lib/parsing/parse-json';
+import { sortBy } from 'es-toolkit';
 import { createSerialQueue } from '../../lib/state/serial-queue';
-import { createStore, type ReadonlyStore } from '../../lib/state/store';
+import { createStore, type ReadonlyStore, type Store } from '../../lib/state/store';
 import type { RetryQueue } from '../../lib/storage/retry-queue';
 import { createSecretVault, type VaultDependencies } from '../../lib/storage/secret-vault';
 import type { Sql } from '../../lib/storage/sql';
-import { getDefaultName, type SourceContent, type SourceInput, sourceContentSchema } from './source-content';
-import { type SourceRole, sourceRoleSchema } from './source-role';
+import { getFrameSize } from '../../stream/frame-size';
+import type { Settings } from '../../stream/settings';
+import type { Placement } from './placement';
+import {
+  type BrowserSource,
+  createDefaultOptions,
+  parseContent,
+  parseRow,
+  type SourceInput,
+  type SourceOptions,
+  type SourceRow,
+} from './source';
+import { getDefaultName, getSourceKind } from './source-content';
+import { insertSource, listSourceRows, updateSource, updateSourceSettings } from './source-table';
 
 export const MAX_SOURCE_COUNT = 20;
 
-export interface BrowserSource {
-  id: string;
-  name: string;
-  /** Alert URLs hold account tokens, so the content is kept in secure storage under this key. */
-  contentRef: string;
-  /** Undefined while secure storage cannot be read. */
-  content: SourceContent | undefined;
-  role: SourceRole;
-  opacity: number;
-  enabled: boolean;
-  sortOrder: number;
-}
-
-type SourceRow = Omit<BrowserSource, 'content' | 'enabled'> & { enabled: number };
-
 /** The list is in drawing order, bottom first. Only `saveSource` waits for storage. */
 export interface BrowserSources extends ReadonlyStore<BrowserSource[]> {
-  /** Adds a source on top, or replaces the name, content and role of the one with `id`. */
+  /** By source id. A draft moves a source's picture while its placement is edited. */
+  placementDrafts: Store<Record<string, Placement>>;
+  /** Adds a source on top, or replaces the given fields of the one with `id`. */
   saveSource(input: SourceInput, id?: string): Promise<void>;
+  setOptions(id: string, options: Partial<SourceOptions>): void;
   setOpacity(id: string, opacity: number): void;
   setEnabled(id: string, enabled: boolean): void;
   /** An offset of 1 draws the source above the next one, and -1 below the previous one. */
@@ -36,33 +35,26 @@ export interface BrowserSources extends ReadonlyStore<BrowserSource[]> {
   deleteSource(id: string): void;
 }
 
-function parseRow(row: SourceRow): BrowserSource {
-  return {
-    ...row,
-    content: undefined,
-    role: sourceRoleSchema.catch('cover').parse(row.role),
-    opacity: clamp(row.opacity, 0, 1),
-    enabled: row.enabled === 1,
-  };
-}
-
 interface Dependencies extends VaultDependencies {
   sql: Sql;
   databaseWrites: RetryQueue;
   keychainReads: RetryQueue;
+  settings: ReadonlyStore<Settings>;
 }
 
 export async function loadBrowserSources(dependencies: Dependencies): Promise<BrowserSources> {
-  const { sql, createUuid, databaseWrites, keychainReads } = dependencies;
+  const { sql, createUuid, databaseWrites, keychainReads, settings } = dependencies;
   const vault = createSecretVault(dependencies, 'browserSource');
-  const rows = await sql.executeQuery<SourceRow>('SELECT * FROM browserSources ORDER BY sortOrder');
-  const store = createStore(() => rows.map(parseRow));
+  const rows = await listSourceRows(sql);
+  const store = createStore(() => rows.map((row) => parseRow(row, getFrameSize(settings.getState()))));
   const runSerially = createSerialQueue();
   let maxSortOrder = rows.at(-1)?.sortOrder ?? 0;
 
   const findSource = (id: string): BrowserSource | undefined =>
     store.getState().find((source) => source.id === id);
   const setSources = (sources: BrowserSource[]): void => store.setState(sortBy(sources, ['sortOrder']), true);
+  const writeSettings = (): void =>
+    void databaseWrites.runTask('browserSources', () => updateSourceSettings(sql, store.getState()));
 
   function applyChanges(changesById: Record<string, Partial<BrowserSource>>): void {
     setSources(store.getState().map((source) => ({ ...source, ...changesById[source.id] })));
@@ -70,42 +62,43 @@ export async function loadBrowserSources(dependencies: Dependencies): Promise<Br
 
   function updateSources(changesById: Record<string, Partial<BrowserSource>>): void {
     applyChanges(changesById);
-    const values = store.getState().map((source) => pick(source, ['id', 'opacity', 'enabled', 'sortOrder']));
-    void databaseWrites.runTask('browserSources', () =>
-      sql.executeQuery(
-        `UPDATE browserSources
-         SET opacity = value ->> 'opacity', enabled = value ->> 'enabled', sortOrder = value ->> 'sortOrder'
-         FROM json_each(?) WHERE browserSources.id = value ->> 'id'`,
-        [JSON.stringify(values)],
-      ),
-    );
+    writeSettings();
   }
 
   async function loadContent({ id, contentRef }: SourceRow): Promise<void> {
     const json = await vault.readSecret(contentRef);
     // A retried read may finish after the source was edited.
-    if (findSource(id)?.contentRef !== contentRef) return;
-    applyChanges({ [id]: { content: sourceContentSchema.safeParse(parseJson(json ?? '')).data } });
+    if (findSource(id)?.contentRef === contentRef) applyChanges({ [id]: { content: parseContent(json) } });
+  }
+
+  function createDefaults(id: string): Omit<BrowserSource, 'name' | 'content' | 'contentRef'> {
+    if (store.getState().length >= MAX_SOURCE_COUNT) {
+      throw new RangeError(`The source count is limited to ${MAX_SOURCE_COUNT}`);
+    }
+    const options = createDefaultOptions(getFrameSize(settings.getState()));
+    return { ...options, id, role: 'overlay', opacity: 1, enabled: true, sortOrder: ++maxSortOrder };
   }
 
   async function saveSource(input: SourceInput, id: string): Promise<void> {
     const previous = findSource(id);
-    if (!previous && store.getState().length >= MAX_SOURCE_COUNT) {
-      throw new RangeError(`The source count is limited to ${MAX_SOURCE_COUNT}`);
-    }
-    const { content, role = previous?.role ?? 'overlay' } = input;
-    const saved = { name: input.name || getDefaultName(content), contentRef: '', content, role };
-    const sortOrder = previous?.sortOrder ?? ++maxSortOrder;
+    const base = previous ?? createDefaults(id);
+    const changes = {
+      ...input,
+      name: input.name || getDefaultName(input.content),
+      role: input.role ?? base.role,
+      contentRef: '',
+    };
     // Not an upsert, which would restore a source that is deleted meanwhile.
-    const statement = previous
-      ? 'UPDATE browserSources SET name = ?2, contentRef = ?3, role = ?5 WHERE id = ?1'
-      : 'INSERT INTO browserSources VALUES (?1, ?2, ?3, 1, 1, ?4, ?5)';
-    await vault.replaceSecret(previous?.contentRef, JSON.stringify(content), (reference) => {
-      saved.contentRef = reference;
-      return sql.executeQuery(statement, [id, saved.name, reference, sortOrder, role]);
-    });
-    if (previous) applyChanges({ [id]: saved });
-    else setSources([...store.getState(), { ...saved, id, opacity: 1, enabled: true, sortOrder }]);
+    const writeRow = (): Promise<void> =>
+      (previous ? updateSource : insertSource)(sql, { ...base, ...changes });
+    if (getSourceKind(input.content) === 'page') {
+      await vault.replaceSecret(previous?.contentRef, JSON.stringify(input.content), (reference) => {
+        changes.contentRef = reference;
+        return writeRow();
+      });
+    } else await writeRow();
+    if (previous) updateSources({ [id]: changes });
+    else setSources([...store.getState(), { ...base, ...changes }]);
   }
 
   function moveSource(id: string, offset: number): void {
@@ -124,18 +117,23 @@ export async function loadBrowserSources(dependencies: Dependencies): Promise<Br
     setSources(store.getState().filter((other) => other !== source));
     void databaseWrites.runTask(`browserSources.${id}`, async () => {
       await sql.executeQuery('DELETE FROM browserSources WHERE id = ?', [id]);
-      await vault.discardSecret(source.contentRef);
+      if (source.contentRef) await vault.discardSecret(source.contentRef);
     });
   }
 
-  await Promise.all(rows.map((row) => keychainReads.runTask(row.contentRef, () => loadContent(row))));
-  await vault.deleteUnreferenced(rows.map(({ contentRef }) => contentRef));
+  const pageRows = rows.filter(({ contentRef }) => contentRef);
+  await Promise.all(pageRows.map((row) => keychainReads.runTask(row.contentRef, () => loadContent(row))));
+  await vault.deleteUnreferenced(pageRows.map(({ contentRef }) => contentRef));
+  // Stores the page sizes of schema 1 before the resolution can change.
+  if (rows.some(({ optionsJson }) => optionsJson === null)) writeSettings();
 
   return {
     ...store,
+    placementDrafts: createStore(() => ({})),
     saveSource: (input, id = createUuid()) => runSerially(() => saveSource(input, id)),
     moveSource,
     deleteSource,
+    setOptions: (id, options) => updateSources({ [id]: options }),
     setOpacity: (id, opacity) => updateSources({ [id]: { opacity } }),
     setEnabled: (id, enabled) => updateSources({ [id]: { enabled } }),
   };

@@ -1,7 +1,10 @@
+import { readFileSync } from 'node:fs';
 import { expect, test, vi } from 'vitest';
-import { launchTestApp } from '../../../test/stand-ins/app';
+import { createTestStorage, launchTestApp } from '../../../test/stand-ins/app';
 import { listNoticeCodes } from '../../../test/stand-ins/notices';
 import { createTestSql } from '../../../test/stand-ins/sql';
+import { reportDocumentState } from '../../../test/stand-ins/web-page';
+import { LAUNCH_LOAD_TIMEOUT_MS } from './source-layers';
 
 const COVER_ID = 'cover';
 
@@ -71,4 +74,42 @@ test('a launch that still has its cover starts without Privacy', async () => {
   const { runtime } = await launchTestApp({ storage });
 
   expect(runtime.privacy.getState().isEnabled).toBe(false);
+});
+
+async function launchWithOverlay(documentState, options = {}) {
+  const app = await launchTestApp();
+  await app.runtime.browserSources.saveSource({ name: '', content: { html: '<p>' }, ...options }, COVER_ID);
+  reportDocumentState(app, COVER_ID, documentState);
+  app.deviceState.listener.onWebLayerStatus(COVER_ID, 'loaded');
+  await vi.advanceTimersByTimeAsync(0);
+  return app;
+}
+
+async function listLayersAfterLaunchTimeout(storage) {
+  const { getLayerIds } = await launchTestApp({ storage });
+  await vi.advanceTimersByTimeAsync(2 * LAUNCH_LOAD_TIMEOUT_MS);
+  return getLayerIds();
+}
+
+test('an overlay that was last seen to cover the frame hides the cameras until it loads', async () => {
+  const { storage } = await launchWithOverlay({ isOpaque: true });
+  expect(await listLayersAfterLaunchTimeout(storage)).toEqual([]);
+});
+
+test('a small opaque overlay that does not load releases the cameras', async () => {
+  const placement = { pageSize: { widthPx: 300, heightPx: 250 }, x: 0, y: 0, scale: 0.3 };
+  const { storage } = await launchWithOverlay({ isOpaque: true }, { placement });
+  expect(await listLayersAfterLaunchTimeout(storage)).toEqual(['back', 'front']);
+});
+
+test('an overlay that stops being opaque does not interrupt the cameras', async () => {
+  const app = await launchWithOverlay({ isOpaque: true });
+  reportDocumentState(app, COVER_ID, { isOpaque: false });
+  expect(app.getLayerIds()).toEqual(['back', 'front', COVER_ID]);
+});
+
+test('an enabled source from schema 1 hides the cameras until it loads', async () => {
+  const storage = await createTestStorage();
+  await storage.sql.executeScript(readFileSync('test/fixtures/schema-1.sql', 'utf8'));
+  expect(await listLayersAfterLaunchTimeout(storage)).toEqual([]);
 });

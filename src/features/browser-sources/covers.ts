@@ -1,17 +1,26 @@
-import { difference } from 'es-toolkit';
 import { createStore, type ReadonlyStore } from '../../lib/state/store';
 import type { CameraCapture } from '../cameras/camera-capture';
-import type { BrowserSource } from './browser-sources';
+import { getDefaultPageSize, getPlacementArea } from './placement';
+import type { BrowserSource } from './source';
 
-/** The enabled sources that the streamer uses to hide the cameras. */
-export function listCoverIds(sources: BrowserSource[]): string[] {
-  return sources.filter(({ enabled, role }) => enabled && role === 'cover').map(({ id }) => id);
+const MIN_COVERED_FRACTION = 0.5;
+const MIN_COVER_OPACITY = 0.9;
+
+const isOnStream = ({ enabled, isPrivate }: BrowserSource): boolean => enabled && !isPrivate;
+
+/** Whether the source hides the cameras: by its role, or as an overlay that was last seen to cover the frame. */
+export function isCover(source: BrowserSource): boolean {
+  const { role, isOpaque, opacity, placement } = source;
+  // A page covers most in a frame of its own orientation.
+  const { width, height } = getPlacementArea(placement, getDefaultPageSize(placement.pageSize));
+  const coversFrame = isOpaque && opacity >= MIN_COVER_OPACITY && width * height >= MIN_COVERED_FRACTION;
+  return isOnStream(source) && (role === 'cover' || (role === 'overlay' && coversFrame));
 }
 
 /** True from the removal of a cover until no camera holds a frame that it captured behind it. */
 export interface CoveredFrames extends ReadonlyStore<boolean> {
   /** Call it before the layer of a removed cover leaves the scene. */
-  setCoverIds(ids: string[]): void;
+  setSources(sources: BrowserSource[]): void;
 }
 
 export function trackCoveredFrames(capture: CameraCapture): CoveredFrames {
@@ -28,9 +37,10 @@ export function trackCoveredFrames(capture: CameraCapture): CoveredFrames {
 
   return {
     ...hasCoveredFrames,
-    setCoverIds: (ids) => {
-      if (difference(coverIds, ids).length > 0) void recordRemoval();
-      coverIds = ids;
+    setSources: (sources) => {
+      const shownIds = sources.filter(isOnStream).map(({ id }) => id);
+      if (coverIds.some((id) => !shownIds.includes(id))) void recordRemoval();
+      coverIds = sources.filter(isCover).map(({ id }) => id);
     },
   };
 }

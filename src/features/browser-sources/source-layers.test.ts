@@ -43,7 +43,7 @@ test('the device layer is told when a source becomes an alert source', async () 
   const { runtime, device, id } = await launchWithSource('overlay');
   const [{ name, content }] = runtime.browserSources.getState();
   await runtime.browserSources.saveSource({ name, content, role: 'alert' }, id);
-  expect(device.openWebLayer.mock.lastCall).toMatchObject([{ id, isHiddenWhenFrozen: true }]);
+  expect(device.openWebLayer.mock.lastCall[0]).toMatchObject({ id, isHiddenWhenFrozen: true });
 });
 
 test('a source fills every scene of a resolution change', async () => {
@@ -101,4 +101,21 @@ test('a source opens once a locked keychain can be read', async () => {
   await vi.advanceTimersByTimeAsync(1000);
   const pages = device.openWebLayer.mock.calls.flat().filter((page) => page.id === id);
   expect(pages).toMatchObject([{ html: '<p>Back soon' }]);
+});
+
+test('an "Only for me" source never enters the scene', async () => {
+  const app = await launchTestApp();
+  await app.runtime.browserSources.saveSource(
+    { name: '', content: { html: '<p>' }, isPrivate: true },
+    'notes',
+  );
+  app.deviceState.listener.onWebLayerStatus('notes', 'loaded');
+  expect(app.getLayerIds()).toEqual(CAMERAS);
+});
+
+test('markup in a text source stays text', async () => {
+  const { runtime, device } = await launchTestApp();
+  const text = { value: '</script><b>$&', color: '#FFFFFF', hasBackground: false };
+  await runtime.browserSources.saveSource({ name: '', content: { text } });
+  expect(device.openWebLayer.mock.lastCall[0].html).toContain('"\\u003c/script>\\u003cb>$&"');
 });

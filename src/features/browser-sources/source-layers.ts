@@ -3,13 +3,17 @@ import { createStore, type ReadonlyStore, watchDerived } from '../../lib/state/s
 import { getFrameSize } from '../../stream/frame-size';
 import type { Settings } from '../../stream/settings';
 import type { WebLayer, WebLayers } from '../../stream/web-layers';
-import type { BrowserSource, BrowserSources } from './browser-sources';
-import { type CoveredFrames, listCoverIds } from './covers';
+import type { BrowserSources } from './browser-sources';
+import { type CoveredFrames, isCover } from './covers';
+import { getPlacementArea } from './placement';
+import type { BrowserSource } from './source';
+import { getSourceKind } from './source-content';
+import { createSourcePage } from './source-page';
 
-/** An overlay may have covered a camera before a restart, but one that never loads must not block the stream. */
+/** Any overlay may have covered a part of the picture, but one that never loads must not block the stream. */
 export const LAUNCH_LOAD_TIMEOUT_MS = 10_000;
 
-/** Keeps one web layer open for each enabled source. */
+/** Keeps one web layer open for each enabled source, and remembers which pages are opaque. */
 export function startSourceLayers(
   settings: ReadonlyStore<Settings>,
   sources: BrowserSources,
@@ -19,13 +23,20 @@ export function startSourceLayers(
   const launchIds = createStore(() => sources.getState().flatMap(({ id, enabled }) => (enabled ? [id] : [])));
   let openIds: string[] = [];
 
-  function createLayer({ id, content, opacity, role }: BrowserSource, zIndex: number): WebLayer {
+  function createLayer(source: BrowserSource, zIndex: number): WebLayer {
+    const { id, content, opacity, role, isPrivate, hasSound } = source;
+    const frame = getFrameSize(settings.getState());
+    const isAwaitedAtLaunch = role === 'overlay' && !isPrivate && launchIds.getState().includes(id);
     return {
-      page: { id, ...content, ...getFrameSize(settings.getState()) },
+      page: createSourcePage(source, frame),
+      area: getPlacementArea(sources.placementDrafts.getState()[id] ?? source.placement, frame),
       opacity,
       zIndex,
+      isPrivate,
+      hasSound,
+      isStatic: getSourceKind(content) !== 'page',
       isHiddenWhenFrozen: role === 'alert',
-      isRequired: role === 'cover' || (role === 'overlay' && launchIds.getState().includes(id)),
+      isRequired: isCover(source) || isAwaitedAtLaunch,
     };
   }
 
@@ -34,13 +45,20 @@ export function startSourceLayers(
 
   setTimeout(() => launchIds.setState([], true), LAUNCH_LOAD_TIMEOUT_MS);
   watchDerived(
-    () => ({ layers: listLayers(), coverIds: listCoverIds(sources.getState()) }),
-    ({ layers, coverIds }) => {
-      coveredFrames.setCoverIds(coverIds);
+    () => ({ layers: listLayers(), sourceList: sources.getState() }),
+    ({ layers, sourceList }) => {
+      coveredFrames.setSources(sourceList);
       const ids = layers.map(({ page }) => page.id);
       difference(openIds, ids).forEach(webLayers.removeLayer);
       layers.forEach(webLayers.setLayer);
       openIds = ids;
     },
   );
+  webLayers.subscribe((layers) => {
+    for (const { id, isOpaque } of sources.getState()) {
+      const state = layers[id]?.documentState;
+      if (state?.status === 'ready' && state.isOpaque !== isOpaque)
+        sources.setOptions(id, { isOpaque: state.isOpaque });
+    }
+  });
 }

@@ -3,12 +3,8 @@ import type { DeviceLayer } from 'stream-engine';
 import { createDerivedStore, createStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
 import type { RetryQueue } from '../../lib/storage/retry-queue';
 import type { MarkerFiles } from '../../services/marker-files';
-import { PRIVACY_CARD_ID } from '../../stream/compositor';
 import type { Session } from '../../stream/session';
-import type { Settings } from '../../stream/settings';
-import type { WebLayers } from '../../stream/web-layers';
 import type { CameraCapture } from '../cameras/camera-capture';
-import { createCardLayer } from './privacy-card';
 import { type PrivacySwitches, readSwitches, writeSwitches } from './stored-switches';
 
 /** `restored`: it was on when the app last ended. `unreadable`: its stored state could not be read. */
@@ -40,15 +36,10 @@ interface Dependencies {
   device: DeviceLayer;
   markerFiles: MarkerFiles;
   session: Session;
-  settings: ReadonlyStore<Settings>;
 }
 
-export function createPrivacy(
-  dependencies: Dependencies,
-  webLayers: WebLayers,
-  capture: CameraCapture,
-): Privacy {
-  const { captureStatus, databaseWrites, device, markerFiles, session, settings } = dependencies;
+export function createPrivacy(dependencies: Dependencies, capture: CameraCapture): Privacy {
+  const { captureStatus, databaseWrites, device, markerFiles, session } = dependencies;
   const store = createStore(() => loadState(markerFiles));
   const isOutputMuted = createDerivedStore(() => store.getState().isMuted || store.getState().isCardShown);
   let changeCount = 0;
@@ -82,8 +73,6 @@ export function createPrivacy(
     (isMuted) => device.setMuted(isMuted),
   );
   if (store.getState().cause === 'unreadable') saveSwitches();
-  // The card is rendered in advance, so it is ready for the frame after the tap.
-  watchDerived(() => createCardLayer(PRIVACY_CARD_ID, settings.getState()), webLayers.setLayer);
   session.events.on('longOutage', () => setEnabled(true, 'longOutage'));
 
   return {

@@ -25,6 +25,8 @@ export const MIGRATIONS: readonly string[] = [
   `CREATE TABLE damagedParts (part TEXT PRIMARY KEY, content TEXT, isAcknowledged INTEGER NOT NULL) STRICT;
    ALTER TABLE destinations ADD COLUMN kind TEXT NOT NULL DEFAULT 'srt';
    ALTER TABLE browserSources ADD COLUMN role TEXT NOT NULL DEFAULT 'overlay';
+   ALTER TABLE browserSources ADD COLUMN optionsJson TEXT;
+   ALTER TABLE browserSources ADD COLUMN contentJson TEXT;
    UPDATE documents
      SET json = json_object('bytesByMonth', json_object(json ->> 'month', json -> 'monthBytes'))
      WHERE name = 'monthUsage' AND iif(json_valid(json), json_type(json, '$.month') = 'text', FALSE);`,

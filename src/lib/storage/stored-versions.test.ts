@@ -14,6 +14,7 @@ async function launchFromFixture(version) {
   const { runtime } = await launchTestApp({ storage });
   return {
     runtime,
+    storage,
     storedDocuments: Object.fromEntries(rows.map(({ name, json }) => [name, JSON.parse(json)])),
   };
 }
@@ -24,6 +25,7 @@ describe.each(MIGRATIONS.map((_, index) => index + 1))('data stored by schema ve
     expect({
       settings: runtime.settings.getState(),
       pipLayout: runtime.pipLayout.getState(),
+      privacyCard: runtime.privacyCard.getState(),
       cameraConfig: runtime.cameraManager.config.getState(),
       knownLinks: { links: runtime.links.getState().filter(({ type }) => type === 'ethernet') },
       linkPlan: runtime.dataBudget.plan.getState(),
@@ -65,10 +67,19 @@ describe.each(MIGRATIONS.map((_, index) => index + 1))('data stored by schema ve
     expect(browserSources.getState()).toMatchObject([
       { name: 'Alerts', content: { url: 'https://alerts.example.com/token' }, opacity: 1, enabled: true },
       { name: 'Custom HTML', content: { html: '<h1>Hello</h1>' }, opacity: 0.5, enabled: false },
+      ...(version > 1 ? [{ content: { text: { value: 'Day 3' } }, placement: { scale: 0.5 } }] : []),
     ]);
   });
 
   test('keeps the remote PIN', async () => {
     expect((await launchFromFixture(version)).runtime.remote.pin.getState()).toBe('246813');
   });
+});
+
+test('a source from schema 1 keeps its page size and CSS through a change of resolution and a restart', async () => {
+  const { runtime, storage } = await launchFromFixture(1);
+  await runtime.settings.update({ resolution: '480p' });
+  const { browserSources, webLayers } = (await launchTestApp({ storage })).runtime;
+  const [{ id }] = browserSources.getState();
+  expect(webLayers.getState()[id].page).toMatchObject({ widthPx: 480, layoutWidthPx: 720, css: '' });
 });

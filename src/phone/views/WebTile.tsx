@@ -1,9 +1,10 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { type LayoutRectangle, PixelRatio, StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { WebTileProps } from '../../services/services';
+import { createFrameScript, isAllowedUrl } from '../../stream/web/web-page';
 import { platform } from '../native/platform';
-import { createTileSource, createViewportScript, isAllowedUrl } from './tile-page';
+import { createTileSource } from './tile-page';
 
 /** Web views do not zoom out further, so a transform shrinks a smaller tile the rest of the way. */
 const MIN_PAGE_SCALE = 0.25;
@@ -14,7 +15,9 @@ function ScaledPage({ page, onLoad, scale }: WebTileProps & { scale: number }): 
   const [restartCount, setRestartCount] = useState(0);
   const scheduleRestart = (): void =>
     void setTimeout(() => setRestartCount(restartCount + 1), RESTART_DELAY_MS);
-  const pageScale = Math.max(scale, MIN_PAGE_SCALE);
+  const { widthPx, layoutWidthPx = widthPx } = page;
+  const pageScale = Math.max(scale, (MIN_PAGE_SCALE * layoutWidthPx) / widthPx);
+  const frameScript = `${createFrameScript(page, { scale: pageScale * PixelRatio.get() })};true;`;
 
   return (
     <View
@@ -25,11 +28,14 @@ function ScaledPage({ page, onLoad, scale }: WebTileProps & { scale: number }): 
       }}
     >
       <WebView
-        key={`${page.widthPx} ${pageScale} ${restartCount}`}
+        key={`${restartCount} ${frameScript}`}
         ref={webView}
-        source={createTileSource(page, platform)}
+        source={createTileSource(page, platform, onLoad !== undefined)}
         style={styles.transparent}
-        injectedJavaScript={createViewportScript(page.widthPx, pageScale)}
+        // Android reaches only the main frame, and reliably only after the load.
+        injectedJavaScript={platform === 'android' ? frameScript : undefined}
+        injectedJavaScriptBeforeContentLoaded={platform === 'ios' ? frameScript : undefined}
+        injectedJavaScriptBeforeContentLoadedForMainFrameOnly={platform === 'android'}
         // A URL outside this list would open in another app, so the callback does the filtering.
         originWhitelist={['*']}
         onShouldStartLoadWithRequest={({ url }) => isAllowedUrl(url)}
@@ -42,7 +48,8 @@ function ScaledPage({ page, onLoad, scale }: WebTileProps & { scale: number }): 
         incognito={platform === 'ios'}
         allowFileAccess={false}
         mediaCapturePermissionGrantType="deny"
-        mediaPlaybackRequiresUserAction
+        // On iOS the frame script mutes every frame.
+        mediaPlaybackRequiresUserAction={platform === 'android'}
         allowsInlineMediaPlayback
         scrollEnabled={false}
         textZoom={100}

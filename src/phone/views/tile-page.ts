@@ -1,35 +1,26 @@
 import { escape as escapeHtml } from 'es-toolkit';
-import type { WebLayerConfig } from 'stream-engine';
+import type { WebPage } from '../../services/services';
 import type { PlatformName } from '../native/platform';
 
 export type TileSource = { html: string } | { uri: string };
 
-export function isAllowedUrl(url: string): boolean {
-  return /^(https?|about|data|blob):/i.test(url);
-}
-
 /**
- * On Android, react-native-webview gives the camera and microphone to any secure page that asks,
- * with no prompt and no option to refuse. A page in this frame cannot ask.
+ * On Android, react-native-webview gives the camera and microphone to any secure page that asks, with no
+ * prompt and no option to refuse. A page in this frame cannot ask, nor navigate the main frame to one that can.
  */
 function createFrameHtml(url: string): string {
-  const style = 'position:fixed;top:0;left:0;width:100%;height:100%;border:0';
+  // The frame script cannot run inside this frame, and so would keep it transparent.
+  const style = 'position:fixed;top:0;left:0;width:100%;height:100%;border:0;opacity:1!important';
   return `<!doctype html><iframe src="${escapeHtml(url)}" sandbox="allow-scripts allow-same-origin" allow="camera 'none'; microphone 'none'" style="${style}"></iframe>`;
 }
 
-export function createTileSource(page: WebLayerConfig, platform: PlatformName): TileSource {
-  if (page.url === undefined) return { html: page.html ?? '' };
-  return platform === 'android' ? { html: createFrameHtml(page.url) } : { uri: page.url };
+/** Unlike `srcdoc`, a data URL never shares the origin of the main frame, so the page cannot remove its sandbox. */
+function createDataUrl({ html = '', css = '' }: WebPage): string {
+  // Only these characters end or alter a data URL. Encoding the rest could triple its length.
+  return `data:text/html;charset=utf-8,${`${html}<style>${css}</style>`.replace(/[%#\t\r\n]/g, encodeURIComponent)}`;
 }
 
-/** Lays the page out at `widthPx`, overriding its own viewport tag. */
-export function createViewportScript(widthPx: number, scale: number): string {
-  return `{
-    const viewport = document.createElement('meta');
-    viewport.name = 'viewport';
-    viewport.content = 'width=${widthPx}, initial-scale=${scale}, minimum-scale=${scale}, maximum-scale=${scale}';
-    document.head.append(viewport);
-    document.documentElement.style.webkitTextSizeAdjust = 'none';
-  }
-  true;`;
+export function createTileSource(page: WebPage, platform: PlatformName, isBundled = false): TileSource {
+  if (platform === 'android' && !isBundled) return { html: createFrameHtml(page.url ?? createDataUrl(page)) };
+  return page.url === undefined ? { html: page.html ?? '' } : { uri: page.url };
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { PrivateSources } from '../../features/browser-sources/PrivateSources';
 import { OverlayTapTarget } from '../../features/chat/OverlayTapTarget';
 import { PreviewFrame } from '../../stream/components/PreviewFrame';
 import { PreviewGestures } from './PreviewGestures';
@@ -9,6 +10,7 @@ export function LivePreview({ onChatTap }: { onChatTap?: () => void }): ReactEle
     <PreviewFrame>
       {(size) => (
         <>
+          <PrivateSources size={size} />
           <PreviewGestures size={size} />
           {onChatTap && <OverlayTapTarget size={size} onTap={onChatTap} />}
         </>

@@ -21,6 +21,6 @@ export function listNoticeSources(features: StreamFeatures): NoticeSource[] {
     createRecordingNotices(features.recorder),
     { listConditions: conditions.getState },
     createStorageNotices(features),
-    createSourceNotices(features.browserSources, features.webLayers),
+    createSourceNotices(features),
   ];
 }

@@ -1,5 +1,5 @@
 import { createDeviceEvents } from 'stream-engine';
-import { listCoverIds } from '../../features/browser-sources/covers';
+import { isCover } from '../../features/browser-sources/covers';
 import { type Chat, loadChat } from '../../features/chat/chat';
 import { startTimelineRecorder } from '../../features/health/timeline-recorder';
 import { startShownMarkers } from '../../features/privacy/shown-markers';
@@ -34,7 +34,7 @@ export async function loadRuntime(services: Services & CommonServices): Promise<
   const buttons = createButtons(commands);
   startShownMarkers({
     ...features,
-    hasCover: () => listCoverIds(features.browserSources.getState()).length > 0,
+    hasCover: () => features.browserSources.getState().some(isCover),
     listItems: () => listHideableItems({ ...features, chat }),
   });
   const remote = await loadRemote({ ...features, commands });

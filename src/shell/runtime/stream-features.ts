@@ -17,8 +17,9 @@ import { type DataBudget, loadDataBudget } from '../../features/links/data-budge
 import { type LinkList, loadLinkList } from '../../features/links/link-list';
 import { createPocketMode, type PocketMode } from '../../features/pocket/pocket-mode';
 import { createPrivacy, type Privacy } from '../../features/privacy/privacy';
+import { loadPrivacyCard, type PrivacyCard } from '../../features/privacy/privacy-card';
 import { createRecorder, type Recorder } from '../../features/recording/recorder';
-import type { ReadonlyStore } from '../../lib/state/store';
+import { createStore, type ReadonlyStore, type Store } from '../../lib/state/store';
 import { loadDocument } from '../../lib/storage/stored-document';
 import { type Broadcast, createBroadcast } from '../../stream/broadcast';
 import { type CaptureStatus, createCaptureStatus } from '../../stream/capture-status';
@@ -27,6 +28,8 @@ import { createNotices, type Notices } from '../../stream/notices/notices';
 import { createOnAirStore, type OnAir } from '../../stream/on-air';
 import { startPowerPolicy } from '../../stream/power-policy';
 import type { SessionStats } from '../../stream/session';
+import { MAX_WEB_LAYER_FPS, startLayerPlayback } from '../../stream/web-layer-playback';
+import { startLayerRecovery } from '../../stream/web-layer-recovery';
 import { createWebLayers, type WebLayers } from '../../stream/web-layers';
 import type { AppContext } from './app-context';
 
@@ -42,12 +45,16 @@ export interface StreamFeatures extends AppContext {
   dataBudget: DataBudget;
   destinations: Destinations;
   heat: ReadonlyStore<HeatStatus>;
+  /** Lower it to reduce the snapshot rate of every web layer. */
+  maxWebLayerFps: Store<number>;
   microphone: Microphone;
   notices: Notices;
+  offlineSourceIds: ReadonlyStore<string[]>;
   onAir: ReadonlyStore<OnAir>;
   pipLayout: PipLayoutStore;
   pocketMode: PocketMode;
   privacy: Privacy;
+  privacyCard: PrivacyCard;
   recorder: Recorder;
   statsHistory: ReadonlyStore<SessionStats[]>;
   timeline: Timeline;
@@ -56,6 +63,7 @@ export interface StreamFeatures extends AppContext {
 
 export async function loadStreamFeatures(context: AppContext): Promise<StreamFeatures> {
   const links = await loadLinkList(context);
+  const privacyCard = await loadPrivacyCard(context);
   const [destinations, browserSources, pipLayout, cameraConfig, dataBudget, timeline] = await Promise.all([
     loadDestinations(context),
     loadBrowserSources(context),
@@ -68,7 +76,8 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
   const captureStatus = createCaptureStatus(context);
   const cameraManager = createCameraManager({ ...context, config: cameraConfig, pipLayout, captureStatus });
   const webLayers = createWebLayers(context);
-  const privacy = createPrivacy({ ...context, captureStatus }, webLayers, cameraManager.capture);
+  const maxWebLayerFps = createStore(() => MAX_WEB_LAYER_FPS);
+  const privacy = createPrivacy({ ...context, captureStatus }, cameraManager.capture);
   const hasCoveredFrames = trackCoveredFrames(cameraManager.capture);
   const compositor = createCompositor({
     ...context,
@@ -92,7 +101,9 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
   const notices = createNotices(onAir);
 
   startSourceLayers(context.settings, browserSources, webLayers, hasCoveredFrames);
-  startServerProbes({ ...context, webLayers });
+  privacyCard.startLayer(webLayers);
+  startLayerPlayback({ ...context, privacy, scene: compositor.scene, maxWebLayerFps, webLayers });
+  startLayerRecovery({ ...context, webLayers });
   startAlerts(context, notices);
   startPowerPolicy(context);
 
@@ -113,12 +124,15 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
     dataBudget,
     destinations,
     heat,
+    maxWebLayerFps,
     microphone,
     notices,
+    offlineSourceIds: startServerProbes({ ...context, webLayers }),
     onAir,
     pipLayout,
     pocketMode: createPocketMode(context.system),
     privacy,
+    privacyCard,
     recorder,
     statsHistory: createStatsHistory(context.session),
     timeline,

@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { LayerRect } from 'stream-engine';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { useStore } from '../../lib/state/use-store';
 import { colors } from '../../ui/theme';
@@ -10,6 +11,19 @@ import { StreamContext } from './context';
 export interface PreviewSize {
   width: number;
   height: number;
+}
+
+/** Positions a child of the preview. `area` is in fractions of the frame. */
+export function getAreaStyle(
+  area: LayerRect,
+  size: PreviewSize,
+): PreviewSize & { left: number; top: number } {
+  return {
+    left: area.x * size.width,
+    top: area.y * size.height,
+    width: area.width * size.width,
+    height: area.height * size.height,
+  };
 }
 
 /** The whole outgoing frame, as large as fits. The children are laid over it. */

@@ -116,6 +116,11 @@ const DEFINITIONS = {
     summary: ({ name }) => `The source “${name}” did not load.`,
     action: OPEN_OVERLAYS,
   },
+  sourceOffline: {
+    severity: 'warning',
+    summary: ({ name }) => `The server of the source “${name}” is down.`,
+    action: OPEN_OVERLAYS,
+  },
   sourceAwaited: {
     severity: 'info',
     summary: ({ name }) => `The cameras are hidden until “${name}” loads.`,

@@ -5,30 +5,32 @@ import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactElement, useEffect, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRequiredContext } from '../../../lib/state/use-required-context';
 import { useStore } from '../../../lib/state/use-store';
 import { REFUSAL_MESSAGES } from '../../../stream/commands/refusal-messages';
-import { PreviewFrame } from '../../../stream/components/PreviewFrame';
+import { AreaHandles } from '../../../stream/components/AreaHandles';
+import { DesignerLayout } from '../../../stream/components/DesignerLayout';
 import { Button } from '../../../ui/Button';
 import { FormScreen } from '../../../ui/FormScreen';
-import { MaxFontScaleContext } from '../../../ui/font-scale';
 import { SliderField } from '../../../ui/SliderField';
 import { SwitchRow } from '../../../ui/SwitchRow';
-import { maxFontScales, spacing } from '../../../ui/theme';
-import { useIsLandscape } from '../../../ui/use-is-landscape';
+import { spacing } from '../../../ui/theme';
 import { CamerasContext } from '../context';
 import {
   DEFAULT_INSET_DESIGN,
+  dragInsetCorner,
   type InsetDesign,
+  type InsetRect,
   MAX_CORNER_RADIUS,
   MAX_INSET_SIZE,
   MIN_INSET_SIZE,
+  moveInset,
   moveInsetToCorner,
   type PipLayout,
   resizeInset,
+  snapInset,
 } from '../pip-layout';
-import { InsetHandles } from './InsetHandles';
 
 const CORNERS = [
   { label: 'Top left', icon: ArrowUpLeft, isLeft: true, isTop: true },
@@ -39,12 +41,14 @@ const CORNERS = [
 
 export function PipDesignerScreen(): ReactElement {
   const { pipLayout } = useRequiredContext(CamerasContext);
-  const isLandscape = useIsLandscape();
   const design = useStore(pipLayout);
   const savedDesign = useStore(pipLayout.saved);
   const [isSaved, setSaved] = useState(false);
 
   useEffect(() => () => pipLayout.discardDraft(), [pipLayout]);
+
+  const updateRect = (getRect: (current: InsetRect) => InsetRect): void =>
+    pipLayout.updateDraft(getRect(pipLayout.getState()));
 
   return (
     <FormScreen
@@ -54,22 +58,21 @@ export function PipDesignerScreen(): ReactElement {
       isDone={isSaved}
       onSave={() => pipLayout.saveDraft().then(setSaved)}
     >
-      <View style={[styles.body, isLandscape && styles.landscapeBody]}>
-        <PreviewFrame>
-          {(size) => (
-            <InsetHandles
-              size={size}
-              design={design}
-              onChange={(getRect) => pipLayout.updateDraft(getRect(pipLayout.getState()))}
-            />
-          )}
-        </PreviewFrame>
-        <View style={isLandscape ? styles.sidePanel : styles.body}>
-          <MaxFontScaleContext value={maxFontScales.medium}>
-            <DesignControls design={design} onChange={pipLayout.updateDraft} />
-          </MaxFontScaleContext>
-        </View>
-      </View>
+      <DesignerLayout
+        renderHandles={(size) => (
+          <AreaHandles
+            label="Inset"
+            size={size}
+            area={{ x: design.x, y: design.y, width: design.w, height: design.h }}
+            onMove={(deltaX, deltaY) => updateRect((rect) => moveInset(rect, deltaX, deltaY))}
+            onCornerDrag={(deltaX, deltaY) => updateRect((rect) => dragInsetCorner(rect, deltaX, deltaY))}
+            onDragEnd={() => design.snapsToCorners && updateRect(snapInset)}
+            onPinch={(scaleFactor) => updateRect((rect) => resizeInset(rect, rect.w * scaleFactor))}
+          />
+        )}
+      >
+        <DesignControls design={design} onChange={pipLayout.updateDraft} />
+      </DesignerLayout>
     </FormScreen>
   );
 }
@@ -83,7 +86,7 @@ function DesignControls({ design, onChange }: DesignControlsProps): ReactElement
   const { cameraManager } = useRequiredContext(CamerasContext);
   const { isPipSupported, isPipActive } = useStore(cameraManager.selection);
   return (
-    <ScrollView contentContainerStyle={styles.controls}>
+    <>
       <SwitchRow
         label="Picture-in-picture"
         hint={isPipSupported ? 'Drag the inset. Pinch to resize.' : REFUSAL_MESSAGES.pipUnsupported}
@@ -125,15 +128,11 @@ function DesignControls({ design, onChange }: DesignControlsProps): ReactElement
         onChange={(snapsToCorners) => onChange({ snapsToCorners })}
       />
       <Button label="Reset" icon={RotateCcw} onPress={() => onChange(DEFAULT_INSET_DESIGN)} />
-    </ScrollView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
-  landscapeBody: { flexDirection: 'row' },
-  sidePanel: { width: 260 },
-  controls: { gap: spacing.md, padding: spacing.lg },
   corners: { flexDirection: 'row', gap: spacing.sm },
   corner: { flexGrow: 1 },
 });

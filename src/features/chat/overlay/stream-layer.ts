@@ -57,7 +57,7 @@ export function startStreamLayer(
   lines.subscribe(renderPage);
   layout.subscribe(renderPage);
   webLayers.subscribe((layers, previousLayers) => {
-    if (layers[CHAT_LAYER_ID] !== previousLayers[CHAT_LAYER_ID]) renderPage();
+    if (layers[CHAT_LAYER_ID]?.status !== previousLayers[CHAT_LAYER_ID]?.status) renderPage();
   });
   watchDerived(createLayer, (layer) =>
     layer ? webLayers.setLayer(layer) : webLayers.removeLayer(CHAT_LAYER_ID),

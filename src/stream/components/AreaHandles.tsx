@@ -2,45 +2,38 @@ import MoveDiagonal from 'lucide-react-native/icons/move-diagonal-2';
 import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import type { PreviewSize } from '../../../stream/components/PreviewFrame';
-import { colors, radii, sizes } from '../../../ui/theme';
-import {
-  dragInsetCorner,
-  type InsetDesign,
-  type InsetRect,
-  moveInset,
-  resizeInset,
-  snapInset,
-} from '../pip-layout';
+import type { LayerRect } from 'stream-engine';
+import { colors, radii, sizes } from '../../ui/theme';
+import { getAreaStyle, type PreviewSize } from './PreviewFrame';
 
-interface InsetHandlesProps {
+/** `area` and all deltas are fractions of the frame. */
+interface AreaHandlesProps {
+  label: string;
   size: PreviewSize;
-  design: InsetDesign;
-  onChange: (getRect: (current: InsetDesign) => InsetRect) => void;
+  area: LayerRect;
+  onMove: (deltaX: number, deltaY: number) => void;
+  onCornerDrag: (deltaX: number, deltaY: number) => void;
+  onDragEnd?: () => void;
+  onPinch: (scaleFactor: number) => void;
 }
 
-/** Drag the inset to move it, and drag its corner or pinch anywhere to resize it. */
-export function InsetHandles({ size, design, onChange }: InsetHandlesProps): ReactElement {
-  const dragOperation = useRef<typeof moveInset>(undefined);
-  const frame = {
-    left: design.x * size.width,
-    top: design.y * size.height,
-    width: design.w * size.width,
-    height: design.h * size.height,
-  };
+/** Drag the area to move it, and drag its corner or pinch anywhere to resize it. */
+export function AreaHandles({ label, size, area, ...handlers }: AreaHandlesProps): ReactElement {
+  const dragOperation = useRef<'onMove' | 'onCornerDrag'>(undefined);
+  const frame = getAreaStyle(area, size);
 
   function chooseDragOperation({ x, y }: { x: number; y: number }): void {
     const fromRight = frame.left + frame.width - x;
     const fromBottom = frame.top + frame.height - y;
-    // On a small inset, the handle's hit area must leave the middle free for moving.
+    // On a small area, the handle's hit area must leave the middle free for moving.
     const handleHitSize = Math.min(sizes.touchTarget * 0.75, Math.max(frame.width, frame.height) * 0.4);
     const isOnHandle =
       Math.max(fromRight, fromBottom) <= handleHitSize &&
       Math.min(fromRight, fromBottom) >= -sizes.touchTarget / 2;
-    const isOnInset =
+    const isOnArea =
       fromRight >= 0 && fromRight <= frame.width && fromBottom >= 0 && fromBottom <= frame.height;
-    if (isOnHandle) dragOperation.current = dragInsetCorner;
-    else dragOperation.current = isOnInset ? moveInset : undefined;
+    if (isOnHandle) dragOperation.current = 'onCornerDrag';
+    else dragOperation.current = isOnArea ? 'onMove' : undefined;
   }
 
   const gesture = Gesture.Simultaneous(
@@ -50,21 +43,19 @@ export function InsetHandles({ size, design, onChange }: InsetHandlesProps): Rea
       .maxPointers(1)
       .onBegin(chooseDragOperation)
       .onChange(({ changeX, changeY }) => {
-        const applyDrag = dragOperation.current;
-        if (applyDrag) onChange((current) => applyDrag(current, changeX / size.width, changeY / size.height));
+        if (dragOperation.current)
+          handlers[dragOperation.current](changeX / size.width, changeY / size.height);
       })
-      .onEnd(() => {
-        if (design.snapsToCorners) onChange(snapInset);
-      }),
+      .onEnd(() => handlers.onDragEnd?.()),
     Gesture.Pinch()
       .runOnJS(true)
-      .onChange(({ scaleChange }) => onChange((current) => resizeInset(current, current.w * scaleChange))),
+      .onChange(({ scaleChange }) => handlers.onPinch(scaleChange)),
   );
 
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <View role="img" aria-label="Inset" style={[styles.outline, frame]}>
+        <View role="img" aria-label={label} style={[styles.outline, frame]}>
           <View role="img" aria-label="Resize handle" style={styles.handle}>
             <MoveDiagonal color={colors.textOnLight} size={16} strokeWidth={2.5} />
           </View>

@@ -1,0 +1,1 @@
+export { PrivacyCardScreen as default } from '../features/privacy/PrivacyCardScreen';

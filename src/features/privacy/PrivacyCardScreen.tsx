@@ -1,0 +1,46 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { pick } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useRequiredContext } from '../../lib/state/use-required-context';
+import { ImageField } from '../../stream/components/ImageField';
+import { FormScreen } from '../../ui/FormScreen';
+import { FormTextField } from '../../ui/FormTextField';
+import { Section } from '../../ui/Section';
+import { cardDesignSchema } from './card-design';
+import { PrivacyContext } from './context';
+
+export function PrivacyCardScreen(): ReactElement {
+  const { privacyCard } = useRequiredContext(PrivacyContext);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(cardDesignSchema),
+    defaultValues: pick(privacyCard.getState(), ['text', 'image']),
+  });
+  const { field } = useController({ control, name: 'image' });
+
+  return (
+    <FormScreen
+      title="Privacy card"
+      hasChanges={formState.isDirty}
+      isSaving={formState.isSubmitting}
+      isDone={formState.isSubmitSuccessful}
+      onSave={handleSubmit(privacyCard.saveDesign)}
+    >
+      <Section note="Viewers see only this card while Privacy is on.">
+        <FormTextField
+          control={control}
+          name="text"
+          label="Text"
+          placeholder="Optional"
+          autoCapitalize="sentences"
+        />
+        <ImageField
+          value={field.value}
+          hint="Optional. It is shown whole, with the text at the bottom."
+          isOptional
+          onChange={field.onChange}
+        />
+      </Section>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,45 @@
+import type { DocumentState } from '../protocol';
+import { adoptStyles } from './layout';
+
+/** How long a parsed document waits for its images and fonts. */
+const RESOURCE_TIMEOUT_MS = 3000;
+const MIN_ERROR_STATUS = 400;
+
+type LoadStatus = Pick<DocumentState, 'status' | 'httpStatus'>;
+
+/** 0 in WebKit, where the device layer cancels an error response instead. */
+function getHttpStatus(): number {
+  const [navigation] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
+  return navigation?.responseStatus ?? 0;
+}
+
+/** Returns a function that gives the status of this document alone. An error page is never painted. */
+export function trackLoadStatus(onChange: () => void): () => LoadStatus {
+  const httpStatus = getHttpStatus();
+  const isHttpError = httpStatus >= MIN_ERROR_STATUS;
+  if (isHttpError || location.protocol === 'chrome-error:') {
+    adoptStyles(':root { display: none !important; }');
+    return () => ({ status: 'failed', httpStatus: isHttpError ? httpStatus : 0 });
+  }
+
+  let status: LoadStatus['status'] = document.readyState === 'complete' ? 'ready' : 'loading';
+  let resourceTimer: number | undefined;
+
+  function setStatus(nextStatus: LoadStatus['status']): void {
+    window.clearTimeout(resourceTimer);
+    status = nextStatus;
+    onChange();
+  }
+
+  document.addEventListener('DOMContentLoaded', () => {
+    resourceTimer = window.setTimeout(() => setStatus('ready'), RESOURCE_TIMEOUT_MS);
+  });
+  // The timer lets the page's own load listeners run first.
+  window.addEventListener('load', () => {
+    window.clearTimeout(resourceTimer);
+    resourceTimer = window.setTimeout(() => setStatus('ready'));
+  });
+  window.addEventListener('beforeunload', () => setStatus('loading'));
+  window.addEventListener('pagehide', () => setStatus('loading'));
+  return () => ({ status, httpStatus: 0 });
+}
