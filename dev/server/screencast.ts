@@ -5,15 +5,22 @@ import { createSerialQueue } from '../../src/lib/state/serial-queue';
 const WAIT_FOR_PAINT_SCRIPT =
   'new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)))';
 
-/** Returns a function that sets the highest frame rate. The rate starts at 0, which sends no frame. */
+export interface Screencast {
+  /** The highest frame rate. It starts at 0, which sends no frame. */
+  setRate(fps: number): void;
+  /** Lets the next frame pass at once, as iOS takes a snapshot after each script. */
+  skipInterval(): void;
+}
+
 export function createScreencast(
   page: Page,
   session: CDPSession,
   onFrame: (png: Buffer) => void,
-): (fps: number) => void {
+): Screencast {
   const runSerially = createSerialQueue();
   let currentFps = 0;
   let acknowledgedAtMs = 0;
+  let intervalController = new AbortController();
 
   async function startFrames(): Promise<void> {
     await page.evaluate(WAIT_FOR_PAINT_SCRIPT);
@@ -28,15 +35,20 @@ export function createScreencast(
     if (currentFps > 0) {
       onFrame(Buffer.from(data, 'base64'));
       // Chromium encodes the next frame only after this one is acknowledged.
-      await delay(Math.max(0, acknowledgedAtMs + 1000 / currentFps - performance.now()));
+      const remainingMs = Math.max(0, acknowledgedAtMs + 1000 / currentFps - performance.now());
+      intervalController = new AbortController();
+      await delay(remainingMs, { signal: intervalController.signal }).catch(noop);
     }
     acknowledgedAtMs = performance.now();
     session.send('Page.screencastFrameAck', { sessionId }).catch(noop);
   });
 
-  return (fps) => {
-    if (fps > 0 && currentFps === 0) runSerially(startFrames).catch(noop);
-    if (fps === 0 && currentFps > 0) runSerially(stopFrames).catch(noop);
-    currentFps = fps;
+  return {
+    skipInterval: () => intervalController.abort(),
+    setRate: (fps) => {
+      if (fps > 0 && currentFps === 0) runSerially(startFrames).catch(noop);
+      if (fps === 0 && currentFps > 0) runSerially(stopFrames).catch(noop);
+      currentFps = fps;
+    },
   };
 }

@@ -49,10 +49,13 @@ export function createWebLayerRenderer(
 
     // Before the load, or the screencast can start with a frame that was painted on white.
     await session.send('Emulation.setDefaultBackgroundColorOverride', { color: { r: 0, g: 0, b: 0, a: 0 } });
-    const setRate = createScreencast(page, session, (png) => hasFailed || socket.send(png));
+    const screencast = createScreencast(page, session, (png) => hasFailed || socket.send(png));
     page.goto(config.url ?? HTML_URL, { waitUntil: 'commit' }).catch(noop);
-    return (request) =>
-      'fps' in request ? setRate(request.fps) : void page.evaluate(request.script).catch(noop);
+    return (request) => {
+      if ('fps' in request) screencast.setRate(request.fps);
+      else page.evaluate(request.script).catch(noop);
+      screencast.skipInterval();
+    };
   }
 
   return {
