@@ -105,6 +105,16 @@ test.each([
   expect(device.startMicrophone.mock.lastCall[0].microphoneId).toBe(expectedId);
 });
 
+test.each([
+  { launchApp: launchLiveApp, state: 'live', expectedCodes: ['microphoneDisconnected'] },
+  { launchApp: launchTestApp, state: 'idle', expectedCodes: [] },
+])('losing the default USB input while $state gives $expectedCodes', async ({ launchApp, expectedCodes }) => {
+  const { runtime, deviceState } = await launchApp();
+  deviceState.listener.onMicrophones([BUILT_IN, WIRELESS]);
+  deviceState.listener.onMicrophones([BUILT_IN]);
+  expect(listNoticeCodes(runtime)).toEqual(expectedCodes);
+});
+
 test('the input is selected again when the system switches to earbuds', async () => {
   const { device, deviceState } = await launchTestApp();
   device.startMicrophone.mockClear();
