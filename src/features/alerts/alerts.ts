@@ -55,6 +55,7 @@ export function startAlerts(
   notices.events.on('started', (notice) => {
     const isActive = encoding.isActive.getState();
     if (notice.alert === 'toast') showToast(notice.text);
+    if (notice.alert === 'message') vibrate(PULSE_COUNTS.warning);
     if (notice.alert === 'repeating' || (notice.alert === 'once' && isActive)) raiseWarning(notice);
   });
   notices.subscribe((current, previous) => {

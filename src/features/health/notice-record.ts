@@ -17,6 +17,7 @@ const HEADINGS: Partial<Record<NoticeCode, string>> = {
 
 const parameterSchemas = {
   name: z.string().optional(),
+  message: z.string().optional(),
   linkType: createKeySchema(LINK_LABELS).optional(),
   cause: createKeySchema(FAILURE_MESSAGES).or(z.literal('linksOff')).optional(),
 } satisfies Record<keyof NoticeParameters, z.ZodType>;
@@ -32,10 +33,11 @@ export const noticeRecordSchema = z.object({
 export type NoticeRecord = z.infer<typeof noticeRecordSchema>;
 
 export function describeNotice({ durationMs, ...notice }: NoticeRecord): EventDescription {
+  const { severity, isEvent } = NOTICE_CATALOG[notice.code];
   const sentences = [
     HEADINGS[notice.code],
     getNoticeSummary(notice),
-    durationMs !== undefined && `Ended after ${formatDuration(durationMs)}.`,
+    durationMs !== undefined && !isEvent && `Ended after ${formatDuration(durationMs)}.`,
   ];
-  return { tone: TONES[NOTICE_CATALOG[notice.code].severity], text: compact(sentences).join(' ') };
+  return { tone: TONES[severity], text: compact(sentences).join(' ') };
 }

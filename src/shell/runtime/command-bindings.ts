@@ -2,19 +2,26 @@ import type { Chat } from '../../features/chat/chat';
 import { createDerivedStore } from '../../lib/state/store';
 import { type Commands, createCommands } from '../../stream/commands/commands';
 import type { Overlay } from '../../stream/commands/control-state';
+import type { CrewMessages } from '../../stream/notices/crew-messages';
 import type { StreamFeatures } from './stream-features';
 
 const CHAT_OVERLAY_ID = 'chat';
 
 type Dependencies = Pick<
   StreamFeatures,
-  'broadcast' | 'browserSources' | 'cameraManager' | 'pipLayout' | 'privacy' | 'recorder'
->;
+  | 'broadcast'
+  | 'browserSources'
+  | 'cameraManager'
+  | 'pipLayout'
+  | 'privacy'
+  | 'recorder'
+  | 'settings'
+  | 'webLayers'
+> & { crewMessages: CrewMessages };
 
-export function bindCommands(
-  { broadcast, browserSources, cameraManager, pipLayout, privacy, recorder }: Dependencies,
-  chat: Chat,
-): Commands {
+export function bindCommands(dependencies: Dependencies, chat: Chat): Commands {
+  const { broadcast, browserSources, cameraManager, pipLayout, privacy, recorder, settings } = dependencies;
+
   function listOverlays(): Overlay[] {
     const { isAvailable, isShown } = chat.overlay.getState();
     const sources = browserSources.getState().map(({ id, name, enabled }) => ({ id, name, enabled }));
@@ -40,5 +47,12 @@ export function bindCommands(
     setPip: cameraManager.setPipEnabled,
     setOverlay: (id, enabled) =>
       id === CHAT_OVERLAY_ID ? chat.setOverlayShown(enabled) : browserSources.setEnabled(id, enabled),
+    reloadOverlay: dependencies.webLayers.reloadLayer,
+    setMaxBitrate: (videoBitrateMaxKbps) => {
+      if (settings.findError({ videoBitrateMaxKbps })) return 'bitrateOutOfRange';
+      void settings.update({ videoBitrateMaxKbps });
+      return undefined;
+    },
+    showMessage: dependencies.crewMessages.addMessage,
   });
 }

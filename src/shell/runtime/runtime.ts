@@ -7,6 +7,7 @@ import { loadRemote, type Remote } from '../../features/remote/remote';
 import type { Services } from '../../services/services';
 import { type Buttons, createButtons } from '../../stream/commands/buttons';
 import type { Commands } from '../../stream/commands/commands';
+import { createCrewMessages } from '../../stream/notices/crew-messages';
 import { type CommonServices, loadAppContext } from './app-context';
 import { bindCommands } from './command-bindings';
 import { listHideableItems } from './hideable-items';
@@ -24,13 +25,15 @@ export interface Runtime extends StreamFeatures {
 export async function loadRuntime(services: Services & CommonServices): Promise<Runtime> {
   const { events, listener } = createDeviceEvents();
   const features = await loadStreamFeatures(await loadAppContext(services, events));
-  listNoticeSources(features).forEach(features.notices.addSource);
+  const crewMessages = createCrewMessages();
+  // Notices of one severity keep this order, and a message must not wait behind a lasting warning.
+  [crewMessages, ...listNoticeSources(features)].forEach(features.notices.addSource);
   startTimelineRecorder(features);
   // The device layer reports its current state to a new listener, so the features subscribe first.
   // They also start the cameras and pages, so nothing slow may be awaited before the listener is set.
   services.device.setListener(listener);
   const chat = await loadChat(features);
-  const commands = bindCommands(features, chat);
+  const commands = bindCommands({ ...features, crewMessages }, chat);
   const buttons = createButtons(commands);
   startShownMarkers({
     ...features,

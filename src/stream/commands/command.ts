@@ -12,14 +12,24 @@ export type CommandAction =
   | { type: SwitchType; enabled: boolean }
   | { type: 'startRecording' }
   | { type: 'stopRecording' }
-  | { type: 'setOverlay'; idOrName: string; enabled: boolean };
+  | { type: 'setOverlay'; idOrName: string; enabled: boolean }
+  /** Without `idOrName`, every enabled overlay. */
+  | { type: 'reloadOverlays'; idOrName?: string }
+  | { type: 'setMaxBitrate'; bitrateKbps: number }
+  /** For the streamer alone. */
+  | { type: 'showMessage'; author: string; text: string };
 
 export interface CommandSource {
-  type: 'phone' | 'panel';
+  type: 'phone' | 'panel' | 'chat';
 }
 
 export type Command = CommandAction & { source: CommandSource };
 
 /** `REFUSAL_MESSAGES` has the text of each code. */
 export type CommandRefusal =
-  StartRefusal | RecordingRefusal | 'pipUnsupported' | 'overlayNotFound' | 'overlayAmbiguous';
+  | StartRefusal
+  | RecordingRefusal
+  | 'pipUnsupported'
+  | 'overlayNotFound'
+  | 'overlayAmbiguous'
+  | 'bitrateOutOfRange';

@@ -15,6 +15,9 @@ export interface CommandHandlers {
   setMute(enabled: boolean): void;
   setPip(enabled: boolean): CommandRefusal | undefined;
   setOverlay(id: string, enabled: boolean): void;
+  reloadOverlay(id: string): void;
+  setMaxBitrate(bitrateKbps: number): CommandRefusal | undefined;
+  showMessage(author: string, text: string): void;
 }
 
 interface CommandEvents {
@@ -34,11 +37,17 @@ type SynchronousAction = Exclude<CommandAction, { type: 'startStream' | 'startRe
 export function createCommands(controls: ReadonlyStore<ControlState>, handlers: CommandHandlers): Commands {
   const events = createNanoEvents<CommandEvents>();
 
-  function setOverlay(idOrName: string, enabled: boolean): CommandRefusal | undefined {
+  function applyToOverlay(idOrName: string, applyChange: (id: string) => void): CommandRefusal | undefined {
     const [overlay, ...otherMatches] = findOverlays(controls.getState().overlays, idOrName);
     if (!overlay) return 'overlayNotFound';
     if (otherMatches.length > 0) return 'overlayAmbiguous';
-    handlers.setOverlay(overlay.id, enabled);
+    applyChange(overlay.id);
+    return undefined;
+  }
+
+  function reloadOverlays(idOrName: string | undefined): CommandRefusal | undefined {
+    if (idOrName !== undefined) return applyToOverlay(idOrName, handlers.reloadOverlay);
+    for (const { id, enabled } of controls.getState().overlays) if (enabled) handlers.reloadOverlay(id);
     return undefined;
   }
 
@@ -62,7 +71,14 @@ export function createCommands(controls: ReadonlyStore<ControlState>, handlers: 
       case 'setPip':
         return handlers.setPip(action.enabled);
       case 'setOverlay':
-        return setOverlay(action.idOrName, action.enabled);
+        return applyToOverlay(action.idOrName, (id) => handlers.setOverlay(id, action.enabled));
+      case 'reloadOverlays':
+        return reloadOverlays(action.idOrName);
+      case 'setMaxBitrate':
+        return handlers.setMaxBitrate(action.bitrateKbps);
+      case 'showMessage':
+        handlers.showMessage(action.author, action.text);
+        return undefined;
     }
   }
 

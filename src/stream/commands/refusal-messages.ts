@@ -7,4 +7,5 @@ export const REFUSAL_MESSAGES: Record<CommandRefusal, string> = {
   pipUnsupported: 'PiP is not available. This phone runs one camera at a time.',
   overlayNotFound: 'No overlay has that name or ID.',
   overlayAmbiguous: 'Several overlays have that name. Use an ID, or rename one.',
+  bitrateOutOfRange: 'The bitrate must be above the minimum in Settings, and at most 20000 kbps.',
 };

@@ -9,6 +9,10 @@ function describeCause({ cause = 'allLinksDown' }: NoticeParameters): string {
   return cause === 'linksOff' ? 'The stream has no link to use.' : FAILURE_MESSAGES[cause];
 }
 
+function defineCommandNotice(severity: NoticeDefinition['severity'], verb: string): NoticeDefinition {
+  return { severity, summary: ({ name, message }) => `${name} ${verb} “${message}”.`, isEvent: true };
+}
+
 const DEFINITIONS = {
   streamFailed: { severity: 'error', summary: describeCause, alert: 'outage' },
   streamDropped: { severity: 'error', summary: describeCause, advice: 'Still trying.', alert: 'outage' },
@@ -134,6 +138,23 @@ const DEFINITIONS = {
     severity: 'warning',
     summary: ({ name }) => `The chat of “${name}” cannot be joined.`,
     action: OPEN_OVERLAYS,
+  },
+
+  crewMessage: {
+    severity: 'warning',
+    summary: ({ name, message }) => `${name} says: ${message}`,
+    action: { label: 'Dismiss' },
+    alert: 'message',
+    isEvent: true,
+  },
+  chatCommandRan: defineCommandNotice('warning', 'ran'),
+  chatCommandForbidden: defineCommandNotice('info', 'is not allowed to run'),
+  chatCommandInvalid: defineCommandNotice('info', 'sent the unknown command'),
+  chatCommandFailed: defineCommandNotice('info', 'could not run'),
+  chatCommandsLimited: {
+    severity: 'info',
+    summary: ({ name }) => `${name} is sending commands too quickly.`,
+    isEvent: true,
   },
 
   panelLocked: {

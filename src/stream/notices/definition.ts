@@ -14,8 +14,10 @@ export const NOTICE_TONES = {
 
 /** What a notice is about. With the code, this is all that its text needs, and it holds no secret. */
 export interface NoticeParameters {
-  /** Of a microphone, a browser source or a chat channel. */
+  /** Of a microphone, a browser source, a chat channel or a person. */
   name?: string;
+  /** What that person wrote. */
+  message?: string;
   linkType?: LinkType;
   /** May change while the notice lasts. */
   cause?: FailureCause | 'linksOff';
@@ -38,6 +40,9 @@ export interface NoticeDefinition {
   /**
    * `outage` vibrates at its start and at the recovery. `once` vibrates at its start, during a stream.
    * `repeating` vibrates and shows a toast for as long as it lasts. `toast` shows one at its start.
+   * `message` vibrates at its start, at any time.
    */
-  alert?: 'outage' | 'once' | 'repeating' | 'toast';
+  alert?: 'outage' | 'once' | 'repeating' | 'toast' | 'message';
+  /** True if the notice reports an instant, so the time for which it shows means nothing. */
+  isEvent?: boolean;
 }

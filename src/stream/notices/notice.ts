@@ -1,7 +1,7 @@
 import type { NoticeCode } from './catalog';
 import type { NoticeDefinition, NoticeParameters } from './definition';
 
-/** Something that holds now. One notice lasts while a source lists the same code, name and link type. */
+/** Something that holds now. One notice lasts while a source lists the same code and subject. */
 export interface NoticeCondition extends NoticeParameters {
   code: NoticeCode;
   onAction?: () => void;

@@ -21,8 +21,8 @@ export interface Notices extends ReadonlyStore<Notice[]> {
   runAction(id: string): void;
 }
 
-function getNoticeId({ code, linkType, name }: NoticeCondition): string {
-  return compact([code, linkType, name]).join(':');
+function getNoticeId({ code, linkType, name, message }: NoticeCondition): string {
+  return compact([code, linkType, name, message]).join(':');
 }
 
 export function createNotices(onAir: ReadonlyStore<OnAir>): Notices {
