@@ -14,6 +14,7 @@ const DEVICE_ONLY_PACKAGES = [
   'react-native-nitro-modules',
   'react-native-vision-camera',
   'react-native-webview',
+  'react-native-zeroconf',
 ];
 
 /** @type {import('dependency-cruiser').IConfiguration} */

@@ -18,11 +18,21 @@ export interface Environment {
   /** USB modems, which the system lists as Ethernet. */
   firstModem: LinkState;
   secondModem: LinkState;
+  /** Spare phones that join the app as Moblink relays. The state is that of their cellular link. */
+  firstRelay: LinkState;
+  secondRelay: LinkState;
+  thirdRelay: LinkState;
   /** The uplink's capacity. Null is unlimited. */
   wifiRateKbps: number | null;
   cellularRateKbps: number | null;
   firstModemRateKbps: number | null;
   secondModemRateKbps: number | null;
+  firstRelayRateKbps: number | null;
+  secondRelayRateKbps: number | null;
+  thirdRelayRateKbps: number | null;
+  isHotspotEnabled: boolean;
+  /** A streamer that the app can join as a relay. */
+  isStreamerNearby: boolean;
   isAirplaneMode: boolean;
   usesRealChatServices: boolean;
   isChatReplayEnabled: boolean;
@@ -60,10 +70,18 @@ export const DEFAULT_ENVIRONMENT: Environment = {
   cellular: 'up',
   firstModem: 'off',
   secondModem: 'off',
+  firstRelay: 'off',
+  secondRelay: 'off',
+  thirdRelay: 'off',
   wifiRateKbps: null,
   cellularRateKbps: null,
   firstModemRateKbps: null,
   secondModemRateKbps: null,
+  firstRelayRateKbps: null,
+  secondRelayRateKbps: null,
+  thirdRelayRateKbps: null,
+  isHotspotEnabled: false,
+  isStreamerNearby: false,
   isAirplaneMode: false,
   usesRealChatServices: false,
   isChatReplayEnabled: false,

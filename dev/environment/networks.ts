@@ -1,4 +1,4 @@
-import type { DeviceNetwork } from 'stream-engine';
+import type { DeviceNetwork, LocalInterface } from 'stream-engine';
 import type { Environment } from './environment';
 
 /** In the system's order of preference for the default route. */
@@ -20,6 +20,9 @@ const INTERFACES: Record<LinkName, Pick<DeviceNetwork, 'type' | 'interfaceName'>
   secondModem: { type: 'ethernet', interfaceName: 'eth1' },
 };
 
+/** A socket for a relay on the hotspot is unbound, and this is the source address of such a socket. */
+const HOTSPOT_INTERFACE = { name: 'ap0', address: '127.0.0.1' };
+
 /** The networks that the phone's system lists, the default one first. */
 export function listNetworks(environment: Environment): (DeviceNetwork & { id: LinkName })[] {
   return LINK_NAMES.filter((name) => !environment.isAirplaneMode && environment[name] !== 'off').map(
@@ -30,6 +33,15 @@ export function listNetworks(environment: Environment): (DeviceNetwork & { id: L
       localAddress: LINK_ADDRESSES[name],
     }),
   );
+}
+
+export function listInterfaces(environment: Environment): LocalInterface[] {
+  const interfaces = listNetworks(environment).map(({ id, interfaceName = id }) => ({
+    name: interfaceName,
+    address: LINK_ADDRESSES[id],
+  }));
+  if (environment.isHotspotEnabled && !environment.isAirplaneMode) interfaces.push(HOTSPOT_INTERFACE);
+  return interfaces.map((entry) => ({ ...entry, prefixLength: 24 }));
 }
 
 export function isLinkUp(environment: Environment, name: LinkName): boolean {

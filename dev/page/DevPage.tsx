@@ -10,6 +10,7 @@ import type { PhoneHandle } from '../phone/phone-handle';
 import { ActivityPanel } from './ActivityPanel';
 import { CaptureControls } from './controls/CaptureControls';
 import { ChatControls } from './controls/ChatControls';
+import { MoblinkControls } from './controls/MoblinkControls';
 import { NetworkControls } from './controls/NetworkControls';
 import { OverlayControls } from './controls/OverlayControls';
 import { PhoneControls } from './controls/PhoneControls';
@@ -43,6 +44,7 @@ export default function DevPage(): ReactElement {
           </header>
           <h2>Environment</h2>
           <NetworkControls />
+          <MoblinkControls />
           <ChatControls phone={phone} />
           <OverlayControls phone={phone} />
           <CaptureControls />

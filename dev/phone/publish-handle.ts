@@ -5,6 +5,7 @@ import { LOCAL_DESTINATION } from '../environment/local-receiver';
 import { activityStore } from '../services/phone-activity';
 import { pressBackButton } from '../services/system';
 import { PHONE_READY_EVENT } from './phone-handle';
+import { sharePairingWithRelays } from './share-pairing';
 
 export function publishPhoneHandle(runtime: Runtime): void {
   const { destinations } = runtime;
@@ -20,5 +21,6 @@ export function publishPhoneHandle(runtime: Runtime): void {
       await destinations.activateDestination(await destinations.saveDestination(input, existing?.id));
     },
   };
+  sharePairingWithRelays(runtime.moblink.streamer);
   window.parent.dispatchEvent(new Event(PHONE_READY_EVENT));
 }

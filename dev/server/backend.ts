@@ -3,6 +3,7 @@ import path from 'node:path';
 import { json } from 'node:stream/consumers';
 import type { Browser } from 'playwright-core';
 import { CHAT_LAYER_ID } from '../../src/features/chat/overlay/stream-layer';
+import { pairingSchema } from '../../src/features/moblink/protocol/pairing';
 import { createStore } from '../../src/lib/state/store';
 import { SAMPLE_SOURCE_PATH } from '../backend-protocol';
 import { type ChatServers, startChatServers } from '../chat/servers';
@@ -14,6 +15,7 @@ import { getFreeBytes } from './emulated-disk';
 import { createEmulatedLinks } from './emulated-links';
 import { startHttpServer } from './http-server';
 import { proxyFetch, proxyWebSocket } from './internet-proxy';
+import { startMoblinkPeers } from './moblink-peers';
 import { type Receiver, serveViewer, startReceiver } from './receiver';
 import { createRecordingRoutes } from './recordings';
 import { type Frontend, getParameter, sendJson } from './routes';
@@ -52,6 +54,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   const receiver = await startReceiver(options.receiverPassphrase);
   const links = createEmulatedLinks(environment, receiver, isHostAllowed);
   const coreBridge = createCoreBridge(environment, links);
+  const moblinkPeers = startMoblinkPeers(environment, links);
   const chat = await startChatServers();
   // A browser source may use an emote service too, and needs the real one.
   const webLayers = createWebLayerRenderer(options.getBrowser, (url, layerId) =>
@@ -79,6 +82,8 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
         sendJson(response, await getFreeBytes(environment.getState(), options.recordingsDirectory)),
       'PUT /backend/environment': async (request) =>
         environment.setState((await json(request)) as Environment),
+      'PUT /backend/moblink/pairing': async (request) =>
+        moblinkPeers.setPairing(pairingSchema.parse(await json(request))),
       'POST /backend/fetch': (request, response) => proxyFetch(request, response, routeUrl),
       'POST /backend/chat/messages': async (request) =>
         chat.postMessage((await json(request)) as Parameters<ChatServers['postMessage']>[0]),
@@ -109,6 +114,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
       await server.close();
       // The links stay open until the core has sent SRT's shutdown.
       await coreBridge.waitForExit();
+      await moblinkPeers.close();
       await Promise.all([links.close(), receiver.close(), chat.close()]);
     },
   };

@@ -24,6 +24,7 @@ export function createCoreBridge(environment: Store<Environment>, links: Emulate
   const mutex = new Mutex();
 
   async function routeCommand(command: CoreCommand): Promise<CoreCommand> {
+    if (command.type === 'startTunnel') return { ...command, ...(await links.routeServer(command)) };
     if (!('server' in command)) return command;
     const { server } = command;
     Object.assign(

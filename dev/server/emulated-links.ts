@@ -3,8 +3,9 @@ import { attemptAsync, withTimeout } from 'es-toolkit';
 import type { Store } from '../../src/lib/state/store';
 import type { Environment } from '../environment/environment';
 import { LOCAL_RECEIVER } from '../environment/local-receiver';
+import { RELAY_NAMES, RELAY_PHONES } from '../environment/moblink-peers';
 import { isLinkUp, LINK_ADDRESSES, LINK_NAMES, type LinkName, listNetworks } from '../environment/networks';
-import { startLinkEmulator } from '../network/link-emulator';
+import { type LinkConditions, startLinkEmulator } from '../network/link-emulator';
 import { type LinkControls, startTcpLinkEmulator } from '../network/tcp-link-emulator';
 import { type Endpoint, formatEndpoint, LOOPBACK_ADDRESS } from '../network/udp';
 import type { Receiver } from './receiver';
@@ -15,6 +16,10 @@ const ONE_WAY_DELAYS_MS: Record<LinkName, number> = {
   firstModem: 30,
   secondModem: 30,
 };
+const SOURCE_ADDRESSES = [
+  ...Object.values(LINK_ADDRESSES),
+  ...RELAY_NAMES.map((name) => RELAY_PHONES[name].address),
+];
 const LOOKUP_TIMEOUT_MS = 5000;
 /** The empty label makes the core's own look-up fail at once, without a DNS query. */
 const UNRESOLVABLE_HOST = 'unknown..invalid';
@@ -50,8 +55,7 @@ export function createEmulatedLinks(
     const startEmulator = protocol === 'udp' ? startLinkEmulator : startTcpLinkEmulator;
     const key = `${protocol} ${formatEndpoint(upstream)}`;
     const emulator =
-      emulatorsByUpstream.get(key) ??
-      (await startEmulator({ upstream, linkAddresses: Object.values(LINK_ADDRESSES) }));
+      emulatorsByUpstream.get(key) ?? (await startEmulator({ upstream, linkAddresses: SOURCE_ADDRESSES }));
     emulatorsByUpstream.set(key, emulator);
     applyEnvironment(emulator, environment.getState());
     return { host: LOOPBACK_ADDRESS, port: emulator.port };
@@ -73,12 +77,28 @@ export function createEmulatedLinks(
 function applyEnvironment(emulator: LinkControls, environment: Environment): void {
   emulator.setDefaultLink(listNetworks(environment)[0]?.localAddress);
   for (const name of LINK_NAMES) {
-    const isCut = !isLinkUp(environment, name);
-    emulator.setConditions(LINK_ADDRESSES[name], {
-      isUplinkCut: isCut,
-      isDownlinkCut: isCut,
-      rateKbps: environment[`${name}RateKbps`] ?? Number.POSITIVE_INFINITY,
-      delayMs: ONE_WAY_DELAYS_MS[name],
-    });
+    const conditions = createConditions(
+      isLinkUp(environment, name),
+      environment[`${name}RateKbps`],
+      ONE_WAY_DELAYS_MS[name],
+    );
+    emulator.setConditions(LINK_ADDRESSES[name], conditions);
   }
+  for (const name of RELAY_NAMES) {
+    const conditions = createConditions(
+      environment[name] === 'up',
+      environment[`${name}RateKbps`],
+      ONE_WAY_DELAYS_MS.cellular,
+    );
+    emulator.setConditions(RELAY_PHONES[name].address, conditions);
+  }
+}
+
+function createConditions(isUp: boolean, rateKbps: number | null, delayMs: number): Partial<LinkConditions> {
+  return {
+    isUplinkCut: !isUp,
+    isDownlinkCut: !isUp,
+    rateKbps: rateKbps ?? Number.POSITIVE_INFINITY,
+    delayMs,
+  };
 }

@@ -1,10 +1,10 @@
-import type { CoreCommand } from 'stream-engine';
+import type { CoreCommand, CoreEvent } from 'stream-engine';
 import { createStore } from '../../src/lib/state/store';
 import { openBackendSocket } from '../backend-client';
 import { CORE_BUSY_MESSAGE, CORE_READY_MESSAGE } from '../backend-protocol';
 import { type CoreConnection, createCoreConnection } from '../core/core-connection';
-import { watchEnvironment } from '../environment/environment-store';
-import { listNetworks } from '../environment/networks';
+import { environmentStore, watchEnvironment } from '../environment/environment-store';
+import { listInterfaces, listNetworks } from '../environment/networks';
 
 /** `busy` means that another tab has the core. */
 export type CoreStatus = 'connecting' | 'busy' | 'ready' | 'closed';
@@ -20,8 +20,16 @@ export function connectCore(): Promise<CoreConnection> {
   const { connection, receiveLine } = createCoreConnection(sendMessage);
   const core: CoreConnection = {
     ...connection,
-    // Commands travel as text, because the backend rewrites some of them.
-    sendCommand: sendMessage,
+    sendCommand: (json) => {
+      // Commands travel as text, because the backend rewrites some of them.
+      if (JSON.parse(json).type !== 'listInterfaces') return sendMessage(json);
+      // The core would list the computer's interfaces.
+      const event: CoreEvent = {
+        type: 'interfaces',
+        interfaces: listInterfaces(environmentStore.getState()),
+      };
+      queueMicrotask(() => receiveLine(JSON.stringify(event)));
+    },
     setEventListener: (listener) => {
       connection.setEventListener(listener);
       watchEnvironment(listNetworks, (networks) =>

@@ -6,6 +6,7 @@ import { WebTile } from '../device/WebTile';
 import { updateEnvironment } from '../environment/environment-store';
 import { clock } from './clock';
 import { connectCore } from './core';
+import { discovery } from './discovery';
 import { markerFiles } from './marker-files';
 import { network } from './network';
 import { permissions } from './permissions';
@@ -25,6 +26,7 @@ export const loadServices = once(async (): Promise<Services> => {
     core,
     device,
     cameras,
+    discovery,
     permissions,
     secrets,
     markerFiles,

@@ -27,6 +27,12 @@ export const NATIVE_LIBRARIES: NativeLibrary[] = [
     owner: 'The Android Open Source Project',
     repository: 'androidx/androidx',
   },
+  {
+    name: 'mDNSResponder',
+    license: 'Apache-2.0',
+    owner: 'Apple Inc.',
+    repository: 'apple-oss-distributions/mDNSResponder',
+  },
   { name: 'Kotlin', license: 'Apache-2.0', owner: 'JetBrains s.r.o.', repository: 'JetBrains/kotlin' },
   { name: 'OkHttp', license: 'Apache-2.0', owner: 'Square, Inc.', repository: 'square/okhttp' },
   { name: 'Hermes', license: 'MIT', owner: META, repository: 'facebook/hermes' },

@@ -1,7 +1,9 @@
 import { VisionCamera } from 'react-native-vision-camera';
+import Zeroconf from 'react-native-zeroconf';
 import { createIosPrivacy } from 'stream-engine/native';
 import type { Services } from '../services/services';
 import { createPhoneCameras } from './cameras/phone-cameras';
+import { createDiscovery } from './discovery';
 import { keychain } from './keychain';
 import { markerFiles } from './marker-files';
 import { engine } from './native/engine';
@@ -29,6 +31,7 @@ export function createPhoneServices(): Services {
       device,
       system,
     }),
+    discovery: createDiscovery(new Zeroconf()),
     permissions: createPermissions(),
     secrets: keychain,
     markerFiles,

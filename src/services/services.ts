@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { CoreChannel, DeviceLayer, WebLayerConfig } from 'stream-engine';
 import type { SecretStore } from '../lib/storage/secret-vault';
 import type { CameraService } from './camera-service';
+import type { DiscoveryService } from './discovery-service';
 import type { MarkerFiles } from './marker-files';
 import type { PermissionService } from './permission-service';
 import type { RecordingFiles } from './recording-files';
@@ -76,6 +77,7 @@ export interface Services {
   core: CoreChannel;
   device: DeviceLayer;
   cameras: CameraService;
+  discovery: DiscoveryService;
   permissions: PermissionService;
   secrets: SecretStore;
   markerFiles: MarkerFiles;

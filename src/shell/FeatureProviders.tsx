@@ -5,6 +5,7 @@ import { ChatContext } from '../features/chat/context';
 import { DestinationsContext } from '../features/destinations/context';
 import { HealthContext } from '../features/health/context';
 import { LinksContext } from '../features/links/context';
+import { MoblinkContext } from '../features/moblink/screens/context';
 import { PrivacyContext } from '../features/privacy/context';
 import { RecordingContext } from '../features/recording/context';
 import { StreamContext } from '../stream/components/context';
@@ -22,6 +23,7 @@ const CONTEXTS: FunctionComponent<ProviderProps<Runtime>>[] = [
   HealthContext,
   LinksContext,
   PrivacyContext,
+  MoblinkContext,
   RecordingContext,
 ];
 

@@ -5,15 +5,17 @@ import type { Settings } from './settings';
 
 interface Dependencies {
   encoding: Encoding;
+  isRelayEnabled: ReadonlyStore<boolean>;
   settings: ReadonlyStore<Settings>;
   system: SystemService;
 }
 
-export function startPowerPolicy({ encoding, settings, system }: Dependencies): void {
-  watchDerived(encoding.isActive.getState, (isEnabled) => system.setBackgroundStreaming(isEnabled));
+export function startPowerPolicy({ encoding, isRelayEnabled, settings, system }: Dependencies): void {
+  const isBusy = (): boolean => encoding.isActive.getState() || isRelayEnabled.getState();
+  watchDerived(isBusy, (isEnabled) => system.setBackgroundStreaming(isEnabled));
   watchDerived(
     // A phone opens its camera only while the app is visible, so a remote Start needs the screen on.
-    () => encoding.isActive.getState() || settings.getState().remoteEnabled,
+    () => isBusy() || settings.getState().remoteEnabled,
     (isEnabled) => system.setKeepAwake(isEnabled),
   );
 }

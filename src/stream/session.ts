@@ -34,6 +34,8 @@ export type SessionConfig = Pick<
 };
 
 interface SessionEvents {
+  /** Precedes the change of status and every command to the core. */
+  starting: (server: SessionConfig['server']) => void;
   bitrateChanged: (decision: BitrateDecision, previousKbps: number) => void;
   /** The server is back and the core holds the output. A listener must hide what it hides synchronously. */
   longOutage: () => void;
@@ -68,6 +70,7 @@ export function createSession(engine: StreamEngine, clock: Clock): Session {
     if (policy) return;
     const startedPolicy = createBitratePolicy(bitrate, config.audio?.bitrateKbps ?? 0);
     policy = startedPolicy;
+    events.emit('starting', config.server);
     actor.send({ type: 'start', nowMs: clock.getTimeMs() });
     engine
       .start({

@@ -15,6 +15,9 @@ export interface LinkConditions {
   reorderMs?: number;
   grantIntervalMs?: number;
   downlinkBatchMs?: number;
+  isHop?: boolean;
+  hopIndex?: number;
+  uplinkIndex?: number;
 }
 
 /** The simulator's `EncoderOptions`, whose header documents the fields and their defaults. */

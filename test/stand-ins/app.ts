@@ -82,6 +82,7 @@ export async function launchTestApp(options: TestAppOptions = {}) {
     shareText: vi.fn(async () => {}),
   } satisfies SystemService;
   const showToast = vi.fn();
+  const discovery = { setAdvertisement: vi.fn(), watchStreamers: () => () => {} };
 
   const runtime = await loadRuntime({
     ...storage,
@@ -89,6 +90,7 @@ export async function launchTestApp(options: TestAppOptions = {}) {
     core,
     device,
     cameras,
+    discovery,
     system,
     showToast,
     createUuid: randomUUID,
@@ -129,6 +131,7 @@ export async function launchTestApp(options: TestAppOptions = {}) {
     device,
     deviceState,
     cameras,
+    discovery,
     system,
     showToast,
     goLive,

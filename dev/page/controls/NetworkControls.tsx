@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from '../../../src/lib/state/use-store';
 import { environmentStore, updateEnvironment } from '../../environment/environment-store';
+import type { RelayName } from '../../environment/moblink-peers';
 import type { LinkName } from '../../environment/networks';
 import { ChoiceRow, ControlGroup, ControlRow, FlagButton, SliderRow } from './inputs';
 
@@ -21,7 +22,7 @@ export function NetworkControls(): ReactElement {
   );
 }
 
-function LinkControls({ name, label }: { name: LinkName; label: string }): ReactElement {
+export function LinkControls({ name, label }: { name: LinkName | RelayName; label: string }): ReactElement {
   const environment = useStore(environmentStore);
   const rateKbps = environment[`${name}RateKbps`];
   return (

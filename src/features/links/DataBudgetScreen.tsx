@@ -4,12 +4,13 @@ import { getLinkMode, type LinkMode } from 'stream-engine';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { useStore } from '../../lib/state/use-store';
 import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
 import { type Choice, ChoiceField } from '../../ui/ChoiceField';
 import { Field } from '../../ui/Field';
 import { formatBytes } from '../../ui/format';
-import { NumberField } from '../../ui/NumberField';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
+import { AllowanceField } from './AllowanceField';
 import { LinksContext } from './context';
 import type { LinkPlan } from './data-budget';
 import { estimateHoursLeft } from './hours-left';
@@ -37,13 +38,11 @@ export function DataBudgetScreen(): ReactElement {
 }
 
 function LinkSection({ link }: { link: Link }): ReactElement {
-  const { plan } = useRequiredContext(LinksContext).dataBudget;
+  const { dataBudget, links } = useRequiredContext(LinksContext);
+  const { plan } = dataBudget;
   const { modes, allowancesGb } = useStore(plan);
   const [refusedMode, setRefusedMode] = useState<LinkMode>();
   const withMode = (mode: LinkMode): Partial<LinkPlan> => ({ modes: { ...modes, [link.id]: mode } });
-  const withAllowance = (allowanceGb: number | null): Partial<LinkPlan> => ({
-    allowancesGb: { ...allowancesGb, [link.id]: allowanceGb },
-  });
 
   function selectMode(mode: LinkMode): void {
     const isRefused = plan.findError(withMode(mode)) !== undefined;
@@ -60,15 +59,11 @@ function LinkSection({ link }: { link: Link }): ReactElement {
         error={refusedMode && plan.findError(withMode(refusedMode))}
         onChange={selectMode}
       />
-      <NumberField
-        label="Monthly allowance"
-        unit="GB"
-        placeholder="No limit"
-        value={allowancesGb[link.id] ?? null}
-        findError={(allowanceGb) => plan.findError(withAllowance(allowanceGb))}
-        onCommit={(allowanceGb) => plan.update(withAllowance(allowanceGb))}
-      />
+      <AllowanceField linkId={link.id} />
       <LinkUsage linkId={link.id} allowanceGb={allowancesGb[link.id] ?? null} />
+      {link.type === 'relay' && !link.isAvailable && (
+        <Button label="Remove from this list" onPress={() => links.removeLink(link.id)} />
+      )}
     </Section>
   );
 }

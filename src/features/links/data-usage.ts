@@ -17,6 +17,7 @@ const SAVE_INTERVAL_S = 10;
 
 /** By link id. A link without an entry has transferred nothing. */
 type BytesByLink = Record<string, number>;
+type Transfer = Pick<LinkStat, 'id' | 'transferredBytes'>;
 const NO_BYTES: BytesByLink = { wifi: 0, cellular: 0 };
 
 const monthUsageSchema = z.object({
@@ -46,20 +47,22 @@ function selectCurrentMonth({ bytesByMonth }: MonthUsage): Pick<DataUsage, 'mont
   return { month, monthBytes: bytesByMonth[month] ?? NO_BYTES };
 }
 
-function addTransferredBytes(totals: BytesByLink, links: LinkStat[]): BytesByLink {
+function addTransferredBytes(totals: BytesByLink, links: Transfer[]): BytesByLink {
   const sums = { ...totals };
   for (const { id, transferredBytes } of links) sums[id] = (sums[id] ?? 0) + transferredBytes;
   return sums;
 }
 
-/** `links` covers one second. */
-function addLinkStats(usage: DataUsage, links: LinkStat[]): DataUsage {
+function addMonthBytes(usage: DataUsage, links: Transfer[]): DataUsage {
   const { month, monthBytes: previousBytes } = selectCurrentMonth(usage);
   const monthBytes = addTransferredBytes(previousBytes, links);
+  return { ...usage, month, monthBytes, bytesByMonth: { ...usage.bytesByMonth, [month]: monthBytes } };
+}
+
+/** `links` covers one second. */
+function addLinkStats(usage: DataUsage, links: LinkStat[]): DataUsage {
   return {
-    month,
-    monthBytes,
-    bytesByMonth: { ...usage.bytesByMonth, [month]: monthBytes },
+    ...addMonthBytes(usage, links),
     streamBytes: addTransferredBytes(usage.streamBytes, links),
     streamDurationS: usage.streamDurationS + 1,
   };
@@ -82,7 +85,11 @@ export async function loadDataUsage(dependencies: Dependencies): Promise<Readonl
     streamDurationS: 0,
   }));
 
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+
   function saveUsage(): void {
+    clearTimeout(saveTimer);
+    saveTimer = undefined;
     const { bytesByMonth } = usage.getState();
     if (!isEqual(bytesByMonth, document.getState().bytesByMonth)) void document.update({ bytesByMonth });
   }
@@ -98,6 +105,11 @@ export async function loadDataUsage(dependencies: Dependencies): Promise<Readonl
   core.on('stats', ({ links }) => {
     usage.setState((current) => addLinkStats(current, links));
     if (usage.getState().streamDurationS % SAVE_INTERVAL_S === 0) saveUsage();
+  });
+  core.on('tunnelStats', ({ transferredBytes }) => {
+    if (transferredBytes === 0) return;
+    usage.setState((current) => addMonthBytes(current, [{ id: 'cellular', transferredBytes }]));
+    saveTimer ??= setTimeout(saveUsage, SAVE_INTERVAL_S * 1000);
   });
   session.status.subscribe(({ isActive }, previous) => {
     if (isActive && !previous.isActive) usage.setState({ streamBytes: NO_BYTES, streamDurationS: 0 });

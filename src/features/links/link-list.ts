@@ -1,4 +1,4 @@
-import { isEqual, omit, sortBy } from 'es-toolkit';
+import { difference, isEqual, omit, sortBy } from 'es-toolkit';
 import { type CoreClient, getLinkId, type RelayLink } from 'stream-engine';
 import { z } from 'zod';
 import { createDerivedStore, createStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
@@ -20,6 +20,9 @@ const KNOWN_LINKS_DOCUMENT: DocumentDefinition<{ links: NamedLink[] }> = {
   defaults: { links: [] },
 };
 
+/** moblink-rust takes a new id at each launch, unless it is given one. */
+const MAX_DISCONNECTED_RELAY_COUNT = 16;
+
 /** Listed until the first adapter connects, so that it can be set up in advance. */
 const ETHERNET_PLACEHOLDER: NamedLink = { id: 'ethernet', type: 'ethernet', name: LINK_LABELS.ethernet };
 
@@ -31,6 +34,8 @@ export interface NamedRelay extends RelayLink {
 export interface LinkList extends ReadonlyStore<Link[]> {
   /** Replaces the connected relays, here and in the core. */
   setRelays(relays: NamedRelay[]): void;
+  /** Removes a disconnected link from the list. Its mode, allowance and usage apply again if it returns. */
+  removeLink(id: string): void;
 }
 
 interface Dependencies extends DocumentDependencies {
@@ -48,13 +53,19 @@ function upsertLink(links: NamedLink[], link: NamedLink): NamedLink[] {
   return [...linksById.set(link.id, { ...link, name }).values()];
 }
 
+function dropOldestRelays(links: NamedLink[], connectedIds: string[]): NamedLink[] {
+  const disconnectedRelays = links.filter(({ id, type }) => type === 'relay' && !connectedIds.includes(id));
+  return difference(links, disconnectedRelays.slice(0, -MAX_DISCONNECTED_RELAY_COUNT));
+}
+
 export async function loadLinkList(dependencies: Dependencies): Promise<LinkList> {
   const { core, environment } = dependencies;
   const document = await loadDocument(dependencies, KNOWN_LINKS_DOCUMENT);
   const relayIds = createStore<string[]>(() => []);
 
-  function saveLinks(connectedLinks: NamedLink[]): void {
-    const links = connectedLinks.reduce(upsertLink, document.getState().links);
+  const mergeLinks = (links: NamedLink[]): NamedLink[] => links.reduce(upsertLink, document.getState().links);
+
+  function saveLinks(links: NamedLink[]): void {
     if (!isEqual(links, document.getState().links)) void document.update({ links });
   }
 
@@ -73,16 +84,17 @@ export async function loadLinkList(dependencies: Dependencies): Promise<LinkList
     }));
   }
 
-  watchDerived(listConnectedAdapters, saveLinks);
+  watchDerived(listConnectedAdapters, (adapters) => saveLinks(mergeLinks(adapters)));
 
   return {
     ...createDerivedStore(listLinks),
+    removeLink: (id) => saveLinks(document.getState().links.filter((link) => link.id !== id)),
     setRelays: (relays) => {
-      saveLinks(relays.map(({ id, name }) => ({ id, type: 'relay', name })));
-      relayIds.setState(
-        relays.map(({ id }) => id),
-        true,
+      const ids = relays.map(({ id }) => id);
+      saveLinks(
+        dropOldestRelays(mergeLinks(relays.map(({ id, name }) => ({ id, type: 'relay', name }))), ids),
       );
+      relayIds.setState(ids, true);
       core.send({ type: 'setRelayLinks', links: relays.map((relay) => omit(relay, ['name'])) });
     },
   };

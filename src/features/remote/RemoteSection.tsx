@@ -7,6 +7,7 @@ import { SettingNumber } from '../../stream/components/SettingFields';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
+import { QrCode } from '../../ui/QrCode';
 import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { spacing } from '../../ui/theme';
@@ -14,7 +15,6 @@ import { showSaveError } from '../../ui/toast';
 import { findBlockedPortError } from './blocked-ports';
 import type { ListenerProblem } from './listener';
 import { PinField } from './PinField';
-import { QrCode } from './QrCode';
 import type { Remote } from './remote';
 
 const PROBLEM_MESSAGES: Record<ListenerProblem, string> = {

@@ -29,6 +29,7 @@ describe.each(MIGRATIONS.map((_, index) => index + 1))('data stored by schema ve
       cameraConfig: runtime.cameraManager.config.getState(),
       knownLinks: { links: runtime.links.getState().filter(({ type }) => type === 'ethernet') },
       linkPlan: runtime.dataBudget.plan.getState(),
+      moblink: runtime.moblink.settings.getState(),
       monthUsage: runtime.dataBudget.usage.getState(),
       timeline: runtime.timeline.getState(),
       chatSettings: runtime.chat.settings.getState(),

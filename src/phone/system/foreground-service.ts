@@ -25,8 +25,8 @@ function startHeadlessTask(): Promise<void> {
     };
     BackgroundActions.start(runTask, {
       taskName: 'Streaming',
-      taskTitle: 'Streaming or recording',
-      taskDesc: 'The camera and microphone are in use. Tap to return.',
+      taskTitle: 'Streaming, recording or relaying',
+      taskDesc: 'Tap to return.',
       taskIcon: { name: 'notification_icon', type: 'drawable' },
       color: colors.accent,
       foregroundServiceType: ['camera', 'microphone'],

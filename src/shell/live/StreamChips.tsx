@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useStore } from '../../lib/state/use-store';
 import { STATE_LABELS } from '../../stream/messages';
 import type { SessionState } from '../../stream/session-machine';
@@ -93,9 +93,9 @@ export function DestinationChip(): ReactElement {
   return <Chip caption="Destination" text={name ?? 'None'} icon={ChevronDown} style={styles.destination} />;
 }
 
-export function BitrateChip(): ReactElement {
+export function BitrateChip({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
   const mbps = useStore(useRuntime().session.stats, (stats) => formatMbps(stats.bitrateKbps));
-  return <Chip caption="Mbps" text={mbps} accessibilityLabel={`Bitrate: ${mbps} Mbps`} />;
+  return <Chip caption="Mbps" text={mbps} accessibilityLabel={`Bitrate: ${mbps} Mbps`} style={style} />;
 }
 
 const styles = StyleSheet.create({

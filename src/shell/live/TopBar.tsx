@@ -6,39 +6,58 @@ import { getPressedStyle } from '../../ui/Row';
 import { colors, maxFontScales, radii, sizes, spacing } from '../../ui/theme';
 import { useIsLandscape } from '../../ui/use-is-landscape';
 import { BatteryChip, HeatChip } from './DeviceChips';
-import { LinkChips } from './LinkChips';
+import { LinkChip } from './LinkChip';
 import { BitrateChip, DestinationChip, StateBadge } from './StreamChips';
+import { useShownLinks } from './use-shown-links';
 
 /** At font scale 1. The readings wrap to a second row before the widest badge can hide the destination. */
 const STATE_CELL_MIN_WIDTH = 210;
+/** At font scale 1. The small phone has four columns in portrait and seven in landscape. */
+const GRID_CELL_MIN_WIDTH = 70;
+const MAX_INLINE_LINK_COUNT = 3;
 
 /** Each chip subscribes to its own text, so a stats event renders only the chips that change. */
 export function TopBar(): ReactElement {
   const isLandscape = useIsLandscape();
   const fontScale = Math.min(useFontScale(), maxFontScales.compact);
+  const links = useShownLinks();
+  // Many links, or relays with their long names, get a grid of their own.
+  const isGrid = links.length > MAX_INLINE_LINK_COUNT || links.some(({ type }) => type === 'relay');
+  const cellStyle = isGrid && [
+    styles.gridCell,
+    { width: GRID_CELL_MIN_WIDTH * fontScale, minWidth: isLandscape ? '14%' : '25%' } as const,
+  ];
+  const deviceChips = (
+    <>
+      <HeatChip />
+      <BatteryChip />
+    </>
+  );
   return (
     <View style={[styles.bar, isLandscape && styles.landscapeBar]}>
       <View
         style={isLandscape && [styles.landscapeStateCell, { flexBasis: STATE_CELL_MIN_WIDTH * fontScale }]}
       >
-        <View style={[styles.panel, styles.shrinking]}>
+        <View style={[styles.panel, styles.shrinking, isGrid && styles.fullWidth]}>
           <StateBadge />
           <ChipLink href="/destinations" hint="Opens the destinations" style={styles.shrinking}>
             <DestinationChip />
           </ChipLink>
+          {isGrid && deviceChips}
         </View>
       </View>
-      <View style={[styles.panel, styles.wrapping]}>
+      <View style={[styles.panel, styles.wrapping, isGrid && styles.fullWidth]}>
         <ChipLink
           href="/health"
           hint="Opens the stream health graphs"
-          style={[styles.shrinking, styles.wrapping]}
+          style={[styles.shrinking, styles.wrapping, isGrid && styles.fullWidth]}
         >
-          <BitrateChip />
-          <LinkChips />
+          <BitrateChip style={cellStyle} />
+          {links.map((link) => (
+            <LinkChip key={link.id} link={link} style={cellStyle} />
+          ))}
         </ChipLink>
-        <HeatChip />
-        <BatteryChip />
+        {!isGrid && deviceChips}
       </View>
     </View>
   );
@@ -75,5 +94,7 @@ const styles = StyleSheet.create({
   },
   wrapping: { flexWrap: 'wrap', alignContent: 'stretch' },
   link: { minHeight: sizes.touchTarget, flexGrow: 3, flexDirection: 'row' },
+  fullWidth: { width: '100%' },
+  gridCell: { flexGrow: 0, paddingVertical: spacing.xs },
   shrinking: { flexShrink: 1 },
 });

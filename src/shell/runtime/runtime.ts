@@ -2,12 +2,14 @@ import { createDeviceEvents } from 'stream-engine';
 import { isCover } from '../../features/browser-sources/covers';
 import { type Chat, loadChat } from '../../features/chat/chat';
 import { startTimelineRecorder } from '../../features/health/timeline-recorder';
+import { loadMoblink, type Moblink } from '../../features/moblink/moblink';
 import { startShownMarkers } from '../../features/privacy/shown-markers';
 import { loadRemote, type Remote } from '../../features/remote/remote';
 import type { Services } from '../../services/services';
 import { type Buttons, createButtons } from '../../stream/commands/buttons';
 import type { Commands } from '../../stream/commands/commands';
 import { createCrewMessages } from '../../stream/notices/crew-messages';
+import { startPowerPolicy } from '../../stream/power-policy';
 import { type CommonServices, loadAppContext } from './app-context';
 import { bindCommands } from './command-bindings';
 import { listHideableItems } from './hideable-items';
@@ -19,6 +21,7 @@ export interface Runtime extends StreamFeatures {
   buttons: Buttons;
   chat: Chat;
   commands: Commands;
+  moblink: Moblink;
   remote: Remote;
 }
 
@@ -41,5 +44,7 @@ export async function loadRuntime(services: Services & CommonServices): Promise<
     listItems: () => listHideableItems({ ...features, chat }),
   });
   const remote = await loadRemote({ ...features, commands });
-  return { ...features, buttons, chat, commands, remote };
+  const moblink = await loadMoblink(features);
+  startPowerPolicy({ ...features, isRelayEnabled: moblink.relay.isEnabled });
+  return { ...features, buttons, chat, commands, moblink, remote };
 }

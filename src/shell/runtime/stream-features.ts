@@ -26,7 +26,6 @@ import { type CaptureStatus, createCaptureStatus } from '../../stream/capture-st
 import { type Compositor, createCompositor } from '../../stream/compositor';
 import { createNotices, type Notices } from '../../stream/notices/notices';
 import { createOnAirStore, type OnAir } from '../../stream/on-air';
-import { startPowerPolicy } from '../../stream/power-policy';
 import type { SessionStats } from '../../stream/session';
 import { MAX_WEB_LAYER_FPS, startLayerPlayback } from '../../stream/web-layer-playback';
 import { startLayerRecovery } from '../../stream/web-layer-recovery';
@@ -105,7 +104,6 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
   startLayerPlayback({ ...context, privacy, scene: compositor.scene, maxWebLayerFps, webLayers });
   startLayerRecovery({ ...context, webLayers });
   startAlerts(context, notices);
-  startPowerPolicy(context);
 
   return {
     ...context,

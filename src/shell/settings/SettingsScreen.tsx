@@ -36,6 +36,11 @@ export function SettingsScreen(): ReactElement {
           onPress={() => router.navigate('/data-budget')}
         />
         <LinkRow
+          label="Spare phones"
+          hint="Bond through other phones with Moblink"
+          onPress={() => router.navigate('/moblink')}
+        />
+        <LinkRow
           label="Recordings"
           hint="Videos saved on this phone"
           onPress={() => router.navigate('/recordings')}

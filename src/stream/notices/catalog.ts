@@ -29,6 +29,22 @@ const DEFINITIONS = {
     advice: 'Turn one on under Settings > Links and data.',
     action: OPEN_LINKS,
   },
+  relayHot: {
+    severity: 'warning',
+    summary: ({ name }) => `The relay “${name}” is too hot.`,
+    advice: 'Move it into the shade.',
+    alert: 'once',
+  },
+  relayBatteryLow: {
+    severity: 'warning',
+    summary: ({ name }) => `The battery of the relay “${name}” is low.`,
+    alert: 'once',
+  },
+  relayEnabled: {
+    severity: 'info',
+    summary: 'This phone is set to lend its mobile data.',
+    action: { label: 'Relay', route: '/moblink/relay' },
+  },
   allowanceNearlyUsed: {
     severity: 'warning',
     summary: ({ name }) => `${name} is close to its monthly allowance.`,

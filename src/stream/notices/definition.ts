@@ -26,7 +26,7 @@ export interface NoticeParameters {
 export interface NoticeAction {
   label: string;
   /** The screen to open. Without it, the action is the condition's `onAction`. */
-  route?: '/data-budget' | '/destinations' | '/overlays' | '/recordings' | '/settings';
+  route?: '/data-budget' | '/destinations' | '/moblink/relay' | '/overlays' | '/recordings' | '/settings';
 }
 
 export interface NoticeDefinition {

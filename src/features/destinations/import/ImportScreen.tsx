@@ -1,18 +1,13 @@
 import { useFocusEffect } from 'expo-router';
 import Radio from 'lucide-react-native/icons/radio';
-import Scan from 'lucide-react-native/icons/scan';
-import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useRequiredContext } from '../../../lib/state/use-required-context';
-import { PreviewFrame } from '../../../stream/components/PreviewFrame';
+import { ScannerScreen } from '../../../stream/components/ScannerScreen';
 import { useIsStreaming } from '../../../stream/components/use-is-streaming';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
-import { MaxFontScaleContext } from '../../../ui/font-scale';
 import { Notice } from '../../../ui/Notice';
-import { contentStyle, Screen } from '../../../ui/Screen';
-import { colors, maxFontScales, spacing } from '../../../ui/theme';
+import { Screen } from '../../../ui/Screen';
 import { ERROR_MESSAGES } from '../address/messages';
 import { parseAddress } from '../address/parse-address';
 import { DestinationsContext } from '../context';
@@ -52,40 +47,18 @@ function Scanner(): ReactElement {
   );
 
   return (
-    <Screen
-      title={TITLE}
-      isScrollable={false}
-      action={
-        <Button
-          label="Swap cameras"
-          icon={SwitchCamera}
-          layout="icon"
-          onPress={dependencies.buttons.swapCameras}
+    <ScannerScreen title={TITLE} onSwapCameras={dependencies.buttons.swapCameras}>
+      {result && 'error' in result ? (
+        <Notice tone="warning" text={`This code cannot be used. ${ERROR_MESSAGES[result.error]}`} />
+      ) : (
+        <Notice
+          tone="textMuted"
+          text="Point the camera at a code with an address, a stream key, or a Moblin or Larix link."
         />
-      }
-    >
-      <PreviewFrame>
-        {({ width, height }) => (
-          <View style={styles.viewfinder}>
-            <Scan color={colors.white} size={Math.min(width, height) * 0.9} strokeWidth={0.4} />
-          </View>
-        )}
-      </PreviewFrame>
-      <MaxFontScaleContext value={maxFontScales.compact}>
-        <View style={[contentStyle, styles.footer]}>
-          {result && 'error' in result ? (
-            <Notice tone="warning" text={`This code cannot be used. ${ERROR_MESSAGES[result.error]}`} />
-          ) : (
-            <Notice
-              tone="textMuted"
-              text="Point the camera at a code with an address, a stream key, or a Moblin or Larix link."
-            />
-          )}
-          {scannedText !== undefined && scannedText === answeredText && (
-            <Button label="Review the last code" onPress={() => setAnsweredText(undefined)} />
-          )}
-        </View>
-      </MaxFontScaleContext>
+      )}
+      {scannedText !== undefined && scannedText === answeredText && (
+        <Button label="Review the last code" onPress={() => setAnsweredText(undefined)} />
+      )}
       {parsed && (
         <ImportDialog
           parsed={parsed}
@@ -93,11 +66,6 @@ function Scanner(): ReactElement {
           onClose={() => setAnsweredText(scannedText)}
         />
       )}
-    </Screen>
+    </ScannerScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  viewfinder: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
-  footer: { gap: spacing.md },
-});

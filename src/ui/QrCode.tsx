@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { encode } from 'uqr';
-import { colors } from '../../ui/theme';
+import { colors } from './theme';
 
 const MODULE_SIZE_DP = 5;
 /** The margin that the QR standard requires. */

@@ -1,0 +1,1 @@
+export { SparePhonesScreen as default } from '../../features/moblink/screens/SparePhonesScreen';

@@ -1,0 +1,1 @@
+export { PairingFormScreen as default } from '../../features/moblink/screens/PairingFormScreen';

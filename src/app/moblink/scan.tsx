@@ -1,0 +1,1 @@
+export { PairingScanScreen as default } from '../../features/moblink/screens/PairingScanScreen';
