@@ -30,9 +30,13 @@ test('after a restart, the core gets the platform’s server and the key', async
   });
 });
 
-test('a secret path of one segment reaches the core as the application', () => {
-  const input = createInput(parseAddress('rtmp://a.example.com/walk?pass=b'));
-  expect(createServerConfig(input)).toMatchObject({ app: 'walk?pass=b', streamKey: '' });
+test.each([
+  ['walk?pass=b', { app: 'walk?pass=b', streamKey: '' }],
+  ['live?pass=b/walk', { app: 'live?pass=b', streamKey: 'walk' }],
+])('the application’s query in %s is kept out of the URL, and reaches the core', (path, expected) => {
+  const input = createInput(parseAddress(`rtmp://a.example.com/${path}`));
+  expect(input.url).toBe('rtmp://a.example.com/');
+  expect(createServerConfig(input)).toMatchObject(expected);
 });
 
 test.each([

@@ -7,10 +7,10 @@ export function createRtmpConfig(url: string, streamKey: string): RtmpServerConf
   if ('error' in address) throw new Error(`url is not a valid RTMP address: ${address.error}`);
   const { host, port, app } = address;
   const protocol = address.protocol === 'rtmps' ? 'rtmps' : 'rtmp';
-  // A path of one segment is the application, even if it is secret and so stored as the key.
-  return app
-    ? { protocol, host, port, app, streamKey }
-    : { protocol, host, port, app: streamKey, streamKey: '' };
+  if (app) return { protocol, host, port, app, streamKey };
+  // An application with a query is secret, so the whole path is stored as the key.
+  const [secretApp = '', ...keySegments] = streamKey.split('/');
+  return { protocol, host, port, app: secretApp, streamKey: keySegments.join('/') };
 }
 
 /** Adds the parameter with which the host's platform keeps the channel offline, if it has one. */

@@ -16,10 +16,16 @@ const LABEL = new RegExp(
   'gi',
 );
 const PLAYBACK_LABEL = new RegExp(`(?:^|[ _(])(?:${PLAYBACK_ROLES})`, 'i');
+/** Above the length of any key. It keeps the time linear in the length of the text. */
+const MAX_LOOKBEHIND_LENGTH = 600;
 const AT_LINE_START = /(?:^|\n)[ \t*•-]{0,20}$/;
 
 function isLabel(match: RegExpExecArray, previous: RegExpExecArray | undefined): boolean {
-  const textBefore = match.input.slice(previous ? previous.index + previous[0].length : 0, match.index);
+  const previousEndIndex = previous ? previous.index + previous[0].length : 0;
+  const textBefore = match.input.slice(
+    Math.max(previousEndIndex, match.index - MAX_LOOKBEHIND_LENGTH),
+    match.index,
+  );
   const hasSeparator = match[2] !== undefined;
   if (hasSeparator) {
     // As "server:" in "Stream ID: server:abc".

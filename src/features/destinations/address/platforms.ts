@@ -59,7 +59,7 @@ export interface PlatformKey {
   streamKey: string;
 }
 
-const WORD_SEPARATOR = /[\s"'“”`:]+/;
+const WORD_SEPARATOR = /[\s"'“”`:.,;]+/;
 const HOST_NAME_PART = /\w\.\w|:\/\//;
 
 export function getPlatform(kind: DestinationKind): Platform | undefined {

@@ -6,7 +6,7 @@ import { findPlatformKind, PLATFORMS, parsePlatformKey } from './platforms';
 import { findHostWarning } from './value-warnings';
 
 const URL_PARTS = /^(rtmps?):\/\/([^/?]*)\/*([^?]*)(.*)$/is;
-const HAS_PORT = /:[^\]]*$/;
+const LACKS_PORT = /^[^:]*$|\]$/;
 /** As in Twitch's list of ingest servers. */
 const KEY_PLACEHOLDER = /^[{<[].*[}>\]]$/;
 
@@ -31,7 +31,7 @@ export function parseRtmpUrl({ url, name, options }: LinkEntry): Address | Addre
   const [, scheme = '', authority = '', path = '', query = ''] = URL_PARTS.exec(url.trim()) ?? [];
   const protocol = scheme.toLowerCase() === 'rtmps' ? 'rtmps' : 'rtmp';
   const endpoint = parseEndpoint(
-    HAS_PORT.test(authority) ? authority : `${authority}:${DEFAULT_RTMP_PORTS[protocol]}`,
+    LACKS_PORT.test(authority) ? `${authority}:${DEFAULT_RTMP_PORTS[protocol]}` : authority,
   );
   if ('error' in endpoint) return endpoint.error === 'listener-address' ? { error: 'bad-host' } : endpoint;
 

@@ -25,7 +25,10 @@ export function KeyField({ editor, name, ...textProps }: KeyFieldProps): ReactEl
     const pastedText = findPastedDestination(form.getValues(name), text);
     // A passphrase of the user's choice can have the shape of a platform's key.
     const isPassphrase = name === 'passphrase' && values.url !== '' && !text.includes('://');
-    if (pastedText && !isPassphrase) editor.pasteText(pastedText, name === 'streamId' ? name : 'form');
+    // Some SRT servers take an address as the stream id.
+    const isStreamId = values.kind === 'srt' && values.url !== '' && /^srt:/i.test(text);
+    if (pastedText && !isPassphrase && !isStreamId)
+      editor.pasteText(pastedText, name === 'streamId' ? name : 'form');
     else confirmKey(name, text);
   }
 

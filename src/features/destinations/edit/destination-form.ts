@@ -19,6 +19,7 @@ import { parseAddress } from '../address/parse-address';
 import { type DestinationKind, getPlatform } from '../address/platforms';
 import { type Credentials, type DestinationInput, normalizeName } from '../destinations';
 
+const RTMP_URL_WITHOUT_PATH = /^rtmps?:\/\/[^/]*\/$/;
 const KEY_NAMES: readonly KeyName[] = ['streamId', 'passphrase'];
 
 export interface DestinationForm extends Credentials {
@@ -108,8 +109,10 @@ function findKeyError(
 ): string | undefined {
   if (form.keyCandidates.some((candidate) => candidate.key === key)) return 'Choose one below first';
   if (listStaleKeys(form).includes(key)) return 'Keep or remove this key first';
+  if (key !== 'streamId') return undefined;
   const platform = getPlatform(form.kind);
-  if (key !== 'streamId' || !platform) return undefined;
+  if (!platform)
+    return form.streamId === '' && RTMP_URL_WITHOUT_PATH.test(form.url) ? 'Enter the stream key' : undefined;
   if (form.streamId === '') return `Paste your stream key. ${platform.keyLocation}`;
   return /\s|:\/\//.test(form.streamId) ? 'This is more than a stream key. Copy only the key.' : undefined;
 }

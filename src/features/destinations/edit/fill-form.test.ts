@@ -87,6 +87,12 @@ test('a platform is not saved without a key', () => {
   expect(schema.safeParse(form).error.issues).toMatchObject([{ path: ['streamId'] }]);
 });
 
+test('an RTMP server is not saved with neither a path nor a key', () => {
+  expect(schema.safeParse(pasteTexts(['rtmp://a.example.com'])).error.issues).toMatchObject([
+    { path: ['streamId'] },
+  ]);
+});
+
 test('a change of kind takes no key along', () => {
   const form = changeKind(createFormValues(TEST_DESTINATION), 'twitch');
   expect(form).toMatchObject({ streamId: '', passphrase: '' });

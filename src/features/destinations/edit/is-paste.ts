@@ -1,6 +1,7 @@
 import { parsePlatformKey } from '../address/platforms';
 
 const MIN_PASTE_LENGTH = 4;
+const ADDRESS_SCHEME = /(?:rtmps?|srt(?:la)?|moblin|larix):\/\//i;
 
 function getInsertedText(previous: string, next: string): string {
   const sharedLimit = Math.min(previous.length, next.length);
@@ -25,12 +26,12 @@ export function isPaste(previous: string, next: string): boolean {
   return inserted.length >= MIN_PASTE_LENGTH && /[:=%]/.test(inserted);
 }
 
-/** The platform key or RTMP address that an edit pasted, if any. Other text belongs to the edited field. */
+/** The platform key or address that an edit pasted, if any. Other text belongs to the edited field. */
 export function findPastedDestination(previous: string, next: string): string | undefined {
   const inserted = getInsertedText(previous, next);
   if (inserted.length < MIN_PASTE_LENGTH) return undefined;
   // A paste over a selection can share its ends with the old text, and `inserted` then lacks them.
   const isInsertion = previous.length + inserted.length === next.length;
   const candidates = isInsertion ? [inserted, next] : [next, inserted];
-  return candidates.find((text) => /rtmps?:\/\//i.test(text) || parsePlatformKey(text));
+  return candidates.find((text) => ADDRESS_SCHEME.test(text) || parsePlatformKey(text));
 }
