@@ -15,12 +15,12 @@ const GREEN_VIDEO_HTML = `<video style="margin: 20px; width: 160px" autoplay></v
 
 test.use({ permissions: ['local-network-access'] });
 
-async function openPage(page, html) {
+async function openPage(page, html, waitUntil = 'load') {
   await page.addInitScript(
     CHANNEL_SCRIPT + createFrameScript({ id: 'source', widthPx: 1920, heightPx: 1080 }),
   );
   await page.route('http://localhost/', (route) => route.fulfill({ contentType: 'text/html', body: html }));
-  await page.goto('http://localhost/');
+  await page.goto('http://localhost/', { waitUntil });
 }
 
 /** Returns a frame whose origin differs from the main frame's. */
@@ -116,3 +116,20 @@ test('a tile on Android shows its frame, although the script runs only in the ma
   await page.evaluate(createFrameScript({ id: 'source', widthPx: 1920, heightPx: 1080 }));
   await expect(page.locator('iframe')).toHaveCSS('opacity', '1');
 });
+
+for (const [httpStatus, expectedState] of [
+  [200, { status: 'ready' }],
+  [502, { status: 'failed', httpStatus: 502 }],
+]) {
+  test(`a same-origin frame is loading until its server answers ${httpStatus}`, async ({ page }) => {
+    const frameRoute = new Promise((resolve) => page.route('**/frame', resolve));
+    // Reading a property creates the frame's initial window, which its document then reuses.
+    await openPage(page, '<iframe src="/frame"></iframe><script>frames[0].name</script>', 'commit');
+    await pollState(page).toMatchObject({ status: 'loading', isAnimating: false });
+    await expect(page.locator('iframe')).toHaveCSS('opacity', '0');
+
+    await (await frameRoute).fulfill({ status: httpStatus, contentType: 'text/html', body: '<p>Text' });
+
+    await pollState(page).toMatchObject({ ...expectedState, isAnimating: false });
+  });
+}

@@ -18,8 +18,8 @@ const LOADING_STATE: DocumentState = {
 export interface EmbeddedFrames {
   setState(source: MessageEventSource | null, state: DocumentState): void;
   getState(frame: Element): DocumentState | undefined;
-  /** Of the visible frames. With `includesUnreported`, a network frame that has not reported is loading. */
-  listStates(includesUnreported: boolean): DocumentState[];
+  /** Of the visible frames. One that is in its first load counts only with `includesFirstLoads`. */
+  listStates(includesFirstLoads: boolean): DocumentState[];
 }
 
 /** Keeps each network frame transparent unless its document has reported that it is ready. */
@@ -54,15 +54,14 @@ export function trackEmbeddedFrames(): EmbeddedFrames {
       const frame = listFrames().find(({ contentWindow }) => source !== null && contentWindow === source);
       if (frame) setFrameState(frame, state);
     },
-    listStates: (includesUnreported) =>
+    listStates: (includesFirstLoads) =>
       listFrames()
         .filter(isVisible)
         .flatMap((frame) => {
-          const state = getState(frame);
-          if (frame.matches(NETWORK_FRAME_SELECTOR))
-            return state ?? (includesUnreported ? LOADING_STATE : []);
-          // `document.write` removes a frame's listeners, so that it would be loading forever.
-          return state ? { ...state, status: 'ready' as const } : [];
+          const state = getState(frame) ?? LOADING_STATE;
+          if (!frame.matches(NETWORK_FRAME_SELECTOR)) return { ...state, status: 'ready' as const };
+          const isFirstLoad = state.status === 'loading' && !frame.hasAttribute(READY_ATTRIBUTE);
+          return isFirstLoad && !includesFirstLoads ? [] : state;
         }),
   };
 }

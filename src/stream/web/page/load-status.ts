@@ -21,6 +21,9 @@ export function trackLoadStatus(onChange: () => void): () => LoadStatus {
     adoptStyles(':root { display: none !important; }');
     return () => ({ status: 'failed', httpStatus: isHttpError ? httpStatus : 0 });
   }
+  // A frame's initial empty document says nothing about the one that is being fetched.
+  if (location.href === 'about:blank' && window.parent !== window)
+    return () => ({ status: 'loading', httpStatus: 0 });
 
   let status: LoadStatus['status'] = document.readyState === 'complete' ? 'ready' : 'loading';
   let resourceTimer: number | undefined;

@@ -1,52 +1,41 @@
 // The frame script. It runs in every frame of a layer or a tile, before the page's own scripts.
-import { isEqual } from 'es-toolkit';
+import { isEqual, memoize } from 'es-toolkit';
 import type { DocumentState, FrameMessage, FrameScriptOptions } from '../protocol';
-import { trackAnimation } from './animation';
 import { isSnapshotLayer, sendReport } from './app-channel';
-import { trackEmbeddedFrames } from './embedded-frames';
+import { trackDocument } from './document-state';
 import { applyLayout } from './layout';
-import { trackLoadStatus } from './load-status';
-import { isDocumentOpaque } from './opacity';
 import { installMuting, isFrameMuted, setMuted } from './sound';
 import { keepVideosInline, mirrorVideos } from './videos';
 
 /** Declared by `createFrameScript`. */
 declare const frameScriptOptions: FrameScriptOptions;
 
+declare global {
+  interface Window {
+    reportWebLayerChanges?: () => void;
+  }
+}
+
 const CHECK_INTERVAL_MS = 1000;
 
 const isMainFrame = window.parent === window;
-const frames = trackEmbeddedFrames();
-const getLoadStatus = trackLoadStatus(reportChanges);
-const isAnimating = trackAnimation(reportChanges);
 let reportedState: DocumentState | undefined;
-let hasBeenReady = false;
 
-function getState(): DocumentState {
-  // A frame that is added later is transparent while it loads, and does not hold the layer back.
-  const frameStates = frames.listStates(!hasBeenReady);
-  const statuses = [getLoadStatus(), ...frameStates];
-  const { status, httpStatus } =
-    statuses.find((candidate) => candidate.status === 'failed') ??
-    statuses.find((candidate) => candidate.status === 'loading') ??
-    getLoadStatus();
-  return {
-    status,
-    httpStatus,
-    isOpaque: status === 'ready' && isDocumentOpaque(frames),
-    isAnimating: isAnimating() || frameStates.some((state) => state.isAnimating),
-  };
-}
+const getTracker = memoize((_document: Document) => {
+  if (isMainFrame) applyLayout(frameScriptOptions);
+  keepVideosInline();
+  if (isSnapshotLayer()) mirrorVideos();
+  return trackDocument(reportChanges);
+});
 
-function sendMessage(target: Window | null | undefined, webLayer: FrameMessage['webLayer']): void {
+function sendMessage(target: Window | undefined, webLayer: FrameMessage['webLayer']): void {
   target?.postMessage({ webLayer }, '*');
 }
 
 function reportChanges(): void {
-  const state = getState();
+  const state = getTracker(document).getState();
   if (isEqual(state, reportedState)) return;
   reportedState = state;
-  hasBeenReady ||= state.status === 'ready';
   if (isMainFrame) sendReport({ loadIndex: frameScriptOptions.loadIndex, state });
   else sendMessage(window.parent, { state });
 }
@@ -55,18 +44,18 @@ function handleMessage(event: MessageEvent<Partial<FrameMessage> | undefined>): 
   const message = event.data?.webLayer;
   if (!message) return;
   event.stopImmediatePropagation();
-  if (message.state) frames.setState(event.source, message.state);
+  if (message.state) getTracker(document).frames.setState(event.source, message.state);
   else if (message.isMuted !== undefined) setMuted(message.isMuted);
   else reportedState = undefined;
   for (let index = 0; index < window.length; index++) sendMessage(window[index], { isMuted: isFrameMuted() });
   reportChanges();
 }
 
-if (isMainFrame) applyLayout(frameScriptOptions);
-installMuting();
-keepVideosInline();
-if (isSnapshotLayer()) mirrorVideos();
-window.addEventListener('message', handleMessage);
-document.addEventListener('DOMContentLoaded', reportChanges);
-setInterval(reportChanges, CHECK_INTERVAL_MS);
-reportChanges();
+// A frame's initial empty document shares its window with the same-origin document that replaces it.
+if (!window.reportWebLayerChanges) {
+  window.reportWebLayerChanges = reportChanges;
+  installMuting();
+  window.addEventListener('message', handleMessage);
+  setInterval(reportChanges, CHECK_INTERVAL_MS);
+}
+window.reportWebLayerChanges();

@@ -14,11 +14,9 @@ const COPIED_PROPERTIES = [
   'zIndex',
 ] as const;
 
-/** A live collection. */
-const videos = document.getElementsByTagName('video');
-
 /** Without `playsinline`, an iPhone plays a video full screen, over the app. */
 export function keepVideosInline(): void {
+  const videos = document.getElementsByTagName('video');
   const nativePlay = HTMLVideoElement.prototype.play;
   HTMLVideoElement.prototype.play = function playInline() {
     this.playsInline = true;
@@ -49,6 +47,7 @@ function drawMirror(video: HTMLVideoElement, canvas: HTMLCanvasElement): void {
 
 /** A WKWebView snapshot leaves `<video>` black but includes a canvas, so each video is drawn on one. */
 export function mirrorVideos(): void {
+  const videos = document.getElementsByTagName('video');
   const canvases = new Map<HTMLVideoElement, HTMLCanvasElement>();
 
   function drawMirrors(): void {
