@@ -2,6 +2,7 @@ import type { FunctionComponent, PropsWithChildren, ProviderProps, ReactNode } f
 import { BrowserSourcesContext } from '../features/browser-sources/context';
 import { CamerasContext } from '../features/cameras/context';
 import { ChatContext } from '../features/chat/context';
+import { ChatCommandsContext } from '../features/chat-commands/context';
 import { DestinationsContext } from '../features/destinations/context';
 import { HealthContext } from '../features/health/context';
 import { LinksContext } from '../features/links/context';
@@ -19,6 +20,7 @@ const CONTEXTS: FunctionComponent<ProviderProps<Runtime>>[] = [
   BrowserSourcesContext,
   CamerasContext,
   ChatContext,
+  ChatCommandsContext,
   DestinationsContext,
   HealthContext,
   LinksContext,

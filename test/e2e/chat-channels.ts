@@ -11,3 +11,12 @@ export async function connectChatChannels(phone: PhoneDriver) {
     .poll(() => phone.evaluate(({ chat }) => Object.values(chat.channels.statuses.getState())))
     .toEqual(['connected', 'connected']);
 }
+
+/** Turns `!irl` commands on in every saved channel. */
+export async function enableChatCommands(phone: PhoneDriver): Promise<void> {
+  await phone.evaluate(({ chat, chatCommands }) =>
+    chatCommands.update({
+      ownChannelKeys: chat.channels.getState().channels.map(({ platform, name }) => `${platform}:${name}`),
+    }),
+  );
+}

@@ -15,6 +15,7 @@ function addSampleChannels({ runtime: { chat } }: PhoneHandle): void {
 
 export function ChatControls({ phone }: { phone: PhoneHandle | undefined }): ReactElement {
   const [text, setText] = useState('What a view irlHeart');
+  const [badge, setBadge] = useState('');
   return (
     <ControlGroup title="Chat">
       <ControlRow label="Channels">
@@ -29,13 +30,22 @@ export function ChatControls({ phone }: { phone: PhoneHandle | undefined }): Rea
           onChange={({ target }) => setText(target.value)}
         />
       </ControlRow>
+      <ControlRow label="From">
+        <select aria-label="Chat author" value={badge} onChange={({ target }) => setBadge(target.value)}>
+          <option value="">Viewer</option>
+          <option value="moderator">Moderator</option>
+          <option value="broadcaster">Broadcaster</option>
+        </select>
+      </ControlRow>
       <ControlRow label="Post">
         {PLATFORMS.map((platform) => (
           <Button
             key={platform}
             label={PLATFORM_NAMES[platform]}
             onPress={() =>
-              requestBackend('POST', 'chat/messages', { body: { platform, author: 'viewer1', text } })
+              requestBackend('POST', 'chat/messages', {
+                body: { platform, author: badge || 'viewer1', badge, text },
+              })
             }
           />
         ))}

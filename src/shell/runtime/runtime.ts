@@ -1,10 +1,13 @@
 import { createDeviceEvents } from 'stream-engine';
 import { isCover } from '../../features/browser-sources/covers';
 import { type Chat, loadChat } from '../../features/chat/chat';
+import { loadChatCommands } from '../../features/chat-commands/chat-commands';
+import type { CommandSettings } from '../../features/chat-commands/command-settings';
 import { startTimelineRecorder } from '../../features/health/timeline-recorder';
 import { loadMoblink, type Moblink } from '../../features/moblink/moblink';
 import { startShownMarkers } from '../../features/privacy/shown-markers';
 import { loadRemote, type Remote } from '../../features/remote/remote';
+import type { StoredDocument } from '../../lib/storage/stored-document';
 import type { Services } from '../../services/services';
 import { type Buttons, createButtons } from '../../stream/commands/buttons';
 import type { Commands } from '../../stream/commands/commands';
@@ -20,6 +23,7 @@ import { loadStreamFeatures, type StreamFeatures } from './stream-features';
 export interface Runtime extends StreamFeatures {
   buttons: Buttons;
   chat: Chat;
+  chatCommands: StoredDocument<CommandSettings>;
   commands: Commands;
   moblink: Moblink;
   remote: Remote;
@@ -43,8 +47,9 @@ export async function loadRuntime(services: Services & CommonServices): Promise<
     hasCover: () => features.browserSources.getState().some(isCover),
     listItems: () => listHideableItems({ ...features, chat }),
   });
+  const chatCommands = await loadChatCommands({ ...features, chat, commands });
   const remote = await loadRemote({ ...features, commands });
   const moblink = await loadMoblink(features);
   startPowerPolicy({ ...features, isRelayEnabled: moblink.relay.isEnabled });
-  return { ...features, buttons, chat, commands, moblink, remote };
+  return { ...features, buttons, chat, chatCommands, commands, moblink, remote };
 }

@@ -1,3 +1,4 @@
+import { createDuplicateDetector } from '../../../lib/state/duplicate-detector';
 import type { ChatNotice, ChatPost, FeedEvent, ModerationEvent } from './chat-events';
 import { normalizeUserName } from './message-content';
 
@@ -33,18 +34,7 @@ function isMention(post: ChatPost, channelNames: string[]): boolean {
 
 /** Returns a function that adds `PostFlags` to each post. All channels share it, to detect duplicates. */
 export function createPostFlagger(listChannelNames: () => string[]): (event: FeedEvent) => ReceivedEvent {
-  const sourceIds = new Set<string>();
-
-  /** Returns whether `sourceId` was already recorded. */
-  function recordSourceId(sourceId: string): boolean {
-    if (sourceIds.has(sourceId)) return true;
-    sourceIds.add(sourceId);
-    if (sourceIds.size > MAX_SOURCE_ID_COUNT) {
-      const [oldestId = ''] = sourceIds;
-      sourceIds.delete(oldestId);
-    }
-    return false;
-  }
+  const recordSourceId = createDuplicateDetector(MAX_SOURCE_ID_COUNT);
 
   return (event) => {
     if (event.type !== 'message' && event.type !== 'notice') return event;

@@ -1,3 +1,4 @@
+import { getAppCommandText } from '../events/app-command';
 import type { ChatPost } from '../events/chat-events';
 import { normalizeUserName } from '../events/message-content';
 import type { FilterRules } from './filter-rules';
@@ -37,6 +38,8 @@ export function createPostFilter({ hidesCommands, hiddenUsers, hiddenWords }: Fi
     .filter((term) => term.trim());
 
   return (post) => {
+    // `!irl say` is for the streamer alone, whatever the rules.
+    if (getAppCommandText(post.text) !== undefined) return true;
     if (hidesCommands && post.type === 'message' && COMMAND.test(post.text)) return true;
     if ([post.author, post.login].some((name) => name && userNames.has(normalizeUserName(name)))) return true;
     if (terms.length === 0) return false;

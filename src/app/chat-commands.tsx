@@ -1,0 +1,1 @@
+export { ChatCommandsScreen as default } from '../features/chat-commands/ChatCommandsScreen';

@@ -1,0 +1,70 @@
+import { createDuplicateDetector } from '../../lib/state/duplicate-detector';
+import {
+  type DocumentDependencies,
+  loadDocument,
+  type StoredDocument,
+} from '../../lib/storage/stored-document';
+import type { Clock } from '../../services/services';
+import type { CommandAction } from '../../stream/commands/command';
+import type { Commands } from '../../stream/commands/commands';
+import type { NoticeCode } from '../../stream/notices/catalog';
+import type { Notices } from '../../stream/notices/notices';
+import type { Chat } from '../chat/chat';
+import { getAppCommandText } from '../chat/events/app-command';
+import type { ChatMessage } from '../chat/events/chat-events';
+import { truncateText } from '../chat/events/message-content';
+import { getEffect, getRole, type Role, recordTrustedUserId } from './authorization';
+import { createCommandReports } from './command-reports';
+import { COMMAND_SETTINGS_DOCUMENT, type CommandSettings, getChannelKey } from './command-settings';
+import { parseCommand } from './parse-command';
+import { createRateLimiter } from './rate-limiter';
+
+/** Only commands of moderators and trusted users are counted, so a raid cannot evict an id. */
+const MAX_MESSAGE_ID_COUNT = 5000;
+const MAX_REPORT_CODE_POINTS = 60;
+
+interface Dependencies extends DocumentDependencies {
+  chat: Pick<Chat, 'events'>;
+  clock: Clock;
+  commands: Commands;
+  notices: Notices;
+}
+
+/** Runs the `!irl` commands of the streamer's own channels. Resolves to the settings. */
+export async function loadChatCommands(dependencies: Dependencies): Promise<StoredDocument<CommandSettings>> {
+  const { chat, clock, commands, notices } = dependencies;
+  const settings = await loadDocument(dependencies, COMMAND_SETTINGS_DOCUMENT);
+  const reports = createCommandReports();
+  const isDuplicate = createDuplicateDetector(MAX_MESSAGE_ID_COUNT);
+  const countCommand = createRateLimiter(clock);
+
+  async function runAction(action: CommandAction | undefined, role: Role): Promise<NoticeCode> {
+    if (!action) return 'chatCommandInvalid';
+    if (getEffect(action) === 'reveal' && role !== 'trusted') return 'chatCommandForbidden';
+    const refusal = await commands.runCommand({ ...action, source: { type: 'chat' } });
+    return refusal ? 'chatCommandFailed' : 'chatCommandRan';
+  }
+
+  async function handleCommand({ author, userId }: ChatMessage, text: string, role: Role): Promise<void> {
+    const action = parseCommand(text, { author, overlays: commands.controls.getState().overlays });
+    const isHiding = action !== undefined && getEffect(action) === 'hide';
+    if (!isHiding && !countCommand(userId))
+      return reports.addReport({ code: 'chatCommandsLimited', name: author });
+    const code = await runAction(action, role);
+    // A message has a notice of its own.
+    if (action?.type === 'showMessage') return;
+    reports.addReport({ code, name: author, message: truncateText(text || '!irl', MAX_REPORT_CODE_POINTS) });
+  }
+
+  notices.addSource(reports);
+  chat.events.on('received', (event, channel) => {
+    if (event.type !== 'message' || event.isFromOtherRoom) return;
+    if (!settings.getState().ownChannelKeys.includes(getChannelKey(channel))) return;
+    recordTrustedUserId(settings, channel.platform, event);
+    const role = getRole(event, channel.platform, settings.getState().trustedUsers);
+    if (role === 'viewer') return;
+    const text = getAppCommandText(event.text);
+    if (text !== undefined && event.id && !isDuplicate(event.id)) void handleCommand(event, text, role);
+  });
+  return settings;
+}
