@@ -48,7 +48,10 @@ export interface LinkEmulator {
   port: number;
   /** Changes the given conditions and keeps the rest. */
   setConditions(linkAddress: string, conditions: Partial<LinkConditions>): void;
-  /** Chooses the link for every other source address, such as an unbound socket's. `undefined` drops them. */
+  /**
+   * Chooses the link for new sockets of any other source address. As on a phone, an unbound socket keeps the link
+   * that it started on. `undefined` drops their datagrams.
+   */
   setDefaultLink(linkAddress: string | undefined): void;
   /** Gives the link's sockets new outside ports, as a NAT does when it loses its mappings. */
   rebind(linkAddress: string): void;
@@ -65,9 +68,12 @@ interface EmulatedLink {
 /** A UDP proxy that puts a faulty link between each of a sender's sockets and `upstream`. */
 export async function startLinkEmulator(options: LinkEmulatorOptions): Promise<LinkEmulator> {
   const links = new Map<string, EmulatedLink>();
+  const linksBySource = new Map<string, EmulatedLink | undefined>();
   let defaultLink: EmulatedLink | undefined;
   const server = await startUdpServer(options.port ?? 0, (datagram, source) => {
-    (links.get(source.host) ?? defaultLink)?.send(datagram, source);
+    const link = linksBySource.get(formatEndpoint(source)) ?? links.get(source.host) ?? defaultLink;
+    linksBySource.set(formatEndpoint(source), link);
+    link?.send(datagram, source);
   });
   for (const address of options.linkAddresses)
     links.set(address, createEmulatedLink(server, options.upstream));

@@ -14,6 +14,8 @@ export interface SrtListenerOptions {
   /** The larger of this and the caller's latency applies. */
   latencyMs?: number;
   passphrase?: string;
+  /** Further parameters of the listener's URL, such as `{ tsbpdmode: 'false' }`. */
+  socketOptions?: Record<string, string>;
 }
 
 export interface SrtListener {
@@ -85,7 +87,13 @@ export async function startSrtListener(options: SrtListenerOptions): Promise<Srt
   };
 }
 
-function formatListenerUrl(port: number, { latencyMs = 20, passphrase }: SrtListenerOptions): string {
+function formatListenerUrl(
+  port: number,
+  { latencyMs = 20, passphrase, socketOptions }: SrtListenerOptions,
+): string {
   const query = `mode=listener&adapter=${LOOPBACK_ADDRESS}&lossmaxttl=${LOSS_MAX_TTL}&latency=${latencyMs}`;
-  return `srt://${LOOPBACK_ADDRESS}:${port}?${query}${passphrase ? `&passphrase=${passphrase}` : ''}`;
+  const parameters = Object.entries({ passphrase, ...socketOptions }).map(([name, value]) =>
+    value ? `&${name}=${value}` : '',
+  );
+  return `srt://${LOOPBACK_ADDRESS}:${port}?${query}${parameters.join('')}`;
 }

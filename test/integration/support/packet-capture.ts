@@ -14,10 +14,11 @@ export async function startPacketCapture(upstreamPort?: number) {
   const packets: Buffer[] = [];
   const connections = new Map<string, UdpConnection>();
   let remainingDropCount = 0;
+  let isDropped = (_packet: Buffer) => false;
 
   const server = await startUdpServer(0, (packet, source) => {
     packets.push(packet);
-    if (!upstreamPort || packet.equals(MARKER)) return;
+    if (!upstreamPort || packet.equals(MARKER) || isDropped(packet)) return;
     const connection =
       connections.get(formatEndpoint(source)) ??
       connectUdp({ host: LOOPBACK_ADDRESS, port: upstreamPort }, (reply) => {
@@ -38,6 +39,9 @@ export async function startPacketCapture(upstreamPort?: number) {
         if (markerIndex < 0) throw new Error('The marker packet has not arrived');
         return packets.splice(0, markerIndex + 1).slice(0, -1);
       });
+    },
+    dropPackets: (predicate: typeof isDropped) => {
+      isDropped = predicate;
     },
     dropReplies: (count = Number.POSITIVE_INFINITY) => {
       remainingDropCount = count;

@@ -1,0 +1,43 @@
+import { describe, expect } from 'vitest';
+import { getPacketType, PACKET_TYPES } from '../../dev/network/packets';
+import { encodeClip } from './support/clip';
+import { PASSPHRASE, test } from './support/fixtures';
+import { NETWORKS, WIFI_ADDRESS } from './support/test-core';
+
+const PUBLISHER = { passphrase: PASSPHRASE, streamId: 'publish:live', latencyMs: 500 };
+
+describe.concurrent('MediaMTX', () => {
+  test('does not add the time for which it was unreachable to the delay', async ({
+    core,
+    servers,
+    loopClip,
+  }) => {
+    const clip = await encodeClip('h264');
+    const server = await servers.startMediaMtx();
+    const capture = await servers.startCapture(server.port);
+    capture.dropPackets(() => core.getEvents('stats').length < 4);
+    core.send({ type: 'setNetworks', networks: [NETWORKS[0]] });
+    core.startStream({ ...PUBLISHER, port: capture.port });
+    await core.waitForEvent('connected');
+
+    const connectedAtMs = performance.now();
+    loopClip(clip);
+    await server.waitForLog('is publishing');
+    expect(performance.now() - connectedAtMs).toBeLessThan(4000);
+  });
+
+  test('gets a shutdown for the old connection after an outage', async ({ core, servers }) => {
+    const server = await servers.startMediaMtx();
+    const capture = await servers.startCapture(server.port);
+    const emulator = await servers.startEmulator(capture.port);
+    core.send({ type: 'setNetworks', networks: [NETWORKS[0]] });
+    core.startStream({ ...PUBLISHER, port: emulator.port });
+    await core.waitForEvent('connected');
+
+    emulator.setConditions(WIFI_ADDRESS, { isUplinkCut: true, isDownlinkCut: true });
+    await core.waitForEvent('stats', core.getEvents('stats').length + 6);
+    emulator.setConditions(WIFI_ADDRESS, { isUplinkCut: false, isDownlinkCut: false });
+    await core.waitForEvent('capacity', core.getEvents('capacity').length);
+    expect((await capture.takePackets()).map(getPacketType)).toContain(PACKET_TYPES.srtShutdown);
+  });
+});
