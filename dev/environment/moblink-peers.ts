@@ -21,3 +21,5 @@ export const RELAY_PHONES: Record<RelayName, RelayPhone> = {
 };
 
 export const NEARBY_STREAMER: Pairing = { address: '127.0.0.9', port: 7777, password: 'nearby-streamer' };
+
+export const PEER_ADDRESSES = [...Object.values(RELAY_PHONES), NEARBY_STREAMER].map(({ address }) => address);

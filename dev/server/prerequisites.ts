@@ -1,6 +1,7 @@
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import which from 'which';
+import { PEER_ADDRESSES } from '../environment/moblink-peers';
 import { LINK_ADDRESSES } from '../environment/networks';
 import { findChromium } from './chromium';
 
@@ -12,7 +13,7 @@ export async function checkPrerequisites(): Promise<void> {
     if (!which.sync(program, { nothrow: true })) throw new Error(`Missing system package: ${packageName}`);
   }
   findChromium();
-  await Promise.all(Object.values(LINK_ADDRESSES).map(checkLoopbackAddress));
+  await Promise.all([...Object.values(LINK_ADDRESSES), ...PEER_ADDRESSES].map(checkLoopbackAddress));
 }
 
 /** Linux assigns all of 127.0.0.0/8 to loopback; macOS assigns only 127.0.0.1. */

@@ -10,7 +10,7 @@ import { canCapture } from './permissions';
 const RESUMED_LEVEL_COUNT = 5;
 
 export interface CaptureStatus {
-  /** The cameras and microphone run while the app is visible, streaming or recording. */
+  /** The cameras and microphone run while streaming or recording, and while the app is visible unless paused. */
   isEnabled: boolean;
   /** A call holds the microphone, or on iOS also Siri or an alarm. The video pauses with it. */
   isInterrupted: boolean;
@@ -24,6 +24,7 @@ interface Dependencies {
   core: CoreClient;
   deviceEvents: DeviceEvents;
   environment: ReadonlyStore<Environment>;
+  isIdleCapturePaused: ReadonlyStore<boolean>;
   permissions: ReadonlyStore<PermissionStatuses>;
   encoding: Encoding;
 }
@@ -36,12 +37,12 @@ function getOwner(access: MicrophoneAccess, previousOwner: MicrophoneOwner): Mic
 }
 
 export function createCaptureStatus(dependencies: Dependencies): ReadonlyStore<CaptureStatus> {
-  const { core, permissions, environment, encoding, deviceEvents } = dependencies;
+  const { core, permissions, environment, encoding, deviceEvents, isIdleCapturePaused } = dependencies;
   const owner = createStore<MicrophoneOwner>(() => 'thisApp');
   const isEnabled = createDerivedStore(
     () =>
       canCapture(permissions.getState()) &&
-      (environment.getState().isVisible || encoding.isActive.getState()),
+      ((environment.getState().isVisible && !isIdleCapturePaused.getState()) || encoding.isActive.getState()),
   );
   let audibleLevelCount = 0;
 

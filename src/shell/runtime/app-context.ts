@@ -1,5 +1,5 @@
 import { type CoreClient, createCoreClient, createStreamEngine, type DeviceEvents } from 'stream-engine';
-import type { ReadonlyStore } from '../../lib/state/store';
+import { createStore, type ReadonlyStore, type Store } from '../../lib/state/store';
 import type { Sql } from '../../lib/storage/sql';
 import { type AppStorage, loadStorage } from '../../lib/storage/storage';
 import { loadDocument, type StoredDocument } from '../../lib/storage/stored-document';
@@ -26,6 +26,8 @@ export interface AppContext extends Omit<Services, 'core' | 'permissions'>, Comm
   core: CoreClient;
   deviceEvents: DeviceEvents;
   environment: ReadonlyStore<Environment>;
+  /** Set by a screen that stays open for hours and has no use for the cameras or the microphone. */
+  isIdleCapturePaused: Store<boolean>;
   permissions: Permissions;
   settings: StoredDocument<Settings>;
   encoders: DeviceEncoders;
@@ -55,6 +57,7 @@ export async function loadAppContext(
     core,
     deviceEvents,
     environment,
+    isIdleCapturePaused: createStore(() => false),
     permissions,
     settings,
     encoders,

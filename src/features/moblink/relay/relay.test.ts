@@ -155,3 +155,16 @@ test('the app runs in the background exactly while the relay is enabled', async 
   await settings.update({ isRelayEnabled: false });
   expect(system.setBackgroundStreaming).toHaveBeenLastCalledWith(false);
 });
+
+test('pausing the idle capture does not apply during a stream', async () => {
+  const { runtime, goLive } = await launchRelayApp();
+  runtime.isIdleCapturePaused.setState(true);
+  expect(runtime.captureStatus.getState().isEnabled).toBe(false);
+  await goLive();
+  expect(runtime.captureStatus.getState().isEnabled).toBe(true);
+});
+
+test('the app does not run in the background without the camera permission', async () => {
+  const { system } = await launchRelayApp({ permissions: { camera: 'denied' } });
+  expect(system.setBackgroundStreaming).not.toHaveBeenCalledWith(true);
+});

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useRequiredContext } from '../../../lib/state/use-required-context';
 import { useStore } from '../../../lib/state/use-store';
 import { AppText } from '../../../ui/AppText';
@@ -22,9 +22,16 @@ import { DeviceNameField } from './DeviceNameField';
 import { RELAY_STATUS_NOTICES } from './relay-status-notices';
 
 export function RelayScreen(): ReactElement {
-  const { relay } = useRequiredContext(MoblinkContext).moblink;
+  const { moblink, isIdleCapturePaused } = useRequiredContext(MoblinkContext);
+  const { relay } = moblink;
   const pairing = useStore(relay.pairing);
   const isEnabled = useStore(relay.isEnabled);
+  useFocusEffect(
+    useCallback(() => {
+      isIdleCapturePaused.setState(true);
+      return () => isIdleCapturePaused.setState(false);
+    }, [isIdleCapturePaused]),
+  );
   return (
     <Screen title="Relay">
       {(pairing || isEnabled) && (

@@ -1,4 +1,5 @@
 import { createContext } from 'react';
+import type { Store } from '../../../lib/state/store';
 import type { CameraService } from '../../../services/camera-service';
 import type { DiscoveryService } from '../../../services/discovery-service';
 import type { Buttons } from '../../../stream/commands/buttons';
@@ -12,6 +13,7 @@ interface Dependencies {
   cameras: CameraService;
   dataBudget: DataBudget;
   discovery: DiscoveryService;
+  isIdleCapturePaused: Store<boolean>;
   links: LinkList;
   moblink: Moblink;
   session: Session;

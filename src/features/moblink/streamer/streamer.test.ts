@@ -150,6 +150,16 @@ test('only the newest 16 disconnected relays stay in the link list', async () =>
   expect(relays.map(({ name }) => name)).toEqual(range(4, 20).map((index) => `Spare ${index}`));
 });
 
+test('a removed relay that returns is still off', async () => {
+  const app = await launchStreamerApp();
+  app.connectRelay({ id: 'a' }).disconnect();
+  await app.runtime.dataBudget.plan.update({ modes: { 'relay:a': 'off' } });
+  app.runtime.links.removeLink('relay:a');
+  expect(app.runtime.links.getState().map(({ id }) => id)).not.toContain('relay:a');
+  app.connectRelay({ id: 'a' });
+  expect(app.core.getCommands('setLinkModes').at(-1).modes).toEqual({ 'relay:a': 'off' });
+});
+
 test.each([
   [{ batteryPercentage: 15 }, 'relayBatteryLow'],
   [{ thermalState: 'red' }, 'relayHot'],
