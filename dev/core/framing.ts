@@ -28,8 +28,9 @@ const MESSAGE_KINDS = [
 /** Starts an output line whose remainder is the JSON result of a call in capture-calls.ts. */
 export const REPLY_PREFIX = 'reply ';
 
-/** The output line by which the core's process asks for a keyframe. Every other line is a core event. */
+/** The output lines by which the core's process controls the encoder. Every other line is a core event. */
 export const KEYFRAME_REQUEST_LINE = '{"type":"keyframeRequest"}';
+export const BITRATE_REQUEST_PREFIX = '{"type":"bitrateRequest",';
 
 export type MessageKind = (typeof MESSAGE_KINDS)[number];
 

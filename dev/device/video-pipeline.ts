@@ -67,6 +67,7 @@ export function createVideoPipeline(
   }
 
   core.onKeyframeRequest(() => encoder?.requestKeyframe());
+  core.onBitrateRequest((bitrateKbps) => encoder?.setBitrate(bitrateKbps));
 
   return {
     setScene: (nextScene) => {

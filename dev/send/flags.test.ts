@@ -33,6 +33,10 @@ test.each([
   expect(parseLine(`--url ${url}`).config.server).toEqual(expected);
 });
 
+test('--fast-recovery turns fast recovery on', () => {
+  expect(parseLine('--url srt://localhost:5000 --fast-recovery').config.bitrate.hasFastRecovery).toBe(true);
+});
+
 test('--backup sets the mode of one link type', () => {
   expect(parseLine('--url srtla://localhost:5000 --backup cellular').linkModes).toEqual({
     wifi: 'on',

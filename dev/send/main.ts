@@ -33,6 +33,7 @@ runMain(async () => {
   );
   session.status.subscribe(({ state, cause }) => printLine({ type: 'state', state, cause }));
   coreProcess.onKeyframeRequest(() => printLine({ type: 'keyframe' }));
+  coreProcess.onBitrateRequest((kbps) => printLine({ type: 'bitrate', kbps }));
   for (const type of DIAGNOSTIC_EVENT_TYPES) core.on(type, printLine);
 
   const failure = new Promise<never>((_resolve, reject) => {

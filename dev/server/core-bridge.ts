@@ -44,6 +44,9 @@ export function createCoreBridge(environment: Store<Environment>, links: Emulate
     core.onReplyLine((line) => socket.send(line));
     core.setEventListener((json) => socket.send(JSON.stringify(disk.mapEvent(JSON.parse(json)))));
     core.onKeyframeRequest(() => socket.send(KEYFRAME_REQUEST_LINE));
+    core.onBitrateRequest((bitrateKbps) =>
+      socket.send(JSON.stringify({ type: 'bitrateRequest', bitrateKbps })),
+    );
     socket.on('message', (data: Buffer, isBinary) => {
       runSerially(async () => {
         if (isBinary) core.write(data);

@@ -6,39 +6,38 @@ import { createBitratePolicy } from './bitrate-policy';
 
 const SETTINGS = { minKbps: 500, maxKbps: 6000, isAdaptive: true };
 
-function setUp({ settings = SETTINGS, audioKbps = 0 } = {}) {
-  const policy = createBitratePolicy(settings, audioKbps);
+function setUp({ settings = SETTINGS } = {}) {
+  const policy = createBitratePolicy(settings);
   return {
     ...policy,
-    reportCapacity: (capacityKbps: number, timeMs = 0, fields?: Partial<CapacityEvent>) =>
-      policy.handleEvent({ type: 'capacity', capacityKbps, timeMs, ...fields }, timeMs),
+    reportLimit: (bitrateLimitKbps: number, timeMs = 0, fields?: Partial<CapacityEvent>) =>
+      policy.handleEvent(
+        { type: 'capacity', capacityKbps: 50_000, bitrateLimitKbps, timeMs, ...fields },
+        timeMs,
+      ),
     reportMotion: (score: number, timeMs: number) =>
       policy.handleEvent({ type: 'motion', score, timeMs }, timeMs),
   };
 }
 
 describe('the target', () => {
-  test('is 0.8 of the capacity', () => {
-    expect(setUp().reportCapacity(5000)).toEqual({ bitrateKbps: 4000, reason: 'capacityFell' });
-  });
-
-  test('leaves room for the audio', () => {
-    expect(setUp({ audioKbps: 128 }).reportCapacity(5000).bitrateKbps).toBe(3872);
+  test('is the limit that the core reports', () => {
+    expect(setUp().reportLimit(4000)).toEqual({ bitrateKbps: 4000, reason: 'capacityFell' });
   });
 
   test('stops at the minimum', () => {
-    expect(setUp().reportCapacity(0).bitrateKbps).toBe(500);
+    expect(setUp().reportLimit(0).bitrateKbps).toBe(500);
   });
 
   test('stops at the maximum', () => {
     const policy = setUp();
-    policy.reportCapacity(50_000);
+    policy.reportLimit(50_000);
     expect(policy.getBitrateKbps()).toBe(6000);
   });
 
   test('is the maximum with adaptive bitrate off', () => {
     const policy = setUp({ settings: { ...SETTINGS, isAdaptive: false } });
-    policy.reportCapacity(1000);
+    policy.reportLimit(800);
     expect(policy.getBitrateKbps()).toBe(6000);
   });
 });
@@ -46,40 +45,40 @@ describe('the target', () => {
 describe('a fall', () => {
   test('does not wait for the next second', () => {
     const policy = setUp();
-    policy.reportCapacity(5000, 0);
-    expect(policy.reportCapacity(1000, 100).bitrateKbps).toBe(800);
+    policy.reportLimit(4000, 0);
+    expect(policy.reportLimit(800, 100).bitrateKbps).toBe(800);
   });
 
   test('names a backlog as its reason', () => {
-    expect(setUp().reportCapacity(5000, 0, { isBacklogged: true }).reason).toBe('backlog');
+    expect(setUp().reportLimit(4000, 0, { isBacklogged: true }).reason).toBe('backlog');
   });
 });
 
 describe('a rise', () => {
   test('is one step of 10 % each second', () => {
     const policy = setUp();
-    policy.reportCapacity(1250);
-    const steps = range(100, 3100, 100).flatMap((timeMs) => policy.reportCapacity(50_000, timeMs) ?? []);
+    policy.reportLimit(1000);
+    const steps = range(100, 3100, 100).flatMap((timeMs) => policy.reportLimit(50_000, timeMs) ?? []);
     expect(steps.map((step) => step.bitrateKbps)).toEqual([1100, 1210, 1331]);
   });
 
   test('that is small leaves the rest of the 10 % for the same second', () => {
     const policy = setUp();
-    policy.reportCapacity(1250);
-    policy.reportCapacity(1300, 100);
-    expect(policy.reportCapacity(50_000, 200).bitrateKbps).toBe(1100);
+    policy.reportLimit(1000);
+    policy.reportLimit(1040, 100);
+    expect(policy.reportLimit(50_000, 200).bitrateKbps).toBe(1100);
   });
 
   test('of under 2 % is skipped', () => {
     const policy = setUp();
-    policy.reportCapacity(1250);
-    expect(policy.reportCapacity(1270, 100)).toBeUndefined();
+    policy.reportLimit(1000);
+    expect(policy.reportLimit(1016, 100)).toBeUndefined();
   });
 
   test('of under 2 % is made if it reaches the maximum', () => {
     const policy = setUp();
-    policy.reportCapacity(7450);
-    expect(policy.reportCapacity(7500, 100).bitrateKbps).toBe(6000);
+    policy.reportLimit(5960);
+    expect(policy.reportLimit(6000, 100).bitrateKbps).toBe(6000);
   });
 
   test('never exceeds 10 % within a second, whatever the capacity does', () => {
@@ -92,10 +91,10 @@ describe('a rise', () => {
         const policy = setUp();
         const history: { timeMs: number; bitrateKbps: number }[] = [];
         let timeMs = 0;
-        for (const [capacityKbps, elapsedMs] of pairs) {
+        for (const [limitKbps, elapsedMs] of pairs) {
           timeMs += elapsedMs;
           history.push({ timeMs, bitrateKbps: policy.getBitrateKbps() });
-          policy.reportCapacity(capacityKbps, timeMs);
+          policy.reportLimit(limitKbps, timeMs);
           const recent = history.filter((entry) => entry.timeMs > timeMs - 1000);
           expect(policy.getBitrateKbps()).toBeLessThanOrEqual(
             1.1 * Math.min(...recent.map((entry) => entry.bitrateKbps)),
@@ -108,8 +107,24 @@ describe('a rise', () => {
 
   test('goes straight to the first measurement after a total outage', () => {
     const policy = setUp();
-    policy.reportCapacity(0);
-    expect(policy.reportCapacity(5000, 9000, { isAfterOutage: true }).bitrateKbps).toBe(4000);
+    policy.reportLimit(0);
+    expect(policy.reportLimit(4000, 9000, { isAfterOutage: true }).bitrateKbps).toBe(4000);
+  });
+});
+
+describe('with fast recovery', () => {
+  const settings = { ...SETTINGS, hasFastRecovery: true };
+
+  test('the bitrate rises straight to the limit', () => {
+    const policy = setUp({ settings });
+    policy.reportLimit(1000);
+    expect(policy.reportLimit(5000, 100).bitrateKbps).toBe(5000);
+  });
+
+  test('a backlog keeps the rise at 10 %', () => {
+    const policy = setUp({ settings });
+    policy.reportLimit(1000);
+    expect(policy.reportLimit(5000, 100, { isBacklogged: true }).bitrateKbps).toBe(1100);
   });
 });
 
@@ -129,7 +144,7 @@ describe('a still scene', () => {
     policy.reportMotion(0.02, 0);
     policy.reportMotion(0.02, 3000);
     policy.reportMotion(score, 3200);
-    policy.reportCapacity(50_000, 3300);
+    policy.reportLimit(50_000, 3300);
     expect(policy.getBitrateKbps()).toBe(expectedKbps);
   });
 });
@@ -141,7 +156,7 @@ describe('changed settings', () => {
     ['adaptive bitrate off', { isAdaptive: false }, 6000],
   ])('apply at once: %s', (_name, change, bitrateKbps) => {
     const policy = setUp();
-    policy.reportCapacity(5000);
+    policy.reportLimit(4000);
     expect(policy.updateSettings({ ...SETTINGS, ...change })).toEqual({
       bitrateKbps,
       reason: 'settingsChanged',

@@ -9,6 +9,8 @@ export interface BitrateSettings {
   minKbps: number;
   maxKbps: number;
   isAdaptive: boolean;
+  /** Lifts the limit of 10 % a second on rises, while there is no backlog. */
+  hasFastRecovery?: boolean;
 }
 
 export type BitrateReason =
@@ -24,7 +26,10 @@ export interface BitrateDecision {
   reason: BitrateReason;
 }
 
-/** Chooses the video bitrate of one stream. Its methods return a decision only when the bitrate changes. */
+/**
+ * Applies the user's range, the still-scene cap and the rise limit to the core's `bitrateLimitKbps`. Its methods
+ * return a decision only when the bitrate changes.
+ */
 export interface BitratePolicy {
   getBitrateKbps(): number;
   /** Rises are timed by `nowMs`, because events that queued while JavaScript was blocked arrive together. */
@@ -32,15 +37,13 @@ export interface BitratePolicy {
   updateSettings(settings: BitrateSettings): BitrateDecision | undefined;
 }
 
-/** The rest covers packet headers, repairs and the error of the estimate. */
-const CAPACITY_SHARE = 0.8;
 const STILL_SCENE_SHARE_OF_MAX = 0.6;
 const MAX_RISE_FACTOR = 1.1;
 const RISE_WINDOW_MS = 1000;
 /** A smaller rise is not worth reconfiguring the encoder. */
 const MIN_RISE_FACTOR = 1.02;
 
-export function createBitratePolicy(initialSettings: BitrateSettings, audioKbps: number): BitratePolicy {
+export function createBitratePolicy(initialSettings: BitrateSettings): BitratePolicy {
   const stillScene = createStillSceneDetector();
   let settings = initialSettings;
   // The first measurement follows the handshake closely and a fall is immediate, whereas a climb is slow.
@@ -49,7 +52,7 @@ export function createBitratePolicy(initialSettings: BitrateSettings, audioKbps:
   let recentRises: { timeMs: number; fromKbps: number }[] = [];
 
   function getTarget(): BitrateDecision {
-    const networkKbps = (capacity?.capacityKbps ?? Number.POSITIVE_INFINITY) * CAPACITY_SHARE - audioKbps;
+    const networkKbps = capacity?.bitrateLimitKbps ?? Number.POSITIVE_INFINITY;
     const stillSceneKbps = settings.maxKbps * STILL_SCENE_SHARE_OF_MAX;
     if (stillScene.isStill() && stillSceneKbps < networkKbps) {
       return { bitrateKbps: stillSceneKbps, reason: 'stillScene' };
@@ -65,11 +68,12 @@ export function createBitratePolicy(initialSettings: BitrateSettings, audioKbps:
     return { bitrateKbps, reason };
   }
 
-  /** Stays within 10 % of the lowest bitrate of the last second. */
+  /** Without fast recovery, stays within 10 % of the lowest bitrate of the last second. */
   function raiseBitrate(targetKbps: number, timeMs: number): BitrateDecision | undefined {
     recentRises = recentRises.filter((rise) => rise.timeMs > timeMs - RISE_WINDOW_MS);
     const lowestKbps = Math.min(bitrateKbps, ...recentRises.map((rise) => rise.fromKbps));
-    const nextKbps = Math.min(targetKbps, lowestKbps * MAX_RISE_FACTOR);
+    const isImmediate = settings.hasFastRecovery && !capacity?.isBacklogged;
+    const nextKbps = isImmediate ? targetKbps : Math.min(targetKbps, lowestKbps * MAX_RISE_FACTOR);
     if (nextKbps < Math.min(bitrateKbps * MIN_RISE_FACTOR, settings.maxKbps)) return undefined;
 
     recentRises.push({ timeMs, fromKbps: bitrateKbps });

@@ -42,6 +42,7 @@ function getBitrateSettings(settings: Settings): BitrateSettings {
     minKbps: settings.videoBitrateMinKbps,
     maxKbps: settings.videoBitrateMaxKbps,
     isAdaptive: settings.adaptive,
+    hasFastRecovery: settings.fastRecovery,
   };
 }
 

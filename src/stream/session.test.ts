@@ -120,9 +120,10 @@ test('setting the time back does not change the elapsed time', () => {
 test('capacity events that queued while JavaScript was blocked raise the bitrate by one step', () => {
   const { core, encoders, runSteps } = createFixture();
   runSteps('start', 'connect');
-  core.emitEvent({ type: 'capacity', capacityKbps: 1250, timeMs: 0 });
+  core.emitEvent({ type: 'capacity', capacityKbps: 1250, bitrateLimitKbps: 1000, timeMs: 0 });
   runSteps(3);
-  for (const timeMs of [1000, 2000, 3000]) core.emitEvent({ type: 'capacity', capacityKbps: 50_000, timeMs });
+  for (const timeMs of [1000, 2000, 3000])
+    core.emitEvent({ type: 'capacity', capacityKbps: 50_000, bitrateLimitKbps: 40_000, timeMs });
   expect(encoders.setBitrate).toHaveBeenLastCalledWith(1100);
 });
 

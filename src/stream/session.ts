@@ -68,7 +68,7 @@ export function createSession(engine: StreamEngine, clock: Clock): Session {
 
   function start({ bitrate, ...config }: SessionConfig): void {
     if (policy) return;
-    const startedPolicy = createBitratePolicy(bitrate, config.audio?.bitrateKbps ?? 0);
+    const startedPolicy = createBitratePolicy(bitrate);
     policy = startedPolicy;
     events.emit('starting', config.server);
     actor.send({ type: 'start', nowMs: clock.getTimeMs() });
@@ -78,6 +78,7 @@ export function createSession(engine: StreamEngine, clock: Clock): Session {
         bitrateKbps: startedPolicy.getBitrateKbps(),
         minBitrateKbps: bitrate.minKbps,
         maxBitrateKbps: bitrate.maxKbps,
+        isAdaptive: bitrate.isAdaptive,
       })
       .catch(() => {
         if (policy === startedPolicy)
@@ -145,7 +146,7 @@ export function createSession(engine: StreamEngine, clock: Clock): Session {
     stop: () => actor.send({ type: 'stop', nowMs: clock.getTimeMs() }),
     setBitrateSettings: (settings) => {
       if (!policy) return;
-      engine.setBitrateRange(settings.minKbps, settings.maxKbps);
+      engine.setBitrateRange(settings.minKbps, settings.maxKbps, settings.isAdaptive);
       applyDecision((current) => current.updateSettings(settings));
     },
   };

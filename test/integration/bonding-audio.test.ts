@@ -8,7 +8,7 @@ import { AUDIO_PID, readPackets } from './support/mpeg-ts';
 import { CELLULAR_ADDRESS, WIFI_ADDRESS } from './support/test-core';
 import { waitFor } from './support/wait-for';
 
-describe('with JavaScript blocked for 10 s while 6 Mbps drop to 300 kbps, no audio frame is lost', () => {
+describe('at a fixed 6 Mbps while the capacity drops to 300 kbps for 10 s, no audio frame is lost', () => {
   const wifi = { rateKbps: 20_000, rttMs: 25, jitterMs: 3 };
   const cellular = { rateKbps: 10_000, rttMs: 60, jitterMs: 8 };
   // These span one keyframe interval, and each falls at another point between two frames.
@@ -41,7 +41,7 @@ describe('with JavaScript blocked for 10 s while 6 Mbps drop to 300 kbps, no aud
           links,
           drops.map((conditions, linkIndex) => ({ ...span, linkIndex, conditions })),
         ),
-        blockedPolicy: span,
+        isAdaptive: false,
         seed,
       });
       expect(

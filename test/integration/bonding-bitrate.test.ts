@@ -68,6 +68,25 @@ test('the bitrate resumes from a fresh measurement after a total outage', async 
   expect((await measureFrom(32, { links, changes })).playedKbps).toBeGreaterThan(5700);
 });
 
+test('fast recovery restores most of the bitrate within five seconds of a dip', async () => {
+  const links = [{ rateKbps: 12_000, jitterMs: 5 }];
+  const changes = scheduleFaults(links, [{ linkIndex: 0, fromS: 5, toS: 8, conditions: { rateKbps: 800 } }]);
+  const summary = await measureFrom(13, { links, changes, durationS: 15, hasFastRecovery: true });
+  expect(summary.playedKbps).toBeGreaterThan(4500);
+});
+
+test('no frame breaks when the capacity halves while JavaScript is blocked', async () => {
+  const changes = [{ atS: 6, linkIndex: 0, conditions: { rateKbps: 4000 } }];
+  const blockedPolicy = { fromS: 5, toS: 35 };
+  expect((await measureFrom(2, { links: [{ rateKbps: 8000 }], changes, blockedPolicy })).brokenS).toBe(0);
+});
+
+test('an encoder that overshoots by 40 % still settles near 0.8 of the capacity', async () => {
+  const encoder = { videoKbps: 6000, overshootFactor: 1.4 };
+  const summary = await measureFrom(16, { links: [{ rateKbps: 5000 }], encoder });
+  expect(summary.playedKbps / 5000).toBeCloseTo(0.8, 1);
+});
+
 test.each([1, 2, 3])('no fault of a single link breaks a frame at 500 ms (seed %i)', async (seed) => {
   const links = [
     { rateKbps: 14_000, rttMs: 30, jitterMs: 5 },

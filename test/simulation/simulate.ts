@@ -21,14 +21,18 @@ export const buildSimulator = once(async (): Promise<string> => {
 
 /** Runs the core's sender and the app's bitrate policy in lockstep, on a virtual clock. */
 export async function simulate(scenario: Scenario): Promise<SimulationResult> {
-  const { videoKbps, audioKbps = 0 } = scenario.encoder;
-  const policy = createBitratePolicy(
-    { minKbps: MIN_BITRATE_KBPS, maxKbps: videoKbps, isAdaptive: true },
-    audioKbps,
-  );
+  const { encoder, isAdaptive = true, hasFastRecovery } = scenario;
+  const policy = createBitratePolicy({
+    minKbps: MIN_BITRATE_KBPS,
+    maxKbps: encoder.videoKbps,
+    isAdaptive,
+    hasFastRecovery,
+  });
   const simulator = spawn(await buildSimulator(), { stdio: ['pipe', 'pipe', 'inherit'] });
   const changes = sortBy(scenario.changes ?? [], ['atS']);
-  simulator.stdin.write(`${JSON.stringify({ ...scenario, changes, minBitrateKbps: MIN_BITRATE_KBPS })}\n`);
+  simulator.stdin.write(
+    `${JSON.stringify({ ...scenario, changes, isAdaptive, minBitrateKbps: MIN_BITRATE_KBPS })}\n`,
+  );
 
   const pendingEvents: CapacityEvent[] = [];
   for await (const line of createInterface({ input: simulator.stdout })) {

@@ -47,6 +47,9 @@ export interface Scenario {
   encoder: EncoderOptions;
   /** False for plain SRT over the first link. */
   isBonding?: boolean;
+  /** True by default. */
+  isAdaptive?: boolean;
+  hasFastRecovery?: boolean;
   receiver?: {
     linkTimeoutMs?: number;
     padsReplies?: boolean;

@@ -104,7 +104,7 @@ describe('a stream during a recording', () => {
   test('gives the recording the maximum bitrate back when it stops', async () => {
     const { core, device, runtime, goLive } = await launchRecordingApp();
     await goLive();
-    core.emitEvent({ type: 'capacity', capacityKbps: 1250, timeMs: 0 });
+    core.emitEvent({ type: 'capacity', capacityKbps: 1250, bitrateLimitKbps: 1000, timeMs: 0 });
     const setVideoBitrate = vi.spyOn(device, 'setVideoBitrate').mockClear();
     runtime.broadcast.stopStream();
     expect(setVideoBitrate).toHaveBeenCalledExactlyOnceWith(runtime.settings.getState().videoBitrateMaxKbps);

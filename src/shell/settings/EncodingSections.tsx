@@ -55,12 +55,19 @@ export function VideoSection({ isLocked }: { isLocked: boolean }): ReactElement 
 }
 
 export function BitrateSection(): ReactElement {
+  const isAdaptive = useStore(useRuntime().settings, (settings) => settings.adaptive);
   return (
     <Section title="Video bitrate">
       <SettingSwitch
         name="adaptive"
         label="Adaptive bitrate"
         hint="Follows the links, and saves data on still scenes"
+      />
+      <SettingSwitch
+        name="fastRecovery"
+        label="Fast recovery"
+        hint="Returns to full quality at once after a dip. On shaky links the picture may break more often."
+        disabled={!isAdaptive}
       />
       <SettingNumber name="videoBitrateMaxKbps" label="Maximum bitrate" unit="kbps" />
       <SettingNumber name="videoBitrateMinKbps" label="Minimum bitrate" unit="kbps" />
