@@ -112,7 +112,9 @@ export function openChatSocket(
   };
   socket.onerror = () => closeWithReason('offline');
   socket.onclose = ({ code }) =>
-    closeWithReason(endpoint.isImmediateRetryCode?.(code) ? 'reconnect-requested' : 'offline');
+    closeWithReason(
+      code !== undefined && endpoint.isImmediateRetryCode?.(code) ? 'reconnect-requested' : 'offline',
+    );
 
   restartTimer(() => closeWithReason('offline'), RESPONSE_TIMEOUT_MS);
   return { sendPing, close };
