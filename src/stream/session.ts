@@ -49,6 +49,8 @@ export interface Session {
   events: Emitter<SessionEvents>;
   /** The time since the stream first went live, or 0 before that. */
   getElapsedMs(): number;
+  /** Adds the duration of the stream that the current one resumes. */
+  setElapsedOffset(offsetMs: number): void;
   /** Does nothing while a stream is active. */
   start(config: SessionConfig): void;
   stop(): void;
@@ -65,6 +67,7 @@ export function createSession(engine: StreamEngine, clock: Clock): Session {
   const events = createNanoEvents<SessionEvents>();
   /** Set exactly while the engine runs. */
   let policy: BitratePolicy | undefined;
+  let elapsedOffsetMs = 0;
 
   function start({ bitrate, ...config }: SessionConfig): void {
     if (policy) return;
@@ -88,6 +91,7 @@ export function createSession(engine: StreamEngine, clock: Clock): Session {
 
   function stopEngine(): void {
     policy = undefined;
+    elapsedOffsetMs = 0;
     engine.stop();
     stats.setState(EMPTY_STATS);
   }
@@ -140,7 +144,10 @@ export function createSession(engine: StreamEngine, clock: Clock): Session {
     events,
     getElapsedMs: () => {
       const { firstLiveAtMs } = actor.getSnapshot().context;
-      return firstLiveAtMs === undefined ? 0 : clock.getTimeMs() - firstLiveAtMs;
+      return firstLiveAtMs === undefined ? 0 : elapsedOffsetMs + clock.getTimeMs() - firstLiveAtMs;
+    },
+    setElapsedOffset: (offsetMs) => {
+      elapsedOffsetMs = offsetMs;
     },
     start,
     stop: () => actor.send({ type: 'stop', nowMs: clock.getTimeMs() }),

@@ -18,6 +18,8 @@ export interface RecordingControl {
   startRecording(): Promise<RecordingRefusal | undefined>;
   /** Also ends the current stream's local copy. */
   stopRecording(): void;
+  /** The stream that is connecting gets no local copy. */
+  skipStreamCopy(): void;
 }
 
 export interface RecordingControlDependencies extends MediaSources {
@@ -57,7 +59,9 @@ export function createRecordingControl(dependencies: RecordingControlDependencie
     lease = undefined;
   }
 
-  shouldCopyStream.subscribe(() => {
+  createDerivedStore(
+    () => settings.getState().recordingEnabled && session.status.getState().isActive,
+  ).subscribe(() => {
     if (mode.getState() === 'copyStopped') mode.setState('automatic');
   });
   // Without a stream, no link limits the bitrate.
@@ -77,5 +81,8 @@ export function createRecordingControl(dependencies: RecordingControlDependencie
     ),
     startRecording,
     stopRecording,
+    skipStreamCopy: () => {
+      if (!lease) mode.setState('copyStopped');
+    },
   };
 }

@@ -34,6 +34,8 @@ describe.each(MIGRATIONS.map((_, index) => index + 1))('data stored by schema ve
       timeline: runtime.timeline.getState(),
       chatSettings: runtime.chat.settings.getState(),
       chatChannels: runtime.chat.channels.getState(),
+      chatCommands: runtime.chatCommands.getState(),
+      streamCheckpoint: runtime.streamCheckpoint.getState(),
     }).toMatchObject(storedDocuments);
   });
 

@@ -7,6 +7,9 @@ import { startTimelineRecorder } from '../../features/health/timeline-recorder';
 import { loadMoblink, type Moblink } from '../../features/moblink/moblink';
 import { startShownMarkers } from '../../features/privacy/shown-markers';
 import { loadRemote, type Remote } from '../../features/remote/remote';
+import type { CheckpointDocument } from '../../features/resume/checkpoint';
+import { loadResume } from '../../features/resume/resume';
+import type { ReadonlyStore } from '../../lib/state/store';
 import type { StoredDocument } from '../../lib/storage/stored-document';
 import type { Services } from '../../services/services';
 import { type Buttons, createButtons } from '../../stream/commands/buttons';
@@ -27,6 +30,7 @@ export interface Runtime extends StreamFeatures {
   commands: Commands;
   moblink: Moblink;
   remote: Remote;
+  streamCheckpoint: ReadonlyStore<CheckpointDocument>;
 }
 
 export async function loadRuntime(services: Services & CommonServices): Promise<Runtime> {
@@ -47,9 +51,10 @@ export async function loadRuntime(services: Services & CommonServices): Promise<
     hasCover: () => features.browserSources.getState().some(isCover),
     listItems: () => listHideableItems({ ...features, chat }),
   });
+  const streamCheckpoint = await loadResume({ ...features, buttons });
   const chatCommands = await loadChatCommands({ ...features, chat, commands });
   const remote = await loadRemote({ ...features, commands });
   const moblink = await loadMoblink(features);
   startPowerPolicy({ ...features, isRelayEnabled: moblink.relay.isEnabled });
-  return { ...features, buttons, chat, chatCommands, commands, moblink, remote };
+  return { ...features, buttons, chat, chatCommands, commands, moblink, remote, streamCheckpoint };
 }

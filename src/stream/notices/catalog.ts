@@ -22,6 +22,11 @@ const DEFINITIONS = {
     affects: 'both',
     alert: 'outage',
   },
+  streamInterrupted: {
+    severity: 'warning',
+    summary: ({ name }) => `The app closed during your stream to ${name}.`,
+    action: { label: 'Resume' },
+  },
   appNotVisible: { severity: 'warning', summary: START_REFUSAL_MESSAGES.appNotVisible },
   linksOff: {
     severity: 'warning',
