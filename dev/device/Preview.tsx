@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { CanvasView } from './CanvasView';
-import { outputContext } from './video-pipeline';
+import { previewContext } from './video-pipeline';
 
 export function Preview(): ReactElement {
-  return <CanvasView canvas={outputContext.canvas} testId="preview" />;
+  return <CanvasView canvas={previewContext.canvas} testId="preview" />;
 }

@@ -36,6 +36,7 @@ export function createDevice(core: CoreConnection): BrowserDevice {
       watchEnvironment(getMicrophoneAccess, nextListener.onMicrophoneAccess);
     },
     setScene: video.setScene,
+    setDrawLimits: video.setPreviewFrameInterval,
     getCameraFrameCount: cameras.getFrameCount,
     getCaptureClockMs: () => getCaptureTimeUs() / 1000,
     getCameraCaptureTimeMs: cameras.getCaptureTimeMs,

@@ -10,11 +10,13 @@ import { type CanvasEncoder, startVideoEncoder } from './video-encoder';
 
 const THUMBNAIL_SIZE = { widthPx: 64, heightPx: 36 };
 
-/** The painted frame, which is also the preview. */
-export const outputContext = createCanvasContext({ widthPx: 1, heightPx: 1 }, { alpha: false });
+/** A frame is painted and encoded on the preview's canvas, or on the hidden one if the preview skips it. */
+export const previewContext = createCanvasContext({ widthPx: 1, heightPx: 1 }, { alpha: false });
+const hiddenContext = createCanvasContext({ widthPx: 1, heightPx: 1 }, { alpha: false });
 
 export interface VideoPipeline {
   setScene(scene: Scene): void;
+  setPreviewFrameInterval(frameInterval: number): void;
   startEncoder(config: EncoderConfig, onError: (message: string) => void): Promise<void>;
   stopEncoder(): void;
   setBitrate(bitrateKbps: number): void;
@@ -35,12 +37,15 @@ export function createVideoPipeline(
   let scene: Scene | undefined;
   let encoder: CanvasEncoder | undefined;
   let stopPainting = noop;
+  let previewFrameInterval = 1;
+  let frameCount = 0;
 
   function paintFrame(timeUs: Promise<number> | number): void {
     if (!scene) return;
-    resizeCanvas(outputContext.canvas, scene);
-    paintScene(outputContext, scene, sources);
-    void encoder?.encodeFrame(outputContext.canvas, timeUs);
+    const context = frameCount++ % previewFrameInterval === 0 ? previewContext : hiddenContext;
+    resizeCanvas(context.canvas, scene);
+    paintScene(context, scene, sources);
+    void encoder?.encodeFrame(context.canvas, timeUs);
   }
 
   async function pushThumbnailIfDue(facing: CameraFacing): Promise<void> {
@@ -76,6 +81,9 @@ export function createVideoPipeline(
         stopPainting = startTicker(1000 / nextScene.fps, produceFrame);
       }
       scene = nextScene;
+    },
+    setPreviewFrameInterval: (frameInterval) => {
+      previewFrameInterval = frameInterval;
     },
     startEncoder: async (config, onError) => {
       encoder = await startVideoEncoder(config, { onFrame: core.pushVideo, onError });

@@ -5,11 +5,11 @@ import type { PhoneHandle } from '../phone/phone-handle';
 const RECENT_VIBRATION_COUNT = 5;
 
 export function ActivityPanel({ activity }: Pick<PhoneHandle, 'activity'>): ReactElement {
-  const { vibrations, shares, settingsOpenCount, isKeptAwake, isDimmed, isBackgroundStreaming } =
+  const { vibrations, shares, settingsOpenCount, isKeptAwake, brightnessLimit, isBackgroundStreaming } =
     useStore(activity);
   const rows = {
     'Kept awake': isKeptAwake ? 'Yes' : 'No',
-    'Screen dimmed': isDimmed ? 'Yes' : 'No',
+    'Screen dimmed': brightnessLimit < 1 ? `To ${brightnessLimit * 100} %` : 'No',
     'Runs in background': isBackgroundStreaming ? 'Yes' : 'No',
     'Vibration pulses': vibrations.slice(-RECENT_VIBRATION_COUNT).join(', ') || 'None',
     'Opened settings': `${settingsOpenCount}×`,

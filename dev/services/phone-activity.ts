@@ -8,7 +8,7 @@ export interface PhoneActivity {
   shares: string[];
   settingsOpenCount: number;
   isKeptAwake: boolean;
-  isDimmed: boolean;
+  brightnessLimit: number;
   isBackgroundStreaming: boolean;
 }
 
@@ -17,7 +17,7 @@ export const activityStore = createStore<PhoneActivity>(() => ({
   shares: [],
   settingsOpenCount: 0,
   isKeptAwake: false,
-  isDimmed: false,
+  brightnessLimit: 1,
   isBackgroundStreaming: false,
 }));
 

@@ -33,7 +33,7 @@ export const system: SystemService = {
     return () => void pull(backHandlers, [handler]);
   },
   setKeepAwake: (isKeptAwake) => activityStore.setState({ isKeptAwake }),
-  setScreenDimmed: (isDimmed) => activityStore.setState({ isDimmed }),
+  setBrightnessLimit: (brightnessLimit) => activityStore.setState({ brightnessLimit }),
   setBackgroundStreaming: (isBackgroundStreaming) => activityStore.setState({ isBackgroundStreaming }),
   vibrate: (pulseCount) =>
     activityStore.setState(({ vibrations }) => ({ vibrations: [...vibrations, pulseCount] })),

@@ -30,7 +30,8 @@ export interface SystemService {
   /** Calls the handler instead of leaving the screen when the system's Back button is pressed. */
   interceptBackButton(handler: () => void): Unsubscribe;
   setKeepAwake(isEnabled: boolean): void;
-  setScreenDimmed(isDimmed: boolean): void;
+  /** From 0 to 1. It never brightens the screen, and 1 restores the user's brightness. */
+  setBrightnessLimit(limit: number): void;
   /** Keeps capture, sockets and JavaScript running while the app is not visible. */
   setBackgroundStreaming(isEnabled: boolean): void;
   vibrate(pulseCount: number): void;

@@ -9,6 +9,7 @@ import {
   convertAreaToPixels,
   createScene,
   FULL_AREA,
+  INSET_COVER_ID,
   type SceneCamera,
   type SceneInputs,
   type SceneInset,
@@ -33,7 +34,7 @@ interface Dependencies {
   cameraManager: {
     formats: ReadonlyStore<Partial<Record<CameraFacing, CameraFormat>>>;
     roles: ReadonlyStore<{ mainFacing?: CameraFacing; insetFacing?: CameraFacing }>;
-    selection: ReadonlyStore<{ fps: number }>;
+    selection: ReadonlyStore<{ fps: number; isPipActive: boolean }>;
   };
   hasCoveredFrames: ReadonlyStore<boolean>;
   pipLayout: ReadonlyStore<SceneInset>;
@@ -67,6 +68,7 @@ export function createCompositor(dependencies: Dependencies): Compositor {
     isPrivate,
     documentState,
   }: WebLayerState): boolean {
+    if (page.id === INSET_COVER_ID) return false;
     const isCard = page.id === PRIVACY_CARD_ID;
     if (!hasFrame || isPrivate || isCard !== privacy.getState().isCardShown) return false;
     // Pages stop rendering while the app is not visible.
@@ -86,11 +88,14 @@ export function createCompositor(dependencies: Dependencies): Compositor {
 
   const scene = createDerivedStore(() => {
     const isBlank = !canCapture(permissions.getState());
+    const cameras: SceneInputs['cameras'] = isBlank ? [] : listCameras();
+    const hasInsetCover = Boolean(webLayers.getState()[INSET_COVER_ID]?.hasFrame);
     return createScene({
       size: getFrameSize(settings.getState()),
       fps: selection.getState().fps,
-      cameras: isBlank ? [] : listCameras(),
+      cameras,
       inset: pipLayout.getState(),
+      isInsetCovered: hasInsetCover && selection.getState().isPipActive && cameras.length > 0,
       displayRotationDegrees: environment.getState().displayRotationDegrees,
       mirrorFrontCamera: settings.getState().mirrorFrontCamera,
       overlays: isBlank ? [] : listOverlays(),

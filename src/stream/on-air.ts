@@ -3,7 +3,7 @@ import { createDerivedStore, type ReadonlyStore } from '../lib/state/store';
 import type { CaptureStatus } from './capture-status';
 import { type Compositor, PRIVACY_CARD_ID } from './compositor';
 import type { Encoding } from './encoding';
-import { findCameraLayers } from './scene';
+import { findCameraLayers, INSET_COVER_ID } from './scene';
 import type { Session } from './session';
 
 interface OnAirFacts {
@@ -41,7 +41,7 @@ function getVideo(facts: OnAirFacts): Pick<OnAir, 'video' | 'inset' | 'overlayId
   if (!facts.isAcknowledged || !facts.isVideoEncoded) return { video: 'none', inset: 'none', overlayIds: [] };
   const { mainLayer, insetLayer } = findCameraLayers(facts.scene);
   const pageIds = facts.scene.layers
-    .filter((layer) => layer !== mainLayer && layer !== insetLayer)
+    .filter((layer) => layer !== mainLayer && layer !== insetLayer && layer.sourceId !== INSET_COVER_ID)
     .map(({ sourceId }) => sourceId);
   if (pageIds.includes(PRIVACY_CARD_ID)) return { video: 'card', inset: 'none', overlayIds: [] };
   return {

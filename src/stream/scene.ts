@@ -3,6 +3,9 @@ import type { CameraFacing, CameraFormat, LayerRect, RgbColor, Scene, SceneLayer
 import type { Point } from '../services/camera-service';
 import type { FrameSize } from './frame-size';
 
+/** The opaque image layer that replaces the inset's camera while that is paused. */
+export const INSET_COVER_ID = 'inset-cover';
+
 const REFERENCE_SHORT_EDGE_PX = 1080;
 const REFERENCE_BORDER_WIDTH_PX = 6;
 const BORDER_COLOR: RgbColor = { red: 1, green: 1, blue: 1 };
@@ -32,6 +35,8 @@ export interface SceneInputs {
   /** Without the main camera, the inset keeps its place on the background. */
   cameras: [main?: SceneCamera, inset?: SceneCamera];
   inset: SceneInset;
+  /** Draws `INSET_COVER_ID` in place of the inset's camera. */
+  isInsetCovered?: boolean;
   displayRotationDegrees: number;
   mirrorFrontCamera: boolean;
   /** Bottom first. */
@@ -69,17 +74,22 @@ export function createScene(inputs: SceneInputs): Scene {
   const [mainCamera, insetCamera] = cameras;
   const layers: SceneLayer[] = [];
   if (mainCamera) layers.push(createCameraLayer(mainCamera, getFullFrame(size), inputs));
-  if (insetCamera) layers.push(createInsetLayer(insetCamera, inputs));
+  const insetShape = getInsetShape(inputs);
+  if (inputs.isInsetCovered) layers.push({ ...PLAIN_LAYER, sourceId: INSET_COVER_ID, ...insetShape });
+  else if (insetCamera)
+    layers.push({ ...createCameraLayer(insetCamera, insetShape.frame, inputs), ...insetShape });
   layers.push(...overlays.map((overlay) => ({ ...PLAIN_LAYER, ...overlay })));
   return { ...size, fps, backgroundColor: BACKGROUND_COLOR, layers };
 }
 
-function createInsetLayer(camera: SceneCamera, inputs: SceneInputs): SceneLayer {
-  const { inset, size } = inputs;
+function getInsetShape({
+  inset,
+  size,
+}: SceneInputs): Pick<SceneLayer, 'frame' | 'cornerRadiusPx' | 'borderWidthPx'> {
   const frame = convertAreaToPixels({ x: inset.x, y: inset.y, width: inset.w, height: inset.h }, size);
   const scale = Math.min(size.widthPx, size.heightPx) / REFERENCE_SHORT_EDGE_PX;
   return {
-    ...createCameraLayer(camera, frame, inputs),
+    frame,
     cornerRadiusPx: Math.min(inset.cornerRadius * scale, frame.width / 2, frame.height / 2),
     borderWidthPx: inset.border ? Math.round(REFERENCE_BORDER_WIDTH_PX * scale) : 0,
   };

@@ -109,7 +109,7 @@ test('pocket mode: the stream goes on behind a locked screen with no preview', a
 
   await expect(app.getByRole('button')).toHaveCount(1);
   await expect(app.getByTestId('preview')).toHaveCount(0);
-  expect(await phone.getActivity()).toMatchObject({ isDimmed: true, isKeptAwake: true });
+  expect(await phone.getActivity()).toMatchObject({ brightnessLimit: 0, isKeptAwake: true });
   const firstFrame = await received.waitForFrame();
   const pocketFrame = await received.waitForFrame((frame) => frame.timeMs > firstFrame.timeMs + 1500);
   await received.waitForFrame((frame) => hasMoved(pocketFrame, frame));

@@ -76,7 +76,7 @@ export async function launchTestApp(options: TestAppOptions = {}) {
     watchDisplayRotation: createWatchedValue(0).watchValue,
     interceptBackButton: () => () => {},
     setKeepAwake: vi.fn(),
-    setScreenDimmed: vi.fn(),
+    setBrightnessLimit: vi.fn(),
     setBackgroundStreaming: vi.fn(),
     vibrate: vi.fn(),
     shareText: vi.fn(async () => {}),

@@ -10,6 +10,8 @@ export interface CameraControlsState {
   isStalled: boolean;
   lenses: CameraInfo[];
   zoomFactor: number;
+  /** Whether the main camera or the inset's is zoomed in. */
+  isAnyZoomedIn: boolean;
   hasTorch: boolean;
   isTorchOn: boolean;
 }
@@ -29,14 +31,15 @@ export function createCameraControls(
 ): CameraControls {
   const requested = createStore(() => ({ zoomFactors: {} as Record<string, number>, isTorchOn: false }));
   const store = createDerivedStore((): CameraControlsState => {
-    const { cameras, mainCamera, isPipActive } = selection.getState();
+    const { cameras, openCameras, mainCamera, isPipActive } = selection.getState();
     const { stalledFacings } = delivery.getState();
-    const hasTorch = cameras.some((camera) => camera.hasTorch && !stalledFacings.includes(camera.facing));
+    const hasTorch = openCameras.some((camera) => camera.hasTorch && !stalledFacings.includes(camera.facing));
     return {
       mainCamera,
       isStalled: mainCamera !== undefined && stalledFacings.includes(mainCamera.facing),
       lenses: mainCamera ? listLenses(capabilities.getState(), mainCamera.facing, isPipActive) : [],
       zoomFactor: requested.getState().zoomFactors[mainCamera?.id ?? ''] ?? 1,
+      isAnyZoomedIn: cameras.some(({ id }) => (requested.getState().zoomFactors[id] ?? 1) > 1),
       hasTorch,
       isTorchOn: hasTorch && requested.getState().isTorchOn,
     };
@@ -49,13 +52,13 @@ export function createCameraControls(
   }
 
   function applyTorch(): void {
-    const camera = selection.getState().cameras.find(({ hasTorch }) => hasTorch);
+    const camera = selection.getState().openCameras.find(({ hasTorch }) => hasTorch);
     if (camera) void attemptAsync(() => service.setTorch(camera.facing, requested.getState().isTorchOn));
   }
 
   capture.subscribe(({ generation }, previous) => {
     if (generation === previous.generation) return;
-    selection.getState().cameras.forEach(applyZoom);
+    selection.getState().openCameras.forEach(applyZoom);
     if (requested.getState().isTorchOn) applyTorch();
   });
 

@@ -45,6 +45,7 @@ interface Dependencies {
   config: StoredDocument<CameraConfig>;
   pipLayout: StoredDocument<PipLayout>;
   captureStatus: ReadonlyStore<CaptureStatus>;
+  isInsetPaused: ReadonlyStore<boolean>;
 }
 
 /** Decides which cameras run, from the settings and what the device supports. */
@@ -68,9 +69,13 @@ export function createCameraManager(dependencies: Dependencies): CameraManager {
   const selection = createDerivedStore(() => {
     const cameras = selectCameras(capabilities.getState(), config.getState(), pipLayout.getState());
     const lockedFps = encoding.isActive.getState() ? encoderFps : undefined;
+    const mainCamera = cameras.find(({ facing }) => facing === pipLayout.getState().mainCamera) ?? cameras[0];
     return {
       cameras,
-      mainCamera: cameras.find(({ facing }) => facing === pipLayout.getState().mainCamera) ?? cameras[0],
+      openCameras: cameras.filter(
+        (camera) => camera === mainCamera || !dependencies.isInsetPaused.getState(),
+      ),
+      mainCamera,
       fps: resolveFrameRate(cameras, lockedFps ?? settings.getState().fps),
       isPipSupported: capabilities.getState().concurrentPairs.length > 0,
       isPipActive: cameras.length > 1,
@@ -78,13 +83,13 @@ export function createCameraManager(dependencies: Dependencies): CameraManager {
   });
 
   function createRequest(): CameraRequest | undefined {
-    const { cameras, fps } = selection.getState();
+    const { openCameras, fps } = selection.getState();
     const { isEnabled, isInterrupted } = captureStatus.getState();
-    if (!isEnabled || isInterrupted || cameras.length === 0) return undefined;
+    if (!isEnabled || isInterrupted || openCameras.length === 0) return undefined;
     return {
       ...getFrameSize({ resolution: settings.getState().resolution, orientation: 'landscape' }),
       fps,
-      cameras: cameras.map((camera) => ({
+      cameras: openCameras.map((camera) => ({
         id: camera.id,
         facing: camera.facing,
         stabilization: resolveStabilization(camera, config.getState()),

@@ -25,6 +25,8 @@ export const CAMERA_CONFIG_DOCUMENT: DocumentDefinition<CameraConfig> = {
 
 export interface CameraSelection {
   cameras: CameraInfo[];
+  /** `cameras` without a paused inset's camera. A pause changes no other field, so lens and rate stay. */
+  openCameras: CameraInfo[];
   mainCamera: CameraInfo | undefined;
   fps: Settings['fps'];
   isPipSupported: boolean;

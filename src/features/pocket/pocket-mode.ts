@@ -1,18 +1,14 @@
 import { createStore, type ReadonlyStore } from '../../lib/state/store';
-import type { SystemService } from '../../services/services';
 
 /** A black, touch-locked screen. Unlike the lock screen, it keeps the cameras and web layers running. */
 export interface PocketMode extends ReadonlyStore<{ isEnabled: boolean }> {
   setEnabled(isEnabled: boolean): void;
 }
 
-export function createPocketMode(system: SystemService): PocketMode {
+export function createPocketMode(): PocketMode {
   const store = createStore(() => ({ isEnabled: false }));
   return {
     ...store,
-    setEnabled: (isEnabled) => {
-      store.setState({ isEnabled });
-      system.setScreenDimmed(isEnabled);
-    },
+    setEnabled: (isEnabled) => store.setState({ isEnabled }),
   };
 }

@@ -8,9 +8,10 @@ import { platform } from '../native/platform';
 import { createScreenSwitch } from './app-state';
 import { createAsyncSwitch } from './async-switch';
 import { createBackgroundStreaming } from './background-streaming';
+import { createBrightnessLimit } from './brightness-limit';
 import { watchDisplayRotation } from './display-rotation';
 import { startForegroundService } from './foreground-service';
-import { dimScreen, keepScreenAwake } from './screen';
+import { keepScreenAwake, screenBrightness } from './screen';
 import { watchBattery, watchVisibility } from './sensors';
 import { createVibrationPattern } from './vibration-pattern';
 
@@ -54,7 +55,7 @@ export function createPhoneSystem(): SystemService {
       return () => subscription.remove();
     },
     setKeepAwake: createScreenSwitch(AppState, keepScreenAwake),
-    setScreenDimmed: createScreenSwitch(AppState, dimScreen),
+    setBrightnessLimit: createBrightnessLimit(AppState, screenBrightness),
     shareText: async (message) => {
       await Share.share({ message });
     },

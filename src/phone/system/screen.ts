@@ -2,14 +2,15 @@ import { getBrightnessAsync, restoreSystemBrightnessAsync, setBrightnessAsync } 
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { platform } from '../native/platform';
 import type { Disable } from './async-switch';
+import type { ScreenBrightness } from './brightness-limit';
 
 const KEEP_AWAKE_TAG = 'stream';
 
-export async function dimScreen(): Promise<Disable> {
-  const brightness = await getBrightnessAsync();
-  await setBrightnessAsync(0);
-  return platform === 'android' ? restoreSystemBrightnessAsync : () => setBrightnessAsync(brightness);
-}
+export const screenBrightness: ScreenBrightness = {
+  getBrightness: getBrightnessAsync,
+  setBrightness: setBrightnessAsync,
+  restoreBrightness: platform === 'android' ? restoreSystemBrightnessAsync : setBrightnessAsync,
+};
 
 export async function keepScreenAwake(): Promise<Disable> {
   // On Android, Expo sets no flag on a new window while it holds the tag from a destroyed activity.

@@ -1,7 +1,9 @@
+import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement, ReactNode } from 'react';
 import { isBatteryLow } from '../../features/alerts/device-notices';
+import { formatTimeLeft } from '../../features/heat/battery-time';
 import { HEAT_TONES } from '../../features/heat/heat';
 import { useStore } from '../../lib/state/use-store';
 import { useRuntime } from '../runtime/use-runtime';
@@ -20,19 +22,21 @@ export function HeatChip(): ReactElement {
 }
 
 export function BatteryChip(): ReactNode {
-  const battery = useStore(useRuntime().environment, (environment) => environment.battery);
+  const { batteryMinutesLeft, environment } = useRuntime();
+  const battery = useStore(environment, (state) => state.battery);
+  const minutesLeft = useStore(batteryMinutesLeft);
   if (battery.levelPct === undefined) return null;
   const text = `${Math.round(battery.levelPct)}%`;
-  if (isBatteryLow(battery)) {
-    return (
-      <Chip
-        caption="Battery"
-        text={text}
-        icon={TriangleAlert}
-        tone="danger"
-        accessibilityLabel={`Battery: ${text} Low`}
-      />
-    );
-  }
-  return <Chip caption="Battery" text={text} icon={battery.isCharging ? Zap : undefined} />;
+  const timeLeft = minutesLeft === undefined ? undefined : formatTimeLeft(minutesLeft);
+  const isLow = isBatteryLow(battery);
+  const powerIcon = battery.isCharging ? Zap : BatteryMedium;
+  return (
+    <Chip
+      caption={timeLeft ?? 'Battery'}
+      text={text}
+      icon={isLow ? TriangleAlert : powerIcon}
+      tone={isLow ? 'danger' : 'text'}
+      accessibilityLabel={`Battery: ${text}${isLow ? ' Low' : ''}${timeLeft ? `, ${timeLeft} left` : ''}`}
+    />
+  );
 }

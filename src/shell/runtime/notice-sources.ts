@@ -2,6 +2,7 @@ import { createDeviceNotices } from '../../features/alerts/device-notices';
 import { createMicrophoneNotices } from '../../features/audio/microphone-notices';
 import { createSourceNotices } from '../../features/browser-sources/source-notices';
 import { createCameraNotices } from '../../features/cameras/camera-notices';
+import { createHeatNotices } from '../../features/heat/heat-notices';
 import { createPrivacyNotices } from '../../features/privacy/privacy-notices';
 import { createRecordingNotices } from '../../features/recording/recording-notices';
 import type { NoticeSource } from '../../stream/notices/notice';
@@ -22,5 +23,6 @@ export function listNoticeSources(features: StreamFeatures): NoticeSource[] {
     { listConditions: conditions.getState },
     createStorageNotices(features),
     createSourceNotices(features),
+    createHeatNotices(features),
   ];
 }

@@ -7,12 +7,16 @@ import { startSourceLayers } from '../../features/browser-sources/source-layers'
 import { type CameraControls, createCameraControls } from '../../features/cameras/camera-controls';
 import { type CameraManager, createCameraManager } from '../../features/cameras/camera-manager';
 import { CAMERA_CONFIG_DOCUMENT } from '../../features/cameras/camera-plan';
+import { createInsetPause, type InsetPause } from '../../features/cameras/inset-pause';
 import { loadPipLayout, type PipLayoutStore } from '../../features/cameras/pip-layout-store';
 import { type Destinations, loadDestinations } from '../../features/destinations/destinations';
 import { createStatsHistory } from '../../features/health/stats-history';
 import { loadTimeline, type Timeline } from '../../features/health/timeline';
+import { createBatteryMinutesLeft } from '../../features/heat/battery-time';
 import type { HeatStatus } from '../../features/heat/heat';
+import { startHeatControl } from '../../features/heat/heat-control';
 import { createHeatMonitor } from '../../features/heat/heat-monitor';
+import { createHeatStep } from '../../features/heat/heat-steps';
 import { type DataBudget, loadDataBudget } from '../../features/links/data-budget';
 import { type LinkList, loadLinkList } from '../../features/links/link-list';
 import { createPocketMode, type PocketMode } from '../../features/pocket/pocket-mode';
@@ -34,6 +38,7 @@ import type { AppContext } from './app-context';
 
 /** Everything that makes, sends and monitors the stream. Chat and the remote panel build on it. */
 export interface StreamFeatures extends AppContext {
+  batteryMinutesLeft: ReadonlyStore<number | undefined>;
   broadcast: Broadcast;
   browserSources: BrowserSources;
   cameraControls: CameraControls;
@@ -44,6 +49,8 @@ export interface StreamFeatures extends AppContext {
   dataBudget: DataBudget;
   destinations: Destinations;
   heat: ReadonlyStore<HeatStatus>;
+  heatStep: ReadonlyStore<number>;
+  insetPause: InsetPause;
   /** Lower it to reduce the snapshot rate of every web layer. */
   maxWebLayerFps: Store<number>;
   microphone: Microphone;
@@ -73,8 +80,16 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
   ]);
 
   const captureStatus = createCaptureStatus(context);
-  const cameraManager = createCameraManager({ ...context, config: cameraConfig, pipLayout, captureStatus });
   const webLayers = createWebLayers(context);
+  const insetPause = createInsetPause(webLayers);
+  const cameraManager = createCameraManager({
+    ...context,
+    config: cameraConfig,
+    pipLayout,
+    captureStatus,
+    isInsetPaused: insetPause.isPaused,
+  });
+  const cameraControls = createCameraControls(context.cameras, cameraManager);
   const maxWebLayerFps = createStore(() => MAX_WEB_LAYER_FPS);
   const privacy = createPrivacy({ ...context, captureStatus }, cameraManager.capture);
   const hasCoveredFrames = trackCoveredFrames(cameraManager.capture);
@@ -87,6 +102,8 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
     webLayers,
   });
   const heat = createHeatMonitor(context);
+  const heatStep = createHeatStep({ ...context, heat });
+  const pocketMode = createPocketMode();
   const microphone = createMicrophone({ ...context, captureStatus });
   const recorder = createRecorder({ ...context, scene: compositor.scene });
   const onAir = createOnAirStore({
@@ -101,12 +118,23 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
 
   startSourceLayers(context.settings, browserSources, webLayers, hasCoveredFrames);
   privacyCard.startLayer(webLayers);
+  insetPause.startCover(cameraManager);
+  startHeatControl({
+    ...context,
+    cameraControls,
+    compositor,
+    heatStep,
+    insetPause,
+    maxWebLayerFps,
+    pocketMode,
+  });
   startLayerPlayback({ ...context, privacy, scene: compositor.scene, maxWebLayerFps, webLayers });
   startLayerRecovery({ ...context, webLayers });
   startAlerts(context, notices);
 
   return {
     ...context,
+    batteryMinutesLeft: createBatteryMinutesLeft(context),
     broadcast: createBroadcast({
       ...context,
       destinations,
@@ -114,7 +142,7 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
       scene: compositor.scene,
     }),
     browserSources,
-    cameraControls: createCameraControls(context.cameras, cameraManager),
+    cameraControls,
     cameraManager,
     captureStatus,
     compositor,
@@ -122,13 +150,15 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
     dataBudget,
     destinations,
     heat,
+    heatStep,
+    insetPause,
     maxWebLayerFps,
     microphone,
     notices,
     offlineSourceIds: startServerProbes({ ...context, webLayers }),
     onAir,
     pipLayout,
-    pocketMode: createPocketMode(context.system),
+    pocketMode,
     privacy,
     privacyCard,
     recorder,

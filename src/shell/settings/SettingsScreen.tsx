@@ -55,6 +55,11 @@ export function SettingsScreen(): ReactElement {
         <SettingNumber name="tempWarnC" label="Warning temperature" unit="°C" />
         <SettingNumber name="tempCritC" label="Critical temperature" unit="°C" />
         <SettingSwitch
+          name="heatControlEnabled"
+          label="Heat control"
+          hint="When warm, dims the screen and slows the preview. When hot, also slows overlays, then turns the inset’s camera off."
+        />
+        <SettingSwitch
           name="alertsEnabled"
           label="Vibrate"
           hint="Three pulses when the stream drops, one when it returns, two for a warning such as a stopped camera, heat or low battery"

@@ -129,6 +129,36 @@ const DEFINITIONS = {
     advice: 'Move it into the shade.',
     alert: 'repeating',
   },
+  heatScreenDimmed: { severity: 'info', summary: 'To cool the phone, the screen is dimmed.' },
+  heatPreviewSlowed: {
+    severity: 'info',
+    summary: 'To cool the phone, the screen is dimmed and the preview is slower.',
+  },
+  heatOverlaysSlowed: {
+    severity: 'info',
+    summary: 'To cool the phone, the screen is dimmed, and the preview and overlays are slower.',
+  },
+  heatInsetPaused: {
+    severity: 'warning',
+    summary: 'To cool the phone, the inset’s camera is off.',
+    advice: 'It returns by itself unless you turn PiP off.',
+    alert: 'once',
+  },
+  heatInsetWaiting: {
+    severity: 'info',
+    summary: 'The inset’s camera returns once you are zoomed out with the torch off.',
+  },
+  heatInsetRestored: {
+    severity: 'warning',
+    summary: 'The inset’s camera is coming back on.',
+    alert: 'once',
+    isEvent: true,
+  },
+  heatControlEnded: {
+    severity: 'info',
+    summary: 'The screen, preview and overlays are back to normal.',
+    isEvent: true,
+  },
   batteryLow: {
     severity: 'warning',
     summary: 'The battery is low.',
