@@ -1,116 +1,96 @@
-import { clamp, noop } from 'es-toolkit';
-import LockOpen from 'lucide-react-native/icons/lock-open';
-import { type ReactElement, useEffect, useState } from 'react';
+import { noop } from 'es-toolkit';
+import { type ReactElement, useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { NewestChat } from '../../features/chat/NewestChat';
+import { UnlockSlider } from '../../features/pocket/UnlockSlider';
 import { useStore } from '../../lib/state/use-store';
-import { STATE_LABELS } from '../../stream/messages';
 import { NOTICE_TONES } from '../../stream/notices/definition';
-import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { MaxFontScaleContext } from '../../ui/font-scale';
-import { colors, maxFontScales, radii, sizes, spacing } from '../../ui/theme';
+import { colors, maxFontScales, sizes, spacing } from '../../ui/theme';
+import { useIsLandscape } from '../../ui/use-is-landscape';
 import { useRuntime } from '../runtime/use-runtime';
+import { Chip } from './Chip';
 import { BatteryChip, HeatChip } from './DeviceChips';
+import { LinkChip } from './LinkChip';
+import { BitrateChip, StateBadge } from './StreamChips';
+import { useShownLinks } from './use-shown-links';
 
-const TRACK_WIDTH = 280;
-const THUMB_SIZE = 56;
-const SLIDE_DISTANCE = TRACK_WIDTH - THUMB_SIZE;
-
-/** Cloth can press and hold, so unlocking takes a full slide, and notices have no actions. */
+/** Cloth touches the screen, so the slider is its only control, and notices have no actions. */
 export function PocketScreen(): ReactElement {
-  const { notices, pocketMode, recorder, session, system } = useRuntime();
+  const { chat, notices, pocketMode, system } = useRuntime();
   const currentNotices = useStore(notices);
-  const state = useStore(session.status, (status) => status.state);
-  const isRecording = useStore(recorder, ({ activeFileName }) => activeFileName !== undefined);
-  const [thumbOffset, setThumbOffset] = useState(0);
+  const hasChat = useStore(chat.overlay, ({ isAvailable }) => isAvailable);
+  const isLandscape = useIsLandscape();
   useEffect(() => system.interceptBackButton(noop), [system]);
-
-  const slide = Gesture.Pan()
-    .runOnJS(true)
-    .maxPointers(1)
-    .onUpdate(({ translationX }) => setThumbOffset(clamp(translationX, 0, SLIDE_DISTANCE)))
-    .onEnd(({ translationX }, isCompleted) => {
-      if (isCompleted && translationX >= SLIDE_DISTANCE) pocketMode.setEnabled(false);
-    })
-    .onFinalize(() => setThumbOffset(0));
+  const newestChat = hasChat && <NewestChat style={[styles.chat, styles.dimmed]} />;
 
   return (
     <MaxFontScaleContext value={maxFontScales.compact}>
       <SafeAreaView style={styles.screen}>
-        <ScrollView style={styles.notices} contentContainerStyle={styles.noticeList}>
-          {currentNotices.map(({ id, severity, text }) => (
-            <Banner key={id} tone={NOTICE_TONES[severity]} text={text} />
-          ))}
-        </ScrollView>
-        <View style={styles.status}>
-          <AppText tone="textMuted">
-            Pocket mode · {STATE_LABELS[state]}
-            {isRecording && ' · Recording'}
-          </AppText>
-          <View style={styles.readings}>
-            <HeatChip />
-            <BatteryChip />
-          </View>
+        <View style={styles.column}>
+          <ScrollView style={styles.status} contentContainerStyle={styles.statusContent}>
+            <Readings />
+            {currentNotices.map(({ id, severity, text }) => (
+              <Banner key={id} tone={NOTICE_TONES[severity]} text={text} />
+            ))}
+          </ScrollView>
+          {!isLandscape && newestChat}
+          <UnlockSlider onUnlock={() => pocketMode.setEnabled(false)} />
         </View>
-        <View style={styles.track}>
-          <AppText variant="caption" tone="textMuted" style={styles.hint}>
-            Slide to unlock
-          </AppText>
-          <GestureDetector gesture={slide}>
-            <View
-              accessible
-              role="button"
-              aria-label="Unlock"
-              accessibilityActions={[{ name: 'activate' }]}
-              onAccessibilityAction={() => pocketMode.setEnabled(false)}
-              style={[styles.thumb, { left: thumbOffset }]}
-            >
-              <LockOpen color={colors.textMuted} size={sizes.icon} />
-            </View>
-          </GestureDetector>
-        </View>
+        {isLandscape && newestChat}
       </SafeAreaView>
     </MaxFontScaleContext>
   );
 }
 
+function Readings(): ReactElement {
+  const { isMuted, isCardShown } = useStore(useRuntime().privacy);
+  const links = useShownLinks();
+  return (
+    <>
+      <View style={styles.stateRow}>
+        <StateBadge />
+        <View style={[styles.chips, styles.dimmed]}>
+          <SwitchChip caption="Mute" isOn={isMuted} />
+          <SwitchChip caption="Privacy" isOn={isCardShown} />
+          <HeatChip />
+          <BatteryChip />
+        </View>
+      </View>
+      <View style={[styles.links, styles.dimmed]}>
+        <BitrateChip style={styles.linkCell} />
+        {links.map((link) => (
+          <LinkChip key={link.id} link={link} style={styles.linkCell} />
+        ))}
+      </View>
+    </>
+  );
+}
+
+function SwitchChip({ caption, isOn }: { caption: string; isOn: boolean }): ReactElement {
+  return <Chip caption={caption} text={isOn ? 'On' : 'Off'} tone={isOn ? 'warning' : 'text'} />;
+}
+
 const styles = StyleSheet.create({
   screen: {
     flex: 1,
-    alignItems: 'center',
+    flexDirection: 'row',
     justifyContent: 'center',
-    gap: spacing.lg,
-    padding: spacing.lg,
+    gap: spacing.md,
+    padding: spacing.md,
     backgroundColor: colors.black,
   },
-  // Many notices must not push the slider off the screen.
-  notices: { width: '100%', maxWidth: sizes.contentMaxWidth, flexGrow: 0 },
-  noticeList: { gap: spacing.xs },
-  status: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-  },
-  readings: { flexDirection: 'row' },
-  track: {
-    width: TRACK_WIDTH,
-    height: THUMB_SIZE,
-    justifyContent: 'center',
-    borderRadius: radii.button,
-    backgroundColor: colors.background,
-  },
-  hint: { textAlign: 'center', userSelect: 'none' },
-  thumb: {
-    position: 'absolute',
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.button,
-    backgroundColor: colors.button,
-  },
+  column: { flex: 4, maxWidth: sizes.contentMaxWidth, justifyContent: 'space-between', gap: spacing.md },
+  // Many notices must not push chat or the slider off the screen.
+  status: { flexGrow: 0 },
+  statusContent: { gap: spacing.sm },
+  stateRow: { minHeight: sizes.touchTarget, flexDirection: 'row' },
+  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center' },
+  links: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
+  linkCell: { width: '25%', flexGrow: 0 },
+  chat: { flex: 3, minHeight: 120 },
+  // Muted text keeps a contrast above 4.5 on black.
+  dimmed: { opacity: 0.75 },
 });
