@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { connect, type Socket } from 'node:net';
-import { noop, retry } from 'es-toolkit';
+import { once as callOnce, noop, retry } from 'es-toolkit';
 import { findFreeTcpPort, startTcpServer, type TcpServer } from './tcp';
 import { LOOPBACK_ADDRESS } from './udp';
 
@@ -22,30 +22,33 @@ export interface RtmpListenerOptions {
  * ffmpeg serves one connection and exits, so each connection gets a process of its own.
  */
 export function startRtmpListener(options: RtmpListenerOptions): Promise<TcpServer> {
-  let previousSocket: Socket | undefined;
-  let previousExit = Promise.resolve();
-  return startTcpServer(0, (socket) => {
-    previousSocket?.destroy();
-    previousSocket = socket;
-    previousExit = previousExit
-      .then(() => servePublisher(socket, options))
-      .catch(console.error)
-      .finally(() => socket.destroy());
+  let publisher: Socket | undefined;
+
+  function setPublisher(socket: Socket | undefined): void {
+    if (publisher) options.onConnectionChange?.(false);
+    publisher?.destroy();
+    publisher = socket;
+    if (publisher) options.onConnectionChange?.(true);
+  }
+
+  return startTcpServer(0, async (socket) => {
+    const startPublishing = callOnce(() => setPublisher(socket));
+    await serveConnection(socket, (data) => {
+      startPublishing();
+      if (socket === publisher) options.onData(data);
+    }).catch(console.error);
+    socket.destroy();
+    if (socket === publisher) setPublisher(undefined);
   });
 }
 
 /** Resolves when ffmpeg has exited. */
-async function servePublisher(socket: Socket, options: RtmpListenerOptions): Promise<void> {
+async function serveConnection(socket: Socket, onData: (data: Buffer) => void): Promise<void> {
   const port = await findFreeTcpPort();
   const commandLine = `${INPUT_ARGUMENTS} -i rtmp://${LOOPBACK_ADDRESS}:${port} ${OUTPUT_ARGUMENTS}`;
   const ffmpeg = spawn('ffmpeg', commandLine.split(' '), { stdio: ['ignore', 'pipe', 'ignore'] });
   const exited = once(ffmpeg, 'close');
-  let hasMedia = false;
-  ffmpeg.stdout.on('data', (data: Buffer) => {
-    if (!hasMedia) options.onConnectionChange?.(true);
-    hasMedia = true;
-    options.onData(data);
-  });
+  ffmpeg.stdout.on('data', onData);
   try {
     const upstream = await retry(() => connectToPort(port), STARTUP_RETRIES);
     socket.on('close', () => upstream.end());
@@ -54,7 +57,6 @@ async function servePublisher(socket: Socket, options: RtmpListenerOptions): Pro
     await exited;
   } finally {
     ffmpeg.kill('SIGKILL');
-    if (hasMedia) options.onConnectionChange?.(false);
   }
 }
 

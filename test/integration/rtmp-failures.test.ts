@@ -5,7 +5,7 @@ import { findFreeTcpPort } from '../../dev/network/tcp';
 import { encodeClip } from './support/clip';
 import { test } from './support/fixtures';
 import { STREAM_KEY } from './support/rtmp-servers';
-import { createRtmpServerConfig, startTestCore } from './support/test-core';
+import { createRtmpServerConfig, startTestCore, WIFI_ADDRESS } from './support/test-core';
 import { waitFor } from './support/wait-for';
 
 const useTlsPort = (server) => ({ protocol: 'rtmps', port: server.tlsPort });
@@ -128,6 +128,24 @@ describe.concurrent('RTMP', () => {
     });
     await servers.startNginxRtmp(server.port);
     await core.waitForEvent('connected', 1);
+  });
+
+  test('the stream moves to cellular when Wi-Fi stops carrying it', async ({ core, servers, loopClip }) => {
+    const clip = await encodeClip('h264');
+    const emulator = await servers.startTcpEmulator((await servers.startMediaMtxRtmp()).tlsPort);
+    // Padding fills the emulator's receive buffers soon after the cut.
+    const bitrates = { bitrateKbps: 8000, minBitrateKbps: 8000, maxBitrateKbps: 8000 };
+    core.startRtmpStream({ protocol: 'rtmps', port: emulator.port }, bitrates);
+    loopClip(clip);
+    await core.waitForEvent('connected');
+    emulator.setConditions(WIFI_ADDRESS, { isUplinkCut: true });
+
+    expect(await core.waitForEvent('disconnected')).toMatchObject({
+      cause: 'allLinksDown',
+      isRetrying: true,
+    });
+    await core.waitForEvent('connected', 1);
+    expect(core.getEvents('linkChanged').at(-1)).toMatchObject({ linkId: 'cellular', up: true });
   });
 
   test('the connection test passes each step and puts nothing on air', async ({ core, servers }) => {
