@@ -4,6 +4,7 @@ import { createDevice } from '../device/device';
 import { Preview } from '../device/Preview';
 import { WebTile } from '../device/WebTile';
 import { updateEnvironment } from '../environment/environment-store';
+import { backupFiles } from './backup-files';
 import { clock } from './clock';
 import { connectCore } from './core';
 import { discovery } from './discovery';
@@ -30,6 +31,7 @@ export const loadServices = once(async (): Promise<Services> => {
     permissions,
     secrets,
     markerFiles,
+    backupFiles,
     recordingFiles,
     system,
     network,

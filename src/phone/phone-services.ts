@@ -2,6 +2,7 @@ import { VisionCamera } from 'react-native-vision-camera';
 import Zeroconf from 'react-native-zeroconf';
 import { createIosPrivacy } from 'stream-engine/native';
 import type { Services } from '../services/services';
+import { backupFiles } from './backup-files';
 import { createPhoneCameras } from './cameras/phone-cameras';
 import { createDiscovery } from './discovery';
 import { keychain } from './keychain';
@@ -35,6 +36,7 @@ export function createPhoneServices(): Services {
     permissions: createPermissions(),
     secrets: keychain,
     markerFiles,
+    backupFiles,
     recordingFiles,
     system,
     network: { fetch: (url, init) => fetch(url, init), openWebSocket: (url) => new WebSocket(url) },

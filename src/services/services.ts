@@ -2,6 +2,7 @@ import type { Unsubscribe } from 'nanoevents';
 import type { ComponentType } from 'react';
 import type { CoreChannel, DeviceLayer, WebLayerConfig } from 'stream-engine';
 import type { SecretStore } from '../lib/storage/secret-vault';
+import type { BackupFiles } from './backup-files';
 import type { CameraService } from './camera-service';
 import type { DiscoveryService } from './discovery-service';
 import type { MarkerFiles } from './marker-files';
@@ -74,6 +75,7 @@ export interface Views {
 
 /** Everything that differs between a phone and a computer. The entry hands it to `<App>`. */
 export interface Services {
+  backupFiles: BackupFiles;
   clock: Clock;
   core: CoreChannel;
   device: DeviceLayer;

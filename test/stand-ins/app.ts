@@ -100,6 +100,7 @@ export async function launchTestApp(options: TestAppOptions = {}) {
       request: async () => 'granted',
       openSettings: () => {},
     },
+    backupFiles: { shareFile: vi.fn(async () => {}), pickFile: async () => undefined },
     recordingFiles: {
       resolvePath: async (fileName) => `/recordings/${fileName}`,
       getFreeBytes: async () => 64e9,

@@ -6,7 +6,7 @@ import { createPlacement, getDefaultPageSize, placementSchema } from './placemen
 import { type SourceContent, sourceContentSchema } from './source-content';
 import { type SourceRole, sourceRoleSchema } from './source-role';
 
-const sourceOptionsSchema = z.object({
+export const sourceOptionsSchema = z.object({
   placement: placementSchema,
   /** Clears the page's background and margin, as OBS does. */
   usesDefaultCss: z.boolean(),

@@ -9,7 +9,7 @@ import type { StoredDocument } from '../../lib/storage/stored-document';
 import type { Settings } from '../../stream/settings';
 import type { StreamLimits } from '../../stream/stream-limits';
 import { isRtmpUrl } from './address/address';
-import { MAX_DESTINATION_COUNT } from './address/limits';
+import { MAX_BASE_NAME_LENGTH, MAX_DESTINATION_COUNT } from './address/limits';
 import { getPlatform } from './address/platforms';
 import {
   type Destination,
@@ -65,6 +65,15 @@ export function createServerConfig(input: DestinationInput): StreamServerConfig 
 /** The form in which names are compared. Those that differ only in case or spacing look alike in the list. */
 export function normalizeName(name: string): string {
   return normalizeUnicode(name).replace(/\s+/g, ' ').toLowerCase();
+}
+
+/** Adds a number to `baseName` if it is taken. */
+export function createUniqueName(baseName: string, takenNames: string[]): string {
+  const taken = new Set(takenNames.map(normalizeName));
+  let name = baseName;
+  for (let number = 2; taken.has(normalizeName(name)); number++)
+    name = `${baseName.slice(0, MAX_BASE_NAME_LENGTH)} ${number}`;
+  return name;
 }
 
 function serializeCredentials({ passphrase, streamId }: Credentials): string {

@@ -39,6 +39,8 @@ export type BudgetCondition =
 
 export interface DataBudget {
   plan: StoredDocument<LinkPlan>;
+  /** The same document, without the rule that a connected link must be on. */
+  storedPlan: StoredDocument<LinkPlan>;
   usage: ReadonlyStore<DataUsage>;
   conditions: ReadonlyStore<BudgetCondition[]>;
   networkCounts: ReadonlyStore<NetworkCounts>;
@@ -90,6 +92,7 @@ export async function loadDataBudget(dependencies: Dependencies): Promise<DataBu
   );
 
   return {
+    storedPlan: plan,
     plan: {
       ...plan,
       findError: (changes) => plan.findError(changes) ?? (changes.modes && findModesError(changes.modes)),

@@ -9,7 +9,7 @@ export interface Sql {
   executeQuery<Row = never>(statement: string, parameters?: SqlValue[]): Promise<Row[]>;
 }
 
-/** Commits all of `operation` or none. Calls may nest. For the launch only, when nothing else uses `sql`. */
+/** Commits all of `operation` or none. Calls may nest. Any other write to `sql` meanwhile is part of it. */
 export async function runTransaction(sql: Sql, operation: () => Promise<void>): Promise<void> {
   await sql.executeScript('SAVEPOINT operation');
   try {

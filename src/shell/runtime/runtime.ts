@@ -1,4 +1,5 @@
 import { createDeviceEvents } from 'stream-engine';
+import { type Backup, createBackup } from '../../features/backup/backup';
 import { isCover } from '../../features/browser-sources/covers';
 import { type Chat, loadChat } from '../../features/chat/chat';
 import { loadChatCommands } from '../../features/chat-commands/chat-commands';
@@ -17,6 +18,7 @@ import type { Commands } from '../../stream/commands/commands';
 import { createCrewMessages } from '../../stream/notices/crew-messages';
 import { startPowerPolicy } from '../../stream/power-policy';
 import { type CommonServices, loadAppContext } from './app-context';
+import { listBackupParts } from './backup-parts';
 import { bindCommands } from './command-bindings';
 import { listHideableItems } from './hideable-items';
 import { listNoticeSources } from './notice-sources';
@@ -24,6 +26,7 @@ import { loadStreamFeatures, type StreamFeatures } from './stream-features';
 
 /** The whole app without its screens. It lives as long as the process, so no screen can end a stream. */
 export interface Runtime extends StreamFeatures {
+  backup: Backup;
   buttons: Buttons;
   chat: Chat;
   chatCommands: StoredDocument<CommandSettings>;
@@ -56,5 +59,9 @@ export async function loadRuntime(services: Services & CommonServices): Promise<
   const remote = await loadRemote({ ...features, commands });
   const moblink = await loadMoblink(features);
   startPowerPolicy({ ...features, isRelayEnabled: moblink.relay.isEnabled });
-  return { ...features, buttons, chat, chatCommands, commands, moblink, remote, streamCheckpoint };
+  const backup = createBackup(
+    features,
+    listBackupParts({ ...features, chat, chatCommands, moblink, remote }),
+  );
+  return { ...features, backup, buttons, chat, chatCommands, commands, moblink, remote, streamCheckpoint };
 }

@@ -68,6 +68,11 @@ export function SettingsScreen(): ReactElement {
       <RemoteSection remote={remote} />
       <ChatSettingsSection />
       <Section>
+        <LinkRow
+          label="Backup"
+          hint="Move everything to another phone"
+          onPress={() => router.navigate('/backup')}
+        />
         <LinkRow label="Open-source licences" onPress={() => router.navigate('/licenses')} />
       </Section>
     </Screen>

@@ -6,7 +6,8 @@ const PLATFORM_KINDS = ['twitch', 'kick', 'youtube'] as const;
 
 export type PlatformKind = (typeof PLATFORM_KINDS)[number];
 /** `srt` includes SRTLA, and `rtmp` includes RTMPS. */
-export type DestinationKind = 'srt' | PlatformKind | 'rtmp';
+export const DESTINATION_KINDS = ['srt', ...PLATFORM_KINDS, 'rtmp'] as const;
+export type DestinationKind = (typeof DESTINATION_KINDS)[number];
 
 export interface Platform {
   name: string;

@@ -4,7 +4,7 @@ import { detectKind } from '../address/destination-kind';
 import { MAX_BASE_NAME_LENGTH } from '../address/limits';
 import { type ParsedAddress, parseAddress } from '../address/parse-address';
 import { type DestinationKind, getPlatform, parsePlatformKey } from '../address/platforms';
-import { normalizeName } from '../destinations';
+import { createUniqueName } from '../destinations';
 import { type DestinationForm, EMPTY_FORM, getDefaultName, getHost, hasUrlField } from './destination-form';
 
 /** The field that received a paste. The Paste button and the remaining fields are `form`. */
@@ -28,9 +28,7 @@ export function changeKind(form: DestinationForm, kind: DestinationKind): Destin
 export function fillName(form: DestinationForm, takenNames: string[]): DestinationForm {
   const baseName = getDefaultName(form).slice(0, MAX_BASE_NAME_LENGTH);
   if (form.name !== '' || baseName === '') return form;
-  const taken = new Set(takenNames.map(normalizeName));
-  let name = baseName;
-  for (let number = 2; taken.has(normalizeName(name)); number++) name = `${baseName} ${number}`;
+  const name = createUniqueName(baseName, takenNames);
   return { ...form, name, autofilled: { ...form.autofilled, name } };
 }
 

@@ -1,0 +1,158 @@
+import { readFileSync } from 'node:fs';
+import fc from 'fast-check';
+import { expect, test, vi } from 'vitest';
+import { TEST_DESTINATION } from '../../../test/stand-ins/app';
+import { launchChatApp } from '../../../test/stand-ins/chat-app';
+import { MAX_FILE_BYTES } from './backup-file';
+
+const PASSWORD = 'café au lait';
+const SOURCE_URL = 'https://alerts.example.com/secret-token';
+const PLAIN_FIXTURE = readFileSync('test/fixtures/backup-1.json', 'utf8');
+const ENCRYPTED_FIXTURE = readFileSync('test/fixtures/backup-1.encrypted.json', 'utf8');
+
+const createFile = (text) => ({ sizeBytes: text.length, readText: async () => text });
+
+async function launchConfiguredApp() {
+  const app = await launchChatApp();
+  const { browserSources, destinations, remote, settings } = app.runtime;
+  await settings.update({ videoBitrateMaxKbps: 9000 });
+  await destinations.saveDestination(TEST_DESTINATION);
+  await browserSources.saveSource({ name: 'Alerts', content: { url: SOURCE_URL } });
+  await app.addChannel('twitch');
+  await remote.pin.savePin('73519046');
+  return app;
+}
+
+async function exportText({ runtime }, password) {
+  await runtime.backup.exportBackup(password);
+  return runtime.backupFiles.shareFile.mock.lastCall[1];
+}
+
+async function importText({ runtime: { backup } }, text, password = '') {
+  return backup.applyImport(await backup.planImport(createFile(text), password));
+}
+
+function readState({ runtime }) {
+  return {
+    maxKbps: runtime.settings.getState().videoBitrateMaxKbps,
+    destinationNames: runtime.destinations.getState().map(({ name }) => name),
+    sourceUrls: runtime.browserSources.getState().map(({ content }) => content.url),
+    channelNames: runtime.chat.channels.getState().channels.map(({ name }) => name),
+    pin: runtime.remote.pin.getState(),
+  };
+}
+
+const readActiveCredentials = ({ runtime: { destinations } }) =>
+  destinations.readCredentials(destinations.active.getState());
+
+test('an encrypted backup restores everything on a new phone, also after a restart', async () => {
+  const original = await launchConfiguredApp();
+  const app = await launchChatApp();
+  await importText(app, await exportText(original, PASSWORD), PASSWORD);
+  expect(readState(app)).toEqual(readState(original));
+  expect(readState(await launchChatApp({ storage: app.storage }))).toEqual(readState(original));
+});
+
+test.each(['', PASSWORD])('the file for the password "%s" shows no key', async (password) => {
+  expect(await exportText(await launchConfiguredApp(), password)).not.toMatch(/secret-|73519046/);
+});
+
+test('the encrypted fixture of version 1 opens with a password that is typed differently', async () => {
+  const app = await launchChatApp();
+  await importText(app, ENCRYPTED_FIXTURE, `${PASSWORD.normalize('NFD')} `);
+  expect(await readActiveCredentials(app)).toMatchObject({ passphrase: TEST_DESTINATION.passphrase });
+});
+
+test('the plan lists each change and applies none', async () => {
+  const app = await launchChatApp();
+  const expected = readState(app);
+  const changes = await app.runtime.backup.planImport(createFile(PLAIN_FIXTURE), '');
+  expect(changes.map(({ description }) => description)).toEqual(
+    expect.arrayContaining([
+      'Settings: 1 value changes',
+      'Adds the Twitch chat of “walks”',
+      'Adds the source “Alerts”, turned off and without its address',
+      'Adds the destination “Relay”, without its keys',
+    ]),
+  );
+  expect(readState(app)).toEqual(expected);
+});
+
+test('a destination that was imported without its keys does not go live', async () => {
+  const app = await launchChatApp();
+  await importText(app, PLAIN_FIXTURE);
+  expect(await app.runtime.buttons.startStream()).toBe('credentialsUnreadable');
+});
+
+test('a backup without keys leaves the keys of the phone alone', async () => {
+  const app = await launchConfiguredApp();
+  const expected = readState(app);
+  await importText(app, PLAIN_FIXTURE);
+  expect(readState(app)).toEqual(expected);
+  expect(await readActiveCredentials(app)).toMatchObject({ streamId: TEST_DESTINATION.streamId });
+});
+
+test('another destination of the same name is kept', async () => {
+  const app = await launchChatApp();
+  await app.runtime.destinations.saveDestination({ ...TEST_DESTINATION, url: 'srt://other.example.com:1' });
+  await importText(app, PLAIN_FIXTURE);
+  expect(readState(app).destinationNames).toEqual(['Relay', 'Relay 2']);
+});
+
+test('an import whose last write fails changes nothing', async () => {
+  const app = await launchChatApp();
+  const expected = readState(app);
+  await app.storage.sql.executeScript(
+    "CREATE TRIGGER failInsert BEFORE INSERT ON destinations BEGIN SELECT RAISE(FAIL, 'full'); END",
+  );
+  expect(await importText(app, PLAIN_FIXTURE)).toBe('writeFailed');
+  expect(readState(app)).toEqual(expected);
+  expect(readState(await launchChatApp({ storage: app.storage }))).toEqual(expected);
+});
+
+test('a kill during an import leaves the stored data unchanged', async () => {
+  const app = await launchChatApp();
+  const expected = readState(app);
+  const changes = await app.runtime.backup.planImport(createFile(PLAIN_FIXTURE), '');
+  void app.runtime.backup.applyImport([...changes, { applyChange: () => new Promise(() => {}) }]);
+  await vi.advanceTimersByTimeAsync(0);
+  expect(readState(app)).not.toEqual(expected);
+  // What SQLite does with an open transaction after a kill.
+  await app.storage.sql.executeScript('ROLLBACK');
+  expect(readState(await launchChatApp({ storage: app.storage }))).toEqual(expected);
+});
+
+test('an import is refused while live', async () => {
+  const app = await launchChatApp();
+  await app.goLive();
+  expect(await importText(app, PLAIN_FIXTURE)).toBe('encoding');
+});
+
+test.each([
+  ['foreign', createFile('{"streams":[]}')],
+  ['damaged', createFile(PLAIN_FIXTURE.slice(0, -50))],
+  ['damaged', createFile(PLAIN_FIXTURE.replace('9000', '90000'))],
+  ['newer', createFile(PLAIN_FIXTURE.replace('"version": 1', '"version": 2'))],
+  ['oversized', { sizeBytes: MAX_FILE_BYTES + 1 }],
+  ['wrongPassword', createFile(ENCRYPTED_FIXTURE)],
+])('file %# is refused as %s', async (expected, file) => {
+  const { runtime } = await launchChatApp();
+  expect(await runtime.backup.planImport(file, 'other password')).toBe(expected);
+});
+
+test('arbitrary JSON in a part gives a plan or a refusal as damaged', async () => {
+  const { runtime } = await launchChatApp();
+  const backup = JSON.parse(PLAIN_FIXTURE);
+  const property = fc.asyncProperty(
+    fc.constantFrom(...Object.keys(backup.parts)),
+    fc.jsonValue(),
+    async (key, value) => {
+      const plan = await runtime.backup.planImport(
+        createFile(JSON.stringify({ ...backup, parts: { [key]: value } })),
+        '',
+      );
+      expect(plan).toBeOneOf(['damaged', expect.any(Array)]);
+    },
+  );
+  await fc.assert(property, { seed: 1, numRuns: 300 });
+});
