@@ -45,6 +45,8 @@ export const RELAY_SCENARIOS = {
     ),
   },
   slowHop: { links: createRelayLinks([4000, 4000, 4000], { rateKbps: 4000 }) },
+  sixRelaysOnSlowHop: { links: createRelayLinks(Array(6).fill(3000), { rateKbps: 3000 }) },
+  thinSharedUplink: { links: createRelayLinks([1500], { uplinkIndex: 1 }) },
   sharedUplink: { links: SHARED_UPLINK },
   fadingSharedUplink: {
     links: SHARED_UPLINK,
