@@ -1,4 +1,5 @@
 import { describe, expect } from 'vitest';
+import { getPacketType, PACKET_TYPES } from '../../dev/network/packets';
 import { FAILURE_CASES } from './support/failure-cases';
 import { PASSPHRASE, test } from './support/fixtures';
 import { CELLULAR_ADDRESS, createServerConfig, WIFI_ADDRESS } from './support/test-core';
@@ -103,6 +104,23 @@ describe.concurrent('the connection test', () => {
     const { port } = await servers.startListener();
     core.startStream({ port });
     expect(await runConnectionTest(core, { port })).toMatchObject({ abortReason: 'streamActive' });
+  });
+
+  test('closes a connection that the server confirms after a cancellation', async ({ core, servers }) => {
+    const capture = await servers.startCapture((await servers.startListener()).port);
+    const emulator = await servers.startEmulator(capture.port);
+    emulator.setConditions(WIFI_ADDRESS, { delayMs: 200 });
+    capture.dropPackets((packet) => {
+      const isConclusion =
+        getPacketType(packet) === PACKET_TYPES.srtHandshake && packet.readInt32BE(36) === -1;
+      if (isConclusion) core.send({ type: 'cancelConnectionTest' });
+      return false;
+    });
+    core.send({ type: 'startConnectionTest', server: createServerConfig({ port: emulator.port }) });
+
+    await waitFor(async () =>
+      expect((await capture.takePackets()).map(getPacketType)).toContain(PACKET_TYPES.srtShutdown),
+    );
   });
 
   test('gives way to a stream that starts while it is connected', async ({ core, servers }) => {

@@ -1,6 +1,7 @@
 import { describe, expect } from 'vitest';
 import { getPacketType, PACKET_TYPES } from '../../dev/network/packets';
 import { encodeClip } from './support/clip';
+import { decodeVideo, runFfmpeg } from './support/ffmpeg';
 import { PASSPHRASE, test } from './support/fixtures';
 import { NETWORKS, WIFI_ADDRESS } from './support/test-core';
 
@@ -25,6 +26,24 @@ describe.concurrent('MediaMTX', () => {
     await server.waitForLog('is publishing');
     expect(performance.now() - connectedAtMs).toBeLessThan(4000);
   });
+
+  test.for(['h264', 'hevc'] as const)(
+    'passes the padding of %s on to its readers',
+    async (videoCodec, { core, servers, loopClip }) => {
+      const server = await servers.startMediaMtx();
+      loopClip(await encodeClip(videoCodec));
+      const bitrates = { bitrateKbps: 3000, minBitrateKbps: 3000, maxBitrateKbps: 3000 };
+      core.startStream({ ...PUBLISHER, port: server.port, latencyMs: 2000 }, { videoCodec, ...bitrates });
+      await server.waitForLog('is publishing');
+
+      const { output } = await runFfmpeg(
+        `-analyzeduration 1000000 -i srt://127.0.0.1:${server.port}?streamid=read:live -frames:v 60 -c copy -f ${videoCodec} -`,
+      );
+      // The clip itself has 600 kbps.
+      expect((output.length * 8) / 2000).toBeGreaterThan(2000);
+      expect(await decodeVideo(output, videoCodec)).toHaveLength(60);
+    },
+  );
 
   test('gets a shutdown for the old connection after an outage', async ({ core, servers }) => {
     const server = await servers.startMediaMtx();

@@ -17,7 +17,7 @@ function advanceTimeline(core, durationUs) {
 test('playback is continuous across the 33-bit timestamp wrap', async ({ core, servers, directory }) => {
   const clip = await encodeClip('h264');
   const path = `${directory}/walk.ts`;
-  const startTimeUs = Math.floor(WRAP_TIME_S - 3) * 1e6;
+  const startTimeUs = Math.floor(WRAP_TIME_S - 5) * 1e6;
   core.startStream({ port: (await servers.startListener()).port });
   core.startRecording(path);
   advanceTimeline(core, startTimeUs);

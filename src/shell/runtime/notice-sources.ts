@@ -3,6 +3,7 @@ import { createMicrophoneNotices } from '../../features/audio/microphone-notices
 import { createSourceNotices } from '../../features/browser-sources/source-notices';
 import { createCameraNotices } from '../../features/cameras/camera-notices';
 import { createHeatNotices } from '../../features/heat/heat-notices';
+import { createRouteNotices } from '../../features/links/route-notices';
 import { createPrivacyNotices } from '../../features/privacy/privacy-notices';
 import { createRecordingNotices } from '../../features/recording/recording-notices';
 import type { NoticeSource } from '../../stream/notices/notice';
@@ -15,6 +16,7 @@ export function listNoticeSources(features: StreamFeatures): NoticeSource[] {
   const { conditions, networkCounts } = features.dataBudget;
   return [
     createSessionNotices({ ...features, networkCounts }),
+    createRouteNotices(features),
     createPrivacyNotices(features.privacy, features.cameraManager.delivery),
     createCameraNotices(features.cameraManager),
     createMicrophoneNotices(features),

@@ -50,6 +50,21 @@ const DEFINITIONS = {
     summary: 'This phone is set to lend its mobile data.',
     action: { label: 'Relay', route: '/moblink/relay' },
   },
+  wifiDead: {
+    severity: 'warning',
+    summary: 'Wi-Fi is not working, and chat and overlays still use it.',
+    advice: 'Turn Wi-Fi off on the phone.',
+  },
+  vpnPreventsBonding: {
+    severity: 'warning',
+    summary: 'A VPN is on, which can prevent bonding.',
+    advice: 'Turn off the VPN or bonding.',
+  },
+  vpnLimitsLinks: {
+    severity: 'warning',
+    summary: 'A VPN is on, so the stream cannot move to another link.',
+    advice: 'Check the VPN, or turn Wi-Fi off on the phone.',
+  },
   allowanceNearlyUsed: {
     severity: 'warning',
     summary: ({ name }) => `${name} is close to its monthly allowance.`,
