@@ -39,8 +39,9 @@ export function createWebLayerRenderer(
     await context.grantPermissions(['local-network-access']);
     await routeRequests(context, config, (url) => routeLayerUrl(url, config.id));
     await context.exposeFunction('postWebLayerMessage', (text: string) => sendEvent({ text }));
-    await context.addInitScript(CHANNEL_SCRIPT + policy.frameScript);
     const page = await context.newPage();
+    // After `newPage`, or its blank document would report that it is ready.
+    await page.addInitScript(CHANNEL_SCRIPT + policy.frameScript);
     await page.setViewportSize({ width: config.widthPx, height: config.heightPx });
     const session = await context.newCDPSession(page);
     sessions.add(session);

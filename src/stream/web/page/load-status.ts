@@ -25,7 +25,7 @@ export function trackLoadStatus(onChange: () => void): () => LoadStatus {
   if (location.href === 'about:blank' && window.parent !== window)
     return () => ({ status: 'loading', httpStatus: 0 });
 
-  let status: LoadStatus['status'] = document.readyState === 'complete' ? 'ready' : 'loading';
+  let status: LoadStatus['status'] = 'loading';
   let resourceTimer: number | undefined;
 
   function setStatus(nextStatus: LoadStatus['status']): void {
@@ -34,14 +34,17 @@ export function trackLoadStatus(onChange: () => void): () => LoadStatus {
     onChange();
   }
 
-  document.addEventListener('DOMContentLoaded', () => {
-    resourceTimer = window.setTimeout(() => setStatus('ready'), RESOURCE_TIMEOUT_MS);
-  });
-  // The timer lets the page's own load listeners run first.
-  window.addEventListener('load', () => {
+  function waitForResources(): void {
     window.clearTimeout(resourceTimer);
-    resourceTimer = window.setTimeout(() => setStatus('ready'));
-  });
+    const timeoutMs = document.readyState === 'complete' ? 0 : RESOURCE_TIMEOUT_MS;
+    resourceTimer = window.setTimeout(() => setStatus('ready'), timeoutMs);
+  }
+
+  // A document that reuses its frame's initial window may be tracked only after its events.
+  if (window.parent !== window && document.readyState !== 'loading') waitForResources();
+  document.addEventListener('DOMContentLoaded', waitForResources);
+  // The timer lets the page's own load listeners run first.
+  window.addEventListener('load', waitForResources);
   window.addEventListener('beforeunload', () => setStatus('loading'));
   window.addEventListener('pagehide', () => setStatus('loading'));
   return () => ({ status, httpStatus: 0 });
