@@ -9,6 +9,7 @@ const DEVICE_ONLY_PACKAGES = [
   'expo-keep-awake',
   'expo-screen-orientation',
   'expo-sharing',
+  'expo-speech',
   'react-native-background-actions',
   'react-native-keychain',
   'react-native-nitro-modules',

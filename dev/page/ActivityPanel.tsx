@@ -5,13 +5,21 @@ import type { PhoneHandle } from '../phone/phone-handle';
 const RECENT_VIBRATION_COUNT = 5;
 
 export function ActivityPanel({ activity }: Pick<PhoneHandle, 'activity'>): ReactElement {
-  const { vibrations, shares, settingsOpenCount, isKeptAwake, brightnessLimit, isBackgroundStreaming } =
-    useStore(activity);
+  const {
+    vibrations,
+    shares,
+    utterances,
+    settingsOpenCount,
+    isKeptAwake,
+    brightnessLimit,
+    isBackgroundStreaming,
+  } = useStore(activity);
   const rows = {
     'Kept awake': isKeptAwake ? 'Yes' : 'No',
     'Screen dimmed': brightnessLimit < 1 ? `To ${brightnessLimit * 100} %` : 'No',
     'Runs in background': isBackgroundStreaming ? 'Yes' : 'No',
     'Vibration pulses': vibrations.slice(-RECENT_VIBRATION_COUNT).join(', ') || 'None',
+    'Last spoken': utterances.at(-1)?.text ?? 'Nothing',
     'Opened settings': `${settingsOpenCount}×`,
     Shared: `${shares.length}×`,
   };

@@ -153,7 +153,7 @@ main:has(.landscape) .viewer-screen {
 
 .activity dl {
   display: grid;
-  grid-template-columns: 1fr auto;
+  grid-template-columns: max-content 1fr;
   gap: 12px;
 }
 

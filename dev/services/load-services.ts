@@ -14,6 +14,7 @@ import { permissions } from './permissions';
 import { RemoteImage } from './RemoteImage';
 import { recordingFiles } from './recording-files';
 import { secrets } from './secrets';
+import { speechEngine } from './speech';
 import { system } from './system';
 
 /** Runs once per launch, although Fast Refresh runs effects again. */
@@ -33,6 +34,7 @@ export const loadServices = once(async (): Promise<Services> => {
     markerFiles,
     backupFiles,
     recordingFiles,
+    speechEngine,
     system,
     network,
     views: { Preview, RemoteImage, WebTile },

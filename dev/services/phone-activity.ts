@@ -1,4 +1,5 @@
 import { createStore } from '../../src/lib/state/store';
+import type { SpeechOptions } from '../../src/services/speech-service';
 
 /** What the app has asked of the phone's system since launch. */
 export interface PhoneActivity {
@@ -6,6 +7,9 @@ export interface PhoneActivity {
   vibrations: number[];
   /** Each shared text or file name. */
   shares: string[];
+  /** The newest texts given to the speech engine. */
+  utterances: (SpeechOptions & { text: string })[];
+  speechStopCount: number;
   settingsOpenCount: number;
   isKeptAwake: boolean;
   brightnessLimit: number;
@@ -15,6 +19,8 @@ export interface PhoneActivity {
 export const activityStore = createStore<PhoneActivity>(() => ({
   vibrations: [],
   shares: [],
+  utterances: [],
+  speechStopCount: 0,
   settingsOpenCount: 0,
   isKeptAwake: false,
   brightnessLimit: 1,

@@ -1,3 +1,4 @@
+import * as ExpoSpeech from 'expo-speech';
 import { VisionCamera } from 'react-native-vision-camera';
 import Zeroconf from 'react-native-zeroconf';
 import { createIosPrivacy } from 'stream-engine/native';
@@ -11,6 +12,7 @@ import { engine } from './native/engine';
 import { platform } from './native/platform';
 import { createPermissions } from './permissions';
 import { recordingFiles } from './recording-files';
+import { createPhoneSpeech } from './speech';
 import { createPhoneSystem } from './system/phone-system';
 import { Preview } from './views/Preview';
 import { RemoteImage } from './views/RemoteImage';
@@ -38,6 +40,7 @@ export function createPhoneServices(): Services {
     markerFiles,
     backupFiles,
     recordingFiles,
+    speechEngine: createPhoneSpeech(ExpoSpeech),
     system,
     network: { fetch: (url, init) => fetch(url, init), openWebSocket: (url) => new WebSocket(url) },
     views: { Preview, RemoteImage, WebTile },

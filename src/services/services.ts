@@ -8,6 +8,7 @@ import type { DiscoveryService } from './discovery-service';
 import type { MarkerFiles } from './marker-files';
 import type { PermissionService } from './permission-service';
 import type { RecordingFiles } from './recording-files';
+import type { SpeechService } from './speech-service';
 
 export interface BatteryStatus {
   /** Absent if the device reports no level. */
@@ -85,6 +86,7 @@ export interface Services {
   secrets: SecretStore;
   markerFiles: MarkerFiles;
   recordingFiles: RecordingFiles;
+  speechEngine: SpeechService;
   system: SystemService;
   network: NetworkService;
   views: Views;

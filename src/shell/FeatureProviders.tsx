@@ -9,6 +9,7 @@ import { LinksContext } from '../features/links/context';
 import { MoblinkContext } from '../features/moblink/screens/context';
 import { PrivacyContext } from '../features/privacy/context';
 import { RecordingContext } from '../features/recording/context';
+import { SpeechContext } from '../features/speech/context';
 import { StreamContext } from '../stream/components/context';
 import type { Runtime } from './runtime/runtime';
 import { RuntimeContext } from './runtime/use-runtime';
@@ -27,6 +28,7 @@ const CONTEXTS: FunctionComponent<ProviderProps<Runtime>>[] = [
   PrivacyContext,
   MoblinkContext,
   RecordingContext,
+  SpeechContext,
 ];
 
 /** The runtime never changes, so no context causes a render. Components subscribe to its stores. */

@@ -13,6 +13,8 @@ import { createTestMarkerFiles } from './marker-files';
 import { createTestSecrets } from './secrets';
 import { createTestSql } from './sql';
 
+export const TEST_UTTERANCE_DURATION_MS = 1000;
+
 export const TEST_DESTINATION: DestinationInput = {
   kind: 'srt',
   name: 'Relay',
@@ -82,6 +84,13 @@ export async function launchTestApp(options: TestAppOptions = {}) {
     shareText: vi.fn(async () => {}),
   } satisfies SystemService;
   const showToast = vi.fn();
+  const speechEngine = {
+    listVoices: async () => [],
+    speakText: vi.fn(
+      (_text: string) => new Promise<void>((resolve) => setTimeout(resolve, TEST_UTTERANCE_DURATION_MS)),
+    ),
+    stopSpeaking: vi.fn(),
+  };
   const discovery = { setAdvertisement: vi.fn(), watchStreamers: () => () => {} };
 
   const runtime = await loadRuntime({
@@ -91,6 +100,7 @@ export async function launchTestApp(options: TestAppOptions = {}) {
     device,
     cameras,
     discovery,
+    speechEngine,
     system,
     showToast,
     createUuid: randomUUID,
@@ -133,6 +143,7 @@ export async function launchTestApp(options: TestAppOptions = {}) {
     deviceState,
     cameras,
     discovery,
+    speechEngine,
     system,
     showToast,
     goLive,

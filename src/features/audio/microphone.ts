@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import type { AudioPortKind, MicrophoneConfig, Microphone as MicrophoneInput } from 'stream-engine';
 import { createDerivedStore, createStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
 import { getAudioFormat, SILENCE_THRESHOLD_DBFS } from '../../stream/audio-format';
@@ -60,7 +61,9 @@ export function createMicrophone(dependencies: Dependencies): Microphone {
   }
 
   deviceEvents.on('onMicrophones', (inputs) => store.setState({ inputs: inputs.map(nameInput) }));
-  deviceEvents.on('onAudioOutputs', (outputKinds) => store.setState({ outputKinds }));
+  deviceEvents.on('onAudioOutputs', (outputKinds) => {
+    if (!isEqual(outputKinds, store.getState().outputKinds)) store.setState({ outputKinds });
+  });
   core.on('audioLevel', (level) => {
     peakDbfs.setState(level.peakDbfs);
     if (level.peakDbfs > SILENCE_THRESHOLD_DBFS) restartSilenceTimer();

@@ -4,7 +4,7 @@ import type { NoticeCode } from '../../stream/notices/catalog';
 import type { NoticeSource } from '../../stream/notices/notice';
 import { HEAT_STEPS } from './heat-steps';
 
-const EVENT_DURATION_MS = 10_000;
+const EVENT_DURATION_MS = 20_000;
 
 interface Dependencies {
   cameraManager: { selection: ReadonlyStore<{ isPipActive: boolean }> };
@@ -25,25 +25,25 @@ function createEventFlag(): ReadonlyStore<boolean> & { raiseFlag(): void } {
   };
 }
 
-/** Says what heat control has reduced, and briefly what it has restored. */
+/** A phone can stay warm all day, so each change shows briefly. Only a paused inset has a lasting notice. */
 export function createHeatNotices({
   cameraManager,
   encoding,
   heatStep,
   insetPause,
 }: Dependencies): NoticeSource {
-  const hasJustEnded = createEventFlag();
+  const hasJustStepped = createEventFlag();
   const hasJustResumed = createEventFlag();
-  heatStep.subscribe((step) => step === HEAT_STEPS.none && hasJustEnded.raiseFlag());
+  heatStep.subscribe(hasJustStepped.raiseFlag);
   insetPause.isPaused.subscribe((isPaused) => !isPaused && hasJustResumed.raiseFlag());
   const isShown = (flag: ReadonlyStore<boolean>): boolean => flag.getState() && encoding.isActive.getState();
 
   function getStepCode(): NoticeCode | false {
+    if (!isShown(hasJustStepped)) return false;
     const step = heatStep.getState();
     if (step >= HEAT_STEPS.webLayers) return 'heatOverlaysSlowed';
     if (step === HEAT_STEPS.preview) return 'heatPreviewSlowed';
-    if (step === HEAT_STEPS.brightness) return 'heatScreenDimmed';
-    return isShown(hasJustEnded) && 'heatControlEnded';
+    return step === HEAT_STEPS.brightness ? 'heatScreenDimmed' : 'heatControlEnded';
   }
 
   function getInsetCode(): NoticeCode | false {

@@ -31,6 +31,7 @@ describe.each(MIGRATIONS.map((_, index) => index + 1))('data stored by schema ve
       linkPlan: runtime.dataBudget.plan.getState(),
       moblink: runtime.moblink.settings.getState(),
       monthUsage: runtime.dataBudget.usage.getState(),
+      speech: runtime.speech.settings.getState(),
       timeline: runtime.timeline.getState(),
       chatSettings: runtime.chat.settings.getState(),
       chatChannels: runtime.chat.channels.getState(),

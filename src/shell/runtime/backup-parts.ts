@@ -12,6 +12,7 @@ import { type CardDesign, cardDesignSchema } from '../../features/privacy/card-d
 import type { PrivacyCard } from '../../features/privacy/privacy-card';
 import { parsePin } from '../../features/remote/pin';
 import type { Remote } from '../../features/remote/remote';
+import type { Speech } from '../../features/speech/speech';
 import type { StoredDocument } from '../../lib/storage/stored-document';
 import type { StreamFeatures } from './stream-features';
 
@@ -20,6 +21,7 @@ interface Features extends StreamFeatures {
   chatCommands: StoredDocument<CommandSettings>;
   moblink: Moblink;
   remote: Remote;
+  speech: Speech;
 }
 
 function createCardPart(card: PrivacyCard): BackupPart {
@@ -47,6 +49,7 @@ export function listBackupParts(features: Features): BackupPart[] {
     createDocumentPart('linkPlan', 'Link modes and allowances', dataBudget.storedPlan),
     createDocumentPart('chatSettings', 'Chat style and filters', chat.settings),
     createDocumentPart('chatCommands', 'Who may run chat commands', chatCommands),
+    createDocumentPart('speech', 'Speech', features.speech.settings, ['voice']),
     createDocumentPart('moblink', 'Moblink', moblink.settings, [
       'deviceId',
       'isServerEnabled',

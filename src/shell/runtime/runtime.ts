@@ -10,6 +10,7 @@ import { startShownMarkers } from '../../features/privacy/shown-markers';
 import { loadRemote, type Remote } from '../../features/remote/remote';
 import type { CheckpointDocument } from '../../features/resume/checkpoint';
 import { loadResume } from '../../features/resume/resume';
+import { loadSpeech, type Speech } from '../../features/speech/speech';
 import type { ReadonlyStore } from '../../lib/state/store';
 import type { StoredDocument } from '../../lib/storage/stored-document';
 import type { Services } from '../../services/services';
@@ -33,6 +34,7 @@ export interface Runtime extends StreamFeatures {
   commands: Commands;
   moblink: Moblink;
   remote: Remote;
+  speech: Speech;
   streamCheckpoint: ReadonlyStore<CheckpointDocument>;
 }
 
@@ -58,10 +60,22 @@ export async function loadRuntime(services: Services & CommonServices): Promise<
   const chatCommands = await loadChatCommands({ ...features, chat, commands });
   const remote = await loadRemote({ ...features, commands });
   const moblink = await loadMoblink(features);
+  const speech = await loadSpeech({ ...features, chat });
   startPowerPolicy({ ...features, isRelayEnabled: moblink.relay.isEnabled });
   const backup = createBackup(
     features,
-    listBackupParts({ ...features, chat, chatCommands, moblink, remote }),
+    listBackupParts({ ...features, chat, chatCommands, moblink, remote, speech }),
   );
-  return { ...features, backup, buttons, chat, chatCommands, commands, moblink, remote, streamCheckpoint };
+  return {
+    ...features,
+    backup,
+    buttons,
+    chat,
+    chatCommands,
+    commands,
+    moblink,
+    remote,
+    speech,
+    streamCheckpoint,
+  };
 }

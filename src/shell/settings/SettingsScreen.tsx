@@ -41,6 +41,11 @@ export function SettingsScreen(): ReactElement {
           onPress={() => router.navigate('/moblink')}
         />
         <LinkRow
+          label="Speech"
+          hint="Hear chat and notices in your headphones"
+          onPress={() => router.navigate('/speech')}
+        />
+        <LinkRow
           label="Recordings"
           hint="Videos saved on this phone"
           onPress={() => router.navigate('/recordings')}

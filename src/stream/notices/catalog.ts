@@ -144,14 +144,16 @@ const DEFINITIONS = {
     advice: 'Move it into the shade.',
     alert: 'repeating',
   },
-  heatScreenDimmed: { severity: 'info', summary: 'To cool the phone, the screen is dimmed.' },
+  heatScreenDimmed: { severity: 'info', summary: 'To cool the phone, the screen is dimmed.', isEvent: true },
   heatPreviewSlowed: {
     severity: 'info',
     summary: 'To cool the phone, the screen is dimmed and the preview is slower.',
+    isEvent: true,
   },
   heatOverlaysSlowed: {
     severity: 'info',
     summary: 'To cool the phone, the screen is dimmed, and the preview and overlays are slower.',
+    isEvent: true,
   },
   heatInsetPaused: {
     severity: 'warning',
@@ -204,6 +206,14 @@ const DEFINITIONS = {
     severity: 'warning',
     summary: ({ name }) => `The chat of “${name}” cannot be joined.`,
     action: OPEN_OVERLAYS,
+  },
+
+  speechFailed: {
+    severity: 'warning',
+    summary: 'Speech is not working.',
+    advice: 'Choose another voice, or restart the app.',
+    action: { label: 'Settings', route: '/settings' },
+    alert: 'once',
   },
 
   crewMessage: {

@@ -5,14 +5,14 @@ import { type DocumentDependencies, loadDocument } from '../../../lib/storage/st
 import type { Clock, NetworkService } from '../../../services/services';
 import type { ConnectionStatus } from '../connection/chat-source';
 import { createPostFlagger, type ReceivedEvent } from '../events/post-flags';
-import type { ChatHistory } from '../history/chat-history';
+import type { ChatHistory, EventOrigin } from '../history/chat-history';
 import { PUSHER_CREDENTIALS_DOCUMENT } from '../kick/pusher-credentials';
 import { CHANNELS_DOCUMENT, type Channel, type ChannelList } from './channel';
 import { type ChannelConnection, openChannelConnection } from './channel-connection';
 import type { ChannelInput } from './channel-form';
 
 export interface ChannelEvents {
-  received(event: ReceivedEvent, channel: Channel): void;
+  received(event: ReceivedEvent, channel: Channel, origin: EventOrigin): void;
 }
 
 /** The saved channels and their connections. A change applies at once, and a failed write is retried. */
@@ -81,7 +81,7 @@ export async function loadChannels(
       },
       onEvent: (decodedEvent, origin) => {
         const event = addFlags(decodedEvent);
-        events.emit('received', event, findChannel(id) ?? channel);
+        events.emit('received', event, findChannel(id) ?? channel, origin);
         history.applyEvent(event, origin);
       },
       onStatus: (status) => statuses.setState({ [id]: status }),

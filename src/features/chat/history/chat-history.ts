@@ -16,11 +16,14 @@ export interface EventOrigin {
   findEmote?: FindEmote;
 }
 
-export interface HistoryEntry {
-  /** Unique in the history. Views keep what they have drawn for a key. */
-  key: number;
+export interface SourcedPost {
   post: ReceivedPost;
   origin: EventOrigin;
+}
+
+export interface HistoryEntry extends SourcedPost {
+  /** Unique in the history. Views keep what they have drawn for a key. */
+  key: number;
   receivedAtMs: number;
 }
 
@@ -32,10 +35,10 @@ export interface ChatHistory extends ReadonlyStore<HistoryEntry[]> {
   invalidateEntries(origin: EventOrigin): void;
 }
 
-function isRemovedBy(
+export function isRemovedBy(
   event: ModerationEvent,
   eventOrigin: EventOrigin,
-  { post, origin }: HistoryEntry,
+  { post, origin }: SourcedPost,
 ): boolean {
   // Only one copy of a shared post is kept, and a moderator of any of its rooms can remove it.
   const isShared = post.sourceId !== undefined && origin.platform === eventOrigin.platform;

@@ -1,0 +1,92 @@
+import { round } from 'es-toolkit';
+import { router } from 'expo-router';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import type { ReactElement } from 'react';
+import { useRequiredContext } from '../../lib/state/use-required-context';
+import { useStore } from '../../lib/state/use-store';
+import { Button } from '../../ui/Button';
+import { Notice, type NoticeProps } from '../../ui/Notice';
+import { LinkRow } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { SliderField } from '../../ui/SliderField';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { SpeechContext } from './context';
+import type { SpeechOutput } from './speech-output';
+import { MAX_SPEECH_RATE, MIN_SPEECH_RATE } from './speech-settings';
+
+const OUTPUT_NOTICES: Record<SpeechOutput, NoticeProps> = {
+  headphones: { tone: 'good', text: 'Headphones are connected.' },
+  speaker: { tone: 'warning', text: 'Speech plays on the speaker, so viewers may hear it.' },
+  none: { tone: 'textMuted', text: 'Connect headphones to hear speech.' },
+};
+
+export function SpeechScreen(): ReactElement {
+  const { settings, output, playSample } = useRequiredContext(SpeechContext).speech;
+  const values = useStore(settings);
+  const currentOutput = useStore(output);
+  return (
+    <Screen title="Speech">
+      <Notice {...OUTPUT_NOTICES[currentOutput]} />
+      <Section title="Read aloud">
+        <SwitchRow
+          label="Notices"
+          hint="Trouble with the stream, and messages from your crew"
+          value={values.readsNotices}
+          onChange={(readsNotices) => settings.update({ readsNotices })}
+        />
+        <SwitchRow
+          label="Paid events"
+          hint="Subs, gifts, cheers and Kicks, and also raids"
+          value={values.readsPaidEvents}
+          onChange={(readsPaidEvents) => settings.update({ readsPaidEvents })}
+        />
+        <SwitchRow
+          label="Chat"
+          hint="Moderators and mentions first. Skips links, emotes, commands and what your filters hide."
+          value={values.readsChat}
+          onChange={(readsChat) => settings.update({ readsChat })}
+        />
+      </Section>
+      <Section title="Sound">
+        <LinkRow
+          label="Voice"
+          hint={values.voice?.name ?? 'The phone’s default'}
+          onPress={() => router.navigate('/speech/voice')}
+        />
+        <SliderField
+          label="Speed"
+          value={values.rate}
+          min={MIN_SPEECH_RATE}
+          max={MAX_SPEECH_RATE}
+          step={0.1}
+          formatValue={(rate) => `${rate.toFixed(1)}×`}
+          onCommit={(rate) => {
+            void settings.update({ rate: round(rate, 1) });
+            playSample();
+          }}
+        />
+        <Button
+          label="Play a sample"
+          icon={Volume2}
+          disabled={currentOutput === 'none'}
+          onPress={playSample}
+        />
+      </Section>
+      <Section title="Speakers" note="Messages from your crew are only ever spoken into headphones.">
+        <SwitchRow
+          label="Speak without headphones"
+          hint="The microphone will pick it up, so anyone in chat can talk on your stream"
+          value={values.allowsSpeaker}
+          onChange={(allowsSpeaker) => settings.update({ allowsSpeaker })}
+        />
+        <SwitchRow
+          label="My Bluetooth device is a speaker"
+          hint="The app cannot tell a speaker or a car from earbuds"
+          value={values.isBluetoothSpeaker}
+          onChange={(isBluetoothSpeaker) => settings.update({ isBluetoothSpeaker })}
+        />
+      </Section>
+    </Screen>
+  );
+}
