@@ -1,5 +1,6 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
@@ -29,6 +30,15 @@ export function isProgramInstalled(program: string): boolean {
   return spawnSync(program, ['--version']).error === undefined;
 }
 
+/** `LIBSRT_PREFIX` is the installation prefix of a libsrt to use instead of the system's. */
+function getLibsrtArguments(): string[] {
+  const prefix = process.env.LIBSRT_PREFIX ? path.resolve(process.env.LIBSRT_PREFIX) : '';
+  if (prefix && !existsSync(path.join(prefix, 'include/srt/srt.h')))
+    throw new Error(`LIBSRT_PREFIX is ${prefix}, which has no include/srt/srt.h`);
+  // CMake would otherwise keep the library that an earlier build found.
+  return ['-USRT_*', `-DCMAKE_PREFIX_PATH=${prefix}`];
+}
+
 /** Builds what is stale and returns the build directory. Concurrent calls wait for each other. */
 export async function buildTarget({ name, target, variables }: BuildConfig): Promise<string> {
   for (const [program, packageName] of Object.entries(REQUIRED_PROGRAMS)) {
@@ -41,10 +51,13 @@ export async function buildTarget({ name, target, variables }: BuildConfig): Pro
     TARGET: target,
     // A compiler process takes up to a gigabyte for Boost.Beast.
     JOB_COUNT: String(Math.max(2, Math.floor(availableParallelism() / 2))),
-    CONFIGURE_ARGUMENTS: toDefinitions({
-      CMAKE_CXX_COMPILER_LAUNCHER: isProgramInstalled('ccache') ? 'ccache' : '',
-      ...variables,
-    }).join(';'),
+    CONFIGURE_ARGUMENTS: [
+      ...getLibsrtArguments(),
+      ...toDefinitions({
+        CMAKE_CXX_COMPILER_LAUNCHER: isProgramInstalled('ccache') ? 'ccache' : '',
+        ...variables,
+      }),
+    ].join(';'),
   });
   const cmake = spawn('cmake', [...scriptArguments, '-P', path.join(__dirname, 'locked-build.cmake')], {
     stdio: ['ignore', 'inherit', 'inherit'],
@@ -67,6 +80,23 @@ export function buildForTests(target: string, sanitizer = 'address'): Promise<st
     name: `tests-${sanitizer}`,
     target,
     variables: { STREAM_CORE_BUILD_TESTS: 'ON', CMAKE_CXX_FLAGS: compilerFlags },
+  });
+}
+
+/** Builds `target` unoptimized with the Clang, libc++ and Boost of the conda environment at `prefix`. */
+export function buildWithClang(target: string, prefix: string): Promise<string> {
+  return buildTarget({
+    name: 'tests-clang',
+    target,
+    variables: {
+      STREAM_CORE_BUILD_TESTS: 'ON',
+      STREAM_CORE_GTEST_SOURCE_DIR: '/usr/src/googletest',
+      CMAKE_CXX_COMPILER: path.join(prefix, 'bin/clang++'),
+      // libsrt and OpenSSL are the system's, so its C library replaces conda's.
+      CMAKE_CXX_FLAGS: '-O0 -stdlib=libc++ --sysroot=/ -D_LIBCPP_HARDENING_MODE=_LIBCPP_HARDENING_MODE_FAST',
+      CMAKE_EXE_LINKER_FLAGS: `-L${prefix}/lib -Wl,-rpath,${prefix}/lib`,
+      Boost_ROOT: prefix,
+    },
   });
 }
 
