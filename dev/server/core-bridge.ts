@@ -25,6 +25,8 @@ export function createCoreBridge(environment: Store<Environment>, links: Emulate
 
   async function routeCommand(command: CoreCommand): Promise<CoreCommand> {
     if (command.type === 'startTunnel') return { ...command, ...(await links.routeServer(command)) };
+    // The emulated networks have loopback addresses, which have no route to any other.
+    if (command.type === 'startSocketCheck') return { ...command, host: '127.0.0.1' };
     if (!('server' in command)) return command;
     const { server } = command;
     Object.assign(
