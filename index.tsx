@@ -1,8 +1,12 @@
 import '@expo/metro-runtime';
+import { attempt } from 'es-toolkit';
 import { registerRootComponent } from 'expo';
 import { createPhoneServices } from './src/phone/phone-services';
 import { App } from './src/shell/App';
+import { ServicesFailureScreen } from './src/shell/ServicesFailureScreen';
 
-const services = createPhoneServices();
+const [error, services] = attempt(createPhoneServices);
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() =>
+  services ? <App services={services} /> : <ServicesFailureScreen error={error} />,
+);

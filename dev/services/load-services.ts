@@ -7,6 +7,7 @@ import { updateEnvironment } from '../environment/environment-store';
 import { backupFiles } from './backup-files';
 import { clock } from './clock';
 import { connectCore } from './core';
+import { diagnostics } from './diagnostics';
 import { discovery } from './discovery';
 import { markerFiles } from './marker-files';
 import { network } from './network';
@@ -28,6 +29,7 @@ export const loadServices = once(async (): Promise<Services> => {
     core,
     device,
     cameras,
+    diagnostics,
     discovery,
     permissions,
     secrets,

@@ -1,8 +1,10 @@
 import { DarkTheme, type ErrorBoundaryProps, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { NoticeList } from '../features/alerts/NoticeList';
+import { DiagnosticsContext } from '../features/diagnostics/context';
+import { useRequiredContext } from '../lib/state/use-required-context';
 import { Button } from '../ui/Button';
 import { ErrorScreen } from '../ui/ErrorScreen';
 import { ScreenBannersContext } from '../ui/Screen';
@@ -26,7 +28,9 @@ export default function RootLayout(): ReactElement {
 }
 
 /** An uncaught render error would end the process, and the stream with it. */
-export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const { errorLog } = useRequiredContext(DiagnosticsContext);
+  useEffect(() => errorLog.logError('screen', error.stack ?? error), [errorLog, error]);
   return (
     <ErrorScreen title="This screen stopped working" message="If you were live, you still are.">
       <Button label="Try again" variant="primary" onPress={retry} />

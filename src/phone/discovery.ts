@@ -1,4 +1,4 @@
-import { attemptAsync, noop } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit';
 import type Zeroconf from 'react-native-zeroconf';
 import { createSerialQueue } from '../lib/state/serial-queue';
 import type {
@@ -6,6 +6,7 @@ import type {
   DiscoveryService,
   StreamerAdvertisement,
 } from '../services/discovery-service';
+import { reportError } from './native/recovered-errors';
 
 /** `NSBonjourServices` in app.json must list it. */
 const SERVICE_TYPE = { type: 'moblink', protocol: 'tcp' };
@@ -32,11 +33,13 @@ export function createDiscovery(zeroconf: Zeroconf): DiscoveryService {
   }
 
   // Its emitter throws an error that has no listener.
-  zeroconf.on('error', noop);
+  zeroconf.on('error', (error) => reportError('discovery', error));
 
   return {
     setAdvertisement: (advertisement) =>
-      void runSerially(() => replaceAdvertisement(advertisement)).catch(noop),
+      void runSerially(() => replaceAdvertisement(advertisement)).catch((error) =>
+        reportError('discovery.setAdvertisement', error),
+      ),
     watchStreamers: (listener) => {
       const unsubscribe = zeroconf.subscribe('update', () => listener(listStreamers()));
       zeroconf.scan(SERVICE_TYPE);

@@ -5,10 +5,11 @@ import { createIosPrivacy } from 'stream-engine/native';
 import type { Services } from '../services/services';
 import { backupFiles } from './backup-files';
 import { createPhoneCameras } from './cameras/phone-cameras';
+import { diagnostics } from './diagnostics';
 import { createDiscovery } from './discovery';
 import { keychain } from './keychain';
 import { markerFiles } from './marker-files';
-import { engine } from './native/engine';
+import { getEngine } from './native/engine';
 import { platform } from './native/platform';
 import { createPermissions } from './permissions';
 import { recordingFiles } from './recording-files';
@@ -21,7 +22,7 @@ import { WebTile } from './views/WebTile';
 export function createPhoneServices(): Services {
   if (platform === 'ios') createIosPrivacy().excludeAppDataFromBackup();
 
-  const { core, device, cameraBridge } = engine;
+  const { core, device, cameraBridge } = getEngine();
   const system = createPhoneSystem();
   return {
     clock: { getTimeMs: () => core.getContinuousTimeMs() },
@@ -34,6 +35,7 @@ export function createPhoneServices(): Services {
       device,
       system,
     }),
+    diagnostics,
     discovery: createDiscovery(new Zeroconf()),
     permissions: createPermissions(),
     secrets: keychain,

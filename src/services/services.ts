@@ -4,6 +4,7 @@ import type { CoreChannel, DeviceLayer, WebLayerConfig } from 'stream-engine';
 import type { SecretStore } from '../lib/storage/secret-vault';
 import type { BackupFiles } from './backup-files';
 import type { CameraService } from './camera-service';
+import type { DiagnosticsService } from './diagnostics-service';
 import type { DiscoveryService } from './discovery-service';
 import type { MarkerFiles } from './marker-files';
 import type { PermissionService } from './permission-service';
@@ -81,6 +82,7 @@ export interface Services {
   core: CoreChannel;
   device: DeviceLayer;
   cameras: CameraService;
+  diagnostics: DiagnosticsService;
   discovery: DiscoveryService;
   permissions: PermissionService;
   secrets: SecretStore;

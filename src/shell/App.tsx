@@ -6,12 +6,12 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StartFailureScreen } from '../features/diagnostics/StartFailureScreen';
 import type { Services } from '../services/services';
-import { ErrorScreen } from '../ui/ErrorScreen';
 import { colors } from '../ui/theme';
 import { FeatureProviders } from './FeatureProviders';
 import type { Runtime } from './runtime/runtime';
-import { startRuntime } from './runtime/start-runtime';
+import { type StartResult, startRuntime } from './runtime/start-runtime';
 
 const routes = require.context('../app');
 
@@ -22,13 +22,12 @@ interface AppProps {
 
 export function App({ services, onReady }: AppProps): ReactElement {
   const [areFontsLoaded, fontError] = useFonts({ SpaceGrotesk_500Medium, SpaceGrotesk_700Bold });
-  const [runtime, setRuntime] = useState<Runtime>();
-  const [startError, setStartError] = useState<Error>();
+  const [{ runtime, failure }, setStartResult] = useState<StartResult>({});
 
   useEffect(() => {
-    startRuntime(services).then(setRuntime, (error: Error) => {
-      setStartError(error);
-      hideSplashScreen();
+    void startRuntime(services).then((result) => {
+      setStartResult(result);
+      if (result.failure) hideSplashScreen();
     });
   }, [services]);
   useEffect(() => {
@@ -44,12 +43,7 @@ export function App({ services, onReady }: AppProps): ReactElement {
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      {startError && (
-        <ErrorScreen
-          title="Your saved data could not be opened"
-          message={`Nothing was changed. Free some storage or update the app, then restart it. (${startError.message})`}
-        />
-      )}
+      {failure && <StartFailureScreen failure={failure} services={services} />}
       {runtime && (areFontsLoaded || fontError) && (
         <FeatureProviders runtime={runtime}>
           <ExpoRoot context={routes} />

@@ -4,6 +4,7 @@ import { CamerasContext } from '../features/cameras/context';
 import { ChatContext } from '../features/chat/context';
 import { ChatCommandsContext } from '../features/chat-commands/context';
 import { DestinationsContext } from '../features/destinations/context';
+import { DiagnosticsContext } from '../features/diagnostics/context';
 import { HealthContext } from '../features/health/context';
 import { LinksContext } from '../features/links/context';
 import { MoblinkContext } from '../features/moblink/screens/context';
@@ -23,6 +24,7 @@ const CONTEXTS: FunctionComponent<ProviderProps<Runtime>>[] = [
   ChatContext,
   ChatCommandsContext,
   DestinationsContext,
+  DiagnosticsContext,
   HealthContext,
   LinksContext,
   PrivacyContext,

@@ -6,20 +6,26 @@ import { canCapture, type PermissionStatuses } from './permissions';
 import type { Settings } from './settings';
 import { applyStreamLimits, type StreamLimits } from './stream-limits';
 
-export type CaptureRefusal = 'permissionsMissing' | 'appNotVisible';
+export type CaptureRefusal = 'permissionsMissing' | 'appNotVisible' | 'phoneCheckRunning';
 export type RecordingRefusal = CaptureRefusal | 'encoderFailed';
 
 /** What an output needs in order to start the media. */
 export interface MediaSources {
   device: DeviceLayer;
   environment: ReadonlyStore<Environment>;
+  isPhoneCheckRunning: ReadonlyStore<boolean>;
   permissions: ReadonlyStore<PermissionStatuses>;
   scene: ReadonlyStore<Scene>;
   settings: ReadonlyStore<Settings>;
 }
 
-export function getCaptureRefusal({ permissions, environment }: MediaSources): CaptureRefusal | undefined {
+export function getCaptureRefusal({
+  permissions,
+  environment,
+  isPhoneCheckRunning,
+}: MediaSources): CaptureRefusal | undefined {
   if (!canCapture(permissions.getState())) return 'permissionsMissing';
+  if (isPhoneCheckRunning.getState()) return 'phoneCheckRunning';
   return environment.getState().isVisible ? undefined : 'appNotVisible';
 }
 

@@ -52,6 +52,7 @@ export const START_REFUSAL_MESSAGES: Record<StartRefusal, string> = {
   noDestination: 'Choose a destination on the phone first.',
   permissionsMissing: 'Allow camera and microphone access on the phone first.',
   appNotVisible: 'Unlock the phone and open the app: the camera starts only while it is visible.',
+  phoneCheckRunning: 'The phone is checking itself. Try again when it has finished.',
   recordingCodecUnsupported:
     'This platform takes only H.264, and you are recording in H.265. Stop the recording, go live, then record again.',
   credentialsUnreadable: 'The saved keys could not be read. Edit the destination and enter them again.',

@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { onTestFinished, vi } from 'vitest';
 import type { DestinationInput } from '../../src/features/destinations/destinations';
+import { createErrorLog } from '../../src/features/diagnostics/error-log';
 import { createStore } from '../../src/lib/state/store';
 import type { CameraCapabilities } from '../../src/services/camera-service';
 import type { BatteryStatus, NetworkService, SystemService } from '../../src/services/services';
@@ -9,6 +10,7 @@ import type { PermissionStatuses } from '../../src/stream/permissions';
 import { createTestClock } from './clock';
 import { createTestCore } from './core';
 import { createTestDevice, DUAL_CAMERA_PHONE } from './device';
+import { createTestDiagnostics } from './diagnostics';
 import { createTestMarkerFiles } from './marker-files';
 import { createTestSecrets } from './secrets';
 import { createTestSql } from './sql';
@@ -39,6 +41,7 @@ interface TestAppOptions {
   capabilities?: CameraCapabilities;
   permissions?: Partial<PermissionStatuses>;
   network?: Partial<NetworkService>;
+  freeBytes?: number;
 }
 
 function createWatchedValue<Value>(initialValue: Value) {
@@ -92,6 +95,7 @@ export async function launchTestApp(options: TestAppOptions = {}) {
     stopSpeaking: vi.fn(),
   };
   const discovery = { setAdvertisement: vi.fn(), watchStreamers: () => () => {} };
+  const diagnostics = createTestDiagnostics();
 
   const runtime = await loadRuntime({
     ...storage,
@@ -99,6 +103,9 @@ export async function launchTestApp(options: TestAppOptions = {}) {
     core,
     device,
     cameras,
+    diagnostics,
+    errorLog: createErrorLog({ clock, diagnostics }),
+    openMemoryDatabase: createTestSql,
     discovery,
     speechEngine,
     system,
@@ -113,7 +120,7 @@ export async function launchTestApp(options: TestAppOptions = {}) {
     backupFiles: { shareFile: vi.fn(async () => {}), pickFile: async () => undefined },
     recordingFiles: {
       resolvePath: async (fileName) => `/recordings/${fileName}`,
-      getFreeBytes: async () => 64e9,
+      getFreeBytes: async () => options.freeBytes ?? 64e9,
       listFiles: async () => [],
       shareFile: async () => {},
       deleteFile: async () => {},

@@ -25,6 +25,8 @@ export interface CameraCapture extends ReadonlyStore<CaptureState> {
   setRequest(request: CameraRequest | undefined): void;
   /** Resolves once no camera that the scene shows, or is about to show, holds a frame captured before this call. */
   waitForNewFrames(): Promise<void>;
+  /** Closes the cameras and gives `operation` sole use of the service. The requested cameras reopen after it. */
+  runWithoutCapture(operation: () => Promise<void>): Promise<void>;
 }
 
 /** Keeps the requested cameras delivering. Platforms do not report every stall, so it counts frames. */
@@ -32,6 +34,8 @@ export function createCameraCapture(service: CameraService, device: DeviceLayer)
   const store = createStore<CaptureState>(() => ({ facings: [], isStalled: false, generation: 0 }));
   const frameMonitor = createFrameMonitor(device, (facing) => store.getState().facings.includes(facing));
   const runSerially = createSerialQueue();
+  let latestRequest: CameraRequest | undefined;
+  let isSuspended = false;
   let currentRequest: CameraRequest | undefined;
   /** Cameras that are starting already capture frames, but are not yet in `facings`. */
   let pendingStartCount = 0;
@@ -100,6 +104,18 @@ export function createCameraCapture(service: CameraService, device: DeviceLayer)
     void attemptAsync(() => runSerially(() => service.close()));
   }
 
+  function applyRequest(): void {
+    // A copy gives each call an identity of its own, which ends the previous call's loop.
+    currentRequest = latestRequest && !isSuspended ? { ...latestRequest } : undefined;
+    if (currentRequest) void superviseCameras(currentRequest);
+    else closeCameras();
+  }
+
+  function setSuspended(value: boolean): void {
+    isSuspended = value;
+    applyRequest();
+  }
+
   return {
     ...store,
     delivery: frameMonitor,
@@ -113,10 +129,12 @@ export function createCameraCapture(service: CameraService, device: DeviceLayer)
       }
     },
     setRequest: (request) => {
-      // A copy gives each call an identity of its own, which ends the previous call's loop.
-      currentRequest = request && { ...request };
-      if (currentRequest) void superviseCameras(currentRequest);
-      else closeCameras();
+      latestRequest = request;
+      applyRequest();
+    },
+    runWithoutCapture: (operation) => {
+      setSuspended(true);
+      return runSerially(operation).finally(() => setSuspended(false));
     },
   };
 }

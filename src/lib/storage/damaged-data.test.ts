@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { range } from 'es-toolkit';
 import { describe, expect, test, vi } from 'vitest';
 import { createTestStorage, launchTestApp } from '../../../test/stand-ins/app';
+import { createTestMarkerFiles } from '../../../test/stand-ins/marker-files';
 import { createTestDatabaseDirectory, createTestSql } from '../../../test/stand-ins/sql';
 import { migrateDatabase } from './migrations';
 import { openIntactDatabase } from './recover-database';
@@ -49,7 +50,11 @@ async function launchFromFile(file) {
   const { secrets } = await createTestStorage();
   for (const [key, value] of Object.entries(SECRETS)) secrets.entries.set(key, value);
   const restartApp = async () =>
-    (await launchTestApp({ storage: { sql: await openDatabase(), secrets } })).runtime;
+    (
+      await launchTestApp({
+        storage: { markerFiles: createTestMarkerFiles(), sql: await openDatabase(), secrets },
+      })
+    ).runtime;
   return {
     runtime: await restartApp(),
     restartApp,

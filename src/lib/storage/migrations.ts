@@ -32,12 +32,16 @@ export const MIGRATIONS: readonly string[] = [
      WHERE name = 'monthUsage' AND iif(json_valid(json), json_type(json, '$.month') = 'text', FALSE);`,
 ];
 
+export class NewerSchemaError extends Error {}
+
 /** 0 for an empty file. Rejects if a newer release wrote the database. */
 export async function readSchemaVersion(sql: Sql): Promise<number> {
   const [row] = await sql.executeQuery<{ user_version: number }>('PRAGMA user_version');
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) {
-    throw new Error(`Database schema version ${version} is newer than this app's ${MIGRATIONS.length}`);
+    throw new NewerSchemaError(
+      `Database schema version ${version} is newer than this app's ${MIGRATIONS.length}`,
+    );
   }
   return version;
 }

@@ -26,6 +26,10 @@ async function openDatabaseFile(fileName: string): Promise<Sql> {
   };
 }
 
+export function openMemoryDatabase(): Promise<Sql> {
+  return openDatabaseFile(':memory:');
+}
+
 export function openDatabase(): Promise<Sql> {
   return openIntactDatabase(openDatabaseFile);
 }

@@ -11,6 +11,8 @@ const CORRUPTION_MESSAGE = /malformed|not a database|unsupported file format|no 
 /** Bounds the copies on storage that damages every file. */
 const MAX_FILE_COUNT = 20;
 
+export class DamagedStorageError extends Error {}
+
 /** Resolves to undefined on corruption. Any other error may be transient, so it rejects and nothing is set aside. */
 async function ignoreCorruption<Result>(operation: Promise<Result>): Promise<Result | undefined> {
   try {
@@ -52,7 +54,7 @@ async function copyRow(source: Sql, target: Sql, table: string, rowId: SqlValue)
 }
 
 /** Copies one row at a time, so a damaged page loses only its own rows. Resolves to whether all were copied. */
-async function copyTable(source: Sql, target: Sql, table: string): Promise<boolean> {
+export async function copyTable(source: Sql, target: Sql, table: string): Promise<boolean> {
   // An index and its table are on different pages, and either one lists the rows.
   const indexRowIds = await readColumn(source, `SELECT rowid FROM ${table}`);
   const tableRowIds = await readColumn(source, `SELECT rowid FROM ${table} NOT INDEXED`);
@@ -71,6 +73,13 @@ async function listLostParts(source: Sql, target: Sql, table: string): Promise<s
   return storedNames ? difference(storedNames, copiedNames ?? []).map(String) : [table];
 }
 
+export async function listTables(sql: Sql): Promise<string[]> {
+  const rows = await sql.executeQuery<{ name: string }>(
+    "SELECT name FROM sqlite_schema WHERE type = 'table'",
+  );
+  return rows.map(({ name }) => name);
+}
+
 async function copyDatabase(source: Sql, target: Sql): Promise<void> {
   // Without this, SQLite refuses every read of a file that is shorter than its header states.
   await source.executeScript('PRAGMA writable_schema = ON');
@@ -78,10 +87,7 @@ async function copyDatabase(source: Sql, target: Sql): Promise<void> {
   const lostParts = version === 0 ? ['database'] : [];
 
   await migrateDatabase(target, MIGRATIONS.slice(0, version));
-  const tables = await target.executeQuery<{ name: string }>(
-    "SELECT name FROM sqlite_schema WHERE type = 'table'",
-  );
-  for (const { name } of tables) {
+  for (const name of await listTables(target)) {
     if (!(await copyTable(source, target, name)))
       lostParts.push(...(await listLostParts(source, target, name)));
   }
@@ -99,7 +105,8 @@ export async function openIntactDatabase(openFile: (fileName: string) => Promise
   let sql = await openFile('irl-streaming.db');
   for (let fileNumber = 2; ; fileNumber++) {
     if (await isDatabaseIntact(sql)) return sql;
-    if (fileNumber > MAX_FILE_COUNT) throw new Error(`All ${MAX_FILE_COUNT} database files are damaged`);
+    if (fileNumber > MAX_FILE_COUNT)
+      throw new DamagedStorageError(`All ${MAX_FILE_COUNT} database files are damaged`);
 
     const next = await openFile(`irl-streaming-${fileNumber}.db`);
     const isNextEmpty = (await ignoreCorruption(readSchemaVersion(next))) === 0;

@@ -1,5 +1,6 @@
 import { attemptAsync } from 'es-toolkit';
 import { type DamageLog, insertDamagedPart, insertSuspectedDamage, loadDamageLog } from './damage-log';
+import { deferMigration } from './deferred-migration';
 import { migrateDatabase, readSchemaVersion } from './migrations';
 import { createRetryQueue, type RetryQueue } from './retry-queue';
 import type { SecretStore } from './secret-vault';
@@ -9,6 +10,7 @@ interface StorageDependencies {
   secrets: SecretStore;
   system: { watchVisibility(listener: () => void): void };
   sql: Sql;
+  openMemoryDatabase(): Promise<Sql>;
 }
 
 export interface AppStorage {
@@ -21,23 +23,30 @@ export interface AppStorage {
 }
 
 /** SQLite opens an emptied file as a new database. Only secrets in the keychain show that it held data. */
-async function initializeDatabase(sql: Sql, secrets: SecretStore): Promise<void> {
-  const [, keys] = await attemptAsync(() => secrets.listKeys());
+async function initializeDatabase(sql: Sql, secretKeys: string[] | null): Promise<void> {
   await runTransaction(sql, async () => {
     await migrateDatabase(sql);
-    if (!keys) await insertSuspectedDamage(sql);
-    else if (keys.length > 0) await insertDamagedPart(sql, 'database');
+    if (!secretKeys) await insertSuspectedDamage(sql);
+    else if (secretKeys.length > 0) await insertDamagedPart(sql, 'database');
   });
 }
 
-export async function loadStorage({ sql, secrets, system }: StorageDependencies): Promise<AppStorage> {
-  if ((await readSchemaVersion(sql)) === 0) await initializeDatabase(sql, secrets);
-  else await migrateDatabase(sql);
+/** A migration needs free storage, and the launch must not. */
+async function prepareDatabase({ sql, secrets, openMemoryDatabase }: StorageDependencies): Promise<Sql> {
+  const isEmpty = (await readSchemaVersion(sql)) === 0;
+  const [, secretKeys] = await attemptAsync(async () => (isEmpty ? secrets.listKeys() : []));
+  const runMigration = (target: Sql): Promise<void> =>
+    isEmpty ? initializeDatabase(target, secretKeys) : migrateDatabase(target);
+  const [error] = await attemptAsync(() => runMigration(sql));
+  return error ? deferMigration(sql, await openMemoryDatabase(), runMigration) : sql;
+}
 
+export async function loadStorage(dependencies: StorageDependencies): Promise<AppStorage> {
+  const sql = await prepareDatabase(dependencies);
   const databaseWrites = createRetryQueue();
   const keychainReads = createRetryQueue();
   // The user may have unlocked the phone or freed storage, or be about to close the app.
-  system.watchVisibility(() => {
+  dependencies.system.watchVisibility(() => {
     void databaseWrites.retryTasks();
     void keychainReads.retryTasks();
   });

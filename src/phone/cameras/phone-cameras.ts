@@ -5,6 +5,7 @@ import type { CameraBridge } from 'stream-engine/native';
 import type { CameraCapabilities, CameraRequest, CameraService } from '../../services/camera-service';
 import type { SystemService } from '../../services/services';
 import type { PlatformName } from '../native/platform';
+import { reportError } from '../native/recovered-errors';
 import { type RunningSession, startSession } from './camera-session';
 import { describeCapabilities } from './capabilities';
 import { type CaptureFormat, listCaptureFormats, listConstraints } from './capture-formats';
@@ -94,6 +95,7 @@ export function createPhoneCameras(dependencies: Dependencies): CameraService {
           running = { session, facings: request.cameras.map(({ facing }) => facing) };
           return;
         } catch (error) {
+          reportError(`cameras.open ${JSON.stringify(format)}`, error);
           lastError = error;
         }
       }

@@ -1,3 +1,5 @@
+import { once } from 'es-toolkit';
 import { createNativeEngine } from 'stream-engine/native';
 
-export const engine = createNativeEngine();
+/** Not created on import, where a failure would end the app before it could show the cause. */
+export const getEngine = once(createNativeEngine);

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { reportError } from '../native/recovered-errors';
 import { createAsyncSwitch, type Enable } from './async-switch';
 
 /** The part of React Native's `AppState` that the app uses. */
@@ -32,6 +32,8 @@ export function createScreenSwitch(appState: AppStateSource, enable: Enable): Se
   const setEnabled = createAsyncSwitch(enable);
   return reapplyOnAppStateChange(appState, (isRequested) => {
     // Android rejects the call if the activity is already destroyed, which also discards the setting.
-    setEnabled(isRequested && appState.currentState === 'active').catch(noop);
+    setEnabled(isRequested && appState.currentState === 'active').catch((error) =>
+      reportError('system.screen', error),
+    );
   });
 }

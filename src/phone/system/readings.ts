@@ -1,5 +1,6 @@
-import { isEqual, noop } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import type { Unsubscribe } from 'nanoevents';
+import { reportError } from '../native/recovered-errors';
 
 /**
  * Reports `readValue()` at once and after each trigger, whenever it differs from the last report.
@@ -15,7 +16,7 @@ export function watchReading<Value>(
 
   const refreshValue = async (): Promise<void> => {
     const readIndex = ++latestReadIndex;
-    const value = await readValue().catch(noop);
+    const value = await readValue().catch((error) => reportError('system.reading', error));
     if (readIndex !== latestReadIndex || value === undefined || isEqual(value, lastValue)) return;
     lastValue = value;
     listener(value);

@@ -1,4 +1,6 @@
 import { type CoreClient, createCoreClient, createStreamEngine, type DeviceEvents } from 'stream-engine';
+import { logErrorEvents } from '../../features/diagnostics/error-events';
+import type { ErrorLog } from '../../features/diagnostics/error-log';
 import { createStore, type ReadonlyStore, type Store } from '../../lib/state/store';
 import type { Sql } from '../../lib/storage/sql';
 import { type AppStorage, loadStorage } from '../../lib/storage/storage';
@@ -12,9 +14,11 @@ import { loadPermissions, type Permissions } from '../../stream/permissions';
 import { createSession, type Session } from '../../stream/session';
 import { SETTINGS_DOCUMENT, type Settings } from '../../stream/settings';
 
-/** Libraries that run on every entry but cannot be imported under Node. */
+/** What every entry shares: the error log, and the libraries that cannot be imported under Node. */
 export interface CommonServices {
+  errorLog: ErrorLog;
   sql: Sql;
+  openMemoryDatabase(): Promise<Sql>;
   showToast(message: string): void;
   /** Both come from the system's secure random source. */
   createUuid(): string;
@@ -28,6 +32,7 @@ export interface AppContext extends Omit<Services, 'core' | 'permissions'>, Comm
   environment: ReadonlyStore<Environment>;
   /** Set by a screen that stays open for hours and has no use for the cameras or the microphone. */
   isIdleCapturePaused: Store<boolean>;
+  isPhoneCheckRunning: Store<boolean>;
   permissions: Permissions;
   settings: StoredDocument<Settings>;
   encoders: DeviceEncoders;
@@ -40,6 +45,7 @@ export async function loadAppContext(
   deviceEvents: DeviceEvents,
 ): Promise<AppContext> {
   const core = createCoreClient(services.core);
+  logErrorEvents({ core, deviceEvents, errorLog: services.errorLog });
   const environment = createEnvironment(services.system, core);
   const storage = await loadStorage(services);
   const [permissions, settings] = await Promise.all([
@@ -58,6 +64,7 @@ export async function loadAppContext(
     deviceEvents,
     environment,
     isIdleCapturePaused: createStore(() => false),
+    isPhoneCheckRunning: createStore(() => false),
     permissions,
     settings,
     encoders,

@@ -4,6 +4,9 @@ import { isCover } from '../../features/browser-sources/covers';
 import { type Chat, loadChat } from '../../features/chat/chat';
 import { loadChatCommands } from '../../features/chat-commands/chat-commands';
 import type { CommandSettings } from '../../features/chat-commands/command-settings';
+import { createPhoneCheck, type PhoneCheck } from '../../features/diagnostics/check/phone-check';
+import { logNotices } from '../../features/diagnostics/error-events';
+import { createLoggedServices } from '../../features/diagnostics/logged-services';
 import { startTimelineRecorder } from '../../features/health/timeline-recorder';
 import { loadMoblink, type Moblink } from '../../features/moblink/moblink';
 import { startShownMarkers } from '../../features/privacy/shown-markers';
@@ -33,18 +36,21 @@ export interface Runtime extends StreamFeatures {
   chatCommands: StoredDocument<CommandSettings>;
   commands: Commands;
   moblink: Moblink;
+  phoneCheck: PhoneCheck;
   remote: Remote;
   speech: Speech;
   streamCheckpoint: ReadonlyStore<CheckpointDocument>;
 }
 
-export async function loadRuntime(services: Services & CommonServices): Promise<Runtime> {
+export async function loadRuntime(entryServices: Services & CommonServices): Promise<Runtime> {
+  const services = createLoggedServices(entryServices, entryServices.errorLog);
   const { events, listener } = createDeviceEvents();
   const features = await loadStreamFeatures(await loadAppContext(services, events));
   const crewMessages = createCrewMessages();
   // Notices of one severity keep this order, and a message must not wait behind a lasting warning.
   [crewMessages, ...listNoticeSources(features)].forEach(features.notices.addSource);
   startTimelineRecorder(features);
+  logNotices(features);
   // The device layer reports its current state to a new listener, so the features subscribe first.
   // They also start the cameras and pages, so nothing slow may be awaited before the listener is set.
   services.device.setListener(listener);
@@ -66,6 +72,7 @@ export async function loadRuntime(services: Services & CommonServices): Promise<
     features,
     listBackupParts({ ...features, chat, chatCommands, moblink, remote, speech }),
   );
+  const phoneCheck = createPhoneCheck({ ...features, scene: features.compositor.scene });
   return {
     ...features,
     backup,
@@ -74,6 +81,7 @@ export async function loadRuntime(services: Services & CommonServices): Promise<
     chatCommands,
     commands,
     moblink,
+    phoneCheck,
     remote,
     speech,
     streamCheckpoint,

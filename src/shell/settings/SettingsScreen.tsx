@@ -78,6 +78,11 @@ export function SettingsScreen(): ReactElement {
           hint="Move everything to another phone"
           onPress={() => router.navigate('/backup')}
         />
+        <LinkRow
+          label="Check this phone"
+          hint="Test it before a stream, and share the error log"
+          onPress={() => router.navigate('/phone-check')}
+        />
         <LinkRow label="Open-source licences" onPress={() => router.navigate('/licenses')} />
       </Section>
     </Screen>

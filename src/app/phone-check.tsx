@@ -1,0 +1,1 @@
+export { PhoneCheckScreen as default } from '../features/diagnostics/PhoneCheckScreen';

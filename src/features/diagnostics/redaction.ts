@@ -1,0 +1,37 @@
+import ipaddr from 'ipaddr.js';
+import { parseJson } from '../../lib/parsing/parse-json';
+
+/** A PIN's length. A shorter value would match ordinary words. */
+const MIN_SECRET_LENGTH = 4;
+const URL_PATTERN = /\b(https?|wss?|srt|srtla|rtmps?|moblin|irlstreaming):\/\/\S+/gi;
+const IP_ADDRESS_PATTERN = /\b\d{1,3}(\.\d{1,3}){3}\b|\b[\da-f]{1,4}(:[\da-f]{0,4}){2,7}/gi;
+
+export interface Redactor {
+  /** Takes a value of the keychain. If it is a JSON object, each of its strings is a secret too. */
+  addSecret(value: string): void;
+  /** Removes the secrets, URLs, which hold tokens, and IP addresses, which locate a streamer. */
+  redactText(text: string): string;
+}
+
+function listStrings(value: unknown): string[] {
+  if (typeof value === 'string') return [value];
+  return value && typeof value === 'object' ? Object.values(value).flatMap(listStrings) : [];
+}
+
+export function createRedactor(): Redactor {
+  const secrets = new Set<string>();
+  return {
+    addSecret: (value) => {
+      for (const secret of [value, ...listStrings(parseJson(value))]) {
+        if (secret.length >= MIN_SECRET_LENGTH) secrets.add(secret);
+      }
+    },
+    redactText: (text) =>
+      // The longest comes first, because it may contain a shorter one.
+      [...secrets]
+        .sort((first, second) => second.length - first.length)
+        .reduce((redacted, secret) => redacted.replaceAll(secret, '[secret]'), text)
+        .replace(URL_PATTERN, '$1://[address]')
+        .replace(IP_ADDRESS_PATTERN, (match) => (ipaddr.isValid(match) ? '[address]' : match)),
+  };
+}
