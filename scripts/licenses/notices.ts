@@ -10,7 +10,8 @@ interface Notices {
 }
 
 function createStandardText(license: string, owner: string): string {
-  const template = spdxLicenses[license]?.licenseText;
+  // Of a choice such as `(MIT OR CC0-1.0)`, the first applies.
+  const template = spdxLicenses[license.replace(/^\((\S+) OR .*/, '$1')]?.licenseText;
   if (!template) throw new Error(`"${license}" is not an SPDX identifier (owner: ${owner})`);
   return `Copyright (c) ${owner}\n\n${template.replace(/^Copyright \(c\) <year>.*$/m, '')}`;
 }

@@ -8,6 +8,7 @@ import { DiagnosticsContext } from '../features/diagnostics/context';
 import { HealthContext } from '../features/health/context';
 import { LinksContext } from '../features/links/context';
 import { MoblinkContext } from '../features/moblink/screens/context';
+import { ObsContext } from '../features/obs/context';
 import { PrivacyContext } from '../features/privacy/context';
 import { RecordingContext } from '../features/recording/context';
 import { SpeechContext } from '../features/speech/context';
@@ -27,6 +28,7 @@ const CONTEXTS: FunctionComponent<ProviderProps<Runtime>>[] = [
   DiagnosticsContext,
   HealthContext,
   LinksContext,
+  ObsContext,
   PrivacyContext,
   MoblinkContext,
   RecordingContext,

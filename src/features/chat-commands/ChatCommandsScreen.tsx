@@ -53,10 +53,13 @@ export function ChatCommandsScreen(): ReactElement {
         </Section>
       )}
       <Section title="Type !irl and then">
-        <Row label="Moderators" hint="privacy, mute, pip off, overlay NAME, reload, bitrate N, say TEXT" />
+        <Row
+          label="Moderators"
+          hint="privacy, mute, pip off, overlay NAME, reload, bitrate N, fix, say TEXT"
+        />
         <Row
           label="You and trusted people"
-          hint="Also privacy off, mute off, pip, swap, swap back, overlay NAME off"
+          hint="Also privacy off, mute off, pip, swap, swap back, overlay NAME off, scene NAME"
         />
       </Section>
     </Screen>

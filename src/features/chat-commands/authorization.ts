@@ -45,6 +45,7 @@ export function getEffect(action: CommandAction): 'hide' | 'reveal' | 'neutral' 
     case 'setPip':
       return action.enabled ? 'reveal' : 'hide';
     case 'reloadOverlays':
+    case 'reopenObsSources':
     case 'setMaxBitrate':
     case 'showMessage':
       return 'neutral';

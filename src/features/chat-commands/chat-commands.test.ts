@@ -46,7 +46,7 @@ test.each(PLATFORMS)('two %s moderators who both turn Privacy on do not cancel o
   expect(app.getControls().isPrivate).toBe(true);
 });
 
-test.each(['privacy off', 'mute off', 'pip', 'swap', 'overlay chat off'])(
+test.each(['privacy off', 'mute off', 'pip', 'swap', 'overlay chat off', 'scene Live'])(
   'a moderator cannot run "%s"',
   async (text) => {
     const app = await launchCommandApp();

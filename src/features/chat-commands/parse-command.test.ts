@@ -23,6 +23,8 @@ test.each([
   ['!irl bitrate 4,500 kbps', { type: 'setMaxBitrate', bitrateKbps: 4500 }],
   ['!irl bitrate 4.5Mbps', { type: 'setMaxBitrate', bitrateKbps: 4500 }],
   ['!irl say: Turn left!', { type: 'showMessage', author: 'Mod', text: 'Turn left!' }],
+  ['!irl scene Be right back', { type: 'setObsScene', sceneName: 'Be right back' }],
+  ['!irl fix', { type: 'reopenObsSources' }],
   ['!irl', undefined],
   ['!irl start', undefined],
   ['!irl pip of', undefined],

@@ -70,6 +70,10 @@ export function parseCommand(text: string, { author, overlays }: ParseContext): 
       return { type: 'reloadOverlays', idOrName: removeQuotes(argument) || undefined };
     case 'bitrate':
       return parseBitrate(argument);
+    case 'scene':
+      return argument ? { type: 'setObsScene', sceneName: removeQuotes(argument) } : undefined;
+    case 'fix':
+      return { type: 'reopenObsSources' };
     case 'say':
       return argument ? { type: 'showMessage', author, text: argument } : undefined;
     default:

@@ -10,6 +10,7 @@ import type { Settings } from '../../stream/settings';
 import type { StreamLimits } from '../../stream/stream-limits';
 import { isRtmpUrl } from './address/address';
 import { MAX_BASE_NAME_LENGTH, MAX_DESTINATION_COUNT } from './address/limits';
+import type { ObsConfig } from './address/obs-address';
 import { getPlatform } from './address/platforms';
 import {
   type Destination,
@@ -24,6 +25,8 @@ export interface Credentials {
   passphrase: string;
   /** For RTMP, the stream key. */
   streamId: string;
+  /** In a save, undefined keeps the stored value and null removes it. */
+  obs?: ObsConfig | null;
 }
 
 export type DestinationInput = Pick<
@@ -44,6 +47,9 @@ export interface Destinations extends ReadonlyStore<Destination[]> {
   readCredentials(destination: Destination): Promise<Credentials>;
   /** Rejects like `readCredentials`. */
   readServerConfig(destination: Destination): Promise<StreamServerConfig>;
+  /** Rejects only if secure storage is locked. */
+  readObsConfig(destination: Destination): Promise<ObsConfig | undefined>;
+  saveObsConfig(destination: Destination, obs: ObsConfig | null): Promise<unknown>;
   getLimits(destination: Destination): StreamLimits | undefined;
 }
 
@@ -76,8 +82,8 @@ export function createUniqueName(baseName: string, takenNames: string[]): string
   return name;
 }
 
-function serializeCredentials({ passphrase, streamId }: Credentials): string {
-  return JSON.stringify({ passphrase, streamId });
+function serializeCredentials({ passphrase, streamId, obs }: Credentials): string {
+  return JSON.stringify({ passphrase, streamId, obs: obs ?? undefined });
 }
 
 interface Dependencies extends VaultDependencies {
@@ -106,7 +112,7 @@ export async function loadDestinations(dependencies: Dependencies): Promise<Dest
   function createDestination(input: DestinationInput, id: string, credentialsRef: string): Destination {
     const updatedAt = new Date().toISOString();
     const createdAt = findDestination(id)?.createdAt ?? updatedAt;
-    return { ...omit(input, ['passphrase', 'streamId']), id, credentialsRef, createdAt, updatedAt };
+    return { ...omit(input, ['passphrase', 'streamId', 'obs']), id, credentialsRef, createdAt, updatedAt };
   }
 
   function assertCapacity(addedCount: number): void {
@@ -116,10 +122,12 @@ export async function loadDestinations(dependencies: Dependencies): Promise<Dest
   }
 
   async function saveDestination(input: DestinationInput, id: string): Promise<string> {
-    if (!findDestination(id)) assertCapacity(1);
+    const previous = findDestination(id);
+    if (!previous) assertCapacity(1);
+    const obs = previous && input.obs === undefined ? await readObsConfig(previous) : input.obs;
     await vault.replaceSecret(
-      findDestination(id)?.credentialsRef,
-      serializeCredentials(input),
+      previous?.credentialsRef,
+      serializeCredentials({ ...input, obs }),
       (credentialsRef) => commitDestinations([createDestination(input, id, credentialsRef)]),
     );
     if (!active.getState()) await settings.update({ activeDestinationId: id });
@@ -159,6 +167,10 @@ export async function loadDestinations(dependencies: Dependencies): Promise<Dest
     return JSON.parse(json);
   }
 
+  async function readObsConfig({ credentialsRef }: Destination): Promise<ObsConfig | undefined> {
+    return JSON.parse((await vault.readSecret(credentialsRef)) ?? '{}').obs;
+  }
+
   // Both finish a save or a delete that a crash interrupted.
   await vault.deleteUnreferenced(rows.map(({ credentialsRef }) => credentialsRef));
   await clearDanglingActiveId();
@@ -171,6 +183,11 @@ export async function loadDestinations(dependencies: Dependencies): Promise<Dest
     deleteDestination: (id) => runSerially(() => deleteDestination(id)),
     activateDestination: (id) => settings.update({ activeDestinationId: id }),
     readCredentials,
+    readObsConfig,
+    saveObsConfig: (destination, obs) =>
+      runSerially(async () =>
+        saveDestination({ ...destination, ...(await readCredentials(destination)), obs }, destination.id),
+      ),
     getLimits: ({ kind }) => getPlatform(kind)?.limits,
     readServerConfig: async (destination) =>
       createServerConfig({ ...destination, ...(await readCredentials(destination)) }),

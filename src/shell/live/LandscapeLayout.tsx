@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MicrophoneMeter } from '../../features/audio/MicrophoneMeter';
 import { ChatReader } from '../../features/chat/ChatReader';
 import { useStore } from '../../lib/state/use-store';
 import { sizes, spacing } from '../../ui/theme';
@@ -12,6 +11,7 @@ import { GoLiveButton } from './GoLiveButton';
 import { LiveNotices } from './LiveNotices';
 import { LivePreview } from './LivePreview';
 import type { LayoutProps } from './layout-props';
+import { StatusRow } from './StatusRow';
 import { TopBar } from './TopBar';
 
 const GO_LIVE_WIDTH = 112;
@@ -20,7 +20,7 @@ const OPEN_CHAT_WIDTH = 320;
 /** The preview fills the screen, and the controls lie over its edges. */
 export function LandscapeLayout(props: LayoutProps): ReactElement {
   const { areButtonsFolded, isChatOpen, onChatOpenChange, onRequestStop } = props;
-  const { chat, microphone, privacy, settings } = useRuntime();
+  const { chat, privacy, settings } = useRuntime();
   const safeAreaInsets = useSafeAreaInsets();
   const { isAvailable: hasChat, isShown } = useStore(chat.overlay);
   const isPrivate = useStore(privacy, (state) => state.isEnabled);
@@ -52,7 +52,7 @@ export function LandscapeLayout(props: LayoutProps): ReactElement {
           <View style={styles.row}>
             {isLeft && foldedButtons}
             <View style={styles.column}>
-              <MicrophoneMeter microphone={microphone} isOutputMuted={privacy.isOutputMuted} />
+              <StatusRow />
               <LiveNotices />
               {showsReader && (
                 <View

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { MicrophoneMeter } from '../../features/audio/MicrophoneMeter';
 import { ChatReader } from '../../features/chat/ChatReader';
 import { useStore } from '../../lib/state/use-store';
 import { radii, spacing } from '../../ui/theme';
@@ -10,12 +9,13 @@ import { ButtonRows } from './ButtonGroups';
 import { LiveNotices } from './LiveNotices';
 import { LivePreview } from './LivePreview';
 import type { LayoutProps } from './layout-props';
+import { StatusRow } from './StatusRow';
 import { TopBar } from './TopBar';
 
 /** Chat fills the area below a landscape frame, and lies over the lower part of a portrait one. */
 export function PortraitLayout(props: LayoutProps): ReactElement {
   const { isChatOpen, onChatOpenChange } = props;
-  const { chat, microphone, privacy, settings } = useRuntime();
+  const { chat, settings } = useRuntime();
   const hasChat = useStore(chat.overlay, ({ isAvailable }) => isAvailable);
   const isStreamLandscape = useStore(settings, ({ orientation }) => orientation === 'landscape');
   const isChatBelow = hasChat && isStreamLandscape;
@@ -27,7 +27,7 @@ export function PortraitLayout(props: LayoutProps): ReactElement {
         <View style={styles.overPreview}>
           <TopBar />
           <View style={[styles.meter, isChatBelow && styles.floatingMeter]}>
-            <MicrophoneMeter microphone={microphone} isOutputMuted={privacy.isOutputMuted} />
+            <StatusRow />
           </View>
         </View>
         <View style={isChatBelow ? stackedPreviewStyle : styles.fullPreview}>
@@ -53,9 +53,9 @@ const styles = StyleSheet.create({
   screen: { flex: 1, gap: spacing.sm, padding: spacing.sm },
   content: { flex: 1, gap: spacing.xs },
   overPreview: { zIndex: 1, pointerEvents: 'box-none' },
-  meter: { paddingTop: spacing.xs, pointerEvents: 'none' },
+  meter: { paddingTop: spacing.xs, pointerEvents: 'box-none' },
   // Over the preview, so that it takes no height from chat.
-  floatingMeter: { position: 'absolute', top: '100%', left: spacing.xs },
+  floatingMeter: { position: 'absolute', top: '100%', left: spacing.xs, right: spacing.xs },
   fullPreview: { position: 'absolute', top: 0, bottom: 0, left: -spacing.sm, right: -spacing.sm },
   stackedPreview: {
     width: '100%',

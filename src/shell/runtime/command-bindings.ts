@@ -1,4 +1,5 @@
 import type { Chat } from '../../features/chat/chat';
+import type { Obs } from '../../features/obs/obs';
 import { createDerivedStore } from '../../lib/state/store';
 import { type Commands, createCommands } from '../../stream/commands/commands';
 import type { Overlay } from '../../stream/commands/control-state';
@@ -17,7 +18,7 @@ type Dependencies = Pick<
   | 'recorder'
   | 'settings'
   | 'webLayers'
-> & { crewMessages: CrewMessages };
+> & { crewMessages: CrewMessages; obs: Obs };
 
 export function bindCommands(dependencies: Dependencies, chat: Chat): Commands {
   const { broadcast, browserSources, cameraManager, pipLayout, privacy, recorder, settings } = dependencies;
@@ -53,6 +54,9 @@ export function bindCommands(dependencies: Dependencies, chat: Chat): Commands {
       void settings.update({ videoBitrateMaxKbps });
       return undefined;
     },
+    setObsScene: dependencies.obs.setScene,
+    setObsStreaming: dependencies.obs.setStreaming,
+    reopenObsSources: dependencies.obs.reopenMediaSources,
     showMessage: dependencies.crewMessages.addMessage,
   });
 }

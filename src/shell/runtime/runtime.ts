@@ -9,6 +9,7 @@ import { logNotices } from '../../features/diagnostics/error-events';
 import { createLoggedServices } from '../../features/diagnostics/logged-services';
 import { startTimelineRecorder } from '../../features/health/timeline-recorder';
 import { loadMoblink, type Moblink } from '../../features/moblink/moblink';
+import { createObs, type Obs } from '../../features/obs/obs';
 import { startShownMarkers } from '../../features/privacy/shown-markers';
 import { loadRemote, type Remote } from '../../features/remote/remote';
 import type { CheckpointDocument } from '../../features/resume/checkpoint';
@@ -37,6 +38,7 @@ export interface Runtime extends StreamFeatures {
   commands: Commands;
   moblink: Moblink;
   phoneCheck: PhoneCheck;
+  obs: Obs;
   remote: Remote;
   speech: Speech;
   streamCheckpoint: ReadonlyStore<CheckpointDocument>;
@@ -55,7 +57,8 @@ export async function loadRuntime(entryServices: Services & CommonServices): Pro
   // They also start the cameras and pages, so nothing slow may be awaited before the listener is set.
   services.device.setListener(listener);
   const chat = await loadChat(features);
-  const commands = bindCommands({ ...features, crewMessages }, chat);
+  const obs = createObs(features);
+  const commands = bindCommands({ ...features, crewMessages, obs }, chat);
   const buttons = createButtons(commands);
   startShownMarkers({
     ...features,
@@ -81,6 +84,7 @@ export async function loadRuntime(entryServices: Services & CommonServices): Pro
     chatCommands,
     commands,
     moblink,
+    obs,
     phoneCheck,
     remote,
     speech,

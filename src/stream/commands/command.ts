@@ -16,6 +16,9 @@ export type CommandAction =
   /** Without `idOrName`, every enabled overlay. */
   | { type: 'reloadOverlays'; idOrName?: string }
   | { type: 'setMaxBitrate'; bitrateKbps: number }
+  | { type: 'setObsScene'; sceneName: string }
+  | { type: 'setObsStreaming'; enabled: boolean }
+  | { type: 'reopenObsSources' }
   /** For the streamer alone. */
   | { type: 'showMessage'; author: string; text: string };
 
@@ -25,10 +28,13 @@ export interface CommandSource {
 
 export type Command = CommandAction & { source: CommandSource };
 
+export type ObsRefusal = 'obsOffline' | 'obsRefused' | 'obsSceneNotFound' | 'obsSourceNotFound';
+
 /** `REFUSAL_MESSAGES` has the text of each code. */
 export type CommandRefusal =
   | StartRefusal
   | RecordingRefusal
+  | ObsRefusal
   | 'pipUnsupported'
   | 'overlayNotFound'
   | 'overlayAmbiguous'

@@ -4,7 +4,7 @@ import type { ReadonlyStore } from '../../lib/state/store';
 import type { Command, CommandAction, CommandRefusal } from './command';
 import { type ControlState, findOverlays } from './control-state';
 
-/** The shell binds these to the features. Only `startStream` and `startRecording` may be asynchronous. */
+/** The shell binds these to the features. A handler that can hide something is synchronous. */
 export interface CommandHandlers {
   startStream(): Promise<CommandRefusal | undefined>;
   stopStream(): void;
@@ -17,6 +17,9 @@ export interface CommandHandlers {
   setOverlay(id: string, enabled: boolean): void;
   reloadOverlay(id: string): void;
   setMaxBitrate(bitrateKbps: number): CommandRefusal | undefined;
+  setObsScene(sceneName: string): Promise<CommandRefusal | undefined>;
+  setObsStreaming(enabled: boolean): Promise<CommandRefusal | undefined>;
+  reopenObsSources(): Promise<CommandRefusal | undefined>;
   showMessage(author: string, text: string): void;
 }
 
@@ -28,11 +31,9 @@ interface CommandEvents {
 export interface Commands {
   controls: ReadonlyStore<ControlState>;
   events: Emitter<CommandEvents>;
-  /** Every command except `startStream` takes effect before this returns, so hiding waits for nothing. */
+  /** A command that hides takes effect before this returns. */
   runCommand(command: Command): Promise<CommandRefusal | undefined>;
 }
-
-type SynchronousAction = Exclude<CommandAction, { type: 'startStream' | 'startRecording' }>;
 
 export function createCommands(controls: ReadonlyStore<ControlState>, handlers: CommandHandlers): Commands {
   const events = createNanoEvents<CommandEvents>();
@@ -51,8 +52,18 @@ export function createCommands(controls: ReadonlyStore<ControlState>, handlers: 
     return undefined;
   }
 
-  function applyAction(action: SynchronousAction): CommandRefusal | undefined {
+  function applyAction(
+    action: CommandAction,
+  ): Promise<CommandRefusal | undefined> | CommandRefusal | undefined {
     switch (action.type) {
+      case 'startStream':
+      case 'startRecording':
+      case 'reopenObsSources':
+        return handlers[action.type]();
+      case 'setObsScene':
+        return handlers.setObsScene(action.sceneName);
+      case 'setObsStreaming':
+        return handlers.setObsStreaming(action.enabled);
       case 'stopStream':
         handlers.stopStream();
         return undefined;
@@ -86,10 +97,7 @@ export function createCommands(controls: ReadonlyStore<ControlState>, handlers: 
     controls,
     events,
     runCommand: async (command) => {
-      const refusal =
-        command.type === 'startStream' || command.type === 'startRecording'
-          ? await handlers[command.type]()
-          : applyAction(command);
+      const refusal = await applyAction(command);
       events.emit('finished', command, refusal);
       return refusal;
     },

@@ -215,6 +215,13 @@ const DEFINITIONS = {
     action: { label: 'Settings', route: '/settings' },
     alert: 'once',
   },
+  obsNotStreaming: { severity: 'warning', summary: 'You are live, but OBS is not streaming.', alert: 'once' },
+  obsOffline: { severity: 'info', summary: 'OBS does not answer, so its state is unknown.' },
+  obsWrongPassword: {
+    severity: 'warning',
+    summary: 'OBS refused the password.',
+    action: { label: 'Destinations', route: '/destinations' },
+  },
 
   crewMessage: {
     severity: 'warning',

@@ -9,6 +9,7 @@ import {
   MAX_NAME_LENGTH,
   MIN_LATENCY_MS,
 } from '../../destinations/address/limits';
+import { obsConfigSchema } from '../../destinations/address/obs-address';
 import { DESTINATION_KINDS } from '../../destinations/address/platforms';
 import type { Destination } from '../../destinations/destination-rows';
 import type { Destinations } from '../../destinations/destinations';
@@ -25,7 +26,11 @@ const entrySchema = z.object({
   isActive: z.boolean(),
   /** Null if the destination has keys that the backup leaves out. */
   credentials: z
-    .object({ passphrase: z.string().refine(isValidPassphrase), streamId: z.string() })
+    .object({
+      passphrase: z.string().refine(isValidPassphrase),
+      streamId: z.string(),
+      obs: obsConfigSchema.nullish(),
+    })
     .nullable(),
 });
 

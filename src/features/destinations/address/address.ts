@@ -1,4 +1,5 @@
 import type { KeyLengthBytes } from './limits';
+import type { ObsConfig } from './obs-address';
 
 export const DEFAULT_RTMP_PORTS = { rtmp: 1935, rtmps: 443 };
 
@@ -22,6 +23,7 @@ export interface Address extends Endpoint, SrtOptions {
   /** RTMP only: the path before the key, with no slash at either end. */
   app?: string;
   name: string | null;
+  obs?: ObsConfig;
   warnings: AddressWarning[];
 }
 
@@ -91,6 +93,7 @@ export interface LinkEntry {
   url: string;
   name?: string;
   isSelected?: boolean;
+  obs?: ObsConfig;
   /** Options given beside the URL, by their query parameter names. Those in the URL take precedence. */
   options?: Record<string, string | undefined>;
 }

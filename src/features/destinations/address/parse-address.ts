@@ -41,8 +41,9 @@ function parseEntries(entries: LinkEntry[]): ParsedAddress | AddressFailure {
       skippedEntries.push({ ...result, name: entry.name || null });
       continue;
     }
-    addresses.push(result);
-    if (entry.isSelected) selected = result;
+    const address = entry.obs ? { ...result, obs: entry.obs } : result;
+    addresses.push(address);
+    if (entry.isSelected) selected = address;
   }
   // SRT copes better with a mobile link than RTMP does.
   selected ??= addresses.find(({ protocol }) => protocol.startsWith('srt')) ?? addresses[0];

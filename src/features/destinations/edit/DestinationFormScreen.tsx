@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useRequiredContext } from '../../../lib/state/use-required-context';
@@ -7,6 +8,7 @@ import { useIsStreaming } from '../../../stream/components/use-is-streaming';
 import { Button } from '../../../ui/Button';
 import { type Choice, ChoiceField } from '../../../ui/ChoiceField';
 import { FormScreen } from '../../../ui/FormScreen';
+import { LinkRow } from '../../../ui/Row';
 import { type DestinationKind, PLATFORMS } from '../address/platforms';
 import { DestinationsContext } from '../context';
 import { DeleteDestinationDialog } from '../DeleteDestinationDialog';
@@ -55,7 +57,7 @@ export function DestinationFormScreen({
 
   async function saveDestination(input: DestinationInput): Promise<void> {
     try {
-      await destinations.saveDestination(input, destination?.id);
+      await destinations.saveDestination({ ...input, obs: editor.appliedAddress?.obs }, destination?.id);
       setDone(true);
     } catch {
       editor.form.setError('root', { message: SAVE_FAILED_MESSAGE });
@@ -103,6 +105,13 @@ export function DestinationFormScreen({
             isInitiallyOpen={destination !== undefined}
           />
         </>
+      )}
+      {destination && (
+        <LinkRow
+          label="OBS remote control"
+          hint="See and switch OBS at home from the Live screen"
+          onPress={() => router.navigate({ pathname: '/destinations/obs', params: { id: destination.id } })}
+        />
       )}
       {destination && (
         <Button label="Delete destination" icon={Trash} onPress={() => setConfirmingDelete(true)} />

@@ -123,6 +123,7 @@ function AddressCard({ address, isIncluded, onToggle }: AddressCardProps): React
       ) : (
         <Row label={input.name} hint={hint} />
       )}
+      {address.obs && <Notice tone="textMuted" text="It also sets up the remote control of OBS." />}
       {address.warnings.map((warning) => (
         <Notice key={warning} tone="warning" text={WARNING_MESSAGES[warning]} />
       ))}

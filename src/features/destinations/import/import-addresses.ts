@@ -25,6 +25,7 @@ export function createInput(address: Address): DestinationInput {
     keyLengthBytes: address.keyLengthBytes,
     passphrase: address.passphrase ?? '',
     streamId: address.streamId ?? '',
+    obs: address.obs,
   };
 }
 

@@ -1,0 +1,1 @@
+export { ObsSetupScreen as default } from '../../features/obs/ObsSetupScreen';

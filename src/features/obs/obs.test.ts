@@ -1,0 +1,106 @@
+import { setImmediate } from 'node:timers/promises';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { launchTestApp, TEST_DESTINATION } from '../../../test/stand-ins/app';
+import { OBS_PASSWORD, startTestObs } from '../../../test/stand-ins/obs-server';
+import { getBackoffDelayMs } from '../../lib/state/backoff';
+import { POLL_INTERVAL_MS, TIMEOUT_MS } from './obs-connection';
+
+/** Waits for the sockets. Unlike `vi.waitFor`, it does not advance the virtual clock into a timeout. */
+async function waitUntil(isConditionMet) {
+  while (!isConditionMet()) await setImmediate();
+}
+
+async function launchLiveApp(overrides = {}) {
+  const server = await startTestObs();
+  const app = await launchTestApp();
+  const { destinations, notices, obs } = app.runtime;
+  const config = { url: server.url, password: OBS_PASSWORD, privacySceneName: 'BRB', ...overrides };
+  const id = await destinations.saveDestination({ ...TEST_DESTINATION, obs: config });
+  onTestFinished(() => destinations.deleteDestination(id));
+  await app.goLive();
+  const getConnection = () => obs.status.getState().connection;
+  await waitUntil(() => !['none', 'connecting'].includes(getConnection()));
+  return {
+    ...app,
+    server,
+    obs,
+    id,
+    getConnection,
+    listCodes: () => notices.getState().map(({ code }) => code),
+  };
+}
+
+async function launchPrivateApp() {
+  const app = await launchLiveApp();
+  app.runtime.privacy.setEnabled(true);
+  await waitUntil(() => app.obs.status.getState().sceneName === 'BRB');
+  return app;
+}
+
+test('a live phone warns until OBS streams', async () => {
+  const { server, obs, listCodes } = await launchLiveApp();
+  expect(listCodes()).toContain('obsNotStreaming');
+  server.state.isStreaming = true;
+  vi.advanceTimersByTime(POLL_INTERVAL_MS);
+  await waitUntil(() => obs.status.getState().isStreaming);
+  expect(listCodes()).not.toContain('obsNotStreaming');
+});
+
+test('a wrong password is named', async () => {
+  expect((await launchLiveApp({ password: 'wrong' })).listCodes()).toContain('obsWrongPassword');
+});
+
+test('an OBS that hangs is reported as unknown while the stream stays live', async () => {
+  const { server, runtime, listCodes } = await launchLiveApp();
+  server.state.isHanging = true;
+  await vi.advanceTimersByTimeAsync(POLL_INTERVAL_MS + TIMEOUT_MS);
+  expect(listCodes().filter((code) => code.startsWith('obs'))).toEqual(['obsOffline']);
+  expect(runtime.session.status.getState().state).toBe('live');
+});
+
+test('a request that OBS refuses gives a refusal', async () => {
+  expect(await (await launchLiveApp()).obs.setStreaming(true)).toBe('obsRefused');
+});
+
+test('Privacy that starts while OBS is offline switches the scene after the reconnect', async () => {
+  const { server, runtime, obs, getConnection } = await launchLiveApp();
+  server.dropClients();
+  await waitUntil(() => getConnection() === 'offline');
+  runtime.privacy.setEnabled(true);
+  vi.advanceTimersByTime(getBackoffDelayMs(0));
+  await waitUntil(() => obs.status.getState().sceneName !== 'Live');
+  expect(server.state.sceneName).toBe('BRB');
+});
+
+test('ending Privacy restores the scene', async () => {
+  const { server, runtime, obs } = await launchPrivateApp();
+  runtime.privacy.setEnabled(false);
+  await waitUntil(() => obs.status.getState().sceneName !== 'BRB');
+  expect(server.state.sceneName).toBe('Live');
+});
+
+test('ending Privacy keeps a scene that was chosen meanwhile', async () => {
+  const { server, runtime, obs } = await launchPrivateApp();
+  await obs.setScene('ending');
+  runtime.privacy.setEnabled(false);
+  await setImmediate();
+  // A round trip, so that any earlier request has arrived.
+  await obs.setStreaming(true);
+  expect(server.state.sceneName).toBe('Ending');
+});
+
+test('editing the destination keeps its OBS', async () => {
+  const { destinations } = (await launchLiveApp()).runtime;
+  await destinations.saveDestination(
+    { ...TEST_DESTINATION, name: 'Home' },
+    destinations.active.getState().id,
+  );
+  expect(await destinations.readObsConfig(destinations.active.getState())).toMatchObject({
+    password: OBS_PASSWORD,
+  });
+});
+
+test('the database holds neither the address nor the password', async () => {
+  const { storage } = await launchLiveApp();
+  expect(Buffer.from(storage.sql.exportBytes()).toString()).not.toMatch(/secret-obs|ws:\/\//);
+});
