@@ -5,7 +5,7 @@ import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-const SOURCE_DIRECTORY = path.join(ROOT_DIRECTORY, 'modules/stream-engine/cpp');
+export const SOURCE_DIRECTORY = path.join(ROOT_DIRECTORY, 'modules/stream-engine/cpp');
 const REQUIRED_PROGRAMS = {
   cmake: 'cmake',
   ninja: 'ninja-build (Homebrew: ninja)',
@@ -24,6 +24,8 @@ export interface BuildConfig {
   name: string;
   target: string;
   variables: Record<string, string>;
+  /** The core's own by default. */
+  sourceDirectory?: string;
 }
 
 export function isProgramInstalled(program: string): boolean {
@@ -40,13 +42,18 @@ function getLibsrtArguments(): string[] {
 }
 
 /** Builds what is stale and returns the build directory. Concurrent calls wait for each other. */
-export async function buildTarget({ name, target, variables }: BuildConfig): Promise<string> {
+export async function buildTarget({
+  name,
+  target,
+  variables,
+  sourceDirectory = SOURCE_DIRECTORY,
+}: BuildConfig): Promise<string> {
   for (const [program, packageName] of Object.entries(REQUIRED_PROGRAMS)) {
     if (!isProgramInstalled(program)) throw new Error(`Missing system package: ${packageName}`);
   }
   const buildDirectory = path.join(ROOT_DIRECTORY, 'build', name);
   const scriptArguments = toDefinitions({
-    SOURCE_DIRECTORY,
+    SOURCE_DIRECTORY: sourceDirectory,
     BUILD_DIRECTORY: buildDirectory,
     TARGET: target,
     // A compiler process takes up to a gigabyte for Boost.Beast.

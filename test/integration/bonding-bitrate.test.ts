@@ -68,6 +68,30 @@ test('the bitrate resumes from a fresh measurement after a total outage', async 
   expect((await measureFrom(32, { links, changes })).playedKbps).toBeGreaterThan(5700);
 });
 
+test('a distant link beside a thin one carries the stream at a short latency', async () => {
+  const links = [
+    { rateKbps: 1300, rttMs: 35, jitterMs: 20, lossPct: 1 },
+    { rateKbps: 8000, rttMs: 380, jitterMs: 30 },
+  ];
+  const summary = await measureFrom(3, { links, latencyMs: 700 });
+  expect(summary.brokenS).toBeLessThan(1);
+  expect(summary.playedKbps).toBeGreaterThan(4500);
+  expect(summary.sentPerPlayed).toBeLessThan(1.15);
+});
+
+test.each([60, 105, 205])(
+  'feedback in batches every %i ms breaks no frame and causes few resends',
+  async (downlinkBatchMs) => {
+    const links = [
+      { rateKbps: 3500, downlinkBatchMs },
+      { rateKbps: 3000, rttMs: 70 },
+    ];
+    const summary = await measureFrom(3, { links, latencyMs: 1000 });
+    expect(summary.brokenS).toBe(0);
+    expect(summary.sentPerPlayed).toBeLessThan(1.15);
+  },
+);
+
 test('fast recovery restores most of the bitrate within five seconds of a dip', async () => {
   const links = [{ rateKbps: 12_000, jitterMs: 5 }];
   const changes = scheduleFaults(links, [{ linkIndex: 0, fromS: 5, toS: 8, conditions: { rateKbps: 800 } }]);

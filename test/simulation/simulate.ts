@@ -7,7 +7,7 @@ import { buildTarget } from '../../dev/core/build';
 import { createBitratePolicy } from '../../src/stream/bitrate-policy';
 import type { IntervalReport, Scenario, SimulationResult } from './types';
 
-const SIMULATOR_TARGET = 'stream_core_simulator';
+export const SIMULATOR_TARGET = 'stream_core_simulator';
 const MIN_BITRATE_KBPS = 500;
 
 /** Returns the path of the executable. */
@@ -19,8 +19,14 @@ export const buildSimulator = once(async (): Promise<string> => {
   );
 });
 
+/** Another build of the simulator, and its environment variables. */
+export interface SimulatorVariant {
+  executablePath: string;
+  env: Record<string, string>;
+}
+
 /** Runs the core's sender and the app's bitrate policy in lockstep, on a virtual clock. */
-export async function simulate(scenario: Scenario): Promise<SimulationResult> {
+export async function simulate(scenario: Scenario, variant?: SimulatorVariant): Promise<SimulationResult> {
   const { encoder, isAdaptive = true, hasFastRecovery } = scenario;
   const policy = createBitratePolicy({
     minKbps: MIN_BITRATE_KBPS,
@@ -28,7 +34,10 @@ export async function simulate(scenario: Scenario): Promise<SimulationResult> {
     isAdaptive,
     hasFastRecovery,
   });
-  const simulator = spawn(await buildSimulator(), { stdio: ['pipe', 'pipe', 'inherit'] });
+  const simulator = spawn(variant?.executablePath ?? (await buildSimulator()), {
+    env: { ...process.env, ...variant?.env },
+    stdio: ['pipe', 'pipe', 'inherit'],
+  });
   const changes = sortBy(scenario.changes ?? [], ['atS']);
   simulator.stdin.write(
     `${JSON.stringify({ ...scenario, changes, isAdaptive, minBitrateKbps: MIN_BITRATE_KBPS })}\n`,
