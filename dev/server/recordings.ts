@@ -13,7 +13,8 @@ export function createRecordingRoutes(directory: string): Routes['requests'] {
   }
 
   async function describeFile(fileName: string): Promise<RecordingFile> {
-    return { fileName, sizeBytes: (await stat(path.join(directory, fileName))).size };
+    const { size, mtimeMs } = await stat(path.join(directory, fileName));
+    return { fileName, sizeBytes: size, modifiedAtMs: mtimeMs };
   }
 
   return {
@@ -26,7 +27,15 @@ export function createRecordingRoutes(directory: string): Routes['requests'] {
       sendJson(response, resolvePath(query));
     },
     'GET /backend/recordings/file': (_request, response, query) =>
-      pipeline(createReadStream(resolvePath(query)), response.setHeader('content-type', 'video/mp2t')),
+      pipeline(
+        createReadStream(resolvePath(query)),
+        response.setHeader('content-type', 'application/octet-stream'),
+      ),
+    'GET /backend/recordings/first-bytes': (_request, response, query) =>
+      pipeline(
+        createReadStream(resolvePath(query), { end: Number(getParameter(query, 'byteCount')) - 1 }),
+        response,
+      ),
     'DELETE /backend/recordings/file': (_request, _response, query) => rm(resolvePath(query)),
   };
 }

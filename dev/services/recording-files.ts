@@ -7,6 +7,12 @@ export const recordingFiles: RecordingFiles = {
     (await requestBackend('POST', 'recordings/path', { query: { fileName } })).json(),
   getFreeBytes: async () => (await requestBackend('GET', 'recordings/free-bytes')).json(),
   listFiles: async () => (await requestBackend('GET', 'recordings')).json(),
+  readFirstBytes: async (fileName, byteCount) => {
+    const response = await requestBackend('GET', 'recordings/first-bytes', {
+      query: { fileName, byteCount },
+    });
+    return new Uint8Array(await response.arrayBuffer());
+  },
   shareFile: async (fileName) => {
     recordShare(fileName);
     const link = document.createElement('a');

@@ -1,6 +1,9 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { RecordingFiles } from '../services/recording-files';
+
+const MP4_TYPE = { mimeType: 'video/mp4', UTI: 'public.mpeg-4' };
+const MPEG_TS_TYPE = { mimeType: 'video/mp2t', UTI: 'public.mpeg-2-transport-stream' };
 
 const directory = new Directory(Paths.document, 'recordings');
 
@@ -14,12 +17,21 @@ export const recordingFiles: RecordingFiles = {
     const entries = directory.exists ? directory.list() : [];
     return entries
       .filter((entry) => entry instanceof File)
-      .map((file) => ({ fileName: file.name, sizeBytes: file.size }));
+      .map((file) => ({
+        fileName: file.name,
+        sizeBytes: file.size,
+        modifiedAtMs: file.modificationTime ?? undefined,
+      }));
+  },
+  readFirstBytes: async (fileName, byteCount) => {
+    const handle = new File(directory, fileName).open(FileMode.ReadOnly);
+    try {
+      return handle.readBytes(byteCount);
+    } finally {
+      handle.close();
+    }
   },
   shareFile: (fileName) =>
-    shareAsync(new File(directory, fileName).uri, {
-      mimeType: 'video/mp2t',
-      UTI: 'public.mpeg-2-transport-stream',
-    }),
+    shareAsync(new File(directory, fileName).uri, fileName.endsWith('.ts') ? MPEG_TS_TYPE : MP4_TYPE),
   deleteFile: async (fileName) => new File(directory, fileName).delete(),
 };

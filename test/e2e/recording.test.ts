@@ -75,6 +75,7 @@ test('recording: a finished copy can be shared and deleted', async ({ app, phone
   await phone.goLive();
   await received.waitForFrame();
   await tapButtons(app, 'Stop', 'Stop stream', 'Settings', 'Recordings');
+  await expect(app.getByText(/^0:00:\d\d · [\d.]+ MB$/)).toBeVisible();
 
   await app.getByRole('button', { name: /^Share / }).click();
   expect((await phone.getActivity()).shares).toEqual(readdirSync(backend.recordingsDirectory));

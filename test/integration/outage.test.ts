@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { describe, expect } from 'vitest';
-import { CLIP_FRAME_COUNT, decodePixelHashes, encodeClip } from './support/clip';
+import { CLIP_DURATION_US, CLIP_FRAME_COUNT, decodePixelHashes, encodeClip } from './support/clip';
 import { test } from './support/fixtures';
-import { AUDIO_PID, readPackets, takeVideoFrames, VIDEO_PID } from './support/mpeg-ts';
+import { readDurationMs } from './support/mp4';
+import { AUDIO_PID, readPackets, VIDEO_PID } from './support/mpeg-ts';
 import { CELLULAR_ADDRESS, MEDIA_ID, NETWORKS, STREAM_OUTPUT_ID, WIFI_ADDRESS } from './support/test-core';
 import { waitFor } from './support/wait-for';
 
@@ -14,7 +15,7 @@ function waitForStats(core, eventCount) {
 async function startHeldStream({ core, servers, loopClip, directory }) {
   const clip = await encodeClip('h264');
   const listener = await servers.startListener();
-  const recordingPath = `${directory}/walk.ts`;
+  const recordingPath = `${directory}/walk.mp4`;
   core.startStream({ port: listener.port, latencyMs: 500 }, { holdAfterOutageMs: 6000 });
   await core.waitForEvent('connected');
   core.send({ type: 'setNetworks', networks: [] });
@@ -39,10 +40,13 @@ describe.concurrent('after a long outage', () => {
 
   test('the recording has the frames that are held', async ({ core, servers, loopClip, directory }) => {
     const { clip, recordingPath } = await startHeldStream({ core, servers, loopClip, directory });
-    const recording = await waitFor(async () =>
-      takeVideoFrames(await readFile(recordingPath), CLIP_FRAME_COUNT),
+    await waitFor(async () =>
+      expect(await readDurationMs(recordingPath)).toBeGreaterThanOrEqual(CLIP_DURATION_US / 1000),
     );
-    expect(await decodePixelHashes(recording)).toEqual(clip.pixelHashes);
+    core.send({ type: 'stopMedia' });
+    await core.waitForEvent('recordingStopped');
+    const pixelHashes = await decodePixelHashes(await readFile(recordingPath), 'mp4');
+    expect(pixelHashes.slice(0, CLIP_FRAME_COUNT)).toEqual(clip.pixelHashes);
   });
 });
 

@@ -1,6 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from 'vitest';
-import { encodeClip, measureSyncErrorMs, playClip } from './support/clip';
+import { CLIP_FRAME_COUNT, encodeClip, measureSyncErrorMs } from './support/clip';
 import { decodeVideo } from './support/ffmpeg';
 import { test } from './support/fixtures';
 
@@ -14,17 +13,17 @@ function advanceTimeline(core, durationUs) {
   for (let timeUs = 0; timeUs < durationUs; timeUs += 1.5e6) core.pushVideo(DELTA_FRAME, timeUs);
 }
 
-test('playback is continuous across the 33-bit timestamp wrap', async ({ core, servers, directory }) => {
+test('playback is continuous across the 33-bit timestamp wrap', async ({ core, servers, loopClip }) => {
   const clip = await encodeClip('h264');
-  const path = `${directory}/walk.ts`;
+  // The timeline starts at 4 s.
   const startTimeUs = Math.floor(WRAP_TIME_S - 5) * 1e6;
-  core.startStream({ port: (await servers.startListener()).port });
-  core.startRecording(path);
+  const listener = await servers.startListener();
+  core.startStream({ port: listener.port });
+  await core.waitForEvent('connected');
   advanceTimeline(core, startTimeUs);
-  await playClip(core, clip, { startTimeUs, loopCount: 1 });
-  await core.close();
+  loopClip(clip, { startTimeUs });
 
-  const stream = await readFile(path);
+  const stream = await listener.waitForFrames(CLIP_FRAME_COUNT);
   const timesS = (await decodeVideo(stream)).map((frame) => frame.timeS);
   // ffmpeg reports the times just before a wrap as negative.
   expect(timesS[0]).toBeLessThan(0);

@@ -100,6 +100,7 @@ describe('the iOS project', () => {
       NSCameraUsageDescription: expect.stringContaining('IRL Streaming'),
       NSLocalNetworkUsageDescription: expect.stringContaining('IRL Streaming'),
       NSMicrophoneUsageDescription: expect.stringContaining('IRL Streaming'),
+      NSPhotoLibraryAddUsageDescription: expect.stringContaining('IRL Streaming'),
       NSPhotoLibraryUsageDescription: expect.stringContaining('IRL Streaming'),
     });
   });

@@ -122,6 +122,7 @@ export async function launchTestApp(options: TestAppOptions = {}) {
       resolvePath: async (fileName) => `/recordings/${fileName}`,
       getFreeBytes: async () => options.freeBytes ?? 64e9,
       listFiles: async () => [],
+      readFirstBytes: async () => new Uint8Array(),
       shareFile: async () => {},
       deleteFile: async () => {},
     },

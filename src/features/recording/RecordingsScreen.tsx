@@ -5,27 +5,30 @@ import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { useStore } from '../../lib/state/use-store';
-import type { RecordingFile } from '../../services/recording-files';
 import { SettingSwitch } from '../../stream/components/SettingFields';
 import { Button } from '../../ui/Button';
 import { DeleteButton } from '../../ui/DeleteButton';
 import { EmptyState } from '../../ui/EmptyState';
-import { formatBytes, formatDateTime } from '../../ui/format';
+import { formatBytes, formatDuration } from '../../ui/format';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { spacing } from '../../ui/theme';
 import { showShareError } from '../../ui/toast';
 import { RecordingContext } from './context';
-import { MIN_FREE_BYTES, parseRecordingDate } from './recorder';
+import { MIN_FREE_BYTES } from './recorder';
+import { getDisplayNames, type Recording } from './recording-list';
 
 export function RecordingsScreen(): ReactElement {
   const { recorder } = useRequiredContext(RecordingContext);
   const { files: listedFiles, activeFileName } = useStore(recorder);
   useEffect(() => void recorder.refreshFiles(), [recorder]);
   // A recording that starts while this screen is open is not listed yet.
-  const activeFiles = activeFileName ? [{ fileName: activeFileName, sizeBytes: 0 }] : [];
+  const activeFiles: Recording[] = activeFileName
+    ? [{ fileName: activeFileName, sizeBytes: 0, durationMs: 0 }]
+    : [];
   const files = listedFiles && unionBy(activeFiles, listedFiles, ({ fileName }) => fileName);
+  const names = getDisplayNames(files?.map(({ fileName }) => fileName) ?? []);
 
   return (
     <Screen title="Recordings">
@@ -44,7 +47,12 @@ export function RecordingsScreen(): ReactElement {
       {files && files.length > 0 && (
         <Section title="On this phone">
           {files.map((file) => (
-            <RecordingRow key={file.fileName} file={file} isActive={file.fileName === activeFileName} />
+            <RecordingRow
+              key={file.fileName}
+              file={file}
+              name={names.get(file.fileName) ?? file.fileName}
+              isActive={file.fileName === activeFileName}
+            />
           ))}
         </Section>
       )}
@@ -52,11 +60,21 @@ export function RecordingsScreen(): ReactElement {
   );
 }
 
-function RecordingRow({ file, isActive }: { file: RecordingFile; isActive: boolean }): ReactElement {
+function describeRecording({ durationMs, sizeBytes }: Recording): string {
+  const size = formatBytes(sizeBytes);
+  return durationMs === undefined ? size : `${formatDuration(durationMs)} · ${size}`;
+}
+
+interface RecordingRowProps {
+  file: Recording;
+  name: string;
+  isActive: boolean;
+}
+
+function RecordingRow({ file, name, isActive }: RecordingRowProps): ReactElement {
   const { recorder, recordingFiles, showToast } = useRequiredContext(RecordingContext);
-  const name = formatDateTime(parseRecordingDate(file.fileName));
   return (
-    <Row label={name} hint={isActive ? 'Recording now' : formatBytes(file.sizeBytes)}>
+    <Row label={name} hint={isActive ? 'Recording now' : describeRecording(file)}>
       <View style={styles.actions}>
         <Button
           label={`Share ${name}`}

@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { launchTestApp } from '../../../test/stand-ins/app';
-import { parseRecordingDate } from './recorder';
+import { parseRecordingDate } from './recording-list';
 
 async function launchRecordingApp() {
   const app = await launchTestApp();

@@ -1,13 +1,14 @@
-import { attemptAsync, orderBy } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit';
 import type { CoreClient, RecordingStopReason } from 'stream-engine';
 import { createStore, type ReadonlyStore } from '../../lib/state/store';
-import type { RecordingFile, RecordingFiles } from '../../services/recording-files';
+import type { RecordingFiles } from '../../services/recording-files';
 import type { Clock } from '../../services/services';
 import {
   createRecordingControl,
   type RecordingControl,
   type RecordingControlDependencies,
 } from './recording-control';
+import { createFileName, listRecordings, type Recording } from './recording-list';
 
 /** Leaves room for the system and for the app's own database. */
 export const MIN_FREE_BYTES = 500_000_000;
@@ -25,7 +26,7 @@ export interface RecorderState {
   /** Why the recording has stopped. It resumes by itself, in a new file. */
   failure: RecordingFailure | undefined;
   /** Newest first. Undefined until `refreshFiles` has run. */
-  files: RecordingFile[] | undefined;
+  files: Recording[] | undefined;
 }
 
 export interface Recorder extends ReadonlyStore<RecorderState>, RecordingControl {
@@ -33,15 +34,6 @@ export interface Recorder extends ReadonlyStore<RecorderState>, RecordingControl
   getElapsedMs(): number;
   refreshFiles(): Promise<void>;
   deleteFile(fileName: string): Promise<void>;
-}
-
-/** Sorts by time, and avoids colons, which many file systems refuse. */
-function createFileName(date: Date): string {
-  return `stream-${date.toISOString().replace(/[:.]/g, '-')}.ts`;
-}
-
-export function parseRecordingDate(fileName: string): Date {
-  return new Date(fileName.replace(/^stream-(.+T\d\d)-(\d\d)-(\d\d)-(\d+Z)\.ts$/, '$1:$2:$3.$4'));
 }
 
 interface Dependencies extends RecordingControlDependencies {
@@ -66,8 +58,8 @@ export function createRecorder(dependencies: Dependencies): Recorder {
   let confirmationTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function refreshFiles(): Promise<void> {
-    const [, files] = await attemptAsync(() => recordingFiles.listFiles());
-    if (files) store.setState({ files: orderBy(files, ['fileName'], ['desc']) });
+    const [, files] = await attemptAsync(() => listRecordings(recordingFiles));
+    if (files) store.setState({ files });
     else showToast('Could not list the recordings. Try again.');
   }
 

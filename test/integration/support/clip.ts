@@ -7,7 +7,7 @@ import { decodeVideo, findBeepTimeS, runFfmpeg } from './ffmpeg';
 /** 96 video frames last exactly as long as 150 AAC frames, so the clip loops without a gap. */
 export const CLIP_FRAME_COUNT = 96;
 const AUDIO_FRAME_COUNT = 150;
-const CLIP_DURATION_US = 3_200_000;
+export const CLIP_DURATION_US = 3_200_000;
 const BEEP_FRAME_INDEX = 60;
 
 export interface Clip {
@@ -50,13 +50,9 @@ export const encodeClip = memoize(async (codec: StreamVideoCodec): Promise<Clip>
   };
 });
 
-/** Pushes the clip's frames in real time, as encoders do. */
-export async function playClip(
-  core: Pick<CoreConnection, 'pushVideo' | 'pushAudio'>,
-  clip: Clip,
-  options: PlayOptions,
-) {
-  const { startTimeUs = 0, videoDelayUs = 0, loopCount = Number.POSITIVE_INFINITY, signal } = options;
+type FrameSink = Pick<CoreConnection, 'pushVideo' | 'pushAudio'>;
+
+function scheduleFrames(core: FrameSink, clip: Clip, videoDelayUs: number) {
   const scheduleTrack = (frames: Buffer[], push: CoreConnection['pushVideo'], delayUs: number) =>
     frames.map((data, index) => ({
       data,
@@ -64,13 +60,28 @@ export async function playClip(
       delayUs,
       timeUs: (index * CLIP_DURATION_US) / frames.length,
     }));
-  const schedule = sortBy(
+  return sortBy(
     [
       ...scheduleTrack(clip.videoFrames, core.pushVideo, videoDelayUs),
       ...scheduleTrack(clip.audioFrames, core.pushAudio, 0),
     ],
     [({ timeUs, delayUs }) => timeUs + delayUs],
   );
+}
+
+/** Pushes one loop of the clip at once. */
+export function pushClipLoop(core: FrameSink, clip: Clip, loopIndex: number) {
+  for (const { data, push, timeUs } of scheduleFrames(core, clip, 0)) push(data, loopIndex * CLIP_DURATION_US + timeUs);
+}
+
+/** Pushes the clip's frames in real time, as encoders do. */
+export async function playClip(
+  core: FrameSink,
+  clip: Clip,
+  options: PlayOptions,
+) {
+  const { startTimeUs = 0, videoDelayUs = 0, loopCount = Number.POSITIVE_INFINITY, signal } = options;
+  const schedule = scheduleFrames(core, clip, videoDelayUs);
   const startedAtMs = performance.now();
   for (let loopIndex = 0; loopIndex < loopCount; loopIndex++) {
     for (const { data, push, delayUs, timeUs } of schedule) {
@@ -87,11 +98,11 @@ export async function decodePixelHashes(stream: Buffer, format?: string) {
 }
 
 /** The distance between the decoded beep and the decoded frame that it started with. */
-export async function measureSyncErrorMs(stream: Buffer, clip: Clip) {
-  const frame = (await decodeVideo(stream)).find(
+export async function measureSyncErrorMs(stream: Buffer, clip: Clip, format?: string) {
+  const frame = (await decodeVideo(stream, format)).find(
     ({ pixelHash }) => pixelHash === clip.pixelHashes[BEEP_FRAME_INDEX],
   );
-  return Math.abs((await findBeepTimeS(stream)) - frame.timeS) * 1000;
+  return Math.abs((await findBeepTimeS(stream, format)) - frame.timeS) * 1000;
 }
 
 /** The parts that follow each separator. */

@@ -41,9 +41,9 @@ export function parseFrameHashes(output: Buffer): DecodedFrame[] {
 }
 
 /** The stream time at which the first silence ends. */
-export async function findBeepTimeS(stream: Buffer) {
+export async function findBeepTimeS(stream: Buffer, format = 'mpegts') {
   const { log } = await runFfmpeg(
-    '-copyts -f mpegts -i - -map 0:a -af silencedetect=noise=0.1:duration=0.2 -f null -',
+    `-copyts -f ${format} -i - -map 0:a -af silencedetect=noise=0.1:duration=0.2 -f null -`,
     stream,
   );
   return Number(log.match(/silence_end: (\S+)/)?.[1]);

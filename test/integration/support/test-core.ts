@@ -55,6 +55,7 @@ export function startTestCore() {
       type: 'startMedia',
       mediaId: MEDIA_ID,
       videoCodec: 'h264',
+      video: { widthPx: 320, heightPx: 180, fps: 30 },
       audio: { sampleRateHz: 48_000, channelCount: 2, bitrateKbps: 128 },
       ...overrides,
     });
