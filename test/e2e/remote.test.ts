@@ -1,13 +1,12 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import type { Page } from '@playwright/test';
 import jsQR from 'jsqr';
 import { LINK_ADDRESSES } from '../../dev/environment/networks';
 import { PANEL_PIN } from '../integration/support/panel';
 import { identifyCamera } from './support/bitmap';
 import { expect, test } from './support/fixtures';
-import { enablePanel } from './support/panel';
+import { enablePanel, openPanel, submitPin } from './support/panel';
 
 /** Playwright's clock covers every page of the context: the app and the panel. */
 const testWithClock = test.extend({
@@ -16,18 +15,6 @@ const testWithClock = test.extend({
     await use(context);
   },
 });
-
-async function submitPin(panel: Page, pin: string) {
-  await panel.getByLabel('PIN').fill(pin);
-  await panel.getByRole('button', { name: 'Connect' }).click();
-}
-
-async function openPanel(context, url: URL, pin: string): Promise<Page> {
-  const panel = await context.newPage();
-  await panel.goto(url.href);
-  await submitPin(panel, pin);
-  return panel;
-}
 
 function decodeQrCode(png: Buffer) {
   const flags = '-v error -i - -s 300x300 -f rawvideo -pix_fmt rgba -';

@@ -1,26 +1,15 @@
-import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { useStore } from '../../lib/state/use-store';
 import { StreamContext } from '../../stream/components/context';
 import { colors } from '../../ui/theme';
+import { getLevelDbfs, getLevelPct, getLevelTone } from './level';
 import type { Microphone } from './microphone';
 
-const METER_FLOOR_DBFS = -60;
-/** The core's limiter lowers peaks above this. */
-const LIMITER_CEILING_DBFS = -1;
-
-/** The peak after the gain and before the limiter, within the meter's range. */
 export function useLevelDbfs(microphone: Microphone): number {
   const gainDb = useStore(useRequiredContext(StreamContext).settings, (state) => state.audioGainDb);
-  const peakDbfs = useStore(microphone.peakDbfs, Math.round);
-  return clamp(peakDbfs + gainDb, METER_FLOOR_DBFS, 0);
-}
-
-export function describeLevel(levelDbfs: number): string {
-  if (levelDbfs > LIMITER_CEILING_DBFS) return 'Too loud';
-  return levelDbfs === METER_FLOOR_DBFS ? 'Silent' : `${levelDbfs} dB`;
+  return getLevelDbfs(useStore(microphone.peakDbfs, Math.round), gainDb);
 }
 
 interface LevelBarProps {
@@ -30,8 +19,7 @@ interface LevelBarProps {
 }
 
 export function LevelBar({ levelDbfs, height, isMuted }: LevelBarProps): ReactElement {
-  const levelPct = Math.round(100 * (1 - levelDbfs / METER_FLOOR_DBFS));
-  const levelColor = levelDbfs > LIMITER_CEILING_DBFS ? colors.danger : colors.good;
+  const levelPct = getLevelPct(levelDbfs);
   return (
     <View
       accessible
@@ -42,7 +30,7 @@ export function LevelBar({ levelDbfs, height, isMuted }: LevelBarProps): ReactEl
       aria-valuenow={levelPct}
       style={[styles.track, { height }]}
     >
-      <View style={{ width: `${levelPct}%`, backgroundColor: isMuted ? colors.textMuted : levelColor }} />
+      <View style={{ width: `${levelPct}%`, backgroundColor: colors[getLevelTone(levelDbfs, isMuted)] }} />
     </View>
   );
 }

@@ -8,7 +8,8 @@ import { ChoiceField } from '../../ui/ChoiceField';
 import { Field } from '../../ui/Field';
 import { SliderField } from '../../ui/SliderField';
 import { DelayField } from './DelayField';
-import { describeLevel, LevelBar, useLevelDbfs } from './LevelBar';
+import { LevelBar, useLevelDbfs } from './LevelBar';
+import { describeLevel } from './level';
 import type { Microphone } from './microphone';
 
 const DEFAULT_INPUT = { value: '', label: 'Default' };

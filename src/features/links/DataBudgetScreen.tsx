@@ -5,7 +5,7 @@ import { useRequiredContext } from '../../lib/state/use-required-context';
 import { useStore } from '../../lib/state/use-store';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
-import { type Choice, ChoiceField } from '../../ui/ChoiceField';
+import { ChoiceField } from '../../ui/ChoiceField';
 import { Field } from '../../ui/Field';
 import { formatBytes } from '../../ui/format';
 import { Screen } from '../../ui/Screen';
@@ -14,13 +14,7 @@ import { AllowanceField } from './AllowanceField';
 import { LinksContext } from './context';
 import type { LinkPlan } from './data-budget';
 import { estimateHoursLeft } from './hours-left';
-import type { Link } from './link';
-
-const MODES: Choice<LinkMode>[] = [
-  { value: 'on', label: 'On' },
-  { value: 'backup', label: 'Backup only' },
-  { value: 'off', label: 'Off' },
-];
+import { LINK_MODE_CHOICES, type Link } from './link';
 
 export function DataBudgetScreen(): ReactElement {
   const links = useStore(useRequiredContext(LinksContext).links);
@@ -54,7 +48,7 @@ function LinkSection({ link }: { link: Link }): ReactElement {
     <Section title={link.name}>
       <ChoiceField
         label="Use this link"
-        choices={MODES}
+        choices={LINK_MODE_CHOICES}
         value={getLinkMode(modes, link)}
         error={refusedMode && plan.findError(withMode(refusedMode))}
         onChange={selectMode}

@@ -1,4 +1,4 @@
-import type { LinkIdentity } from 'stream-engine';
+import type { LinkIdentity, LinkMode } from 'stream-engine';
 import { LINK_LABELS } from '../../stream/messages';
 
 export interface NamedLink extends LinkIdentity {
@@ -15,6 +15,12 @@ export interface Link extends NamedLink {
 export const BUILT_IN_LINKS: NamedLink[] = [
   { id: 'wifi', type: 'wifi', name: LINK_LABELS.wifi },
   { id: 'cellular', type: 'cellular', name: LINK_LABELS.cellular },
+];
+
+export const LINK_MODE_CHOICES: { value: LinkMode; label: string }[] = [
+  { value: 'on', label: 'On' },
+  { value: 'backup', label: 'Backup only' },
+  { value: 'off', label: 'Off' },
 ];
 
 export function isBuiltInLink({ id }: LinkIdentity): boolean {

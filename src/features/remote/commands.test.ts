@@ -112,3 +112,59 @@ test('overlay succeeds with a full disk', async () => {
   await client.sendRequest({ cmd: 'overlay', overlay: 'Alerts' });
   expect(client.getLatest('result')).toMatchObject({ ok: true });
 });
+
+test('bitrate sets the maximum', async () => {
+  const { client } = await launchWithOperator();
+  await client.sendRequest({ cmd: 'bitrate', kbps: 2500 });
+  expect(client.getLatest('state').maxBitrateKbps).toBe(2500);
+});
+
+test('link sets the mode of one link', async () => {
+  const { client, core } = await launchWithOperator();
+  await client.sendRequest({ cmd: 'link', link: 'wifi', mode: 'backup' });
+  expect(core.getCommands('setLinkModes').at(-1).modes).toEqual({ wifi: 'backup' });
+});
+
+test('link does not turn off the last link', async () => {
+  const { client } = await launchWithOperator();
+  await client.sendRequest({ cmd: 'link', link: 'cellular', mode: 'off' });
+  const { error } = await client.sendRequest({ cmd: 'link', link: 'wifi', mode: 'off' });
+  expect(error).toBe(REFUSAL_MESSAGES.lastLink);
+});
+
+test('link refuses an unknown ID', async () => {
+  const { client } = await launchWithOperator();
+  const { error } = await client.sendRequest({ cmd: 'link', link: 'satellite', mode: 'on' });
+  expect(error).toBe(REFUSAL_MESSAGES.linkNotFound);
+});
+
+test('record toggles without enabled', async () => {
+  const { client } = await launchWithOperator();
+  await client.sendRequest({ cmd: 'record' });
+  expect(client.getLatest('state').isRecording).toBe(true);
+  await client.sendRequest({ cmd: 'record' });
+  expect(client.getLatest('state').isRecording).toBe(false);
+});
+
+test('reload loads a failed source again', async () => {
+  const { client, runtime } = await launchWithOperator();
+  await runtime.browserSources.saveSource(ALERTS);
+  const [{ id }] = runtime.browserSources.getState();
+  runtime.webLayers.reportFailure(id, { cause: 'crash' });
+  expect(client.getLatest('state').sources).toMatchObject([{ id, status: 'failed' }]);
+  await client.sendRequest({ cmd: 'reload', overlay: 'Alerts' });
+  expect(client.getLatest('state').sources).toEqual([{ id, status: 'loading' }]);
+});
+
+test('say shows its text to the streamer', async () => {
+  const { client, runtime } = await launchWithOperator();
+  await client.sendRequest({ cmd: 'say', text: 'Turn left' });
+  expect(runtime.notices.getState()).toContainEqual(
+    expect.objectContaining({ code: 'crewMessage', text: expect.stringContaining('Turn left') }),
+  );
+});
+
+test.each([' ', 'a'.repeat(501)])('say refuses blank or overlong text (%#)', async (text) => {
+  const { client } = await launchWithOperator();
+  expect(await client.sendRequest({ cmd: 'say', text })).toMatchObject({ ok: false });
+});

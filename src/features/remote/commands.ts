@@ -5,6 +5,8 @@ import { REFUSAL_MESSAGES } from '../../stream/commands/refusal-messages';
 import { resolveOverlay, resolveSwap, resolveSwitch } from '../../stream/commands/toggles';
 import type { RemoteCommand } from './requests';
 
+const MESSAGE_AUTHOR = 'Remote panel';
+
 function resolveAction(state: ControlState, command: RemoteCommand): CommandAction {
   switch (command.cmd) {
     case 'start':
@@ -21,6 +23,16 @@ function resolveAction(state: ControlState, command: RemoteCommand): CommandActi
       return resolveSwitch(state, 'setPip', command.enabled);
     case 'overlay':
       return resolveOverlay(state, command.overlay, command.enabled);
+    case 'reload':
+      return { type: 'reloadOverlays', idOrName: command.overlay };
+    case 'record':
+      return { type: (command.enabled ?? !state.isRecording) ? 'startRecording' : 'stopRecording' };
+    case 'bitrate':
+      return { type: 'setMaxBitrate', bitrateKbps: command.kbps };
+    case 'link':
+      return { type: 'setLinkMode', linkId: command.link, mode: command.mode };
+    case 'say':
+      return { type: 'showMessage', author: MESSAGE_AUTHOR, text: command.text };
   }
 }
 

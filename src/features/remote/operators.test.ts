@@ -16,7 +16,13 @@ async function getSignInOutcome(connectClient, request = { pin: TEST_PIN }) {
 test('the right PIN gets a token, the state, the stats and the history', async () => {
   const { connectClient } = await launchTestPanel();
   const client = await connectClient();
-  expect(client.getMessages().map(({ type }) => type)).toEqual(['signedIn', 'state', 'stats', 'history']);
+  expect(client.getMessages().map(({ type }) => type)).toEqual([
+    'signedIn',
+    'state',
+    'stats',
+    'history',
+    'audioLevel',
+  ]);
 });
 
 test('a PIN may be a JSON number', async () => {

@@ -1,9 +1,9 @@
-import type { CoreClient } from 'stream-engine';
 import { createStore, type ReadonlyStore } from '../../lib/state/store';
 import type { Clock } from '../../services/services';
 import type { Authenticator } from './authenticator';
 import type { PanelMessage, Refusal } from './protocol';
 import { parseRequest, type RemoteCommand, type RemoteRequest } from './requests';
+import { createVideoClients, MAX_VIDEO_CLIENT_COUNT, type VideoClientDependencies } from './video-clients';
 
 export const MAX_OPERATOR_COUNT = 16;
 /** The lock is polled because timers, unlike the clock, stop during suspension. */
@@ -15,6 +15,7 @@ const REFUSAL_MESSAGES: Record<Refusal['reason'], string> = {
   pinRequired: 'Send the PIN in the first message, as {"pin":"…"}.',
   signedOut: 'You were signed out. Enter the PIN again.',
   tooManyOperators: `${MAX_OPERATOR_COUNT} operators are connected already. Close another panel first.`,
+  tooManyVideoClients: `${MAX_VIDEO_CLIENT_COUNT} panels show the picture already. Hide it in another one first.`,
 };
 
 /** The signed-in clients. Nothing is sent to or obeyed from any other client. */
@@ -26,16 +27,22 @@ export interface Operators {
   setAuthenticator(authenticator: Authenticator | undefined): void;
 }
 
-interface Dependencies {
+interface Dependencies extends VideoClientDependencies {
   clock: Clock;
-  core: CoreClient;
   /** Resolves to a message for the operator if the command is refused. */
   runCommand(command: RemoteCommand): Promise<string | undefined>;
   createSnapshot(): PanelMessage[];
 }
 
-export function createOperators({ clock, core, runCommand, createSnapshot }: Dependencies): Operators {
+export function createOperators({
+  clock,
+  core,
+  encoding,
+  runCommand,
+  createSnapshot,
+}: Dependencies): Operators {
   const operatorIds = new Set<number>();
+  const videoClients = createVideoClients({ core, encoding });
   const count = createStore(() => 0);
   const isPinLocked = createStore(() => false);
   let authenticator: Authenticator | undefined;
@@ -52,15 +59,16 @@ export function createOperators({ clock, core, runCommand, createSnapshot }: Dep
       core.send({ type: 'sendPanelMessage', clientIds, text: JSON.stringify(message) });
   }
 
-  function removeOperator(clientId: number): void {
+  function removeClient(clientId: number): void {
+    videoClients.removeClient(clientId);
     operatorIds.delete(clientId);
     count.setState(operatorIds.size);
   }
 
   function refuseClient(clientId: number, refusal: Refusal): void {
+    removeClient(clientId);
     sendMessage([clientId], { type: 'refused', ...refusal, message: REFUSAL_MESSAGES[refusal.reason] });
     core.send({ type: 'closePanelClient', clientId });
-    removeOperator(clientId);
   }
 
   async function answerRequest(clientId: number, request: RemoteRequest): Promise<void> {
@@ -69,11 +77,19 @@ export function createOperators({ clock, core, runCommand, createSnapshot }: Dep
       sendMessage([clientId], { type: 'result', id: request.id, ok: !error, error });
   }
 
+  function admitVideoClient(clientId: number): Refusal | undefined {
+    if (videoClients.listIds().length >= MAX_VIDEO_CLIENT_COUNT) return { reason: 'tooManyVideoClients' };
+    core.send({ type: 'admitPanelClient', clientId });
+    videoClients.addClient(clientId);
+    return undefined;
+  }
+
   function handleFirstRequest(clientId: number, request: RemoteRequest): Refusal | undefined {
     if (!authenticator) return { reason: 'signedOut' };
     const refusal = authenticator.checkCredentials(request, clock.getTimeMs());
     updatePinLock();
     if (refusal) return refusal;
+    if (request.isVideoRequest) return admitVideoClient(clientId);
     if (operatorIds.size >= MAX_OPERATOR_COUNT) return { reason: 'tooManyOperators' };
 
     operatorIds.add(clientId);
@@ -86,6 +102,7 @@ export function createOperators({ clock, core, runCommand, createSnapshot }: Dep
   }
 
   core.on('panelMessage', ({ clientId, text }) => {
+    if (videoClients.listIds().includes(clientId)) return;
     const request = parseRequest(text);
     if (operatorIds.has(clientId)) {
       void answerRequest(clientId, request);
@@ -94,7 +111,7 @@ export function createOperators({ clock, core, runCommand, createSnapshot }: Dep
     const refusal = handleFirstRequest(clientId, request);
     if (refusal) refuseClient(clientId, refusal);
   });
-  core.on('panelClientClosed', ({ clientId }) => removeOperator(clientId));
+  core.on('panelClientClosed', ({ clientId }) => removeClient(clientId));
 
   return {
     count,
@@ -103,7 +120,8 @@ export function createOperators({ clock, core, runCommand, createSnapshot }: Dep
     setAuthenticator: (nextAuthenticator) => {
       authenticator = nextAuthenticator;
       updatePinLock();
-      for (const clientId of [...operatorIds]) refuseClient(clientId, { reason: 'signedOut' });
+      for (const clientId of [...operatorIds, ...videoClients.listIds()])
+        refuseClient(clientId, { reason: 'signedOut' });
     },
   };
 }

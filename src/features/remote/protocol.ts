@@ -4,17 +4,20 @@ import type { ControlState } from '../../stream/commands/control-state';
 import type { Notice } from '../../stream/notices/notice';
 import type { OnAir } from '../../stream/on-air';
 import type { SessionState } from '../../stream/session-machine';
+import type { SourceHealth } from '../browser-sources/source-health';
 import type { HeatStatus } from '../heat/heat';
 import type { NamedLink } from '../links/link';
 
 // What the phone sends to operators. `requests.ts` has the other direction, and docs/remote.md both.
 
 export const STATS_INTERVAL_MS = 1000;
+/** Of a message to the streamer, in characters. */
+export const MAX_MESSAGE_LENGTH = 500;
 
 export type Refusal =
   | { reason: 'wrongPin'; attemptsLeft: number }
   | { reason: 'locked'; retryAfterMs: number }
-  | { reason: 'pinRequired' | 'signedOut' | 'tooManyOperators' };
+  | { reason: 'pinRequired' | 'signedOut' | 'tooManyOperators' | 'tooManyVideoClients' };
 
 /** The last message of its connection. */
 export type RefusedMessage = { type: 'refused'; message: string } & Refusal;
@@ -32,6 +35,14 @@ export interface StateMessage extends ControlState {
   /** The texts of the other notices, except those of severity `info`. */
   warnings: string[];
   networks: (NamedLink & { mode: LinkMode })[];
+  sources: ({ id: string } & SourceHealth)[];
+}
+
+/** Sent to video clients only. The binary messages that follow are a new stream of fragmented MP4. */
+export interface VideoMessage {
+  type: 'video';
+  /** Absent while the encoders are stopped. */
+  mimeType?: string;
 }
 
 export type LinkSample = NamedLink & Omit<LinkStat, 'transferredBytes'>;
@@ -59,6 +70,7 @@ export interface ResultMessage {
 export type PanelMessage =
   | { type: 'signedIn'; token: string }
   | { type: 'history'; samples: StatsSample[] }
+  | { type: 'audioLevel'; levelDbfs: number }
   | RefusedMessage
   | StateMessage
   | StatsMessage

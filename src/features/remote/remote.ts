@@ -8,6 +8,7 @@ import { findLanAddress, type ListenerDependencies, type ListenerStatus, startLi
 import { createOperators } from './operators';
 import { createSnapshot, type StatusDependencies, startIdleStats, startStatusFeed } from './status-feed';
 import { loadStoredPin, type PinDependencies, type StoredPin } from './stored-pin';
+import type { VideoClientDependencies } from './video-clients';
 
 /** The control panel that the phone serves to other devices on its network. */
 export interface Remote {
@@ -24,6 +25,7 @@ export interface Remote {
 
 type Dependencies = ListenerDependencies &
   PinDependencies &
+  VideoClientDependencies &
   StatusDependencies & { clock: Clock; notices: Notices };
 
 function createRemoteNotices({ status, isPinLocked, approveAddress }: Remote): NoticeSource {
@@ -41,6 +43,7 @@ export async function loadRemote(dependencies: Dependencies): Promise<Remote> {
   const operators = createOperators({
     clock,
     core,
+    encoding: dependencies.encoding,
     runCommand: (command) => runRemoteCommand(dependencies.commands, command),
     createSnapshot: () => createSnapshot(dependencies),
   });

@@ -1,5 +1,7 @@
+import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
 import { parseJson } from '../../lib/parsing/parse-json';
+import { MAX_MESSAGE_LENGTH } from './protocol';
 
 /** Without `enabled`, a switch toggles. */
 const enabledSchema = z.boolean().optional();
@@ -7,8 +9,12 @@ const enabledSchema = z.boolean().optional();
 // Strict, because a misspelt `enabled` would otherwise toggle, and could end privacy.
 const commandSchema = z.discriminatedUnion('cmd', [
   z.strictObject({ cmd: z.enum(['start', 'stop', 'swap']) }),
-  z.strictObject({ cmd: z.enum(['mute', 'pip', 'privacy']), enabled: enabledSchema }),
+  z.strictObject({ cmd: z.enum(['mute', 'pip', 'privacy', 'record']), enabled: enabledSchema }),
   z.strictObject({ cmd: z.literal('overlay'), overlay: z.string(), enabled: enabledSchema }),
+  z.strictObject({ cmd: z.literal('reload'), overlay: z.string().optional() }),
+  z.strictObject({ cmd: z.literal('bitrate'), kbps: z.int() }),
+  z.strictObject({ cmd: z.literal('link'), link: z.string(), mode: z.enum(['on', 'backup', 'off']) }),
+  z.strictObject({ cmd: z.literal('say'), text: z.string().trim().min(1).max(MAX_MESSAGE_LENGTH) }),
 ]);
 
 const envelopeSchema = z.looseObject(
@@ -30,6 +36,8 @@ export interface Credentials {
 /** A request with neither `command` nor `error` only signs in. */
 export interface RemoteRequest extends Credentials {
   id?: string | number;
+  /** Signs in to receive the video, and nothing else. */
+  isVideoRequest?: boolean;
   command?: RemoteCommand;
   error?: string;
 }
@@ -44,6 +52,7 @@ export function parseRequest(text: string): RemoteRequest {
 
   const { id, pin, token, ...fields } = envelope.data;
   if ((pin || token) && Object.keys(fields).length === 0) return { id, pin, token };
+  if ((pin || token) && isEqual(fields, { video: true })) return { id, pin, token, isVideoRequest: true };
   const { data: command, error } = commandSchema.safeParse(fields);
   return { id, pin, token, command, error: error && formatError(error) };
 }

@@ -79,3 +79,11 @@ test('no secret appears in any panel message or in the page', async () => {
   expect(JSON.stringify(core.getStartedOutputs('srt'))).toContain('secret-');
   expect(sentText).not.toMatch(new RegExp(`secret-|${TEST_PIN}|relay\\.example\\.com`));
 });
+
+test('the audio level includes the gain', async () => {
+  const { connectClient, core, runtime } = await launchTestPanel();
+  await runtime.settings.update({ audioGainDb: 6 });
+  const client = await connectClient();
+  core.emitEvent({ type: 'audioLevel', timeMs: 0, peakDbfs: -20.2 });
+  expect(client.getLatest('audioLevel').levelDbfs).toBe(-14);
+});

@@ -7,7 +7,13 @@ import type { Environment } from '../../stream/environment';
 import type { Notice } from '../../stream/notices/notice';
 import type { OnAir } from '../../stream/on-air';
 import type { Session, SessionStats } from '../../stream/session';
+import type { Settings } from '../../stream/settings';
+import type { WebLayerState } from '../../stream/web-layers';
 import { isBatteryLow } from '../alerts/device-notices';
+import { getLevelDbfs } from '../audio/level';
+import type { Microphone } from '../audio/microphone';
+import type { BrowserSource } from '../browser-sources/source';
+import { getSourceHealth } from '../browser-sources/source-health';
 import type { HeatStatus } from '../heat/heat';
 import type { DataBudget } from '../links/data-budget';
 import { getLinkName, type Link } from '../links/link';
@@ -21,18 +27,45 @@ import {
 
 export interface StatusDependencies {
   broadcast: Pick<Broadcast, 'destinationName'>;
+  browserSources: ReadonlyStore<BrowserSource[]>;
   commands: Commands;
   dataBudget: DataBudget;
   environment: ReadonlyStore<Environment>;
   heat: ReadonlyStore<HeatStatus>;
   links: ReadonlyStore<Link[]>;
+  microphone: Pick<Microphone, 'peakDbfs'>;
   notices: ReadonlyStore<Notice[]>;
+  offlineSourceIds: ReadonlyStore<string[]>;
   onAir: ReadonlyStore<OnAir>;
   session: Session;
+  settings: ReadonlyStore<Settings>;
   statsHistory: ReadonlyStore<SessionStats[]>;
+  webLayers: ReadonlyStore<Record<string, WebLayerState>>;
 }
 
 // Each field is copied by name, so a secret added to a store cannot reach an operator.
+
+function listSources({
+  browserSources,
+  offlineSourceIds,
+  webLayers,
+}: StatusDependencies): StateMessage['sources'] {
+  return browserSources.getState().map((source) => ({
+    id: source.id,
+    ...getSourceHealth(
+      source,
+      webLayers.getState()[source.id],
+      offlineSourceIds.getState().includes(source.id),
+    ),
+  }));
+}
+
+function createLevelMessage({ microphone, settings }: StatusDependencies): PanelMessage {
+  return {
+    type: 'audioLevel',
+    levelDbfs: getLevelDbfs(microphone.peakDbfs.getState(), settings.getState().audioGainDb),
+  };
+}
 
 function createStateMessage(dependencies: StatusDependencies): StateMessage {
   const status = dependencies.session.status.getState();
@@ -52,7 +85,16 @@ function createStateMessage(dependencies: StatusDependencies): StateMessage {
     warnings: notices
       .filter((notice) => notice !== failure && notice.severity !== 'info')
       .map(({ text }) => text),
-    ...pick(controls, ['mainCamera', 'isMuted', 'isPipActive', 'isPrivate', 'overlays']),
+    ...pick(controls, [
+      'mainCamera',
+      'isMuted',
+      'isPipActive',
+      'isPrivate',
+      'isRecording',
+      'maxBitrateKbps',
+      'overlays',
+    ]),
+    sources: listSources(dependencies),
     networks: availableLinks.map((link) => ({
       ...pick(link, ['id', 'type', 'name']),
       mode: getLinkMode(modes, link),
@@ -92,21 +134,23 @@ export function createSnapshot(dependencies: StatusDependencies): PanelMessage[]
   return [
     createStateMessage(dependencies),
     createStatsMessage(dependencies),
-    // Last, because it ends with the sample above and replaces what the client has collected.
+    // After the stats, because it ends with their sample and replaces what the client has collected.
     {
       type: 'history',
       samples: dependencies.statsHistory.getState().map((stats) => createSample(stats, links)),
     },
+    createLevelMessage(dependencies),
   ];
 }
 
-/** Publishes the state on each change, and the stats of a running stream as they arrive. */
+/** Publishes the state and the audio level on each change, and the stats of a running stream as they arrive. */
 export function startStatusFeed(
   dependencies: StatusDependencies,
   publish: (message: PanelMessage) => void,
 ): void {
   const { session } = dependencies;
   watchDerived(() => createStateMessage(dependencies), publish);
+  watchDerived(() => createLevelMessage(dependencies), publish);
   session.stats.subscribe(() => publish(createStatsMessage(dependencies)));
 }
 

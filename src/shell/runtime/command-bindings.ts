@@ -13,6 +13,8 @@ type Dependencies = Pick<
   | 'broadcast'
   | 'browserSources'
   | 'cameraManager'
+  | 'dataBudget'
+  | 'links'
   | 'pipLayout'
   | 'privacy'
   | 'recorder'
@@ -34,6 +36,8 @@ export function bindCommands(dependencies: Dependencies, chat: Chat): Commands {
     isMuted: privacy.getState().isMuted,
     isPipActive: cameraManager.selection.getState().isPipActive,
     isPrivate: privacy.getState().isEnabled,
+    isRecording: recorder.shouldRecord.getState(),
+    maxBitrateKbps: settings.getState().videoBitrateMaxKbps,
     overlays: listOverlays(),
   }));
 
@@ -57,6 +61,14 @@ export function bindCommands(dependencies: Dependencies, chat: Chat): Commands {
     setObsScene: dependencies.obs.setScene,
     setObsStreaming: dependencies.obs.setStreaming,
     reopenObsSources: dependencies.obs.reopenMediaSources,
+    setLinkMode: (linkId, mode) => {
+      const { plan } = dependencies.dataBudget;
+      const modes = { ...plan.getState().modes, [linkId]: mode };
+      if (!dependencies.links.getState().some(({ id }) => id === linkId)) return 'linkNotFound';
+      if (plan.findError({ modes })) return 'lastLink';
+      void plan.update({ modes });
+      return undefined;
+    },
     showMessage: dependencies.crewMessages.addMessage,
   });
 }

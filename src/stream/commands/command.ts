@@ -1,4 +1,4 @@
-import type { CameraFacing } from 'stream-engine';
+import type { CameraFacing, LinkMode } from 'stream-engine';
 import type { StartRefusal } from '../broadcast';
 import type { RecordingRefusal } from '../media-config';
 
@@ -19,6 +19,7 @@ export type CommandAction =
   | { type: 'setObsScene'; sceneName: string }
   | { type: 'setObsStreaming'; enabled: boolean }
   | { type: 'reopenObsSources' }
+  | { type: 'setLinkMode'; linkId: string; mode: LinkMode }
   /** For the streamer alone. */
   | { type: 'showMessage'; author: string; text: string };
 
@@ -35,6 +36,8 @@ export type CommandRefusal =
   | StartRefusal
   | RecordingRefusal
   | ObsRefusal
+  | 'linkNotFound'
+  | 'lastLink'
   | 'pipUnsupported'
   | 'overlayNotFound'
   | 'overlayAmbiguous'

@@ -1,5 +1,5 @@
 import { createNanoEvents, type Emitter } from 'nanoevents';
-import type { CameraFacing } from 'stream-engine';
+import type { CameraFacing, LinkMode } from 'stream-engine';
 import type { ReadonlyStore } from '../../lib/state/store';
 import type { Command, CommandAction, CommandRefusal } from './command';
 import { type ControlState, findOverlays } from './control-state';
@@ -20,6 +20,7 @@ export interface CommandHandlers {
   setObsScene(sceneName: string): Promise<CommandRefusal | undefined>;
   setObsStreaming(enabled: boolean): Promise<CommandRefusal | undefined>;
   reopenObsSources(): Promise<CommandRefusal | undefined>;
+  setLinkMode(linkId: string, mode: LinkMode): CommandRefusal | undefined;
   showMessage(author: string, text: string): void;
 }
 
@@ -87,6 +88,8 @@ export function createCommands(controls: ReadonlyStore<ControlState>, handlers: 
         return reloadOverlays(action.idOrName);
       case 'setMaxBitrate':
         return handlers.setMaxBitrate(action.bitrateKbps);
+      case 'setLinkMode':
+        return handlers.setLinkMode(action.linkId, action.mode);
       case 'showMessage':
         handlers.showMessage(action.author, action.text);
         return undefined;

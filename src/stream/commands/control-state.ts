@@ -13,6 +13,8 @@ export interface ControlState {
   isMuted: boolean;
   isPipActive: boolean;
   isPrivate: boolean;
+  isRecording: boolean;
+  maxBitrateKbps: number;
   overlays: Overlay[];
 }
 

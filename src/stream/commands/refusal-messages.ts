@@ -4,6 +4,8 @@ import type { CommandRefusal } from './command';
 export const REFUSAL_MESSAGES: Record<CommandRefusal, string> = {
   ...START_REFUSAL_MESSAGES,
   encoderFailed: FAILURE_MESSAGES.encoderFailed,
+  linkNotFound: 'No link has that ID.',
+  lastLink: 'Keep at least one link on.',
   pipUnsupported: 'PiP is not available. This phone runs one camera at a time.',
   overlayNotFound: 'No overlay has that name or ID.',
   overlayAmbiguous: 'Several overlays have that name. Use an ID, or rename one.',

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { expect } from '@playwright/test';
+import { type BrowserContext, expect, type Page } from '@playwright/test';
 import { LINK_ADDRESSES } from '../../../dev/environment/networks';
 import { PANEL_PIN } from '../../integration/support/panel';
 import type { PhoneDriver } from './phone-driver';
@@ -17,4 +17,16 @@ export async function enablePanel(phone: PhoneDriver): Promise<URL> {
   if (status.state === 'failed' && status.problem === 'portInUse') return enablePanel(phone);
   expect(status).toMatchObject({ state: 'listening' });
   return new URL(`http://${LINK_ADDRESSES.wifi}:${remotePort}`);
+}
+
+export async function submitPin(panel: Page, pin: string) {
+  await panel.getByLabel('PIN').fill(pin);
+  await panel.getByRole('button', { name: 'Connect' }).click();
+}
+
+export async function openPanel(context: BrowserContext, url: URL, pin: string): Promise<Page> {
+  const panel = await context.newPage();
+  await panel.goto(url.href);
+  await submitPin(panel, pin);
+  return panel;
 }

@@ -71,15 +71,12 @@ function scheduleFrames(core: FrameSink, clip: Clip, videoDelayUs: number) {
 
 /** Pushes one loop of the clip at once. */
 export function pushClipLoop(core: FrameSink, clip: Clip, loopIndex: number) {
-  for (const { data, push, timeUs } of scheduleFrames(core, clip, 0)) push(data, loopIndex * CLIP_DURATION_US + timeUs);
+  for (const { data, push, timeUs } of scheduleFrames(core, clip, 0))
+    push(data, loopIndex * CLIP_DURATION_US + timeUs);
 }
 
 /** Pushes the clip's frames in real time, as encoders do. */
-export async function playClip(
-  core: FrameSink,
-  clip: Clip,
-  options: PlayOptions,
-) {
+export async function playClip(core: FrameSink, clip: Clip, options: PlayOptions) {
   const { startTimeUs = 0, videoDelayUs = 0, loopCount = Number.POSITIVE_INFINITY, signal } = options;
   const schedule = scheduleFrames(core, clip, videoDelayUs);
   const startedAtMs = performance.now();
@@ -102,6 +99,7 @@ export async function measureSyncErrorMs(stream: Buffer, clip: Clip, format?: st
   const frame = (await decodeVideo(stream, format)).find(
     ({ pixelHash }) => pixelHash === clip.pixelHashes[BEEP_FRAME_INDEX],
   );
+  if (!frame) throw new Error(`The stream lacks frame ${BEEP_FRAME_INDEX}`);
   return Math.abs((await findBeepTimeS(stream, format)) - frame.timeS) * 1000;
 }
 

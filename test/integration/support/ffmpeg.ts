@@ -33,7 +33,7 @@ export async function decodeVideo(stream: Buffer, format = 'mpegts'): Promise<De
 /** Reads the output of `-f framemd5` with a time base of 1 ms. */
 export function parseFrameHashes(output: Buffer): DecodedFrame[] {
   return [...output.toString().matchAll(/^0, *-?\d+, *(-?\d+),.* (\w{32})$/gm)].map(
-    ([, timeMs, pixelHash]) => ({
+    ([, timeMs, pixelHash = '']) => ({
       timeS: Number(timeMs) / 1000,
       pixelHash,
     }),

@@ -7,6 +7,7 @@ import { createAuthenticator } from '../../../src/features/remote/authenticator'
 import page from '../../../src/features/remote/generated/page.json';
 import { createOperators } from '../../../src/features/remote/operators';
 import type { PanelMessage } from '../../../src/features/remote/protocol';
+import { createStore } from '../../../src/lib/state/store';
 
 export const PANEL_PIN = '482916';
 
@@ -15,6 +16,7 @@ export function startBarePanel(core: CoreClient, address: string): Promise<URL> 
   const operators = createOperators({
     clock,
     core,
+    encoding: { isActive: createStore(() => false), getVideoCodec: () => undefined },
     runCommand: async () => undefined,
     createSnapshot: () => [],
   });

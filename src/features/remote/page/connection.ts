@@ -21,7 +21,9 @@ export interface PanelConnection {
   /** Sends the PIN once. It is not kept: reconnecting uses the resume token. */
   signIn(pin: string): void;
   /** Ignored unless connected, so that no command takes effect long after its click. */
-  sendCommand(command: RemoteCommand): void;
+  sendCommand(command: RemoteCommand & { id?: string }): void;
+  /** Opens another socket, which signs in as a video client. */
+  openVideoSocket(): WebSocket;
 }
 
 export function createPanelConnection(
@@ -96,6 +98,12 @@ export function createPanelConnection(
     signIn: (pin) => {
       status.setState({ phase: 'signingIn' }, true);
       connect({ pin });
+    },
+    openVideoSocket: () => {
+      const videoSocket = openSocket();
+      videoSocket.onopen = () =>
+        videoSocket.send(JSON.stringify({ token: storage.getItem(TOKEN_KEY), video: true }));
+      return videoSocket;
     },
     sendCommand: (command) => {
       if (status.getState().phase === 'connected') socket?.send(JSON.stringify(command));

@@ -29,8 +29,6 @@ input {
   padding: 0 12px;
   border: 1px solid var(--outline);
   background: var(--background);
-  font-size: 1.5rem;
-  letter-spacing: 0.3em;
 }
 
 .button {
@@ -108,4 +106,38 @@ input {
 .switch[aria-checked="true"]::before {
   right: 4px;
   background: var(--textOnLight);
+}
+
+.overlay {
+  display: grid;
+  grid-template-columns: 1fr 48px;
+  gap: 0 12px;
+}
+
+.overlay .status,
+.field label,
+.field p {
+  grid-column: 1 / -1;
+}
+
+.field {
+  display: grid;
+  grid-template-columns: 1fr 72px;
+  gap: 8px;
+}
+
+.choices {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+}
+
+.choices > * {
+  flex: auto;
+  padding-inline: 12px;
+}
+
+#pin {
+  font-size: 1.5rem;
+  letter-spacing: 0.3em;
 }

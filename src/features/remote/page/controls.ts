@@ -1,29 +1,9 @@
-import { EyeOff, type IconNode, Mic, MicOff, PictureInPicture2, Radio, Square, SwitchCamera } from 'lucide';
-import type { Overlay } from '../../../stream/commands/control-state';
+import { EyeOff, Mic, MicOff, PictureInPicture2, Radio, Square, SwitchCamera } from 'lucide';
 import { createTapResolver } from '../../../stream/commands/toggles';
 import { createDoubleTapDetector } from '../../../ui/double-tap';
 import type { StateMessage } from '../protocol';
 import type { PanelConnection } from './connection';
-import { createIcon, getElement, setText } from './dom';
-
-interface ButtonOptions {
-  label: string;
-  icon: IconNode;
-  isLatched?: boolean;
-  isHidden?: boolean;
-  onClick(): void;
-}
-
-function renderButton(
-  selector: string,
-  { label, icon, isLatched = false, isHidden = false, onClick }: ButtonOptions,
-): void {
-  const button = getElement(selector);
-  if (button.textContent !== label) button.replaceChildren(createIcon(icon), label);
-  button.classList.toggle('latched', isLatched);
-  button.hidden = isHidden;
-  button.onclick = onClick;
-}
+import { getElement, renderButton, setText } from './dom';
 
 /** Each switch sends the value that its operator chose, so two who click together do not cancel out. */
 export function mountControls({ events, status, sendCommand }: PanelConnection): void {
@@ -73,32 +53,23 @@ export function mountControls({ events, status, sendCommand }: PanelConnection):
     setText(getElement('#main-camera'), `Main camera: ${mainCamera}`);
   }
 
-  /** Reuses the buttons, so an update keeps the keyboard focus. */
-  function renderOverlays(overlays: Overlay[]): void {
-    const list = getElement('#overlays');
-    const buttons = [...list.querySelectorAll('button')];
-    for (const button of buttons.slice(overlays.length)) button.remove();
-    for (const [index, { id, name, enabled }] of overlays.entries()) {
-      const button = buttons[index] ?? list.appendChild(document.createElement('button'));
-      button.className = 'switch';
-      button.setAttribute('role', 'switch');
-      button.setAttribute('aria-checked', String(enabled));
-      button.onclick = () => sendCommand({ cmd: 'overlay', overlay: id, enabled: !enabled });
-      setText(button, name);
-    }
-    getElement('#no-overlays').hidden = overlays.length > 0;
+  function renderRecordSwitch({ isRecording }: StateMessage): void {
+    const toggle = getElement('#record');
+    toggle.setAttribute('aria-checked', String(isRecording));
+    toggle.onclick = () => sendCommand({ cmd: 'record', enabled: !isRecording });
   }
 
   getElement('#confirm-stop').onclick = () => sendCommand({ cmd: 'stop' });
   status.subscribe(() => stopDialog.close());
   events.on('message', (message) => {
-    if (message.type === 'result') setText(getElement('#command-error'), message.error ?? '');
+    if (message.type === 'result' && message.id === undefined)
+      setText(getElement('#command-error'), message.error ?? '');
     if (message.type !== 'state') return;
     setText(getElement('#command-error'), '');
     if (!message.isActive) stopDialog.close();
     if (previousState) taps.recordChanges(message, previousState);
     previousState = message;
     renderButtons(message);
-    renderOverlays(message.overlays);
+    renderRecordSwitch(message);
   });
 }

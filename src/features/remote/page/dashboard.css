@@ -18,6 +18,7 @@
 #console,
 #notices,
 #controls,
+#overlays,
 #links {
   display: grid;
   align-content: start;
@@ -98,6 +99,10 @@ header {
   font-size: 1.25rem;
 }
 
+.link {
+  align-content: start;
+}
+
 .link h2 {
   flex: 1;
   color: var(--text);
@@ -141,7 +146,26 @@ header {
   padding-top: 2px;
 }
 
+/* In one column, the buttons and the picture come before the settings. */
+.column {
+  display: contents;
+}
+
+.column > :not(#controls, #monitor) {
+  order: 1;
+}
+
+#links {
+  grid-template-columns: repeat(auto-fit, minmax(min(320px, 100%), 1fr));
+}
+
 @media (min-width: 760px) {
+  .column {
+    display: grid;
+    align-content: start;
+    gap: 12px;
+  }
+
   #console {
     grid-template-columns: 340px 1fr;
   }

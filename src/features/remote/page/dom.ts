@@ -19,3 +19,55 @@ export function setText(element: HTMLElement, text: string, tone?: Tone): void {
 export function createIcon(icon: IconNode): SVGElement {
   return createElement(icon, { width: sizes.icon, height: sizes.icon, 'aria-hidden': 'true' });
 }
+
+interface ButtonOptions {
+  label: string;
+  icon: IconNode;
+  isLatched?: boolean;
+  isHidden?: boolean;
+  onClick(): void;
+}
+
+export function renderButton(
+  selector: string,
+  { label, icon, isLatched = false, isHidden = false, onClick }: ButtonOptions,
+): void {
+  const button = getElement(selector);
+  if (button.textContent !== label) button.replaceChildren(createIcon(icon), label);
+  button.classList.toggle('latched', isLatched);
+  button.hidden = isHidden;
+  button.onclick = onClick;
+}
+
+export function cloneTemplate(selector: string): HTMLElement {
+  return getElement('*', document.importNode(getElement<HTMLTemplateElement>(selector).content, true));
+}
+
+/** Keeps one copy of the template for each item. It reuses them, so an update keeps the keyboard focus. */
+export function renderList<Item>(
+  list: HTMLElement,
+  templateSelector: string,
+  items: Item[],
+  renderItem: (element: HTMLElement, item: Item) => void,
+): void {
+  const elements = [...list.querySelectorAll<HTMLElement>(':scope > *')];
+  for (const element of elements.slice(items.length)) element.remove();
+  for (const [index, item] of items.entries())
+    renderItem(elements[index] ?? list.appendChild(cloneTemplate(templateSelector)), item);
+}
+
+/** A row of buttons, of which the one with `selectedValue` is latched. */
+export function renderChoices<Value>(
+  list: HTMLElement,
+  choices: { value: Value; label: string }[],
+  selectedValue: Value | undefined,
+  onSelect: (value: Value) => void,
+): void {
+  list.hidden = choices.length === 0;
+  renderList(list, '#choice', choices, (button, { value, label }) => {
+    button.classList.toggle('latched', value === selectedValue);
+    button.setAttribute('aria-pressed', String(value === selectedValue));
+    button.onclick = () => onSelect(value);
+    setText(button, label);
+  });
+}

@@ -35,25 +35,60 @@
           <div><dt>Temperature</dt><dd id="temperature"></dd></div>
           <div><dt>Battery</dt><dd id="battery"></dd></div>
         </dl>
-        <div id="controls">
-          <section id="buttons" aria-label="Controls">
-            <button id="start" type="button" class="button primary"></button>
-            <button id="stop" type="button" class="button danger" hidden></button>
-            <button id="swap" type="button" class="button"></button>
-            <button id="pip" type="button" class="button"></button>
-            <button id="mute" type="button" class="button"></button>
-            <button id="privacy" type="button" class="button"></button>
-          </section>
-          <p id="main-camera" class="muted"></p>
-          <div id="notices" aria-live="polite"></div>
-          <p id="command-error" role="alert" data-tone="danger"></p>
+        <div class="column">
+          <div id="controls">
+            <section id="buttons" aria-label="Controls">
+              <button id="start" type="button" class="button primary"></button>
+              <button id="stop" type="button" class="button danger" hidden></button>
+              <button id="swap" type="button" class="button"></button>
+              <button id="pip" type="button" class="button"></button>
+              <button id="mute" type="button" class="button"></button>
+              <button id="privacy" type="button" class="button"></button>
+            </section>
+            <p id="main-camera" class="muted"></p>
+            <div id="notices" aria-live="polite"></div>
+            <p id="command-error" role="alert" data-tone="danger"></p>
+          </div>
+          <form id="message-form" class="card field" novalidate>
+            <label for="message">Message to the streamer</label>
+            <input id="message" autocomplete="off" enterkeyhint="send" aria-describedby="message-result">
+            <button type="submit" class="button">Send</button>
+            <p id="message-result" role="status"></p>
+          </form>
           <section class="card" aria-label="Overlays">
             <h2>Overlays</h2>
             <div id="overlays"></div>
             <p id="no-overlays" class="muted">Add chat or a browser source on the phone to switch it here.</p>
           </section>
+          <section class="card" aria-label="Settings">
+            <h2>Settings</h2>
+            <button id="record" type="button" class="switch" role="switch" aria-checked="false">Record on the phone</button>
+            <form id="max-bitrate-form" class="field" novalidate>
+              <label for="max-bitrate">Maximum bitrate, kbps</label>
+              <input id="max-bitrate" inputmode="numeric" autocomplete="off" aria-describedby="max-bitrate-result">
+              <button type="submit" class="button">Set</button>
+              <p id="max-bitrate-result" role="status"></p>
+            </form>
+          </section>
         </div>
-        <div id="links"></div>
+        <div class="column">
+          <section id="monitor" class="card" aria-label="Picture and sound">
+            <header>
+              <button id="video-button" type="button" class="button"></button>
+              <div id="level">
+                <h2>Sound</h2>
+                <strong id="level-text"></strong>
+                <div id="level-meter" role="progressbar" aria-label="Microphone level" aria-valuenow="0"></div>
+              </div>
+            </header>
+            <div id="video-frame" hidden>
+              <video id="video" aria-label="Outgoing picture" muted playsinline disableremoteplayback></video>
+              <p id="video-status" role="status"></p>
+              <p id="off-air">Not on air</p>
+            </div>
+          </section>
+          <div id="links"></div>
+        </div>
       </fieldset>
     </main>
 
@@ -81,8 +116,18 @@
           </svg>
           <p class="axis"><span>2 min ago</span><span>Now</span></p>
         </div>
+        <div class="choices"></div>
+        <p class="error" role="alert" data-tone="danger"></p>
       </section>
     </template>
+    <template id="overlay-row">
+      <div class="overlay">
+        <button type="button" class="switch" role="switch" aria-checked="false"></button>
+        <button type="button" class="button reload" title="Reload"></button>
+        <p class="status"></p>
+      </div>
+    </template>
+    <template id="choice"><button type="button" class="button"></button></template>
     <script src="main.ts"></script>
   </body>
 </html>

@@ -5,11 +5,11 @@ import { formatMbps } from '../../../ui/format';
 import { linkColors } from '../../../ui/theme';
 import { createGraphPath, GRAPH_HEIGHT, GRAPH_WIDTH, getAxisMax } from '../../health/graph-path';
 import { HISTORY_SAMPLE_COUNT } from '../../health/stats-history';
-import { BUILT_IN_LINKS, isBuiltInLink, type NamedLink } from '../../links/link';
+import { BUILT_IN_LINKS, isBuiltInLink, LINK_MODE_CHOICES, type NamedLink } from '../../links/link';
 import { getLinkDisplay } from '../../links/link-display';
-import type { LinkSample, StateMessage, StatsSample } from '../protocol';
+import type { LinkSample, ResultMessage, StateMessage, StatsSample } from '../protocol';
 import type { PanelConnection } from './connection';
-import { createIcon, getElement, setText } from './dom';
+import { cloneTemplate, createIcon, getElement, renderChoices, setText } from './dom';
 
 const LINK_ICONS: Record<LinkType, IconNode> = {
   wifi: Wifi,
@@ -20,10 +20,7 @@ const LINK_ICONS: Record<LinkType, IconNode> = {
 const MIN_AXIS_KBPS = 1000;
 
 function createCard(type: LinkType): HTMLElement {
-  const card = getElement(
-    '.link',
-    document.importNode(getElement<HTMLTemplateElement>('#link-card').content, true),
-  );
+  const card = cloneTemplate('#link-card');
   card.style.setProperty('--linkColor', linkColors[type]);
   getElement('header', card).prepend(createIcon(LINK_ICONS[type]));
   getElement('.graph', card).setAttribute('viewBox', `0 0 ${GRAPH_WIDTH} ${GRAPH_HEIGHT}`);
@@ -71,7 +68,7 @@ function renderCard(
   getElement('.graph path', card).setAttribute('d', createGraphPath(ratesKbps, axisMaxKbps));
 }
 
-export function mountLinkCards({ events }: PanelConnection): void {
+export function mountLinkCards({ events, sendCommand }: PanelConnection): void {
   const cards = new Map<string, HTMLElement>();
   let state: StateMessage | undefined;
   let history: StatsSample[] = [];
@@ -82,7 +79,23 @@ export function mountLinkCards({ events }: PanelConnection): void {
     return card;
   }
 
+  function renderModes(link: NamedLink, { networks }: StateMessage): void {
+    const network = networks.find(({ id }) => id === link.id);
+    renderChoices(
+      getElement('.choices', getOrAppendCard(link)),
+      network ? LINK_MODE_CHOICES : [],
+      network?.mode,
+      (mode) => sendCommand({ cmd: 'link', link: link.id, mode, id: link.id }),
+    );
+  }
+
+  function renderResult({ id, error = '' }: ResultMessage): void {
+    for (const [linkId, card] of cards) setText(getElement('.error', card), linkId === id ? error : '');
+  }
+
   events.on('message', (message) => {
+    if (message.type === 'audioLevel') return;
+    if (message.type === 'result') renderResult(message);
     if (message.type === 'state') state = message;
     if (message.type === 'history') history = message.samples;
     if (message.type === 'stats') history = [...history, message].slice(-HISTORY_SAMPLE_COUNT);
@@ -94,6 +107,9 @@ export function mountLinkCards({ events }: PanelConnection): void {
       MIN_AXIS_KBPS,
       ...links.flatMap(({ id }) => getSendRatesKbps(history, id)),
     ]);
-    for (const link of links) renderCard(getOrAppendCard(link), link, state, history, axisMaxKbps);
+    for (const link of links) {
+      renderCard(getOrAppendCard(link), link, state, history, axisMaxKbps);
+      renderModes(link, state);
+    }
   });
 }

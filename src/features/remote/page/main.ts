@@ -2,7 +2,10 @@ import { colors } from '../../../ui/theme';
 import { createPanelConnection } from './connection';
 import { mountControls } from './controls';
 import { mountDashboard } from './dashboard';
+import { mountBitrateForm, mountMessageForm } from './forms';
 import { mountLinkCards } from './link-cards';
+import { mountLevelMeter, mountVideo } from './monitor';
+import { mountOverlays } from './overlays';
 import { mountSignInForm } from './sign-in-form';
 
 for (const [name, color] of Object.entries(colors)) {
@@ -13,4 +16,9 @@ const connection = createPanelConnection(() => new WebSocket(`ws://${location.ho
 mountSignInForm(connection);
 mountDashboard(connection);
 mountControls(connection);
+mountOverlays(connection);
+mountBitrateForm(connection);
+mountMessageForm(connection);
+mountVideo(connection);
+mountLevelMeter(connection);
 mountLinkCards(connection);

@@ -1,6 +1,7 @@
 /* main.ts sets the color variables from the app's theme. */
 @import "./controls.css";
 @import "./dashboard.css";
+@import "./monitor.css";
 
 @font-face {
   font-family: "Space Grotesk";
