@@ -42,6 +42,9 @@ jobs:
   ios:
     runs-on: macos-26
     timeout-minutes: 90
+    env:
+      # The oldest Xcode that Expo 57 supports.
+      DEVELOPER_DIR: /Applications/Xcode_26.4.app/Contents/Developer
     steps:
       - uses: actions/checkout@v6
       - uses: ./.github/actions/set-up

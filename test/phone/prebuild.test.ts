@@ -76,8 +76,18 @@ describe('the Android project', () => {
     expect(application.$['android:usesCleartextTraffic']).toBe('true');
   });
 
-  test('allows every orientation', () => {
-    expect(application.activity[0].$['android:screenOrientation']).toBe('unspecified');
+  test('follows the sensor in every orientation, despite the rotation lock', () => {
+    expect(application.activity[0].$['android:screenOrientation']).toBe('fullSensor');
+  });
+
+  test.each([
+    ['a Bluetooth remote', ['keyboard', 'keyboardHidden', 'navigation', 'touchscreen']],
+    ['another SIM', ['mcc', 'mnc']],
+    ['another display', ['colorMode', 'density', 'screenLayout', 'screenSize', 'smallestScreenSize']],
+    ['a text setting', ['fontScale', 'fontWeightAdjustment', 'layoutDirection', 'locale']],
+  ])('does not recreate the activity for %s', (_, expectedChanges) => {
+    const configChanges = application.activity[0].$['android:configChanges'].split('|');
+    expect(configChanges).toEqual(expect.arrayContaining(expectedChanges));
   });
 
   test('requires Android 10 and a 64-bit processor', () => {
@@ -109,11 +119,22 @@ describe('the iOS project', () => {
     expect(infoPlist.UIBackgroundModes).toEqual(['audio']);
   });
 
-  test('allows http only in web content and on the local network', () => {
-    expect(infoPlist.NSAppTransportSecurity).toEqual({
-      NSAllowsArbitraryLoadsInWebContent: true,
-      NSAllowsLocalNetworking: true,
-    });
+  test('adopts the scene life cycle', () => {
+    const { UISceneConfigurations } = infoPlist.UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+  });
+
+  test('leaves the window to the scene delegate', () => {
+    const appDelegate = readProjectFile('ios/IRLStreaming/AppDelegate.swift');
+    expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toContain('UIWindow(frame:');
+  });
+
+  test('allows ws and http at any host', () => {
+    // iOS ignores this key beside any narrower `NSAllows` key.
+    expect(infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: true });
   });
 
   test('allows every orientation', () => {
