@@ -10,6 +10,8 @@ export interface CameraInfo {
   supportedFps: number[];
   /** Always includes `off`. */
   supportedModes: Stabilization[];
+  /** The phone may accept `eis` without applying it. */
+  isEisUnreliable?: boolean;
   /** A factor of 1 is the lens's own field of view. */
   minZoom: number;
   maxZoom: number;

@@ -118,3 +118,12 @@ test('the first frame’s format is not missed while storage is slow', async () 
   const { getLayerIds } = await launchTestApp({ storage });
   expect(getLayerIds()).toEqual(['back', 'front']);
 });
+
+test.each([
+  [false, 'eis'],
+  [true, 'ois'],
+])('with isEisUnreliable %s, the default stabilization is %s', async (isEisUnreliable, expectedMode) => {
+  const cameras = DUAL_CAMERA_PHONE.cameras.map((camera) => ({ ...camera, isEisUnreliable }));
+  const { deviceState } = await launchTestApp({ capabilities: { ...DUAL_CAMERA_PHONE, cameras } });
+  expect(deviceState.cameraRequest.cameras[0].stabilization).toBe(expectedMode);
+});

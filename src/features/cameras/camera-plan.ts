@@ -70,8 +70,9 @@ export function resolveFrameRate(cameras: CameraInfo[], requestedFps: number): S
   return minBy(listFrameRates(cameras), (fps) => Math.abs(fps - requestedFps)) ?? FALLBACK_FPS;
 }
 
-/** Without a supported choice, prefers EIS, which removes the sway of walking that OIS cannot. */
+/** Without a supported choice, prefers reliable EIS, which removes the sway of walking that OIS cannot. */
 export function resolveStabilization(camera: CameraInfo, config: CameraConfig): Stabilization {
-  const preferences = [config.stabilizationModes[camera.id], 'eis', 'ois'] as const;
+  const defaultModes: Stabilization[] = camera.isEisUnreliable ? ['ois', 'eis'] : ['eis', 'ois'];
+  const preferences = [config.stabilizationModes[camera.id], ...defaultModes];
   return preferences.find((mode) => mode && camera.supportedModes.includes(mode)) ?? 'off';
 }

@@ -8,6 +8,7 @@ import { startSession } from './camera-session';
 const visionCamera = {
   createCameraSession: async () => ({
     addOnErrorListener: () => ({ remove() {} }),
+    addOnInterruptionStartedListener: () => ({ remove() {} }),
     configure: async () => [],
     start: async () => {},
     stop: async () => {},
@@ -18,7 +19,10 @@ const visionCamera = {
 async function startSessionWithOutput() {
   const output = {};
   let frameCount = 0;
-  const session = await startSession(visionCamera, [{ outputs: [{ output }] }], () => [frameCount++]);
+  const session = await startSession(visionCamera, [{ outputs: [{ output }] }], {
+    getFrameCounts: () => [frameCount++],
+    minDeliveringCount: 1,
+  });
   return { session, outputReference: new WeakRef(output) };
 }
 

@@ -3,7 +3,17 @@ import { describeCapabilities } from './capabilities';
 
 function createDevice(id, position, type, overrides = {}) {
   const supportedFPSRanges = [{ min: 15, max: 30 }];
-  return { id, position, type, supportedFPSRanges, minZoom: 1, maxZoom: 8, ...overrides };
+  const supportsPreviewStabilizationMode = () => false;
+  return {
+    id,
+    position,
+    type,
+    supportedFPSRanges,
+    supportsPreviewStabilizationMode,
+    minZoom: 1,
+    maxZoom: 8,
+    ...overrides,
+  };
 }
 
 function describeDevices(platform, devices, overrides = {}) {
@@ -94,4 +104,23 @@ test('concurrent sets become unique pairs of offered cameras', () => {
     { frontId: 'selfie', backId: 'wide' },
     { frontId: 'selfie', backId: 'tele' },
   ]);
+});
+
+test.each([
+  ['android', true, false],
+  ['android', false, true],
+  ['ios', false, false],
+])('on %s with preview stabilization %s, isEisUnreliable is %s', (platform, isListed, expected) => {
+  const device = { ...wide, supportsPreviewStabilizationMode: () => isListed };
+  expect(describeDevices(platform, [device]).cameras[0].isEisUnreliable).toBe(expected);
+});
+
+test('a camera whose characteristics throw loses only its stabilization', () => {
+  const getStabilizationModes = ({ id }) => {
+    if (id === 'selfie') throw new Error('Could not unwrap CameraCharacteristics');
+    return ['ois'];
+  };
+  const devices = [wide, createDevice('selfie', 'front', 'wide-angle')];
+  const { cameras } = describeDevices('android', devices, { getStabilizationModes });
+  expect(cameras.map(({ supportedModes }) => supportedModes)).toEqual([['off', 'ois'], ['off']]);
 });

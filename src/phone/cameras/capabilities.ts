@@ -4,6 +4,7 @@ import type { CameraFacing, Stabilization } from 'stream-engine';
 import type { CameraCapabilities, CameraInfo, CameraPair } from '../../services/camera-service';
 import { FRAME_RATES } from '../../stream/settings';
 import type { PlatformName } from '../native/platform';
+import { reportError } from '../native/recovered-errors';
 
 /** iOS offers digital zoom beyond 100, which only magnifies noise. */
 const MAX_ZOOM = 10;
@@ -38,6 +39,21 @@ function listFrameRates(device: CameraDevice, platform: PlatformName): number[] 
   );
 }
 
+/** The only EIS mode that Android guarantees for a SurfaceTexture. The other covers only a recorder's surface. */
+export function hasPreviewStabilization(device: CameraDevice, platform: PlatformName): boolean {
+  return platform === 'android' && device.supportsPreviewStabilizationMode('standard');
+}
+
+function listStabilizationModes(inventory: CameraInventory, device: CameraDevice): Stabilization[] {
+  try {
+    return ['off', ...inventory.getStabilizationModes(device)];
+  } catch (error) {
+    // CameraX throws for a camera that has no Camera2 characteristics.
+    reportError(`getStabilizationModes ${device.id}`, error);
+    return ['off'];
+  }
+}
+
 function listCameras(inventory: CameraInventory, facing: CameraFacing): CameraInfo[] {
   const lenses = LENSES[inventory.platform].flatMap(([type, name]) =>
     inventory.devices
@@ -53,7 +69,9 @@ function listCameras(inventory: CameraInventory, facing: CameraFacing): CameraIn
       facing,
       name: ordinal === 1 ? name : `${name} ${ordinal}`,
       supportedFps: listFrameRates(device, inventory.platform),
-      supportedModes: ['off', ...inventory.getStabilizationModes(device)],
+      supportedModes: listStabilizationModes(inventory, device),
+      isEisUnreliable:
+        inventory.platform === 'android' && !hasPreviewStabilization(device, inventory.platform),
       // Android reports 0 for an unknown zoom range.
       minZoom: device.minZoom || 1,
       maxZoom: clamp(device.maxZoom, 1, MAX_ZOOM),

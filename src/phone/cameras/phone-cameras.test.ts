@@ -1,3 +1,4 @@
+import { createNanoEvents } from 'nanoevents';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createPhoneCameras } from './phone-cameras';
 
@@ -11,21 +12,34 @@ const request = {
   fps: 30,
 };
 
-/** `getOutcome` maps an output's config to 'frames', 'noFrames', 'configureError' or 'sessionError'. */
+/**
+ * `getOutcome` maps an output's config to 'frames', 'noFrames', 'interruption', 'configureError' or 'sessionError'.
+ * Like CameraX, `configure` replays the error of the previous session.
+ */
 function createFixture(getOutcome = () => 'frames', overrides = {}) {
   const sessions = [];
-  let frameCount = 0;
+  const frameCounts = { back: 0, front: 0 };
+  let lastError;
+
+  function emitOutcome(events, output) {
+    const outcome = getOutcome(output);
+    if (outcome === 'frames') frameCounts[output.facing]++;
+    if (outcome === 'interruption') events.emit('interruption');
+    if (outcome === 'sessionError') {
+      lastError = new Error('hardware cost');
+      events.emit('error', lastError);
+    }
+  }
 
   function createSession(isMultiCam) {
-    let reportError;
+    const events = createNanoEvents();
     const session = {
       isMultiCam,
       isDisposed: false,
-      addOnErrorListener: (listener) => {
-        reportError = listener;
-        return { remove() {} };
-      },
+      addOnErrorListener: (listener) => ({ remove: events.on('error', listener) }),
+      addOnInterruptionStartedListener: (listener) => ({ remove: events.on('interruption', listener) }),
       configure: async (connections) => {
+        if (lastError) events.emit('error', lastError);
         session.outputs = connections.map(({ outputs }) => outputs[0].output);
         if (getOutcome(session.outputs[0]) === 'configureError') throw new Error('unsupported');
         session.controllers = connections.map(({ input }) => ({
@@ -38,9 +52,8 @@ function createFixture(getOutcome = () => 'frames', overrides = {}) {
         return session.controllers;
       },
       start: async () => {
-        const outcome = getOutcome(session.outputs[0]);
-        if (outcome === 'frames') setTimeout(() => frameCount++, 300);
-        if (outcome === 'sessionError') setTimeout(() => reportError(new Error('hardware cost')), 300);
+        lastError = undefined;
+        for (const output of session.outputs) setTimeout(() => emitOutcome(events, output), 300);
       },
       stop: async () => {},
       dispose: () => {
@@ -55,10 +68,16 @@ function createFixture(getOutcome = () => 'frames', overrides = {}) {
     platform: 'android',
     visionCamera: {
       createCameraSession: async (isMultiCam) => createSession(isMultiCam),
-      createDeviceFactory: async () => ({ getCameraForId: (id) => ({ id, hasTorch: id === '0' }) }),
+      createDeviceFactory: async () => ({
+        getCameraForId: (id) => ({
+          id,
+          hasTorch: id === '0',
+          supportsPreviewStabilizationMode: () => id === '0',
+        }),
+      }),
     },
     bridge: { createCameraOutput: (config) => config },
-    device: { getCameraFrameCount: () => frameCount },
+    device: { getCameraFrameCount: (facing) => frameCounts[facing] },
     ...overrides,
   });
   const openCameras = (cameraRequest = request) =>
@@ -73,9 +92,32 @@ test('each camera gets an output with its own stabilization', async () => {
   const { sessions, openCameras } = createFixture();
   await openCameras();
   expect(sessions[0].outputs).toEqual([
-    { facing: 'back', widthPx: 1920, heightPx: 1080, fps: 30, stabilization: 'ois' },
-    { facing: 'front', widthPx: 1920, heightPx: 1080, fps: 30, stabilization: 'off' },
+    {
+      facing: 'back',
+      widthPx: 1920,
+      heightPx: 1080,
+      fps: 30,
+      stabilization: 'ois',
+      usesPreviewStabilization: false,
+    },
+    {
+      facing: 'front',
+      widthPx: 1920,
+      heightPx: 1080,
+      fps: 30,
+      stabilization: 'off',
+      usesPreviewStabilization: false,
+    },
   ]);
+});
+
+test('EIS uses preview stabilization on the camera that lists it', async () => {
+  const { sessions, openCameras } = createFixture();
+  await openCameras({
+    ...request,
+    cameras: request.cameras.map((camera) => ({ ...camera, stabilization: 'eis' })),
+  });
+  expect(sessions[0].outputs.map((output) => output.usesPreviewStabilization)).toEqual([true, false]);
 });
 
 test('only two cameras use a multi-camera session', async () => {
@@ -92,18 +134,34 @@ test('the same request replaces the session', async () => {
   expect(sessions.map(({ isDisposed }) => isDisposed)).toEqual([true, false]);
 });
 
-test.each(['configureError', 'sessionError'])('a %s steps down to 720p', async (failure) => {
-  const { sessions, openCameras } = createFixture(({ heightPx }) => (heightPx > 720 ? failure : 'frames'));
-  await openCameras();
-  expect(sessions.filter(({ isDisposed }) => !isDisposed).map(({ outputs }) => outputs[0].heightPx)).toEqual([
-    720,
-  ]);
-});
+test.each(['configureError', 'sessionError', 'noFrames'])(
+  'the outcome %s steps down to 720p',
+  async (failure) => {
+    const { sessions, openCameras } = createFixture(({ heightPx }) => (heightPx > 720 ? failure : 'frames'));
+    await openCameras();
+    expect(
+      sessions.filter(({ isDisposed }) => !isDisposed).map(({ outputs }) => outputs[0].heightPx),
+    ).toEqual([720]);
+  },
+);
 
 test('an interrupted camera keeps its session and its format', async () => {
-  const { sessions, openCameras } = createFixture(() => 'noFrames');
+  const { sessions, openCameras } = createFixture(() => 'interruption');
   await openCameras();
   expect(sessions).toMatchObject([{ isDisposed: false }]);
+});
+
+test('open rejects when no format delivers a frame', async () => {
+  const { openCameras } = createFixture(() => 'noFrames');
+  await expect(openCameras()).rejects.toThrow('0 of 2 cameras delivered a frame within 4000 ms');
+});
+
+test('the last format is kept if one of two cameras delivers', async () => {
+  const { sessions, openCameras } = createFixture(({ facing }) =>
+    facing === 'back' ? 'frames' : 'noFrames',
+  );
+  await openCameras();
+  expect(sessions.map(({ isDisposed }) => isDisposed)).toEqual([true, false]);
 });
 
 test('iOS opens no session until the app is visible', async () => {

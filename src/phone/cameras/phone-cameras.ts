@@ -7,7 +7,7 @@ import type { SystemService } from '../../services/services';
 import type { PlatformName } from '../native/platform';
 import { reportError } from '../native/recovered-errors';
 import { type RunningSession, startSession } from './camera-session';
-import { describeCapabilities } from './capabilities';
+import { describeCapabilities, hasPreviewStabilization } from './capabilities';
 import { type CaptureFormat, listCaptureFormats, listConstraints } from './capture-formats';
 import { pollQrCodes } from './qr-codes';
 
@@ -51,22 +51,31 @@ async function openCameras(
   { platform, visionCamera, bridge, device }: Dependencies,
   cameras: CameraRequest['cameras'],
   format: CaptureFormat,
+  minDeliveringCount: number,
 ): Promise<RunningSession> {
   const factory = await visionCamera.createDeviceFactory();
   const { widthPx, heightPx, fps } = format;
   const connections = cameras.map(({ id, facing, stabilization }): CameraSessionConnection => {
     const input = factory.getCameraForId(id);
     if (!input) throw new Error(`No camera has id "${id}"`);
-    const output = bridge.createCameraOutput({ facing, widthPx, heightPx, fps, stabilization });
+    const output = bridge.createCameraOutput({
+      facing,
+      widthPx,
+      heightPx,
+      fps,
+      stabilization,
+      usesPreviewStabilization: stabilization === 'eis' && hasPreviewStabilization(input, platform),
+    });
     return {
       input,
       outputs: [{ output, mirrorMode: 'off' }],
       constraints: listConstraints(format, output, platform),
     };
   });
-  return startSession(visionCamera, connections, () =>
-    cameras.map(({ facing }) => device.getCameraFrameCount(facing)),
-  );
+  return startSession(visionCamera, connections, {
+    getFrameCounts: () => cameras.map(({ facing }) => device.getCameraFrameCount(facing)),
+    minDeliveringCount,
+  });
 }
 
 export function createPhoneCameras(dependencies: Dependencies): CameraService {
@@ -89,9 +98,12 @@ export function createPhoneCameras(dependencies: Dependencies): CameraService {
       if (platform === 'ios') await waitUntilVisible(dependencies);
       await close();
       let lastError: unknown;
-      for (const format of listCaptureFormats(request, platform)) {
+      const formats = listCaptureFormats(request, platform);
+      for (const format of formats) {
+        // With no format left to try, one camera's picture is better than none.
+        const minDeliveringCount = format === formats.at(-1) ? 1 : request.cameras.length;
         try {
-          const session = await openCameras(dependencies, request.cameras, format);
+          const session = await openCameras(dependencies, request.cameras, format, minDeliveringCount);
           running = { session, facings: request.cameras.map(({ facing }) => facing) };
           return;
         } catch (error) {
