@@ -13,11 +13,12 @@ export function ActivityPanel({ activity }: Pick<PhoneHandle, 'activity'>): Reac
     isKeptAwake,
     brightnessLimit,
     isBackgroundStreaming,
+    isBackgroundRelaying,
   } = useStore(activity);
   const rows = {
     'Kept awake': isKeptAwake ? 'Yes' : 'No',
     'Screen dimmed': brightnessLimit < 1 ? `To ${brightnessLimit * 100} %` : 'No',
-    'Runs in background': isBackgroundStreaming ? 'Yes' : 'No',
+    'Runs in background': isBackgroundStreaming || isBackgroundRelaying ? 'Yes' : 'No',
     'Vibration pulses': vibrations.slice(-RECENT_VIBRATION_COUNT).join(', ') || 'None',
     'Last spoken': utterances.at(-1)?.text ?? 'Nothing',
     'Opened settings': `${settingsOpenCount}×`,

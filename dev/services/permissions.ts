@@ -35,6 +35,7 @@ export const permissions: PermissionService = {
     }
     return environmentStore.getState().permissions[permission];
   },
+  requestNotifications: async () => {},
   openSettings: () =>
     activityStore.setState(({ settingsOpenCount }) => ({ settingsOpenCount: settingsOpenCount + 1 })),
 };

@@ -14,6 +14,7 @@ export interface PhoneActivity {
   isKeptAwake: boolean;
   brightnessLimit: number;
   isBackgroundStreaming: boolean;
+  isBackgroundRelaying: boolean;
 }
 
 export const activityStore = createStore<PhoneActivity>(() => ({
@@ -25,6 +26,7 @@ export const activityStore = createStore<PhoneActivity>(() => ({
   isKeptAwake: false,
   brightnessLimit: 1,
   isBackgroundStreaming: false,
+  isBackgroundRelaying: false,
 }));
 
 export function recordShare(content: string): void {

@@ -35,6 +35,8 @@ export const system: SystemService = {
   setKeepAwake: (isKeptAwake) => activityStore.setState({ isKeptAwake }),
   setBrightnessLimit: (brightnessLimit) => activityStore.setState({ brightnessLimit }),
   setBackgroundStreaming: (isBackgroundStreaming) => activityStore.setState({ isBackgroundStreaming }),
+  setBackgroundRelaying: (isBackgroundRelaying) => activityStore.setState({ isBackgroundRelaying }),
+  watchBackgroundFailure: (listener) => watchEnvironment(() => false, listener),
   vibrate: (pulseCount) =>
     activityStore.setState(({ vibrations }) => ({ vibrations: [...vibrations, pulseCount] })),
   shareText: async (text) => recordShare(text),

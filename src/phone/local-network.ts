@@ -2,6 +2,8 @@ import { delay } from 'es-toolkit';
 import type { PermissionStatus } from '../services/permission-service';
 
 const POLL_INTERVAL_MS = 500;
+/** The time that a new connection gets to evaluate its path. */
+const PROBE_DURATION_MS = 300;
 
 export interface SinglePermission {
   getStatus(): Promise<PermissionStatus>;
@@ -10,7 +12,7 @@ export interface SinglePermission {
 
 export interface LocalNetworkSystem {
   /** The first probe shows the system's prompt, and fails until the user has allowed access. */
-  probeAccess(): Promise<boolean>;
+  probeAccess(durationMs: number): Promise<boolean>;
   /** False while the prompt covers the app. */
   isAppActive(): boolean;
   hasRequested(): boolean;
@@ -22,11 +24,11 @@ export function createLocalNetworkPermission(system: LocalNetworkSystem): Single
   return {
     getStatus: async () => {
       if (!system.hasRequested()) return 'undetermined';
-      return (await system.probeAccess()) ? 'granted' : 'denied';
+      return (await system.probeAccess(PROBE_DURATION_MS)) ? 'granted' : 'denied';
     },
     request: async () => {
       system.markRequested();
-      if (await system.probeAccess()) return;
+      if (await system.probeAccess(PROBE_DURATION_MS)) return;
       do {
         await delay(POLL_INTERVAL_MS);
       } while (!system.isAppActive());

@@ -1,4 +1,4 @@
-import { AppState, Linking, Settings } from 'react-native';
+import { AppState, Linking, PermissionsAndroid, Platform, Settings } from 'react-native';
 import { type PermissionStatus as CaptureStatus, VisionCamera } from 'react-native-vision-camera';
 import { createIosPrivacy } from 'stream-engine/native';
 import type { Permission, PermissionService, PermissionStatus } from '../services/permission-service';
@@ -6,6 +6,7 @@ import { createLocalNetworkPermission, type SinglePermission } from './local-net
 import { platform } from './native/platform';
 
 const LOCAL_NETWORK_SETTING = 'hasRequestedLocalNetwork';
+const NOTIFICATION_PERMISSION_API_LEVEL = 33;
 
 const CAPTURE_STATUSES: Record<CaptureStatus, PermissionStatus> = {
   'not-determined': 'undetermined',
@@ -21,7 +22,7 @@ function createLocalNetwork(): SinglePermission {
   }
   const privacy = createIosPrivacy();
   return createLocalNetworkPermission({
-    probeAccess: () => privacy.probeLocalNetworkAccess(),
+    probeAccess: (durationMs) => privacy.probeLocalNetworkAccess(durationMs),
     isAppActive: () => AppState.currentState === 'active',
     hasRequested: () => Boolean(Settings.get(LOCAL_NETWORK_SETTING)),
     markRequested: () => Settings.set({ [LOCAL_NETWORK_SETTING]: true }),
@@ -45,6 +46,11 @@ export function createPermissions(): PermissionService {
     request: async (permission) => {
       await permissions[permission].request();
       return permissions[permission].getStatus();
+    },
+    requestNotifications: async () => {
+      if (platform === 'android' && Number(Platform.Version) >= NOTIFICATION_PERMISSION_API_LEVEL) {
+        await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
+      }
     },
     openSettings: () => void Linking.openSettings(),
   };

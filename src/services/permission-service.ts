@@ -6,5 +6,7 @@ export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
 export interface PermissionService {
   getStatus(permission: Permission): Promise<PermissionStatus>;
   request(permission: Permission): Promise<PermissionStatus>;
+  /** Android hides the foreground service's notification without it. Nothing depends on the answer. */
+  requestNotifications(): Promise<void>;
   openSettings(): void;
 }

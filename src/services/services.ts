@@ -37,6 +37,10 @@ export interface SystemService {
   setBrightnessLimit(limit: number): void;
   /** Keeps capture, sockets and JavaScript running while the app is not visible. */
   setBackgroundStreaming(isEnabled: boolean): void;
+  /** The same without capture, for a Moblink relay. iOS cannot do this. */
+  setBackgroundRelaying(isEnabled: boolean): void;
+  /** True while the system refuses either request, which is retried. */
+  watchBackgroundFailure(listener: (hasFailed: boolean) => void): Unsubscribe;
   vibrate(pulseCount: number): void;
   shareText(text: string): Promise<void>;
 }

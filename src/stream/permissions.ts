@@ -44,6 +44,7 @@ export async function loadPermissions(
         if (store.getState()[permission] !== 'undetermined') continue;
         store.setState({ [permission]: await service.request(permission) });
       }
+      await service.requestNotifications();
     },
   };
 }

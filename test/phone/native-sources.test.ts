@@ -45,6 +45,11 @@ describe.each([
     ['FrameRenderer', VISION_CAMERA_DIRECTORY],
   ];
 
+  test('no source defines a timeout', () => {
+    const timeoutConstant = /(?:val|let) \w*(?:timeout|linger|duration|delay)\w* = \d.*/gi;
+    expect(sources.flatMap((source) => source.match(timeoutConstant) ?? [])).toEqual([]);
+  });
+
   test.each(specs)('every member of %s is implemented', (name, packageDirectory) => {
     const specName = `Hybrid${name}Spec`;
     const [specFile] = findFiles(
@@ -100,4 +105,19 @@ test('the Swift sources parse', () => {
     ),
   );
   expect(errorLocations).toEqual([]);
+});
+
+test('the foreground service never asks for a restart', () => {
+  const [file] = findFiles(path.join(MODULE_DIRECTORY, 'android'), /ForegroundService\.kt$/);
+  const startResults = readText(file).match(/START_\w+|super\.onStartCommand/g);
+  expect(new Set(startResults)).toEqual(new Set(['START_NOT_STICKY']));
+});
+
+test('VisionCamera sets the frame duration before the output copies it to the override', () => {
+  const session = readText(
+    path.join(VISION_CAMERA_DIRECTORY, 'ios/Hybrid Objects/HybridCameraSession.swift'),
+  );
+  const output = readText(path.join(MODULE_DIRECTORY, 'ios/Video/StreamCameraOutput.swift'));
+  expect(session).toMatch(/self\.configureConnection\([^}]*self\.configureOutputs\(/);
+  expect(output).toContain('videoMinFrameDurationOverride = input.device.activeVideoMinFrameDuration');
 });

@@ -3,7 +3,7 @@ import path from 'node:path';
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { copyProject, MODULE_DIRECTORY, PACKAGES_DIRECTORY, ROOT_DIRECTORY, runProgram } from './support';
+import { copyProject, MODULE_DIRECTORY, ROOT_DIRECTORY, runProgram } from './support';
 
 const projectDirectory = copyProject(ROOT_DIRECTORY, ['app.json', 'package.json', 'assets']);
 
@@ -38,6 +38,7 @@ describe('the Android project', () => {
       'CHANGE_NETWORK_STATE',
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_CAMERA',
+      'FOREGROUND_SERVICE_CONNECTED_DEVICE',
       'FOREGROUND_SERVICE_MICROPHONE',
       'INTERNET',
       'MODIFY_AUDIO_SETTINGS',
@@ -48,19 +49,24 @@ describe('the Android project', () => {
     ]);
   });
 
-  test("gives the background library's service the camera and microphone types", async () => {
-    const library = await readManifest(
-      path.join(PACKAGES_DIRECTORY, 'react-native-background-actions/android'),
-    );
-    const serviceName = library.$.package + library.application[0].service[0].$['android:name'];
-    expect(application.service).toEqual([
-      { $: { 'android:name': serviceName, 'android:foregroundServiceType': 'camera|microphone' } },
-    ]);
+  test('declares the foreground service with the types of a stream and a relay', async () => {
+    const moduleManifest = await readManifest(path.join(MODULE_DIRECTORY, 'android'));
+    expect(moduleManifest.application[0].service[0].$).toEqual({
+      'android:name': 'com.margelo.nitro.streamengine.ForegroundService',
+      'android:exported': 'false',
+      'android:foregroundServiceType': 'camera|connectedDevice|microphone',
+    });
   });
 
   test("holds the icon of the service's notification", () => {
-    const iconPath = 'android/app/src/main/res/drawable-xxxhdpi/notification_icon.png';
-    expect(existsSync(path.join(projectDirectory, iconPath))).toBe(true);
+    const iconPath = 'android/src/main/res/drawable-xxxhdpi/notification_icon.png';
+    expect(existsSync(path.join(MODULE_DIRECTORY, iconPath))).toBe(true);
+  });
+
+  test("removes the permission of expo-sensors' pedometer", () => {
+    expect(manifest['uses-permission']).toContainEqual({
+      $: { 'android:name': 'android.permission.ACTIVITY_RECOGNITION', 'tools:node': 'remove' },
+    });
   });
 
   test('disables cloud backup', () => {

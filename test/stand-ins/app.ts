@@ -75,6 +75,7 @@ export async function launchTestApp(options: TestAppOptions = {}) {
   const clock = createTestClock();
   const battery = createWatchedValue<BatteryStatus>({ levelPct: 80, isCharging: false });
   const visibility = createWatchedValue(true);
+  const backgroundFailure = createWatchedValue(false);
   const system = {
     watchBattery: battery.watchValue,
     watchVisibility: visibility.watchValue,
@@ -83,6 +84,8 @@ export async function launchTestApp(options: TestAppOptions = {}) {
     setKeepAwake: vi.fn(),
     setBrightnessLimit: vi.fn(),
     setBackgroundStreaming: vi.fn(),
+    setBackgroundRelaying: vi.fn(),
+    watchBackgroundFailure: backgroundFailure.watchValue,
     vibrate: vi.fn(),
     shareText: vi.fn(async () => {}),
   } satisfies SystemService;
@@ -115,6 +118,7 @@ export async function launchTestApp(options: TestAppOptions = {}) {
     permissions: {
       getStatus: async (permission) => options.permissions?.[permission] ?? 'granted',
       request: async () => 'granted',
+      requestNotifications: async () => {},
       openSettings: () => {},
     },
     backupFiles: { shareFile: vi.fn(async () => {}), pickFile: async () => undefined },
@@ -157,6 +161,7 @@ export async function launchTestApp(options: TestAppOptions = {}) {
     goLive,
     suspend: clock.suspend,
     setBattery: battery.setValue,
+    setBackgroundFailure: backgroundFailure.setValue,
     setVisible: visibility.setValue,
     getLayerIds: () => deviceState.scene.layers.map(({ sourceId }) => sourceId),
   };

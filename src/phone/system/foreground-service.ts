@@ -1,42 +1,49 @@
-import { noop, once, withTimeout } from 'es-toolkit';
-import { PermissionsAndroid, Platform } from 'react-native';
-import BackgroundActions from 'react-native-background-actions';
+import { noop, withTimeout } from 'es-toolkit';
+import type { AndroidPower } from 'stream-engine/native';
 import { colors } from '../../ui/theme';
-import type { Disable } from './async-switch';
 
-/** Android's own limit for a started service to reach the foreground. */
 const START_TIMEOUT_MS = 10_000;
-const NOTIFICATION_PERMISSION_API_LEVEL = 33;
+const TASK_NAME = 'BackgroundWork';
+const NOTIFICATION = {
+  title: 'Streaming, recording or relaying',
+  text: 'Tap to return.',
+  color: colors.accent,
+};
 
-/** The service runs without the permission, but its notification is then hidden. */
-const requestNotificationPermission = once(async (): Promise<void> => {
-  if (Number(Platform.Version) < NOTIFICATION_PERMISSION_API_LEVEL) return;
-  await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
-  if (BackgroundActions.isRunning()) await BackgroundActions.updateNotification({});
-});
+export interface BackgroundWork {
+  isCapturing: boolean;
+  isRelaying: boolean;
+}
 
-/** Resolves once the task runs. Stopping the service before then would crash the app. */
-function startHeadlessTask(): Promise<void> {
-  return new Promise((resolve, reject) => {
-    // A pending headless task keeps JavaScript timers running while the activity is paused.
-    const runTask = (): Promise<void> => {
-      resolve();
-      return new Promise(noop);
-    };
-    BackgroundActions.start(runTask, {
-      taskName: 'Streaming',
-      taskTitle: 'Streaming, recording or relaying',
-      taskDesc: 'Tap to return.',
-      taskIcon: { name: 'notification_icon', type: 'drawable' },
-      color: colors.accent,
-      foregroundServiceType: ['camera', 'microphone'],
-    }).catch(reject);
-  });
+export interface ForegroundService {
+  /** On a running service, this changes its types. */
+  startService(work: BackgroundWork): Promise<void>;
+  stopService(): void;
+}
+
+interface TaskRegistry {
+  registerHeadlessTask(taskName: string, getTask: () => () => Promise<void>): void;
 }
 
 /** Android only. Keeps the cameras, the microphone and the links alive with the screen locked. */
-export async function startForegroundService(): Promise<Disable> {
-  await withTimeout(startHeadlessTask, START_TIMEOUT_MS);
-  void requestNotificationPermission();
-  return () => BackgroundActions.stop();
+export function createForegroundService(power: AndroidPower, taskRegistry: TaskRegistry): ForegroundService {
+  // A pending headless task keeps JavaScript timers running while the activity is paused.
+  let pendingTask: Promise<void> | undefined;
+  let finishTask: () => void = noop;
+  taskRegistry.registerHeadlessTask(TASK_NAME, () => async () => pendingTask);
+
+  return {
+    startService: async (work) => {
+      pendingTask ??= new Promise((resolve) => {
+        finishTask = resolve;
+      });
+      const config = { ...work, ...NOTIFICATION, taskName: TASK_NAME };
+      await withTimeout(() => power.startService(config), START_TIMEOUT_MS);
+    },
+    stopService: () => {
+      finishTask();
+      pendingTask = undefined;
+      power.stopService();
+    },
+  };
 }

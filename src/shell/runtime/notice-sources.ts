@@ -6,6 +6,7 @@ import { createHeatNotices } from '../../features/heat/heat-notices';
 import { createRouteNotices } from '../../features/links/route-notices';
 import { createPrivacyNotices } from '../../features/privacy/privacy-notices';
 import { createRecordingNotices } from '../../features/recording/recording-notices';
+import { createBackgroundNotices } from '../../stream/notices/background-notices';
 import type { NoticeSource } from '../../stream/notices/notice';
 import { createSessionNotices } from '../../stream/notices/session-notices';
 import { createStorageNotices } from '../../stream/notices/storage-notices';
@@ -20,6 +21,7 @@ export function listNoticeSources(features: StreamFeatures): NoticeSource[] {
     createPrivacyNotices(features.privacy, features.cameraManager.delivery),
     createCameraNotices(features.cameraManager),
     createMicrophoneNotices(features),
+    createBackgroundNotices(features.system),
     createDeviceNotices(features),
     createRecordingNotices(features.recorder),
     { listConditions: conditions.getState },

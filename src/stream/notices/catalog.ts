@@ -28,6 +28,12 @@ const DEFINITIONS = {
     action: { label: 'Resume' },
   },
   appNotVisible: { severity: 'warning', summary: START_REFUSAL_MESSAGES.appNotVisible },
+  backgroundRefused: {
+    severity: 'warning',
+    summary: 'The phone is not letting the app run in the background.',
+    advice: 'Keep the app open and the screen on.',
+    alert: 'once',
+  },
   linksOff: {
     severity: 'warning',
     summary: 'Every available link is off.',

@@ -151,9 +151,9 @@ test('the relay keeps its id after a restart', async () => {
 
 test('the app runs in the background exactly while the relay is enabled', async () => {
   const { system, settings } = await launchRelayApp();
-  expect(system.setBackgroundStreaming).toHaveBeenLastCalledWith(true);
+  expect(system.setBackgroundRelaying).toHaveBeenLastCalledWith(true);
   await settings.update({ isRelayEnabled: false });
-  expect(system.setBackgroundStreaming).toHaveBeenLastCalledWith(false);
+  expect(system.setBackgroundRelaying).toHaveBeenLastCalledWith(false);
 });
 
 test('pausing the idle capture does not apply during a stream', async () => {
@@ -164,7 +164,8 @@ test('pausing the idle capture does not apply during a stream', async () => {
   expect(runtime.captureStatus.getState().isEnabled).toBe(true);
 });
 
-test('the app does not run in the background without the camera permission', async () => {
+test('the relay runs in the background without capture or the camera permission', async () => {
   const { system } = await launchRelayApp({ permissions: { camera: 'denied' } });
+  expect(system.setBackgroundRelaying).toHaveBeenLastCalledWith(true);
   expect(system.setBackgroundStreaming).not.toHaveBeenCalledWith(true);
 });
