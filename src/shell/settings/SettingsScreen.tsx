@@ -84,6 +84,7 @@ export function SettingsScreen(): ReactElement {
           onPress={() => router.navigate('/phone-check')}
         />
         <LinkRow label="Open-source licences" onPress={() => router.navigate('/licenses')} />
+        <LinkRow label="Privacy policy" onPress={() => router.navigate('/privacy-policy')} />
       </Section>
     </Screen>
   );
