@@ -1,18 +1,22 @@
-import { File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 import type { BackupFiles } from '../services/backup-files';
+import type { FileSystemLibrary, SharingLibrary } from './file-libraries';
 
-export const backupFiles: BackupFiles = {
-  shareFile: async (fileName, text) => {
-    // The file stays in the cache, because an Android app may read it after the share sheet has closed.
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
-    file.write(text);
-    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
-  },
-  // No type filter, because mail and cloud apps label JSON files differently.
-  pickFile: async () => {
-    const { result: file } = await File.pickFileAsync({});
-    return file ? { sizeBytes: file.size, readText: () => file.text() } : undefined;
-  },
-};
+export function createBackupFiles(
+  { File, Paths }: FileSystemLibrary,
+  { shareAsync }: SharingLibrary,
+): BackupFiles {
+  return {
+    shareFile: async (fileName, text) => {
+      // The file stays in the cache, because an Android app may read it after the share sheet has closed.
+      const file = new File(Paths.cache, fileName);
+      file.create({ overwrite: true });
+      file.write(text);
+      await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+    },
+    // No type filter, because mail and cloud apps label JSON files differently.
+    pickFile: async () => {
+      const { result: file } = await File.pickFileAsync({});
+      return file ? { sizeBytes: file.size, readText: () => file.text() } : undefined;
+    },
+  };
+}

@@ -1,14 +1,17 @@
+import * as FileSystem from 'expo-file-system';
+import * as Sharing from 'expo-sharing';
 import * as ExpoSpeech from 'expo-speech';
+import * as Keychain from 'react-native-keychain';
 import { VisionCamera } from 'react-native-vision-camera';
 import Zeroconf from 'react-native-zeroconf';
 import { createIosPrivacy } from 'stream-engine/native';
 import type { Services } from '../services/services';
-import { backupFiles } from './backup-files';
+import { createBackupFiles } from './backup-files';
 import { createPhoneCameras } from './cameras/phone-cameras';
 import { diagnostics } from './diagnostics';
 import { createDiscovery } from './discovery';
-import { keychain } from './keychain';
-import { markerFiles } from './marker-files';
+import { createKeychain } from './keychain';
+import { createMarkerFiles } from './marker-files';
 import { getEngine } from './native/engine';
 import { platform } from './native/platform';
 import { createPermissions } from './permissions';
@@ -38,9 +41,9 @@ export function createPhoneServices(): Services {
     diagnostics,
     discovery: createDiscovery(new Zeroconf()),
     permissions: createPermissions(),
-    secrets: keychain,
-    markerFiles,
-    backupFiles,
+    secrets: createKeychain(Keychain),
+    markerFiles: createMarkerFiles(FileSystem),
+    backupFiles: createBackupFiles(FileSystem, Sharing),
     recordingFiles,
     speechEngine: createPhoneSpeech(ExpoSpeech),
     system,
