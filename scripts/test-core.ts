@@ -2,7 +2,7 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { buildForTests, buildWithClang } from '../dev/core/build';
+import { buildForTests, buildWithClang, TSAN_OPTIONS } from '../dev/core/build';
 import { runMain } from '../dev/run-main';
 
 runMain(async () => {
@@ -19,6 +19,6 @@ runMain(async () => {
   execFileSync(
     path.join(buildDirectory, 'tests/stream_core_tests'),
     ['--gtest_brief=1', `--gtest_filter=${filter}`],
-    { stdio: 'inherit' },
+    { stdio: 'inherit', env: { ...process.env, TSAN_OPTIONS } },
   );
 });

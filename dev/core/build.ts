@@ -17,6 +17,7 @@ const SANITIZER_FLAGS: Record<string, string> = {
   none: '-O2',
 };
 
+export const TSAN_OPTIONS = `suppressions="${path.join(ROOT_DIRECTORY, 'dev/core/tsan-suppressions.txt')}"`;
 export const CORE_EXECUTABLE_PATH = path.join(ROOT_DIRECTORY, 'build/release/stream_core_host');
 
 export interface BuildConfig {

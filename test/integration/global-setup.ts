@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { TestProject } from 'vitest/node';
-import { buildCore, buildForTests } from '../../dev/core/build';
+import { buildCore, buildForTests, TSAN_OPTIONS } from '../../dev/core/build';
 import { writeCertificates } from './support/certificates';
 
 declare module 'vitest' {
@@ -14,7 +14,7 @@ declare module 'vitest' {
 
 /** The tests run a sanitized core, and `npm run send` runs the optimized one. */
 export async function setup(project: TestProject) {
-  process.env.TSAN_OPTIONS = `suppressions="${path.join(__dirname, 'support/tsan-suppressions.txt')}"`;
+  process.env.TSAN_OPTIONS = TSAN_OPTIONS;
   await buildCore();
   const buildDirectory = await buildForTests('stream_core_host', process.env.CORE_SANITIZER);
   project.provide('coreExecutablePath', path.join(buildDirectory, 'stream_core_host'));
