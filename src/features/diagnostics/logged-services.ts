@@ -73,6 +73,7 @@ export function createLoggedServices<All extends LoggedServices>(services: All, 
     permissions: logFailures(errorLog, 'permissions', services.permissions),
     recordingFiles: logFailures(errorLog, 'recordingFiles', services.recordingFiles),
     secrets: logFailures(errorLog, 'secrets', registerSecrets(errorLog, services.secrets)),
+    speechEngine: logFailures(errorLog, 'speechEngine', services.speechEngine),
     sql: logFailures(errorLog, 'sql', services.sql),
     system: logFailures(errorLog, 'system', services.system),
   };
