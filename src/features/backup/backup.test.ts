@@ -24,8 +24,10 @@ async function launchConfiguredApp() {
 }
 
 async function exportText({ runtime }, password) {
+  const shareFile = vi.fn(async () => {});
+  runtime.backupFiles.shareFile = shareFile;
   await runtime.backup.exportBackup(password);
-  return runtime.backupFiles.shareFile.mock.lastCall[1];
+  return shareFile.mock.lastCall[1];
 }
 
 async function importText({ runtime: { backup } }, text, password = '') {

@@ -59,8 +59,8 @@ function registerSecrets(errorLog: ErrorLog, secrets: SecretStore): SecretStore 
 
 /** With these, a feature that recovers from a failed call need not log it. */
 export function createLoggedServices<All extends LoggedServices>(services: All, errorLog: ErrorLog): All {
-  return {
-    ...services,
+  const loggedServices: LoggedServices = {
+    backupFiles: logFailures(errorLog, 'backupFiles', services.backupFiles),
     cameras: logFailures(errorLog, 'cameras', services.cameras),
     device: logFailures(errorLog, 'device', services.device),
     discovery: logFailures(errorLog, 'discovery', services.discovery),
@@ -77,4 +77,5 @@ export function createLoggedServices<All extends LoggedServices>(services: All, 
     sql: logFailures(errorLog, 'sql', services.sql),
     system: logFailures(errorLog, 'system', services.system),
   };
+  return { ...services, ...loggedServices };
 }
