@@ -10,7 +10,7 @@ export const PRIVACY_POLICY_SECTIONS = [
   },
   {
     title: 'Other services',
-    text: 'For the chat channels that you add, the app contacts Twitch, Kick and Kick’s provider Pusher, and loads emotes from them, 7TV, BetterTTV and FrankerFaceZ. A web source loads from its own site, which may set cookies. These services see your IP address and what is asked of them, and their own policies apply.',
+    text: 'For the chat channels that you add, the app contacts Twitch, Kick and Kick’s provider Pusher, and loads emotes from them, 7TV, BetterTTV and FrankerFaceZ. A web source loads from its own site, which may set cookies. These services see your IP address and what is asked of them, and their own policies apply. If you turn on speech, the text goes to your phone’s speech engine. An online voice sends it on to that engine’s maker.',
   },
   {
     title: 'Your other devices',
