@@ -121,3 +121,8 @@ test('VisionCamera sets the frame duration before the output copies it to the ov
   expect(session).toMatch(/self\.configureConnection\([^}]*self\.configureOutputs\(/);
   expect(output).toContain('videoMinFrameDurationOverride = input.device.activeVideoMinFrameDuration');
 });
+
+test("the Android web view honors the frame script's viewport tag", () => {
+  const [file] = findFiles(path.join(MODULE_DIRECTORY, 'android'), /OffscreenPage\.kt$/);
+  expect(readText(file)).toContain('settings.useWideViewPort = true');
+});
