@@ -1,8 +1,10 @@
 import { once } from 'node:events';
+import { PANEL_PIN } from '../integration/support/panel';
 import { identifyCamera } from './support/bitmap';
 import { test as base, expect } from './support/fixtures';
 import { tapButtons } from './support/gestures';
 import { startObsStudio } from './support/obs-studio';
+import { enablePanel, openPanel } from './support/panel';
 
 const test = base.extend({
   obs: async ({ backend }, use) => {
@@ -13,6 +15,7 @@ const test = base.extend({
 });
 
 test('obs: a scanned code gives control of the OBS that plays the stream', async ({
+  context,
   app,
   phone,
   environment,
@@ -46,4 +49,8 @@ test('obs: a scanned code gives control of the OBS that plays the stream', async
   await app.getByRole('radio', { name: 'BRB' }).first().click();
   await tapButtons(app, 'Close');
   await expect(app.getByRole('button', { name: 'OBS: Streaming · BRB' })).toBeVisible();
+
+  const panel = await openPanel(context, await enablePanel(phone), PANEL_PIN);
+  await panel.getByRole('button', { name: 'Scene', exact: true }).click();
+  await expect(app.getByRole('button', { name: 'OBS: Streaming · Scene' })).toBeVisible();
 });

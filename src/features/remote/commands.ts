@@ -31,6 +31,8 @@ function resolveAction(state: ControlState, command: RemoteCommand): CommandActi
       return { type: 'setMaxBitrate', bitrateKbps: command.kbps };
     case 'link':
       return { type: 'setLinkMode', linkId: command.link, mode: command.mode };
+    case 'scene':
+      return { type: 'setObsScene', sceneName: command.scene };
     case 'say':
       return { type: 'showMessage', author: MESSAGE_AUTHOR, text: command.text };
   }

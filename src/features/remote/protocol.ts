@@ -7,6 +7,7 @@ import type { SessionState } from '../../stream/session-machine';
 import type { SourceHealth } from '../browser-sources/source-health';
 import type { HeatStatus } from '../heat/heat';
 import type { NamedLink } from '../links/link';
+import type { ObsStatus } from '../obs/obs-connection';
 
 // What the phone sends to operators. `requests.ts` has the other direction, and docs/remote.md both.
 
@@ -35,6 +36,7 @@ export interface StateMessage extends ControlState {
   /** The texts of the other notices, except those of severity `info`. */
   warnings: string[];
   networks: (NamedLink & { mode: LinkMode })[];
+  obs: ObsStatus;
   sources: ({ id: string } & SourceHealth)[];
 }
 

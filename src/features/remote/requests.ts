@@ -14,6 +14,7 @@ const commandSchema = z.discriminatedUnion('cmd', [
   z.strictObject({ cmd: z.literal('reload'), overlay: z.string().optional() }),
   z.strictObject({ cmd: z.literal('bitrate'), kbps: z.int() }),
   z.strictObject({ cmd: z.literal('link'), link: z.string(), mode: z.enum(['on', 'backup', 'off']) }),
+  z.strictObject({ cmd: z.literal('scene'), scene: z.string() }),
   z.strictObject({ cmd: z.literal('say'), text: z.string().trim().min(1).max(MAX_MESSAGE_LENGTH) }),
 ]);
 

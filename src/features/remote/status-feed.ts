@@ -17,6 +17,7 @@ import { getSourceHealth } from '../browser-sources/source-health';
 import type { HeatStatus } from '../heat/heat';
 import type { DataBudget } from '../links/data-budget';
 import { getLinkName, type Link } from '../links/link';
+import type { Obs } from '../obs/obs';
 import {
   type PanelMessage,
   STATS_INTERVAL_MS,
@@ -35,6 +36,7 @@ export interface StatusDependencies {
   links: ReadonlyStore<Link[]>;
   microphone: Pick<Microphone, 'peakDbfs'>;
   notices: ReadonlyStore<Notice[]>;
+  obs: Pick<Obs, 'status'>;
   offlineSourceIds: ReadonlyStore<string[]>;
   onAir: ReadonlyStore<OnAir>;
   session: Session;
@@ -94,6 +96,7 @@ function createStateMessage(dependencies: StatusDependencies): StateMessage {
       'maxBitrateKbps',
       'overlays',
     ]),
+    obs: pick(dependencies.obs.status.getState(), ['connection', 'isStreaming', 'sceneName', 'sceneNames']),
     sources: listSources(dependencies),
     networks: availableLinks.map((link) => ({
       ...pick(link, ['id', 'type', 'name']),

@@ -67,7 +67,7 @@ export async function loadRuntime(entryServices: Services & CommonServices): Pro
   });
   const streamCheckpoint = await loadResume({ ...features, buttons });
   const chatCommands = await loadChatCommands({ ...features, chat, commands });
-  const remote = await loadRemote({ ...features, commands });
+  const remote = await loadRemote({ ...features, commands, obs });
   const moblink = await loadMoblink(features);
   const speech = await loadSpeech({ ...features, chat });
   startPowerPolicy({ ...features, isRelayEnabled: moblink.relay.isEnabled });

@@ -55,6 +55,11 @@
             <button type="submit" class="button">Send</button>
             <p id="message-result" role="status"></p>
           </form>
+          <section id="obs" class="card" aria-label="OBS" hidden>
+            <h2>OBS</h2>
+            <p id="obs-status"></p>
+            <div id="obs-scenes" class="choices"></div>
+          </section>
           <section class="card" aria-label="Overlays">
             <h2>Overlays</h2>
             <div id="overlays"></div>

@@ -5,6 +5,7 @@ import { mountDashboard } from './dashboard';
 import { mountBitrateForm, mountMessageForm } from './forms';
 import { mountLinkCards } from './link-cards';
 import { mountLevelMeter, mountVideo } from './monitor';
+import { mountObsScenes } from './obs-scenes';
 import { mountOverlays } from './overlays';
 import { mountSignInForm } from './sign-in-form';
 
@@ -16,6 +17,7 @@ const connection = createPanelConnection(() => new WebSocket(`ws://${location.ho
 mountSignInForm(connection);
 mountDashboard(connection);
 mountControls(connection);
+mountObsScenes(connection);
 mountOverlays(connection);
 mountBitrateForm(connection);
 mountMessageForm(connection);
