@@ -22,9 +22,11 @@ export const system: SystemService = {
       (environment) => pick(environment, ['isScreenLocked', 'permissions']),
       ({ isScreenLocked }) => {
         // A permission changes in the system's own screens, so the app leaves the foreground and returns.
-        if (wasVisible && !isScreenLocked) listener(false);
+        const isLeavingForeground = wasVisible && !isScreenLocked;
         wasVisible = !isScreenLocked;
-        listener(wasVisible);
+        listener(wasVisible && !isLeavingForeground);
+        // Two changes within this listener would be batched into none.
+        if (isLeavingForeground) queueMicrotask(() => listener(wasVisible));
       },
     );
   },
