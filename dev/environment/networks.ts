@@ -13,32 +13,34 @@ export const LINK_ADDRESSES: Record<LinkName, string> = {
   secondModem: '127.0.0.5',
 };
 
-const INTERFACES: Record<LinkName, Pick<DeviceNetwork, 'type' | 'interfaceName'>> = {
-  wifi: { type: 'wifi', interfaceName: 'wlan0' },
-  cellular: { type: 'cellular', interfaceName: 'rmnet0' },
-  firstModem: { type: 'ethernet', interfaceName: 'eth0' },
-  secondModem: { type: 'ethernet', interfaceName: 'eth1' },
+/** As on Android, a network's `id` is a handle, which differs from the id of its link. */
+const INTERFACES: Record<LinkName, Required<Pick<DeviceNetwork, 'id' | 'type' | 'interfaceName'>>> = {
+  wifi: { id: '432902426637', type: 'wifi', interfaceName: 'wlan0' },
+  cellular: { id: '437197393933', type: 'cellular', interfaceName: 'rmnet0' },
+  firstModem: { id: '441492361229', type: 'ethernet', interfaceName: 'eth0' },
+  secondModem: { id: '445787328525', type: 'ethernet', interfaceName: 'eth1' },
 };
 
 /** A socket for a relay on the hotspot is unbound, and this is the source address of such a socket. */
 const HOTSPOT_INTERFACE = { name: 'ap0', address: '127.0.0.1' };
 
+function listConnectedLinks(environment: Environment): LinkName[] {
+  return LINK_NAMES.filter((name) => !environment.isAirplaneMode && environment[name] !== 'off');
+}
+
 /** The networks that the phone's system lists, the default one first. */
-export function listNetworks(environment: Environment): (DeviceNetwork & { id: LinkName })[] {
-  return LINK_NAMES.filter((name) => !environment.isAirplaneMode && environment[name] !== 'off').map(
-    (name, index) => ({
-      id: name,
-      ...INTERFACES[name],
-      isDefault: index === 0,
-      localAddress: LINK_ADDRESSES[name],
-    }),
-  );
+export function listNetworks(environment: Environment): DeviceNetwork[] {
+  return listConnectedLinks(environment).map((name, index) => ({
+    ...INTERFACES[name],
+    isDefault: index === 0,
+    localAddress: LINK_ADDRESSES[name],
+  }));
 }
 
 export function listInterfaces(environment: Environment): LocalInterface[] {
-  const interfaces = listNetworks(environment).map(({ id, interfaceName = id }) => ({
-    name: interfaceName,
-    address: LINK_ADDRESSES[id],
+  const interfaces = listConnectedLinks(environment).map((name) => ({
+    name: INTERFACES[name].interfaceName,
+    address: LINK_ADDRESSES[name],
   }));
   if (environment.isHotspotEnabled && !environment.isAirplaneMode) interfaces.push(HOTSPOT_INTERFACE);
   return interfaces.map((entry) => ({ ...entry, prefixLength: 24 }));
@@ -50,6 +52,6 @@ export function isLinkUp(environment: Environment, name: LinkName): boolean {
 
 /** The link that carries HTTP and WebSocket traffic, or undefined while the default route carries nothing. */
 export function findInternetLink(environment: Environment): LinkName | undefined {
-  const name = listNetworks(environment)[0]?.id;
+  const name = listConnectedLinks(environment)[0];
   return name && isLinkUp(environment, name) ? name : undefined;
 }

@@ -32,18 +32,27 @@ export function connectCore(): Promise<CoreConnection> {
     },
     setEventListener: (listener) => {
       connection.setEventListener(listener);
-      watchEnvironment(listNetworks, (networks) =>
-        sendMessage(JSON.stringify({ type: 'setNetworks', networks } satisfies CoreCommand)),
-      );
+      // Like HybridCore.cpp, it queues the latest networks for a new listener.
+      const event: CoreEvent = { type: 'networks', networks: listNetworks(environmentStore.getState()) };
+      queueMicrotask(() => listener(JSON.stringify(event)));
     },
   };
+
+  /** As on a phone, the core receives the networks before the app sets a listener. */
+  function startNetworkMonitor(): void {
+    watchEnvironment(listNetworks, (networks) =>
+      sendMessage(JSON.stringify({ type: 'setNetworks', networks } satisfies CoreCommand)),
+    );
+  }
 
   return new Promise((resolve) => {
     socket.onclose = () => coreStatusStore.setState('closed');
     socket.onmessage = ({ data }) => {
       if (data === CORE_BUSY_MESSAGE || data === CORE_READY_MESSAGE) coreStatusStore.setState(data);
       else receiveLine(data);
-      if (data === CORE_READY_MESSAGE) resolve(core);
+      if (data !== CORE_READY_MESSAGE) return;
+      startNetworkMonitor();
+      resolve(core);
     };
   });
 }

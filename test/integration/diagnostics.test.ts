@@ -32,7 +32,7 @@ describe.concurrent('diagnostics', () => {
     await core.waitForEvent('socketChecked', 1);
 
     const results = core.getEvents('socketChecked').map(({ networkId, isOpen }) => [networkId, isOpen]);
-    expect(Object.fromEntries(results)).toEqual({ wifi: true, cellular: false });
+    expect(Object.fromEntries(results)).toEqual({ en0: true, pdp_ip0: false });
     server.send('end', port, '127.0.0.1');
     expect(String((await firstDatagram)[0])).toBe('end');
   });

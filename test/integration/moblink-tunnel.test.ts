@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { sumBy } from 'es-toolkit';
 import { expect, onTestFinished } from 'vitest';
 import { test } from './support/fixtures';
-import { CELLULAR_ADDRESS, WIFI_ADDRESS } from './support/test-core';
+import { CELLULAR_ADDRESS, NETWORKS, WIFI_ADDRESS } from './support/test-core';
 import { waitFor } from './support/wait-for';
 
 const SERVER_ADDRESS = '127.0.0.1';
@@ -35,7 +35,7 @@ function requestTunnel(core, overrides) {
     tunnelId: 1,
     localAddress: WIFI_ADDRESS,
     streamerAddress: STREAMER_ADDRESS,
-    uplinkNetworkId: 'cellular',
+    uplinkNetworkId: NETWORKS[1].id,
     host: SERVER_ADDRESS,
     ...overrides,
   });

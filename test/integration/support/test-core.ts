@@ -20,9 +20,16 @@ export const STREAM_OUTPUT_ID = 1;
 export const RECORDING_OUTPUT_ID = 2;
 export const WIFI_ADDRESS = '127.0.0.2';
 export const CELLULAR_ADDRESS = '127.0.0.3';
+/** As on a phone, a network's `id` differs from the id of its link. */
 export const NETWORKS: DeviceNetwork[] = [
-  { id: 'wifi', type: 'wifi', isDefault: true, localAddress: WIFI_ADDRESS },
-  { id: 'cellular', type: 'cellular', isDefault: false, localAddress: CELLULAR_ADDRESS },
+  { id: 'en0', type: 'wifi', isDefault: true, interfaceName: 'en0', localAddress: WIFI_ADDRESS },
+  {
+    id: 'pdp_ip0',
+    type: 'cellular',
+    isDefault: false,
+    interfaceName: 'pdp_ip0',
+    localAddress: CELLULAR_ADDRESS,
+  },
 ];
 
 const MEDIA_KEYS = ['videoCodec', 'audio'] as const;
