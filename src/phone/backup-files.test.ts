@@ -6,7 +6,7 @@ import { createBackupFiles } from './backup-files';
 function createFixture() {
   const fileSystem = createTestFileSystem();
   const shareAsync = vi.fn(async () => {});
-  return { ...fileSystem, shareAsync, files: createBackupFiles(fileSystem, { shareAsync }) };
+  return { ...fileSystem, shareAsync, files: createBackupFiles({ fileSystem, sharing: { shareAsync } }) };
 }
 
 test('the shared file is still readable after the share sheet has closed', async () => {

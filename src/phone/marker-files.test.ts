@@ -4,7 +4,7 @@ import { createMarkerFiles } from './marker-files';
 
 function createFixture() {
   const fileSystem = createTestFileSystem();
-  return { fileSystem, markers: createMarkerFiles(fileSystem) };
+  return { fileSystem, markers: createMarkerFiles({ fileSystem }) };
 }
 
 test('the first launch has no markers', () => {
@@ -14,7 +14,7 @@ test('the first launch has no markers', () => {
 test('the next launch lists a marker that was created before any listing', () => {
   const { fileSystem, markers } = createFixture();
   markers.createFile('mute-off');
-  expect(createMarkerFiles(fileSystem).listNames()).toEqual(['mute-off']);
+  expect(createMarkerFiles({ fileSystem }).listNames()).toEqual(['mute-off']);
 });
 
 test('a deletion removes only its marker', () => {

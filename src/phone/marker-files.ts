@@ -1,7 +1,8 @@
 import type { MarkerFiles } from '../services/marker-files';
-import type { FileSystemLibrary } from './file-libraries';
+import type { PhoneLibraries } from './libraries/phone-libraries';
 
-export function createMarkerFiles({ Directory, File, Paths }: FileSystemLibrary): MarkerFiles {
+export function createMarkerFiles({ fileSystem }: PhoneLibraries): MarkerFiles {
+  const { Directory, File, Paths } = fileSystem;
   const directory = new Directory(Paths.document, 'markers');
   return {
     listNames: () => {

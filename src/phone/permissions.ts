@@ -1,9 +1,7 @@
-import { AppState, Linking, PermissionsAndroid, Platform, Settings } from 'react-native';
-import { type PermissionStatus as CaptureStatus, VisionCamera } from 'react-native-vision-camera';
-import { createIosPrivacy } from 'stream-engine/native';
+import type { PermissionStatus as CaptureStatus } from 'react-native-vision-camera';
 import type { Permission, PermissionService, PermissionStatus } from '../services/permission-service';
+import type { PhoneLibraries } from './libraries/phone-libraries';
 import { createLocalNetworkPermission, type SinglePermission } from './local-network';
-import { platform } from './native/platform';
 
 const LOCAL_NETWORK_SETTING = 'hasRequestedLocalNetwork';
 const NOTIFICATION_PERMISSION_API_LEVEL = 33;
@@ -15,12 +13,13 @@ const CAPTURE_STATUSES: Record<CaptureStatus, PermissionStatus> = {
   restricted: 'denied',
 };
 
-function createLocalNetwork(): SinglePermission {
+function createLocalNetwork({ platform, reactNative, streamEngine }: PhoneLibraries): SinglePermission {
   if (platform === 'android') {
     // Android asks for ACCESS_LOCAL_NETWORK only in apps that target API 37 or later. This app targets 36.
     return { getStatus: async () => 'granted', request: async () => undefined };
   }
-  const privacy = createIosPrivacy();
+  const { AppState, Settings } = reactNative;
+  const privacy = streamEngine.createIosPrivacy();
   return createLocalNetworkPermission({
     probeAccess: (durationMs) => privacy.probeLocalNetworkAccess(durationMs),
     isAppActive: () => AppState.currentState === 'active',
@@ -29,17 +28,19 @@ function createLocalNetwork(): SinglePermission {
   });
 }
 
-export function createPermissions(): PermissionService {
+export function createPermissions(libraries: PhoneLibraries): PermissionService {
+  const { platform, visionCamera } = libraries;
+  const { Linking, PermissionsAndroid, Platform } = libraries.reactNative;
   const permissions: Record<Permission, SinglePermission> = {
     camera: {
-      getStatus: async () => CAPTURE_STATUSES[VisionCamera.cameraPermissionStatus],
-      request: () => VisionCamera.requestCameraPermission(),
+      getStatus: async () => CAPTURE_STATUSES[visionCamera.cameraPermissionStatus],
+      request: () => visionCamera.requestCameraPermission(),
     },
     microphone: {
-      getStatus: async () => CAPTURE_STATUSES[VisionCamera.microphonePermissionStatus],
-      request: () => VisionCamera.requestMicrophonePermission(),
+      getStatus: async () => CAPTURE_STATUSES[visionCamera.microphonePermissionStatus],
+      request: () => visionCamera.requestMicrophonePermission(),
     },
-    localNetwork: createLocalNetwork(),
+    localNetwork: createLocalNetwork(libraries),
   };
   return {
     getStatus: (permission) => permissions[permission].getStatus(),

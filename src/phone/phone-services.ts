@@ -1,53 +1,43 @@
-import * as FileSystem from 'expo-file-system';
-import * as Sharing from 'expo-sharing';
-import * as ExpoSpeech from 'expo-speech';
-import * as Keychain from 'react-native-keychain';
-import { VisionCamera } from 'react-native-vision-camera';
-import Zeroconf from 'react-native-zeroconf';
-import { createIosPrivacy } from 'stream-engine/native';
 import type { Services } from '../services/services';
 import { createBackupFiles } from './backup-files';
 import { createPhoneCameras } from './cameras/phone-cameras';
-import { diagnostics } from './diagnostics';
+import { createDiagnostics } from './diagnostics';
 import { createDiscovery } from './discovery';
 import { createKeychain } from './keychain';
+import type { PhoneLibraries } from './libraries/phone-libraries';
 import { createMarkerFiles } from './marker-files';
-import { getEngine } from './native/engine';
-import { platform } from './native/platform';
 import { createPermissions } from './permissions';
-import { recordingFiles } from './recording-files';
+import { createRecordingFiles } from './recording-files';
 import { createPhoneSpeech } from './speech';
 import { createPhoneSystem } from './system/phone-system';
-import { Preview } from './views/Preview';
-import { RemoteImage } from './views/RemoteImage';
-import { WebTile } from './views/WebTile';
 
-export function createPhoneServices(): Services {
-  if (platform === 'ios') createIosPrivacy().excludeAppDataFromBackup();
+export function createPhoneServices(libraries: PhoneLibraries): Services {
+  const { platform, streamEngine, visionCamera, Zeroconf } = libraries;
+  if (platform === 'ios') streamEngine.createIosPrivacy().excludeAppDataFromBackup();
 
-  const { core, device, cameraBridge } = getEngine();
-  const system = createPhoneSystem();
+  const { core, device, cameraBridge } = streamEngine.getEngine();
+  const system = createPhoneSystem(libraries);
   return {
     clock: { getTimeMs: () => core.getContinuousTimeMs() },
     core,
     device,
     cameras: createPhoneCameras({
       platform,
-      visionCamera: VisionCamera,
+      visionCamera,
       bridge: cameraBridge,
       device,
       system,
     }),
-    diagnostics,
+    diagnostics: createDiagnostics(libraries),
     discovery: createDiscovery(new Zeroconf()),
-    permissions: createPermissions(),
-    secrets: createKeychain(Keychain),
-    markerFiles: createMarkerFiles(FileSystem),
-    backupFiles: createBackupFiles(FileSystem, Sharing),
-    recordingFiles,
-    speechEngine: createPhoneSpeech(ExpoSpeech),
+    permissions: createPermissions(libraries),
+    secrets: createKeychain(libraries.keychain),
+    markerFiles: createMarkerFiles(libraries),
+    backupFiles: createBackupFiles(libraries),
+    recordingFiles: createRecordingFiles(libraries),
+    speechEngine: createPhoneSpeech(libraries.speech),
     system,
     network: { fetch: (url, init) => fetch(url, init), openWebSocket: (url) => new WebSocket(url) },
-    views: { Preview, RemoteImage, WebTile },
+    views: libraries.views,
   };
 }

@@ -41,18 +41,37 @@ export function createTestFileSystem() {
       return fs.statSync(this.path).size;
     }
 
+    get modificationTime() {
+      return Math.floor(fs.statSync(this.path).mtimeMs);
+    }
+
+    open(mode: string) {
+      const descriptor = fs.openSync(this.path, mode);
+      return {
+        readBytes: (byteCount: number) => {
+          const bytes = new Uint8Array(byteCount);
+          return bytes.slice(0, fs.readSync(descriptor, bytes));
+        },
+        close: () => fs.closeSync(descriptor),
+      };
+    }
+
     create({ overwrite = false } = {}) {
       if (this.exists && !overwrite) throw new Error(`File ${this.uri} already exists`);
       // The library ignores the result of `FileManager.createFile`, so a failure throws nothing.
       if (!state.isDiskFull && fs.existsSync(path.dirname(this.path))) fs.writeFileSync(this.path, '');
     }
 
-    write(text: string) {
+    write(text: string, { append = false } = {}) {
       if (state.isDiskFull) throw new Error('No space left on device');
-      fs.writeFileSync(this.path, text);
+      fs.writeFileSync(this.path, text, { flag: append ? 'a' : 'w' });
     }
 
     async text() {
+      return this.textSync();
+    }
+
+    textSync() {
       return fs.readFileSync(this.path, 'utf8');
     }
   }
@@ -79,5 +98,5 @@ export function createTestFileSystem() {
   };
   Paths.document.create();
   Paths.cache.create();
-  return { File, Directory, Paths, state };
+  return { File, Directory, FileMode: { ReadOnly: 'r' }, Paths, state };
 }

@@ -1,31 +1,29 @@
 import { noop } from 'es-toolkit';
-import { addOrientationChangeListener, lockAsync, OrientationLock } from 'expo-screen-orientation';
-import { Accelerometer } from 'expo-sensors';
-import { AppRegistry, AppState, BackHandler, Share, Vibration } from 'react-native';
-import { VisionCamera } from 'react-native-vision-camera';
-import { createAndroidPower } from 'stream-engine/native';
 import type { SystemService } from '../../services/services';
-import { platform } from '../native/platform';
+import type { PhoneLibraries } from '../libraries/phone-libraries';
 import { createScreenSwitch } from './app-state';
 import { type BackgroundStreaming, createBackgroundStreaming } from './background-streaming';
 import { createBrightnessLimit } from './brightness-limit';
 import { watchDisplayRotation } from './display-rotation';
 import { createForegroundService } from './foreground-service';
 import { overrideRotationLock } from './rotation-lock';
-import { keepScreenAwake, screenBrightness } from './screen';
+import { createScreenBrightness, keepScreenAwake } from './screen';
 import { watchBattery, watchVisibility } from './sensors';
 import { createVibrationPattern } from './vibration-pattern';
 
 type PlatformSystem = BackgroundStreaming & Pick<SystemService, 'vibrate'>;
 
-const watchPhoneRotation: SystemService['watchDisplayRotation'] = (listener) =>
-  watchDisplayRotation(
-    { platform, appState: AppState, visionCamera: VisionCamera, addOrientationChangeListener },
-    listener,
-  );
+function createRotationWatcher(libraries: PhoneLibraries): SystemService['watchDisplayRotation'] {
+  const { platform, visionCamera } = libraries;
+  const { addOrientationChangeListener } = libraries.screenOrientation;
+  const appState = libraries.reactNative.AppState;
+  return (listener) =>
+    watchDisplayRotation({ platform, appState, visionCamera, addOrientationChangeListener }, listener);
+}
 
-function createAndroidSystem(): PlatformSystem {
-  const power = createAndroidPower();
+function createAndroidSystem(libraries: PhoneLibraries): PlatformSystem {
+  const { AppRegistry, AppState } = libraries.reactNative;
+  const power = libraries.streamEngine.createAndroidPower();
   return {
     ...createBackgroundStreaming({
       appState: AppState,
@@ -36,11 +34,13 @@ function createAndroidSystem(): PlatformSystem {
   };
 }
 
-function createIosSystem(): PlatformSystem {
+function createIosSystem(libraries: PhoneLibraries): PlatformSystem {
+  const { AppState, Vibration } = libraries.reactNative;
+  const { lockAsync, OrientationLock } = libraries.screenOrientation;
   overrideRotationLock({
-    accelerometer: Accelerometer,
+    accelerometer: libraries.accelerometer,
     appState: AppState,
-    watchDisplayRotation: watchPhoneRotation,
+    watchDisplayRotation: createRotationWatcher(libraries),
     lockOrientation: (orientation) => lockAsync(OrientationLock[orientation]),
   });
   return {
@@ -55,12 +55,13 @@ function createIosSystem(): PlatformSystem {
   };
 }
 
-export function createPhoneSystem(): SystemService {
+export function createPhoneSystem(libraries: PhoneLibraries): SystemService {
+  const { AppState, BackHandler, Share } = libraries.reactNative;
   return {
-    ...(platform === 'android' ? createAndroidSystem() : createIosSystem()),
-    watchBattery,
-    watchDisplayRotation: watchPhoneRotation,
-    watchVisibility,
+    ...(libraries.platform === 'android' ? createAndroidSystem(libraries) : createIosSystem(libraries)),
+    watchBattery: (listener) => watchBattery(libraries, listener),
+    watchDisplayRotation: createRotationWatcher(libraries),
+    watchVisibility: (listener) => watchVisibility(AppState, listener),
     interceptBackButton: (handler) => {
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         handler();
@@ -68,8 +69,8 @@ export function createPhoneSystem(): SystemService {
       });
       return () => subscription.remove();
     },
-    setKeepAwake: createScreenSwitch(AppState, keepScreenAwake),
-    setBrightnessLimit: createBrightnessLimit(AppState, screenBrightness),
+    setKeepAwake: createScreenSwitch(AppState, () => keepScreenAwake(libraries)),
+    setBrightnessLimit: createBrightnessLimit(AppState, createScreenBrightness(libraries)),
     shareText: async (message) => {
       await Share.share({ message });
     },

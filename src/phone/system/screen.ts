@@ -1,20 +1,21 @@
-import { getBrightnessAsync, restoreSystemBrightnessAsync, setBrightnessAsync } from 'expo-brightness';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { platform } from '../native/platform';
+import type { PhoneLibraries } from '../libraries/phone-libraries';
 import type { Disable } from './async-switch';
 import type { ScreenBrightness } from './brightness-limit';
 
 const KEEP_AWAKE_TAG = 'stream';
 
-export const screenBrightness: ScreenBrightness = {
-  getBrightness: getBrightnessAsync,
-  setBrightness: setBrightnessAsync,
-  restoreBrightness: platform === 'android' ? restoreSystemBrightnessAsync : setBrightnessAsync,
-};
+export function createScreenBrightness({ platform, brightness }: PhoneLibraries): ScreenBrightness {
+  return {
+    getBrightness: brightness.getBrightnessAsync,
+    setBrightness: brightness.setBrightnessAsync,
+    restoreBrightness:
+      platform === 'android' ? brightness.restoreSystemBrightnessAsync : brightness.setBrightnessAsync,
+  };
+}
 
-export async function keepScreenAwake(): Promise<Disable> {
+export async function keepScreenAwake({ keepAwake }: PhoneLibraries): Promise<Disable> {
   // On Android, Expo sets no flag on a new window while it holds the tag from a destroyed activity.
-  await deactivateKeepAwake(KEEP_AWAKE_TAG);
-  await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
-  return () => deactivateKeepAwake(KEEP_AWAKE_TAG);
+  await keepAwake.deactivateKeepAwake(KEEP_AWAKE_TAG);
+  await keepAwake.activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+  return () => keepAwake.deactivateKeepAwake(KEEP_AWAKE_TAG);
 }

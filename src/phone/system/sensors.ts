@@ -1,16 +1,13 @@
-import {
-  addBatteryLevelListener,
-  addBatteryStateListener,
-  BatteryState,
-  getPowerStateAsync,
-} from 'expo-battery';
 import type { Unsubscribe } from 'nanoevents';
-import { AppState } from 'react-native';
 import type { BatteryStatus } from '../../services/services';
-import { isAppVisible } from './app-state';
+import type { PhoneLibraries } from '../libraries/phone-libraries';
+import { type AppStateSource, isAppVisible } from './app-state';
 import { watchReading } from './readings';
 
-async function readBattery(): Promise<BatteryStatus> {
+async function readBattery({
+  BatteryState,
+  getPowerStateAsync,
+}: PhoneLibraries['battery']): Promise<BatteryStatus> {
   const { batteryLevel, batteryState } = await getPowerStateAsync();
   return {
     levelPct: batteryLevel < 0 ? undefined : Math.round(batteryLevel * 100),
@@ -18,19 +15,25 @@ async function readBattery(): Promise<BatteryStatus> {
   };
 }
 
-export function watchBattery(listener: (status: BatteryStatus) => void): Unsubscribe {
+export function watchBattery(
+  { battery }: PhoneLibraries,
+  listener: (status: BatteryStatus) => void,
+): Unsubscribe {
   // Android sends level events only at its low-battery threshold, but state events on every change.
   return watchReading(
-    readBattery,
-    (trigger) => [addBatteryLevelListener(trigger), addBatteryStateListener(trigger)],
+    () => readBattery(battery),
+    (trigger) => [battery.addBatteryLevelListener(trigger), battery.addBatteryStateListener(trigger)],
     listener,
   );
 }
 
-export function watchVisibility(listener: (isVisible: boolean) => void): Unsubscribe {
+export function watchVisibility(
+  appState: AppStateSource,
+  listener: (isVisible: boolean) => void,
+): Unsubscribe {
   return watchReading(
-    async () => isAppVisible(AppState),
-    (trigger) => [AppState.addEventListener('change', trigger)],
+    async () => isAppVisible(appState),
+    (trigger) => [appState.addEventListener('change', trigger)],
     listener,
   );
 }
