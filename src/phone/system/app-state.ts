@@ -14,26 +14,24 @@ export function isAppVisible(appState: AppStateSource): boolean {
   return appState.currentState !== 'background';
 }
 
-/** Returns a setter that calls `applyValue`, and repeats its latest value when the app's state changes. */
-export function reapplyOnAppStateChange(appState: AppStateSource, applyValue: Setter): Setter {
-  let latestValue = false;
-  appState.addEventListener('change', () => applyValue(latestValue));
-  return (isEnabled) => {
-    latestValue = isEnabled;
-    applyValue(isEnabled);
-  };
-}
-
 /**
  * A screen setting that is undone when the app is not active and applied again on its return. Android
  * may have replaced the window by then, and iOS would apply the brightness to other apps meanwhile.
  */
 export function createScreenSwitch(appState: AppStateSource, enable: Enable): Setter {
   const setEnabled = createAsyncSwitch(enable);
-  return reapplyOnAppStateChange(appState, (isRequested) => {
+  let isRequested = false;
+
+  function applySetting(): void {
     // Android rejects the call if the activity is already destroyed, which also discards the setting.
     setEnabled(isRequested && appState.currentState === 'active').catch((error) =>
       reportError('system.screen', error),
     );
-  });
+  }
+
+  appState.addEventListener('change', applySetting);
+  return (isEnabled) => {
+    isRequested = isEnabled;
+    applySetting();
+  };
 }
