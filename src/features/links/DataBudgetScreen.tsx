@@ -22,7 +22,8 @@ export function DataBudgetScreen(): ReactElement {
   return (
     <Screen title="Links and data">
       <AppText tone="textMuted">
-        A backup link stays ready and carries only what the others cannot. Changes apply while you are live.
+        A backup link stays ready and carries only what the others cannot. To save data, quality drops first.
+        Changes apply while you are live.
       </AppText>
       {cellularFirst.map((link) => (
         <LinkSection key={link.id} link={link} />
