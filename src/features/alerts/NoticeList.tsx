@@ -37,7 +37,11 @@ export function NoticeList({ maxCount }: { maxCount: number }): ReactNode {
   }
 
   function renderBanner(notice: Notice, extraAction?: BannerAction | false): ReactNode {
-    const actions = compact([createAction(notice), extraAction]);
+    const dismissAction = notice.isDismissible && {
+      label: 'Dismiss',
+      onPress: () => notices.dismissNotice(notice.id),
+    };
+    const actions = compact([createAction(notice), dismissAction, extraAction]);
     return (
       <Banner key={notice.id} tone={NOTICE_TONES[notice.severity]} text={notice.text} actions={actions} />
     );

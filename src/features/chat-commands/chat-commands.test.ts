@@ -1,6 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { launchChatApp } from '../../../test/stand-ins/chat-app';
 import { listTimelineTexts } from '../../../test/stand-ins/timeline';
+import { REFUSAL_MESSAGES } from '../../stream/commands/refusal-messages';
 import { PLATFORMS } from '../chat/events/chat-events';
 import { REPORT_DURATION_MS } from './command-reports';
 import { replaceTrustedUsers } from './command-settings';
@@ -133,10 +134,44 @@ test('a user at the rate limit can still hide', async () => {
   expect(app.getControls().isPrivate).toBe(true);
 });
 
-test('a bitrate below the minimum is reported as failed', async () => {
+test('a bitrate below the minimum is reported with the reason', async () => {
   const app = await launchCommandApp();
   await app.postMessage(MODERATOR, '!irl bitrate 100');
-  expect(app.listNoticeTexts()).toContain('Mod could not run “bitrate 100”.');
+  expect(app.listNoticeTexts()).toContain(
+    `Mod could not run “bitrate 100”. ${REFUSAL_MESSAGES.bitrateOutOfRange}`,
+  );
+});
+
+test('the timeline keeps why a command failed', async () => {
+  const app = await launchCommandApp();
+  await app.goLive();
+  await app.postMessage(MODERATOR, '!irl fix');
+  expect(listTimelineTexts(app.runtime)).toContain('Mod could not run “fix”. OBS is not connected.');
+});
+
+test('a command that hides despite the word off is not reported as off', async () => {
+  const app = await launchCommandApp();
+  await app.postMessage(BROADCASTER, '!irl mute off please');
+  expect(app.listNoticeTexts()).toContain('Walks ran “mute”.');
+});
+
+test('a command that reveals again while its first notice lasts is announced again', async () => {
+  const app = await launchCommandApp();
+  const onStarted = vi.fn();
+  app.runtime.notices.events.on('started', onStarted);
+  await app.postMessage(BROADCASTER, '!irl mute off');
+  await app.postMessage(MODERATOR, '!irl mute');
+  await app.postMessage(BROADCASTER, '!irl mute off');
+  expect(onStarted.mock.lastCall[0].text).toBe('Walks ran “mute off”.');
+});
+
+test('a repeated command that changes nothing is announced once', async () => {
+  const app = await launchCommandApp();
+  await app.postMessage(MODERATOR, '!irl mute');
+  const onStarted = vi.fn();
+  app.runtime.notices.events.on('started', onStarted);
+  await app.postMessage(MODERATOR, '!irl mute');
+  expect(onStarted).not.toHaveBeenCalled();
 });
 
 test('reload opens the pages again', async () => {

@@ -7,21 +7,19 @@ import {
 import type { Clock } from '../../services/services';
 import type { CommandAction } from '../../stream/commands/command';
 import type { Commands } from '../../stream/commands/commands';
-import type { NoticeCode } from '../../stream/notices/catalog';
+import type { NoticeCondition } from '../../stream/notices/notice';
 import type { Notices } from '../../stream/notices/notices';
 import type { Chat } from '../chat/chat';
 import { getAppCommandText } from '../chat/events/app-command';
 import type { ChatMessage } from '../chat/events/chat-events';
-import { truncateText } from '../chat/events/message-content';
 import { getEffect, getRole, type Role, recordTrustedUserId } from './authorization';
-import { createCommandReports } from './command-reports';
+import { createCommandReports, describeCommand } from './command-reports';
 import { COMMAND_SETTINGS_DOCUMENT, type CommandSettings, getChannelKey } from './command-settings';
 import { parseCommand } from './parse-command';
 import { createRateLimiter } from './rate-limiter';
 
 /** Only commands of moderators and trusted users are counted, so a raid cannot evict an id. */
 const MAX_MESSAGE_ID_COUNT = 5000;
-const MAX_REPORT_CODE_POINTS = 60;
 
 interface Dependencies extends DocumentDependencies {
   chat: Pick<Chat, 'events'>;
@@ -38,11 +36,11 @@ export async function loadChatCommands(dependencies: Dependencies): Promise<Stor
   const isDuplicate = createDuplicateDetector(MAX_MESSAGE_ID_COUNT);
   const countCommand = createRateLimiter(clock);
 
-  async function runAction(action: CommandAction | undefined, role: Role): Promise<NoticeCode> {
-    if (!action) return 'chatCommandInvalid';
-    if (getEffect(action) === 'reveal' && role !== 'trusted') return 'chatCommandForbidden';
+  async function runAction(action: CommandAction | undefined, role: Role): Promise<NoticeCondition> {
+    if (!action) return { code: 'chatCommandInvalid' };
+    if (getEffect(action) === 'reveal' && role !== 'trusted') return { code: 'chatCommandForbidden' };
     const refusal = await commands.runCommand({ ...action, source: { type: 'chat' } });
-    return refusal ? 'chatCommandFailed' : 'chatCommandRan';
+    return refusal ? { code: 'chatCommandFailed', refusal } : { code: 'chatCommandRan' };
   }
 
   async function handleCommand({ author, userId }: ChatMessage, text: string, role: Role): Promise<void> {
@@ -50,10 +48,10 @@ export async function loadChatCommands(dependencies: Dependencies): Promise<Stor
     const isHiding = action !== undefined && getEffect(action) === 'hide';
     if (!isHiding && !countCommand(userId))
       return reports.addReport({ code: 'chatCommandsLimited', name: author });
-    const code = await runAction(action, role);
+    const outcome = await runAction(action, role);
     // A message has a notice of its own.
     if (action?.type === 'showMessage') return;
-    reports.addReport({ code, name: author, message: truncateText(text || '!irl', MAX_REPORT_CODE_POINTS) });
+    reports.addReport({ ...outcome, name: author, message: describeCommand(action, text) });
   }
 
   notices.addSource(reports);

@@ -15,6 +15,7 @@ test.each([
   ['!irl privacy Off.', { type: 'setPrivacy', enabled: false }],
   ['!irl mute', { type: 'setMute', enabled: true }],
   ['!irl pip off', { type: 'setPip', enabled: false }],
+  ['!irl pip off NOW', { type: 'setPip', enabled: false }],
   ['!irl swap', { type: 'setMainCamera', facing: 'front' }],
   ['!irl swap back', { type: 'setMainCamera', facing: 'back' }],
   ['!irl overlay “Big map” off', { type: 'setOverlay', idOrName: 'Big map', enabled: false }],

@@ -35,6 +35,13 @@ function parseHidingSwitch(type: SwitchType, argument: string): CommandAction {
   return { type, enabled: normalizeKeyword(argument) !== 'off' };
 }
 
+/** `off` hides, so any words may follow it. */
+function parsePip(argument: string): CommandAction | undefined {
+  const [firstWord] = splitFirstWord(argument);
+  const enabled = firstWord === 'off' ? false : SWITCH_VALUES.get(normalizeKeyword(argument));
+  return enabled === undefined ? undefined : { type: 'setPip', enabled };
+}
+
 function parseOverlay(argument: string, overlays: Overlay[]): CommandAction {
   const [, name, value] = /^(.+) (on|off)\.?$/i.exec(argument) ?? [];
   if (!name || !value || findOverlays(overlays, argument).length > 0)
@@ -55,10 +62,8 @@ export function parseCommand(text: string, { author, overlays }: ParseContext): 
       return parseHidingSwitch('setPrivacy', argument);
     case 'mute':
       return parseHidingSwitch('setMute', argument);
-    case 'pip': {
-      const enabled = SWITCH_VALUES.get(normalizeKeyword(argument));
-      return enabled === undefined ? undefined : { type: 'setPip', enabled };
-    }
+    case 'pip':
+      return parsePip(argument);
     case 'swap': {
       const isSwapped = SWAP_VALUES.get(normalizeKeyword(argument));
       if (isSwapped === undefined) return undefined;

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 import { z } from 'zod';
+import { REFUSAL_MESSAGES } from '../../stream/commands/refusal-messages';
 import { FAILURE_MESSAGES, LINK_LABELS } from '../../stream/messages';
 import { NOTICE_CATALOG, type NoticeCode } from '../../stream/notices/catalog';
 import type { NoticeParameters } from '../../stream/notices/definition';
@@ -18,6 +19,7 @@ const HEADINGS: Partial<Record<NoticeCode, string>> = {
 const parameterSchemas = {
   name: z.string().optional(),
   message: z.string().optional(),
+  refusal: createKeySchema(REFUSAL_MESSAGES).optional(),
   linkType: createKeySchema(LINK_LABELS).optional(),
   cause: createKeySchema(FAILURE_MESSAGES).or(z.literal('linksOff')).optional(),
 } satisfies Record<keyof NoticeParameters, z.ZodType>;

@@ -93,3 +93,33 @@ test('a local copy that was stopped stays stopped', async () => {
   await resumeStream(app);
   expect(app.runtime.recorder.shouldRecord.getState()).toBe(false);
 });
+
+test('Privacy and Mute stay on in the resumed stream', async () => {
+  const app = await relaunchAfterCrash(({ privacy }) => {
+    privacy.setEnabled(true);
+    privacy.setMuted(true);
+  });
+  await resumeStream(app);
+  expect(app.runtime.privacy.getState()).toMatchObject({ isEnabled: true, isMuted: true });
+});
+
+test('dismissing the offer removes it', async () => {
+  const app = await relaunchAfterCrash();
+  app.runtime.notices.dismissNotice(findOffer(app).id);
+  expect(findOffer(app)).toBeUndefined();
+});
+
+test('a dismissed offer does not return at the next launch', async () => {
+  const app = await relaunchAfterCrash();
+  app.runtime.notices.dismissNotice(findOffer(app).id);
+  await vi.advanceTimersByTimeAsync(0);
+  expect(findOffer(await launchTestApp({ storage: app.storage }))).toBeUndefined();
+});
+
+test('a stream that ended with a final error has no offer', async () => {
+  const { core, storage, goLive } = await launchTestApp();
+  await goLive();
+  core.emitEvent({ type: 'disconnected', cause: 'noResponse', isRetrying: false });
+  await vi.advanceTimersByTimeAsync(0);
+  expect(findOffer(await launchTestApp({ storage }))).toBeUndefined();
+});

@@ -31,7 +31,7 @@ interface Dependencies extends CheckpointSources, DocumentDependencies {
 }
 
 /** Privacy and Mute need nothing here, because they survive every restart. */
-function offerResume(checkpoint: Checkpoint, dependencies: Dependencies): void {
+function offerResume(checkpoint: Checkpoint, clearCheckpoint: () => void, dependencies: Dependencies): void {
   const { buttons, clock, destinations, notices, recorder, session, settings } = dependencies;
   const launchAgeMs = Math.abs(Date.now() - checkpoint.savedAtMs);
   const launchTimeMs = clock.getTimeMs();
@@ -41,6 +41,11 @@ function offerResume(checkpoint: Checkpoint, dependencies: Dependencies): void {
   function expireOffer(): void {
     const hasGoneLive = session.status.getState().startedAtMs !== undefined;
     if (hasGoneLive || getAgeMs() >= MAX_CHECKPOINT_AGE_MS) isOffered.setState(false);
+  }
+
+  function dismissOffer(): void {
+    isOffered.setState(false);
+    clearCheckpoint();
   }
 
   async function resumeStream(): Promise<void> {
@@ -62,7 +67,14 @@ function offerResume(checkpoint: Checkpoint, dependencies: Dependencies): void {
     listConditions: () => {
       const destination = destinations.getState().find(({ id }) => id === checkpoint.destinationId);
       if (!destination || !isOffered.getState() || session.status.getState().isActive) return [];
-      return [{ code: 'streamInterrupted', name: destination.name, onAction: resumeStream }];
+      return [
+        {
+          code: 'streamInterrupted',
+          name: destination.name,
+          onAction: resumeStream,
+          onDismiss: dismissOffer,
+        },
+      ];
     },
   });
 }
@@ -71,7 +83,7 @@ function offerResume(checkpoint: Checkpoint, dependencies: Dependencies): void {
 export async function loadResume(dependencies: Dependencies): Promise<ReadonlyStore<CheckpointDocument>> {
   const document = await loadDocument(dependencies, CHECKPOINT_DOCUMENT);
   const { checkpoint } = document.getState();
-  if (checkpoint) offerResume(checkpoint, dependencies);
+  if (checkpoint) offerResume(checkpoint, () => void document.update({ checkpoint: null }), dependencies);
   startCheckpoints(document, dependencies);
   return document;
 }

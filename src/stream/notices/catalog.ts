@@ -1,3 +1,4 @@
+import { REFUSAL_MESSAGES } from '../commands/refusal-messages';
 import { FAILURE_MESSAGES, START_REFUSAL_MESSAGES } from '../messages';
 import type { NoticeAction, NoticeDefinition, NoticeParameters } from './definition';
 
@@ -10,7 +11,14 @@ function describeCause({ cause = 'allLinksDown' }: NoticeParameters): string {
 }
 
 function defineCommandNotice(severity: NoticeDefinition['severity'], verb: string): NoticeDefinition {
-  return { severity, summary: ({ name, message }) => `${name} ${verb} “${message}”.`, isEvent: true };
+  return {
+    severity,
+    summary: ({ name, message, refusal }) => {
+      const sentence = `${name} ${verb} “${message}”.`;
+      return refusal ? `${sentence} ${REFUSAL_MESSAGES[refusal]}` : sentence;
+    },
+    isEvent: true,
+  };
 }
 
 const DEFINITIONS = {
@@ -223,6 +231,11 @@ const DEFINITIONS = {
   },
   obsNotStreaming: { severity: 'warning', summary: 'You are live, but OBS is not streaming.', alert: 'once' },
   obsOffline: { severity: 'info', summary: 'OBS does not answer, so its state is unknown.' },
+  obsPrivacySceneMissing: {
+    severity: 'warning',
+    summary: ({ name }) => `OBS has no scene “${name}” to show during Privacy.`,
+    advice: 'Tap OBS to choose another.',
+  },
   obsWrongPassword: {
     severity: 'warning',
     summary: 'OBS refused the password.',

@@ -1,5 +1,6 @@
 import type { LinkType } from 'stream-engine';
 import type { Tone } from '../../ui/theme';
+import type { CommandRefusal } from '../commands/command';
 import type { FailureCause } from '../session-machine';
 
 /** In the order of display. */
@@ -14,10 +15,12 @@ export const NOTICE_TONES = {
 
 /** What a notice is about. With the code, this is all that its text needs, and it holds no secret. */
 export interface NoticeParameters {
-  /** Of a microphone, a browser source, a chat channel or a person. */
+  /** Of a microphone, a browser source, a chat channel, a scene or a person. */
   name?: string;
   /** What that person wrote. */
   message?: string;
+  /** Why that person's command failed. */
+  refusal?: CommandRefusal;
   linkType?: LinkType;
   /** May change while the notice lasts. */
   cause?: FailureCause | 'linksOff';

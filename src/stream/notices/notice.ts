@@ -5,6 +5,8 @@ import type { NoticeDefinition, NoticeParameters } from './definition';
 export interface NoticeCondition extends NoticeParameters {
   code: NoticeCode;
   onAction?: () => void;
+  /** Adds a Dismiss button beside the action. It must end the condition. */
+  onDismiss?: () => void;
 }
 
 export interface NoticeSource {
@@ -17,6 +19,7 @@ export interface Notice extends NoticeParameters, Pick<NoticeDefinition, 'severi
   id: string;
   code: NoticeCode;
   text: string;
+  isDismissible?: true;
   /** Unix time, for display. */
   startedAtMs: number;
   endedAtMs?: number;

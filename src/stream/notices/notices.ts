@@ -19,6 +19,8 @@ export interface Notices extends ReadonlyStore<Notice[]> {
   addSource(source: NoticeSource): void;
   /** Calls the `onAction` of the current notice with this id. */
   runAction(id: string): void;
+  /** Calls the `onDismiss` of the current notice with this id. */
+  dismissNotice(id: string): void;
 }
 
 function getNoticeId({ code, linkType, name, message }: NoticeCondition): string {
@@ -35,12 +37,20 @@ export function createNotices(onAir: ReadonlyStore<OnAir>): Notices {
     return sortBy(conditions, [({ code }) => NOTICE_SEVERITIES.indexOf(NOTICE_CATALOG[code].severity)]);
   }
 
-  function createNotice({ onAction: _, ...condition }: NoticeCondition, previous: Notice[]): Notice {
+  function findCondition(id: string): NoticeCondition | undefined {
+    return listConditions().find((condition) => getNoticeId(condition) === id);
+  }
+
+  function createNotice(
+    { onAction: _, onDismiss, ...condition }: NoticeCondition,
+    previous: Notice[],
+  ): Notice {
     const { severity, affects, advice, action, alert } = NOTICE_CATALOG[condition.code];
     const id = getNoticeId(condition);
     const sentences = [getNoticeSummary(condition), describeViewers(onAir.getState(), affects), advice];
     const startedAtMs = previous.find((notice) => notice.id === id)?.startedAtMs ?? Date.now();
-    return { ...condition, id, severity, action, alert, text: compact(sentences).join(' '), startedAtMs };
+    const text = compact(sentences).join(' ');
+    return { ...condition, id, severity, action, alert, text, startedAtMs, isDismissible: onDismiss && true };
   }
 
   const store = createDerivedStore<Notice[]>((previous = []) =>
@@ -56,9 +66,7 @@ export function createNotices(onAir: ReadonlyStore<OnAir>): Notices {
     ...store,
     events,
     addSource: (source) => sources.setState((current) => [...current, source], true),
-    runAction: (id) =>
-      listConditions()
-        .find((condition) => getNoticeId(condition) === id)
-        ?.onAction?.(),
+    runAction: (id) => findCondition(id)?.onAction?.(),
+    dismissNotice: (id) => findCondition(id)?.onDismiss?.(),
   };
 }
