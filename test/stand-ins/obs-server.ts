@@ -12,9 +12,9 @@ const hashText = (text: string) => createHash('sha256').update(text).digest('bas
 /** The part of obs-websocket 5 that the app polls. It can hang and drop its clients. */
 export async function startTestObs() {
   const server = new WebSocketServer({ host: '127.0.0.1', port: 0 });
-  const state = { isHanging: false, isStreaming: false, sceneName: 'Live' };
+  const state = { isHanging: false, isStreaming: false, isReconnecting: false, sceneName: 'Live' };
   const handlers = {
-    GetStreamStatus: () => ({ outputActive: state.isStreaming, outputReconnecting: false }),
+    GetStreamStatus: () => ({ outputActive: state.isStreaming, outputReconnecting: state.isReconnecting }),
     GetSceneList: () => ({
       currentProgramSceneName: state.sceneName,
       scenes: ['Ending', 'BRB', 'Live'].map((sceneName) => ({ sceneName })),

@@ -1,5 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { useStore } from '../../lib/state/use-store';
 import type { CommandAction } from '../../stream/commands/command';
@@ -10,10 +11,13 @@ import { ChoiceField } from '../../ui/ChoiceField';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { Dialog } from '../../ui/Dialog';
 import { Notice } from '../../ui/Notice';
+import { LinkRow } from '../../ui/Row';
+import { spacing } from '../../ui/theme';
 import { showSaveError, showToast } from '../../ui/toast';
 import { ObsContext } from './context';
 import { describeStatus } from './describe-status';
 
+const NO_SCENE_CHOICE = { value: '', label: 'No change' };
 const CONFIRMATIONS = {
   start: {
     title: 'Start OBS’s stream?',
@@ -33,6 +37,7 @@ export function ObsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const status = useStore(obs.status);
   const privacySceneName = useStore(obs.config, (config) => config?.privacySceneName);
   const [pendingChange, setPendingChange] = useState<keyof typeof CONFIRMATIONS>();
+  const [isChoosingPrivacyScene, setChoosingPrivacyScene] = useState(false);
   const isStale = status.connection !== 'connected';
   const sceneChoices = status.sceneNames.map((name) => ({ value: name, label: name }));
 
@@ -41,12 +46,35 @@ export function ObsSheet({ onClose }: { onClose: () => void }): ReactElement {
     if (refusal) showToast(REFUSAL_MESSAGES[refusal]);
   }
 
+  function choosePrivacyScene(sceneName: string): void {
+    obs.config.savePrivacyScene(sceneName || undefined).catch(showSaveError);
+    setChoosingPrivacyScene(false);
+  }
+
+  const footer = (
+    <View style={styles.footer}>
+      <ButtonRow>
+        <Button
+          label="Reopen source"
+          disabled={isStale}
+          onPress={() => runAction({ type: 'reopenObsSources' })}
+        />
+        <Button
+          label={status.isOutputActive ? 'Stop OBS' : 'Start OBS'}
+          disabled={isStale}
+          onPress={() => setPendingChange(status.isOutputActive ? 'stop' : 'start')}
+        />
+      </ButtonRow>
+    </View>
+  );
+
   return (
     <Dialog
       isSheet
       title="OBS"
       onClose={onClose}
       action={<Button label="Close" icon={X} layout="icon" onPress={onClose} />}
+      footer={footer}
     >
       <Notice {...describeStatus(status)} />
       <ChoiceField
@@ -56,24 +84,25 @@ export function ObsSheet({ onClose }: { onClose: () => void }): ReactElement {
         disabled={isStale}
         onChange={(sceneName) => runAction({ type: 'setObsScene', sceneName })}
       />
-      <ButtonRow>
-        <Button
-          label="Reopen source"
-          disabled={isStale}
-          onPress={() => runAction({ type: 'reopenObsSources' })}
-        />
-        <Button
-          label={status.isStreaming ? 'Stop OBS' : 'Start OBS'}
-          disabled={isStale}
-          onPress={() => setPendingChange(status.isStreaming ? 'stop' : 'start')}
-        />
-      </ButtonRow>
-      <ChoiceField
+      <LinkRow
         label="Scene during Privacy"
-        choices={[{ value: '', label: 'No change' }, ...sceneChoices]}
-        value={privacySceneName ?? ''}
-        onChange={(sceneName) => obs.config.savePrivacyScene(sceneName || undefined).catch(showSaveError)}
+        hint={privacySceneName ?? NO_SCENE_CHOICE.label}
+        onPress={() => setChoosingPrivacyScene(true)}
       />
+      {isChoosingPrivacyScene && (
+        <Dialog
+          title="Scene during Privacy"
+          onClose={() => setChoosingPrivacyScene(false)}
+          footer={<Button label="Cancel" onPress={() => setChoosingPrivacyScene(false)} />}
+        >
+          <ChoiceField
+            label="While you stream, Privacy switches OBS to"
+            choices={[NO_SCENE_CHOICE, ...sceneChoices]}
+            value={privacySceneName ?? ''}
+            onChange={choosePrivacyScene}
+          />
+        </Dialog>
+      )}
       {pendingChange && (
         <ConfirmDialog
           {...CONFIRMATIONS[pendingChange]}
@@ -84,3 +113,5 @@ export function ObsSheet({ onClose }: { onClose: () => void }): ReactElement {
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({ footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm } });

@@ -29,6 +29,8 @@ export function trackObsConfig({
     destinations.getState().find(({ id }) => id === destinationId.getState()),
   );
 
+  // The next read can fail, and commands must not reach the previous destination's OBS meanwhile.
+  destinationId.subscribe(() => config.setState(undefined));
   watchDerived(destination.getState, (current) => {
     void keychainReads.runTask('obsConfig', async () =>
       config.setState(current && (await destinations.readObsConfig(current)), true),

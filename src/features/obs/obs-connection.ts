@@ -11,6 +11,8 @@ const EVENT_SUBSCRIPTIONS = EventSubscription.Scenes | EventSubscription.Outputs
 /** The other fields are stale unless `connection` is `connected`. */
 export interface ObsStatus {
   connection: 'none' | 'connecting' | 'connected' | 'offline' | 'wrongPassword';
+  /** True from Start to Stop, also while OBS is reconnecting to its platform. */
+  isOutputActive: boolean;
   /** False while OBS is reconnecting to its platform. */
   isStreaming: boolean;
   sceneName: string | undefined;
@@ -61,6 +63,10 @@ export function openObsConnection(
   async function connectClient(): Promise<void> {
     const client = new OBSWebSocket();
     currentClient = client;
+    // React Native on Android ignores `close` on a socket that is still connecting.
+    client.on('ConnectionOpened', () => {
+      if (client !== currentClient) void client.disconnect();
+    });
     client.on('ConnectionClosed', (error) => handleFailure(client, error));
     for (const eventName of ['CurrentProgramSceneChanged', 'SceneListChanged', 'StreamStateChanged'] as const)
       client.on(eventName, () => pollStatus(client));
@@ -92,6 +98,7 @@ async function readStatus(client: OBSWebSocket): Promise<ObsStatus> {
   ]);
   return {
     connection: 'connected',
+    isOutputActive: stream.outputActive,
     isStreaming: stream.outputActive && !stream.outputReconnecting,
     sceneName: String(currentProgramSceneName),
     sceneNames: scenes.map(({ sceneName }) => String(sceneName)).reverse(),

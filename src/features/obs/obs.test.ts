@@ -1,13 +1,22 @@
+import { once } from 'node:events';
 import { setImmediate } from 'node:timers/promises';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { WebSocket } from 'ws';
 import { launchTestApp, TEST_DESTINATION } from '../../../test/stand-ins/app';
 import { OBS_PASSWORD, startTestObs } from '../../../test/stand-ins/obs-server';
 import { getBackoffDelayMs } from '../../lib/state/backoff';
-import { POLL_INTERVAL_MS, TIMEOUT_MS } from './obs-connection';
+import { openObsConnection, POLL_INTERVAL_MS, TIMEOUT_MS } from './obs-connection';
 
 /** Waits for the sockets. Unlike `vi.waitFor`, it does not advance the virtual clock into a timeout. */
 async function waitUntil(isConditionMet) {
   while (!isConditionMet()) await setImmediate();
+}
+
+/** Makes a round trip, so that every earlier request has been answered. */
+async function waitForRequests(obs) {
+  await setImmediate();
+  await obs.setStreaming(true);
+  await setImmediate();
 }
 
 async function launchLiveApp(overrides = {}) {
@@ -83,10 +92,70 @@ test('ending Privacy keeps a scene that was chosen meanwhile', async () => {
   const { server, runtime, obs } = await launchPrivateApp();
   await obs.setScene('ending');
   runtime.privacy.setEnabled(false);
-  await setImmediate();
-  // A round trip, so that any earlier request has arrived.
-  await obs.setStreaming(true);
+  await waitForRequests(obs);
   expect(server.state.sceneName).toBe('Ending');
+});
+
+test('Privacy that starts again during an outage switches the scene again', async () => {
+  const { server, runtime, obs, getConnection } = await launchPrivateApp();
+  server.dropClients();
+  await waitUntil(() => getConnection() === 'offline');
+  runtime.privacy.setEnabled(false);
+  server.state.sceneName = 'Live';
+  runtime.privacy.setEnabled(true);
+  vi.advanceTimersByTime(getBackoffDelayMs(0));
+  await waitUntil(() => getConnection() === 'connected');
+  await waitForRequests(obs);
+  expect(server.state.sceneName).toBe('BRB');
+});
+
+test('ending Privacy restores the scene although the privacy scene was changed meanwhile', async () => {
+  const { server, runtime, obs } = await launchPrivateApp();
+  await obs.config.savePrivacyScene('Ending');
+  await waitForRequests(obs);
+  runtime.privacy.setEnabled(false);
+  await waitForRequests(obs);
+  expect(server.state.sceneName).toBe('Live');
+});
+
+test('ending Privacy after the stream has stopped leaves OBS alone', async () => {
+  const { server, runtime, obs } = await launchPrivateApp();
+  await runtime.buttons.stopStream();
+  runtime.privacy.setEnabled(false);
+  await waitForRequests(obs);
+  expect(server.state.sceneName).toBe('BRB');
+});
+
+test('a privacy scene that OBS no longer has is reported', async () => {
+  const { listCodes } = await launchLiveApp({ privacySceneName: 'Renamed' });
+  expect(listCodes()).toContain('obsPrivacySceneMissing');
+});
+
+test('an OBS that reconnects to its platform has an active output and is not streaming', async () => {
+  const { server, obs } = await launchLiveApp();
+  Object.assign(server.state, { isStreaming: true, isReconnecting: true });
+  vi.advanceTimersByTime(POLL_INTERVAL_MS);
+  await waitForRequests(obs);
+  expect(obs.status.getState()).toMatchObject({ isOutputActive: true, isStreaming: false });
+});
+
+test('the OBS of the previous destination is dropped while the keychain is locked', async () => {
+  const { runtime, getConnection } = await launchLiveApp();
+  await runtime.buttons.stopStream();
+  const otherId = await runtime.destinations.saveDestination({ ...TEST_DESTINATION, name: 'Other' });
+  vi.spyOn(runtime.destinations, 'readObsConfig').mockRejectedValue(new Error('The keychain is locked'));
+  await runtime.destinations.activateDestination(otherId);
+  expect(getConnection()).toBe('none');
+});
+
+test('a socket that ignores close while it connects, as on Android, is closed once it opens', async () => {
+  const server = await startTestObs();
+  const closeSocket = vi.spyOn(WebSocket.prototype, 'close').mockImplementationOnce(() => {});
+  onTestFinished(() => closeSocket.mockRestore());
+  openObsConnection(server.url, OBS_PASSWORD, () => {}).close();
+  const [socket] = closeSocket.mock.contexts;
+  await once(socket, 'open');
+  expect(socket.readyState).toBe(WebSocket.CLOSING);
 });
 
 test('editing the destination keeps its OBS', async () => {

@@ -9,6 +9,7 @@ import { type PrivacySceneDependencies, startPrivacyScene } from './privacy-scen
 
 const INITIAL_STATUS: ObsStatus = {
   connection: 'none',
+  isOutputActive: false,
   isStreaming: false,
   sceneName: undefined,
   sceneNames: [],
@@ -91,12 +92,15 @@ export function createObs(dependencies: Dependencies): Obs {
   );
   notices.addSource({
     listConditions: () => {
-      const { connection: state, isStreaming } = status.getState();
+      const { connection: state, isStreaming, sceneNames } = status.getState();
+      const privacySceneName = config.getState()?.privacySceneName;
+      const isSceneMissing = privacySceneName !== undefined && !sceneNames.includes(privacySceneName);
       const isLive = session.status.getState().state === 'live';
       return [
         state === 'wrongPassword' && { code: 'obsWrongPassword' },
         isLive && state === 'offline' && { code: 'obsOffline' },
         isLive && state === 'connected' && !isStreaming && { code: 'obsNotStreaming' },
+        state === 'connected' && isSceneMissing && { code: 'obsPrivacySceneMissing', name: privacySceneName },
       ];
     },
   });

@@ -16,34 +16,54 @@ interface SceneSwitcher {
   setScene(sceneName: string): Promise<unknown>;
 }
 
-/** Switches OBS to the privacy scene, and back when Privacy ends unless someone has chosen another scene. */
+interface SceneSwitch {
+  url: string | undefined;
+  fromSceneName: string;
+  toSceneName: string;
+}
+
+/**
+ * During a stream, switches OBS to the privacy scene, and back when Privacy ends unless someone has chosen
+ * another scene.
+ */
 export function startPrivacyScene(
   { privacy, session }: PrivacySceneDependencies,
   { config, status, setScene }: SceneSwitcher,
 ): void {
   const runSerially = createSerialQueue();
-  let replacedSceneName: string | undefined;
+  const isPrivate = (): boolean => privacy.getState().isEnabled;
+  const isStreamActive = (): boolean => session.status.getState().isActive;
+  /** The privacy scene, until OBS has confirmed it. */
+  let pendingSceneName: string | undefined;
+  let lastSwitch: SceneSwitch | undefined;
 
   async function updateScene(): Promise<void> {
     const { connection, sceneName } = status.getState();
-    const privacySceneName = config.getState()?.privacySceneName;
-    if (connection !== 'connected' || !privacySceneName) return;
-    if (privacy.getState().isEnabled) {
-      if (replacedSceneName !== undefined || !session.status.getState().isActive) return;
-      if (!(await setScene(privacySceneName))) replacedSceneName = sceneName;
-    } else if (replacedSceneName !== undefined) {
-      if (sceneName !== privacySceneName || !(await setScene(replacedSceneName)))
-        replacedSceneName = undefined;
+    if (connection !== 'connected' || sceneName === undefined || !isStreamActive()) return;
+    const url = config.getState()?.url;
+    if (lastSwitch?.url !== url || lastSwitch?.toSceneName !== sceneName) lastSwitch = undefined;
+
+    const toSceneName = pendingSceneName;
+    if (toSceneName !== undefined) {
+      // Recorded first, because OBS may apply a request whose reply is lost.
+      lastSwitch = { url, fromSceneName: lastSwitch?.fromSceneName ?? sceneName, toSceneName };
+      const refusal = await setScene(toSceneName);
+      if (!refusal && pendingSceneName === toSceneName) pendingSceneName = undefined;
+    } else if (lastSwitch && !isPrivate()) {
+      const refusal = await setScene(lastSwitch.fromSceneName);
+      if (!refusal) lastSwitch = undefined;
     }
   }
 
   watchDerived(
-    () => [
-      status.getState().connection,
-      privacy.getState().isEnabled,
-      session.status.getState().isActive,
-      config.getState()?.privacySceneName,
-    ],
+    () => (isPrivate() && isStreamActive() ? config.getState()?.privacySceneName : undefined),
+    (sceneName) => {
+      pendingSceneName = sceneName;
+      void runSerially(updateScene);
+    },
+  );
+  watchDerived(
+    () => [status.getState().connection, isPrivate(), isStreamActive()],
     () => void runSerially(updateScene),
   );
 }
