@@ -36,7 +36,8 @@ export function ExportSection({ backup }: { backup: Backup }): ReactElement {
         value={passwordText}
         onChangeText={setPasswordText}
       />
-      {error !== undefined && <Notice tone="danger" text={error} />}
+      {isBusy && <Notice tone="textMuted" text="Preparing the file…" />}
+      {!isBusy && error !== undefined && <Notice tone="danger" text={error} />}
       <Button
         label={password ? 'Export with keys' : 'Export without keys'}
         icon={Share2}

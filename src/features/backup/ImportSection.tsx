@@ -12,7 +12,7 @@ import type { PlannedChange } from './parts/backup-part';
 
 const SUCCESS_MESSAGES = {
   imported: 'The backup was imported.',
-  unchanged: 'This phone already has everything in that backup.',
+  unchanged: 'That backup changes nothing on this phone.',
 } as const;
 
 type Outcome = BackupRefusal | keyof typeof SUCCESS_MESSAGES;
@@ -44,7 +44,8 @@ export function ImportSection({ backup, files }: { backup: Backup; files: Backup
       note="You see what will change first. No destination, source or channel is removed."
     >
       <Button label="Choose a backup" icon={FolderOpen} disabled={isBusy} onPress={chooseFile} />
-      {outcome && <OutcomeNotice outcome={outcome} />}
+      {isBusy && <Notice tone="textMuted" text="Reading the backup…" />}
+      {!isBusy && outcome && <OutcomeNotice outcome={outcome} />}
       {(outcome === 'passwordRequired' || outcome === 'wrongPassword') && (
         <>
           <TextField

@@ -7,6 +7,7 @@ import { MAX_FILE_BYTES } from './backup-file';
 
 const PASSWORD = 'café au lait';
 const SOURCE_URL = 'https://alerts.example.com/secret-token';
+const PAIRING = { address: '192.0.2.1', port: 7777, password: 'secret-pairing' };
 const PLAIN_FIXTURE = readFileSync('test/fixtures/backup-1.json', 'utf8');
 const ENCRYPTED_FIXTURE = readFileSync('test/fixtures/backup-1.encrypted.json', 'utf8');
 
@@ -14,12 +15,13 @@ const createFile = (text) => ({ sizeBytes: text.length, readText: async () => te
 
 async function launchConfiguredApp() {
   const app = await launchChatApp();
-  const { browserSources, destinations, remote, settings } = app.runtime;
+  const { browserSources, destinations, moblink, remote, settings } = app.runtime;
   await settings.update({ videoBitrateMaxKbps: 9000 });
   await destinations.saveDestination(TEST_DESTINATION);
   await browserSources.saveSource({ name: 'Alerts', content: { url: SOURCE_URL } });
   await app.addChannel('twitch');
   await remote.pin.savePin('73519046');
+  await moblink.relay.savePairing(PAIRING);
   return app;
 }
 
@@ -99,6 +101,53 @@ test('another destination of the same name is kept', async () => {
   await app.runtime.destinations.saveDestination({ ...TEST_DESTINATION, url: 'srt://other.example.com:1' });
   await importText(app, PLAIN_FIXTURE);
   expect(readState(app).destinationNames).toEqual(['Relay', 'Relay 2']);
+});
+
+test('a second import does not add a renamed destination again', async () => {
+  const app = await launchChatApp();
+  await app.runtime.destinations.saveDestination({ ...TEST_DESTINATION, url: 'srt://other.example.com:1' });
+  await importText(app, PLAIN_FIXTURE);
+  expect(await app.runtime.backup.planImport(createFile(PLAIN_FIXTURE), '')).toEqual([]);
+});
+
+test('an import keeps the active destination of the phone', async () => {
+  const app = await launchChatApp();
+  await app.runtime.destinations.saveDestination({ ...TEST_DESTINATION, name: 'Rehearsal' });
+  await importText(app, PLAIN_FIXTURE);
+  expect(app.runtime.destinations.active.getState().name).toBe('Rehearsal');
+});
+
+test('a backup with keys completes a source that was imported without its address', async () => {
+  const app = await launchChatApp();
+  await importText(app, PLAIN_FIXTURE);
+  await importText(app, ENCRYPTED_FIXTURE, PASSWORD);
+  expect(readState(app).sourceUrls).toEqual([SOURCE_URL]);
+});
+
+test('adding the keys of a destination keeps its other fields', async () => {
+  const app = await launchChatApp();
+  await importText(app, PLAIN_FIXTURE.replace('"latencyMs": 2000', '"latencyMs": 3000'));
+  await importText(app, ENCRYPTED_FIXTURE, PASSWORD);
+  expect(app.runtime.destinations.getState()).toMatchObject([{ latencyMs: 3000 }]);
+});
+
+test('an import whose last change fails removes the keys and addresses that it added', async () => {
+  const app = await launchChatApp();
+  const { backup, buttons } = app.runtime;
+  await importText(app, PLAIN_FIXTURE);
+  const expected = readState(app);
+  const changes = await backup.planImport(createFile(ENCRYPTED_FIXTURE), PASSWORD);
+  changes.at(-1).applyChange = () => Promise.reject(new Error('The disk is full'));
+  await backup.applyImport(changes);
+  expect(readState(app)).toEqual(expected);
+  expect(await buttons.startStream()).toBe('credentialsUnreadable');
+});
+
+test('the pairing of a relay is restored with the relay off', async () => {
+  const app = await launchChatApp();
+  await importText(app, await exportText(await launchConfiguredApp(), PASSWORD), PASSWORD);
+  const { pairing, status } = app.runtime.moblink.relay;
+  expect([pairing.getState(), status.getState()]).toEqual([PAIRING, 'off']);
 });
 
 test('an import whose last write fails changes nothing', async () => {

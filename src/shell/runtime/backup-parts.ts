@@ -8,6 +8,7 @@ import { createSourcesPart } from '../../features/backup/parts/sources-part';
 import type { Chat } from '../../features/chat/chat';
 import type { CommandSettings } from '../../features/chat-commands/command-settings';
 import type { Moblink } from '../../features/moblink/moblink';
+import { pairingSchema } from '../../features/moblink/protocol/pairing';
 import { type CardDesign, cardDesignSchema } from '../../features/privacy/card-design';
 import type { PrivacyCard } from '../../features/privacy/privacy-card';
 import { parsePin } from '../../features/remote/pin';
@@ -65,6 +66,14 @@ export function listBackupParts(features: Features): BackupPart[] {
       schema: z.string().min(1),
       getSecret: moblink.streamer.password.getState,
       ...pick(moblink.streamer.password, ['saveSecret', 'deleteSecret']),
+    }),
+    createSecretPart({
+      key: 'relayPairing',
+      label: 'the relay’s pairing',
+      schema: pairingSchema,
+      getSecret: moblink.relay.pairing.getState,
+      saveSecret: moblink.relay.restorePairing,
+      deleteSecret: moblink.relay.deletePairing,
     }),
     // Last, because it has no revert.
     createSecretPart({

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 export interface PlannedChange {
   /** Shown to the user before the import. */
   description: string;
-  /** Must not delete or replace a secret, because a kill rolls back only the database. */
+  /** Must not delete or replace a non-empty secret, because a kill rolls back only the database. */
   applyChange(): Promise<unknown>;
   /** Restores the state in memory. It also runs if `applyChange` rejected. */
   revertChange?(): unknown;

@@ -4,6 +4,7 @@ import type { SecretStore } from '../../../lib/storage/secret-vault';
 import {
   isValidPassphrase,
   KEY_LENGTHS_BYTES,
+  MAX_BASE_NAME_LENGTH,
   MAX_DESTINATION_COUNT,
   MAX_LATENCY_MS,
   MAX_NAME_LENGTH,
@@ -42,6 +43,13 @@ interface Dependencies {
   createUuid(): string;
 }
 
+/** Also matches a copy of `entry` to whose name an earlier import added a number. */
+function isMatch({ name, url }: Destination, entry: Entry, entries: Entry[]): boolean {
+  if (url !== entry.url) return false;
+  if (entries.some((other) => other.name === name && other.url === url)) return name === entry.name;
+  return name.replace(/ \d+$/, '') === entry.name.slice(0, MAX_BASE_NAME_LENGTH);
+}
+
 export function createDestinationsPart({ destinations, secrets, createUuid }: Dependencies): BackupPart {
   async function readEntry(destination: Destination, includesKeys: boolean): Promise<Entry> {
     const [, credentials] = await attemptAsync(() => destinations.readCredentials(destination));
@@ -55,43 +63,46 @@ export function createDestinationsPart({ destinations, secrets, createUuid }: De
     };
   }
 
+  /** Without a keychain entry, Go Live asks for the keys and does not stream unencrypted. */
+  async function deleteCredentials(id: string): Promise<void> {
+    const saved = destinations.getState().find((destination) => destination.id === id);
+    if (saved) await secrets.deleteSecret(saved.credentialsRef);
+  }
+
   async function saveEntry({ credentials, isActive, ...fields }: Entry, id: string): Promise<void> {
     await destinations.saveDestination({ ...fields, passphrase: '', streamId: '', ...credentials }, id);
     if (isActive) await destinations.activateDestination(id);
-    const saved = destinations.getState().find((destination) => destination.id === id);
-    // Without a keychain entry, Go Live asks for the keys and does not stream unencrypted.
-    if (saved && !credentials) await secrets.deleteSecret(saved.credentialsRef);
+    if (!credentials) await deleteCredentials(id);
   }
 
-  async function planEntry(entry: Entry, usedNames: string[]): Promise<PlannedChange[]> {
-    const existing = destinations
-      .getState()
-      .find(({ name, url }) => name === entry.name && url === entry.url);
-    if (existing) {
-      const { credentials } = await readEntry(existing, true);
-      if (!entry.credentials || isEqual(credentials, entry.credentials)) return [];
-      if (!credentials)
-        return [
-          {
-            description: `Adds the keys of “${entry.name}”`,
-            applyChange: () => saveEntry(entry, existing.id),
-          },
-        ];
-    }
+  function planAddition(entry: Entry, usedNames: string[]): PlannedChange {
     const id = createUuid();
     const name = createUniqueName(entry.name, usedNames);
-    const previousActiveId = destinations.active.getState()?.id;
+    // An import must not change where Go Live sends the stream.
+    const isActive = entry.isActive && !destinations.active.getState();
     usedNames.push(name);
-    return [
-      {
-        description: `Adds the destination “${name}”${entry.credentials ? '' : ', without its keys'}`,
-        applyChange: () => saveEntry({ ...entry, name }, id),
-        revertChange: async () => {
-          if (previousActiveId) await destinations.activateDestination(previousActiveId);
-          await destinations.deleteDestination(id);
+    return {
+      description: `Adds the destination “${name}”${entry.credentials ? '' : ', without its keys'}`,
+      applyChange: () => saveEntry({ ...entry, name, isActive }, id),
+      revertChange: () => destinations.deleteDestination(id),
+    };
+  }
+
+  /** Undefined if none of `matches` has the keys of `entry` or can take them. */
+  async function planMerge(entry: Entry, matches: Destination[]): Promise<PlannedChange[] | undefined> {
+    for (const match of matches) {
+      const saved = await readEntry(match, true);
+      if (!entry.credentials || isEqual(saved.credentials, entry.credentials)) return [];
+      if (saved.credentials) continue;
+      return [
+        {
+          description: `Adds the keys of “${saved.name}”`,
+          applyChange: () => saveEntry({ ...saved, credentials: entry.credentials }, match.id),
+          revertChange: () => deleteCredentials(match.id),
         },
-      },
-    ];
+      ];
+    }
+    return undefined;
   }
 
   return {
@@ -101,7 +112,13 @@ export function createDestinationsPart({ destinations, secrets, createUuid }: De
     planChanges: async (value) => {
       const entries = z.array(entrySchema).max(MAX_DESTINATION_COUNT).parse(value);
       const usedNames = destinations.getState().map(({ name }) => name);
-      return (await Promise.all(entries.map((entry) => planEntry(entry, usedNames)))).flat();
+      const changes: PlannedChange[] = [];
+      for (const entry of entries) {
+        const matches = destinations.getState().filter((saved) => isMatch(saved, entry, entries));
+        const mergeChanges = await planMerge(entry, matches);
+        changes.push(...(mergeChanges ?? [planAddition(entry, usedNames)]));
+      }
+      return changes;
     },
   };
 }

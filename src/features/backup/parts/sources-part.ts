@@ -1,11 +1,14 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, pull } from 'es-toolkit';
 import { z } from 'zod';
 import { type BrowserSources, MAX_SOURCE_COUNT } from '../../browser-sources/browser-sources';
-import { sourceOptionsSchema } from '../../browser-sources/source';
-import { getSourceKind, sourceContentSchema } from '../../browser-sources/source-content';
+import { type BrowserSource, sourceOptionsSchema } from '../../browser-sources/source';
+import { getSourceKind, type SourceContent, sourceContentSchema } from '../../browser-sources/source-content';
 import { sourceRoleSchema } from '../../browser-sources/source-role';
 import { parseSourceUrl } from '../../browser-sources/source-url';
 import type { BackupPart, PlannedChange } from './backup-part';
+
+/** The content of a page that was imported without its address. */
+const EMPTY_CONTENT = { html: '' };
 
 const entrySchema = sourceOptionsSchema.extend({
   name: z.string().min(1),
@@ -36,17 +39,38 @@ export function createSourcesPart({ browserSources, createUuid }: Dependencies):
       .some((source) => source.name === name && (!content || isEqual(source.content, content)));
   }
 
-  function planEntry({ content, opacity, enabled, ...fields }: Entry): PlannedChange {
+  function planAddition({ content, opacity, enabled, ...fields }: Entry): PlannedChange {
     const id = createUuid();
     return {
       description: `Adds the source “${fields.name}”${content ? '' : ', turned off and without its address'}`,
       applyChange: async () => {
-        await browserSources.saveSource({ ...fields, content: content ?? { html: '' } }, id);
+        await browserSources.saveSource({ ...fields, content: content ?? EMPTY_CONTENT }, id);
         browserSources.setEnabled(id, enabled && content !== null);
         browserSources.setOpacity(id, opacity);
       },
       revertChange: () => browserSources.deleteSource(id),
     };
+  }
+
+  function planCompletion({ id, name, enabled }: BrowserSource, content: SourceContent): PlannedChange {
+    return {
+      description: `Adds the address of the source “${name}”${enabled ? '' : ', which stays turned off'}`,
+      applyChange: () => browserSources.saveSource({ name, content }, id),
+      revertChange: () => browserSources.saveSource({ name, content: EMPTY_CONTENT }, id),
+    };
+  }
+
+  function planEntries(entries: Entry[]): PlannedChange[] {
+    const emptySources = browserSources
+      .getState()
+      .filter(({ content }) => !content || isEqual(content, EMPTY_CONTENT));
+    return entries.filter(isNew).map((entry) => {
+      const source = emptySources.find(({ name }) => name === entry.name);
+      if (!source || !entry.content) return planAddition(entry);
+      // Names are not unique, and each source takes one address.
+      pull(emptySources, [source]);
+      return planCompletion(source, entry.content);
+    });
   }
 
   return {
@@ -57,12 +81,6 @@ export function createSourcesPart({ browserSources, createUuid }: Dependencies):
         return entrySchema.parse({ ...source, content: (isIncluded && content) || null });
       }),
     planChanges: async (value) =>
-      z
-        .array(entrySchema)
-        .max(MAX_SOURCE_COUNT)
-        .parse(value)
-        .map(removeInvalidUrl)
-        .filter(isNew)
-        .map(planEntry),
+      planEntries(z.array(entrySchema).max(MAX_SOURCE_COUNT).parse(value).map(removeInvalidUrl)),
   };
 }

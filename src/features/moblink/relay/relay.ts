@@ -37,6 +37,8 @@ export interface Relay {
   traffic: ReadonlyStore<{ totalBytes: number; rateKbps: number }>;
   /** Also enables the relay. Rejects if the keychain fails. */
   savePairing(pairing: Pairing): Promise<void>;
+  /** Like `savePairing`, but does not enable the relay. */
+  restorePairing(pairing: Pairing): Promise<void>;
   /** Also disables the relay. Rejects if the keychain fails. */
   deletePairing(): Promise<void>;
 }
@@ -63,6 +65,10 @@ export async function loadRelay(
   const traffic = createStore(() => ({ totalBytes: 0, rateKbps: 0 }));
   const plan = createDerivedStore(createPlan);
   let stopClient: (() => void) | undefined;
+
+  function writePairing(pairing: Pairing): Promise<void> {
+    return secret.saveSecret(JSON.stringify(pairing));
+  }
 
   function getRemainingBytes(): number | undefined {
     const allowanceGb = dataBudget.plan.getState().allowancesGb.cellular;
@@ -111,8 +117,9 @@ export async function loadRelay(
     status: createDerivedStore(() => plan.getState().inactiveState ?? clientState.getState()),
     pairing: pairingStore,
     traffic,
+    restorePairing: writePairing,
     savePairing: async (pairing) => {
-      await secret.saveSecret(JSON.stringify(pairing));
+      await writePairing(pairing);
       await settings.update({ isRelayEnabled: true });
     },
     deletePairing: async () => {
