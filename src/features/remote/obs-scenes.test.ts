@@ -19,6 +19,7 @@ test('an operator gets the scenes of OBS, without its address or password', asyn
   const { client } = await launchWithObs();
   expect(client.getLatest('state').obs).toEqual({
     connection: 'connected',
+    isOutputActive: false,
     isStreaming: false,
     sceneName: 'Live',
     sceneNames: ['Live', 'BRB', 'Ending'],

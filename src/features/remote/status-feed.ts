@@ -96,7 +96,13 @@ function createStateMessage(dependencies: StatusDependencies): StateMessage {
       'maxBitrateKbps',
       'overlays',
     ]),
-    obs: pick(dependencies.obs.status.getState(), ['connection', 'isStreaming', 'sceneName', 'sceneNames']),
+    obs: pick(dependencies.obs.status.getState(), [
+      'connection',
+      'isOutputActive',
+      'isStreaming',
+      'sceneName',
+      'sceneNames',
+    ]),
     sources: listSources(dependencies),
     networks: availableLinks.map((link) => ({
       ...pick(link, ['id', 'type', 'name']),
