@@ -6,6 +6,7 @@ import { NoticeList } from '../features/alerts/NoticeList';
 import { DiagnosticsContext } from '../features/diagnostics/context';
 import { useRequiredContext } from '../lib/state/use-required-context';
 import { Button } from '../ui/Button';
+import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { ErrorScreen } from '../ui/ErrorScreen';
 import { ScreenBannersContext } from '../ui/Screen';
 
@@ -20,7 +21,9 @@ export default function RootLayout(): ReactElement {
       <KeyboardProvider>
         <StatusBar style="light" />
         <ScreenBannersContext value={<NoticeList maxCount={1} />}>
-          <Stack screenOptions={SCREEN_OPTIONS} />
+          <DoubleTapGuard>
+            <Stack screenOptions={SCREEN_OPTIONS} />
+          </DoubleTapGuard>
         </ScreenBannersContext>
       </KeyboardProvider>
     </ThemeProvider>

@@ -21,7 +21,7 @@ export function Row({ icon: Icon, label, hint, children }: RowProps): ReactEleme
   const isLargeText = useIsLargeText();
   return (
     <View style={[styles.row, isLargeText && styles.wrappingRow]}>
-      {Icon && <Icon color={colors.textMuted} size={sizes.icon} />}
+      {Icon && !isLargeText && <Icon color={colors.textMuted} size={sizes.icon} />}
       <View style={[styles.texts, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
         <AppText>{label}</AppText>
         {hint !== undefined && (
@@ -40,6 +40,7 @@ export function LinkRow({ onPress, ...props }: RowProps & { onPress: () => void 
     <Pressable
       role="button"
       aria-label={props.label}
+      accessibilityHint={props.hint}
       onPress={onPress}
       style={(state) => [styles.row, getPressedStyle(state)]}
     >

@@ -6,9 +6,11 @@ import { colors, radii, spacing } from './theme';
 interface SectionProps extends PropsWithChildren {
   title?: string;
   note?: string;
+  /** For a list of link rows, whose own height separates them. */
+  isCompact?: boolean;
 }
 
-export function Section({ title, note, children }: SectionProps): ReactElement {
+export function Section({ title, note, isCompact, children }: SectionProps): ReactElement {
   return (
     <View role="group" aria-label={title} style={styles.section}>
       {title !== undefined && (
@@ -16,7 +18,7 @@ export function Section({ title, note, children }: SectionProps): ReactElement {
           {title}
         </AppText>
       )}
-      <View style={styles.panel}>{children}</View>
+      <View style={[styles.panel, isCompact && styles.compactPanel]}>{children}</View>
       {note !== undefined && (
         <AppText variant="caption" tone="textMuted">
           {note}
@@ -33,5 +35,6 @@ export function Divider(): ReactElement {
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   panel: { gap: spacing.lg, padding: spacing.lg, borderRadius: radii.panel, backgroundColor: colors.surface },
+  compactPanel: { gap: spacing.xs, paddingVertical: spacing.sm },
   divider: { height: 1, backgroundColor: colors.divider },
 });

@@ -14,8 +14,8 @@ test('chat commands: a moderator hides the camera, and only a trusted user shows
 }) => {
   const { twitch } = backend.chat;
   await connectChatChannels(phone);
-  await tapButtons(app, 'Settings', 'Chat commands');
-  await app.getByRole('group', { name: 'Your own channels' }).getByRole('switch').first().click();
+  await tapButtons(app, 'Settings', 'Chat');
+  await app.getByRole('group', { name: 'Commands in your channels' }).getByRole('switch').first().click();
   await app.getByRole('textbox', { name: 'Twitch names' }).fill('@Friend');
   await tapButtons(app, 'Back', 'Back');
   await phone.goLive();

@@ -29,7 +29,7 @@ test('heat control', async ({ app, phone, environment, received }) => {
   expect([...camerasInInset]).not.toContain('back');
 
   await environment.update({ heat: { batteryTemperatureC: 41 } });
-  await tapButtons(app, 'Settings');
+  await tapButtons(app, 'Settings', 'Heat and alerts');
   await app.getByRole('switch', { name: 'Heat control' }).click();
   expect(await phone.getActivity()).toMatchObject({ brightnessLimit: 1 });
 });

@@ -91,7 +91,7 @@ test('a screen that fails to render leaves the stream running, and can be left',
     };
   });
 
-  await tapButtons(app, 'Settings', 'Try again');
+  await tapButtons(app, 'Settings', 'Video and sound', 'Try again');
 
   await expect(app.getByLabel('State: Live')).toBeVisible();
 });

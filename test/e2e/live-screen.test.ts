@@ -1,9 +1,18 @@
 import { range } from 'es-toolkit';
 import { connectChatChannels } from './chat-channels';
 import { expect, test } from './support/fixtures';
+import { tapButtons } from './support/gestures';
 
 test.describe('in portrait', () => {
   test.use({ initialEnvironment: { phoneSize: 'small', orientation: 'portrait' } });
+
+  test('a notice lies below the preview when there is no chat', async ({ app, environment }) => {
+    await environment.update({ isCallActive: true });
+
+    const notice = await app.getByText('Paused for a call.').boundingBox();
+    const preview = await app.getByTestId('preview').boundingBox();
+    expect(notice.y).toBeGreaterThan(preview.y + preview.height);
+  });
 
   test('chat below the preview marks paid events and mentions', async ({ app, phone, backend }) => {
     await connectChatChannels(phone);
@@ -18,6 +27,16 @@ test.describe('in portrait', () => {
     const chat = await app.getByRole('button', { name: 'Chat history' }).boundingBox();
     expect(chat.y).toBeGreaterThan(preview.y + preview.height);
   });
+});
+
+test('Privacy and Mute have a banner only during a stream', async ({ app, phone }) => {
+  const banners = app.getByText(/^(Privacy|Mute) is on/);
+  await tapButtons(app, 'Mute', 'Privacy');
+  await expect(app.getByRole('button', { name: 'End privacy' })).toBeVisible();
+  await expect(banners).toHaveCount(0);
+
+  await phone.goLive();
+  await expect(banners.first()).toContainText('Viewers');
 });
 
 test('the chat history pauses while it is scrolled up', async ({ app, page, phone, backend }) => {

@@ -107,6 +107,6 @@ test('recording: a nearly full disk stops it with a warning until there is room'
 });
 
 test('recording: the formats are locked with no stream', async ({ app }) => {
-  await tapButtons(app, 'Tools', 'Start recording', 'Close', 'Settings');
+  await tapButtons(app, 'Tools', 'Start recording', 'Close', 'Settings', 'Video and sound');
   await expect(app.getByRole('radio', { name: '720p' })).toBeDisabled();
 });

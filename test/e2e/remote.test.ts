@@ -96,11 +96,12 @@ test('remote panel: it is set up in Settings, resumes after a Wi-Fi drop, and si
   const otherServer = createServer().listen(0, LINK_ADDRESSES.wifi).unref();
   await once(otherServer, 'listening');
   const url = new URL(`http://${LINK_ADDRESSES.wifi}:${otherServer.address().port}`);
-  const section = app.getByRole('group', { name: 'Remote panel' });
+  const section = app.getByRole('group', { name: 'From a laptop' });
   const pinField = section.getByLabel('PIN', { exact: true });
 
   await environment.update({ wifi: 'off' });
   await app.getByRole('button', { name: 'Settings' }).click();
+  await app.getByRole('button', { name: 'Remote panel' }).click();
   await section.getByRole('switch', { name: 'Remote control' }).click();
   await expect(section.getByRole('alert')).toContainText('Join Wi-Fi');
   await section.getByLabel('Port').fill(url.port);

@@ -12,27 +12,47 @@ async function enterNumber(app, name, text) {
 test('check 9: a warning threshold of 25 turns the temperature chip amber', async ({ app }) => {
   await expect(app.getByText('33 °C')).toHaveCSS('color', colord(colors.good).toRgbString());
 
-  await tapButtons(app, 'Settings');
+  await tapButtons(app, 'Settings', 'Heat and alerts');
   await enterNumber(app, 'Warning temperature', '25');
-  await tapButtons(app, 'Back');
+  await tapButtons(app, 'Back', 'Back');
 
   await expect(app.getByLabel('Temperature: 33 °C Warm')).toBeVisible();
   await expect(app.getByText('33 °C')).toHaveCSS('color', colord(colors.warning).toRgbString());
 });
 
+test('the index of Settings shows a changed value', async ({ app }) => {
+  await tapButtons(app, 'Settings', 'Video and sound');
+  await app.getByRole('radio', { name: '720p' }).click();
+  await tapButtons(app, 'Back');
+
+  await expect(app.getByRole('button', { name: 'Video and sound' })).toContainText(
+    '720p · 30 fps · 6000 kbps',
+  );
+});
+
+test('a double tap on a row or on Back moves by one screen', async ({ app }) => {
+  await tapButtons(app, 'Settings');
+
+  await app.getByRole('button', { name: 'Destinations' }).dblclick();
+  await expect(app.getByRole('heading', { name: 'Destinations', exact: true })).toBeVisible();
+  await app.getByRole('button', { name: 'Back', exact: true }).dblclick();
+
+  await expect(app.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});
+
 test('check 12: H.265 is offered only if the encoder has it', async ({ app, phone, environment }) => {
   const codecs = app.getByRole('radiogroup', { name: 'Codec' }).getByRole('radio');
-  await tapButtons(app, 'Settings');
+  await tapButtons(app, 'Settings', 'Video and sound');
   await expect(codecs).toHaveText(['H.264']);
 
   await environment.update({ supportsHevc: true });
   await phone.restart();
-  await tapButtons(app, 'Settings');
+  await tapButtons(app, 'Settings', 'Video and sound');
   await expect(codecs).toHaveText(['H.264', 'H.265']);
 });
 
 test('only detected stabilization modes are offered', async ({ app }) => {
-  await tapButtons(app, 'Settings');
+  await tapButtons(app, 'Settings', 'Cameras');
 
   await expect(app.getByRole('radiogroup', { name: 'Front stabilization' }).getByRole('radio')).toHaveText([
     'Off',
@@ -46,7 +66,7 @@ test('a conflicting threshold shows an error, and is saved once the conflict is 
   phone,
 }) => {
   const getThreshold = () => phone.evaluate(({ settings }) => settings.getState().tempWarnC);
-  await tapButtons(app, 'Settings');
+  await tapButtons(app, 'Settings', 'Heat and alerts');
 
   await enterNumber(app, 'Warning temperature', '47,5');
   await expect(app.getByRole('alert')).toHaveText('The warning temperature must be below the critical one');
@@ -60,7 +80,7 @@ test('both thresholds are saved if Settings closes while the second is being edi
   app,
   phone,
 }) => {
-  await tapButtons(app, 'Settings');
+  await tapButtons(app, 'Settings', 'Heat and alerts');
   await enterNumber(app, 'Warning temperature', '48');
   await app.getByRole('textbox', { name: 'Critical temperature' }).fill('52');
 
@@ -73,7 +93,7 @@ test('both thresholds are saved if Settings closes while the second is being edi
 });
 
 test('a panel port that browsers block is refused', async ({ app }) => {
-  await tapButtons(app, 'Settings');
+  await tapButtons(app, 'Settings', 'Remote panel');
   await app.getByRole('switch', { name: 'Remote control' }).click();
 
   await enterNumber(app, 'Port', '6000');
@@ -82,13 +102,13 @@ test('a panel port that browsers block is refused', async ({ app }) => {
 });
 
 test('Settings says why 60 fps is missing with PiP on', async ({ app }) => {
-  await tapButtons(app, 'Settings');
+  await tapButtons(app, 'Settings', 'Video and sound');
 
   await expect(app.getByText('For 60 fps, turn PiP off')).toBeVisible();
 });
 
 test('leaving Settings with an invalid number says that it was not saved', async ({ app }) => {
-  await tapButtons(app, 'Settings');
+  await tapButtons(app, 'Settings', 'Video and sound');
   await enterNumber(app, 'Maximum bitrate', '30000');
 
   await tapButtons(app, 'Back');
@@ -97,7 +117,7 @@ test('leaving Settings with an invalid number says that it was not saved', async
 });
 
 test('the chosen formats reach the receiver, and are locked while live', async ({ app, phone, received }) => {
-  await tapButtons(app, 'Settings');
+  await tapButtons(app, 'Settings', 'Video and sound');
   await app.getByRole('radio', { name: 'Portrait' }).click();
   await app.getByRole('radio', { name: '44.1 kHz' }).click();
   await app.getByRole('switch', { name: 'Stereo' }).click();

@@ -74,6 +74,6 @@ test('the connection test of an RTMP server shows RTMP’s steps', async ({ app 
 
 test('Settings names the limits of the active platform', async ({ app, phone }) => {
   await phone.addLocalReceiver({ kind: 'kick', name: 'Kick' });
-  await phone.openRoute('/settings');
+  await phone.openRoute('/settings/encoding');
   await expect(app.getByText('Kick takes H.264 video up to 8000 kbps')).toBeVisible();
 });

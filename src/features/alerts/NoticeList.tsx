@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { useStore } from '../../lib/state/use-store';
 import { StreamContext } from '../../stream/components/context';
+import type { NoticeCode } from '../../stream/notices/catalog';
 import { NOTICE_TONES } from '../../stream/notices/definition';
 import type { Notice } from '../../stream/notices/notice';
 import { Banner, type BannerAction } from '../../ui/Banner';
@@ -13,10 +14,16 @@ import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { spacing } from '../../ui/theme';
 
+interface NoticeListProps {
+  maxCount: number;
+  /** Notices that the screen already shows in another form. */
+  omittedCodes?: NoticeCode[];
+}
+
 /** The first `maxCount` notices as banners. The last one has a button that opens the whole list. */
-export function NoticeList({ maxCount }: { maxCount: number }): ReactNode {
+export function NoticeList({ maxCount, omittedCodes = [] }: NoticeListProps): ReactNode {
   const { notices } = useRequiredContext(StreamContext);
-  const currentNotices = useStore(notices);
+  const currentNotices = useStore(notices).filter(({ code }) => !omittedCodes.includes(code));
   const pathname = usePathname();
   const isFocused = useIsFocused();
   const [isSheetOpen, setSheetOpen] = useState(false);

@@ -27,10 +27,7 @@ export function CameraSettingsSection(): ReactElement {
   }
 
   return (
-    <Section
-      title="Cameras"
-      note="OIS steadies the lens. EIS crops the picture a little and smooths walking."
-    >
+    <Section note="OIS steadies the lens. EIS crops the picture a little and smooths walking.">
       <LinkRow
         label="PiP Designer"
         hint="Position, size and shape of the inset"

@@ -29,7 +29,7 @@ export function RemoteSection({ remote }: { remote: Remote }): ReactElement {
   const isEnabled = useStore(settings, (state) => state.remoteEnabled);
   return (
     <Section
-      title="Remote panel"
+      title="From a laptop"
       note={
         isEnabled
           ? 'The screen stays on while this is on. The panel is not encrypted, so use a network you trust.'

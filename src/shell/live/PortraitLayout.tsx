@@ -12,7 +12,7 @@ import type { LayoutProps } from './layout-props';
 import { StatusRow } from './StatusRow';
 import { TopBar } from './TopBar';
 
-/** Chat fills the area below a landscape frame, and lies over the lower part of a portrait one. */
+/** Notices and chat fill the area below a landscape frame, and lie over a portrait one. */
 export function PortraitLayout(props: LayoutProps): ReactElement {
   const { isChatOpen, onChatOpenChange } = props;
   const { chat, settings } = useRuntime();
@@ -30,7 +30,7 @@ export function PortraitLayout(props: LayoutProps): ReactElement {
             <StatusRow />
           </View>
         </View>
-        <View style={isChatBelow ? stackedPreviewStyle : styles.fullPreview}>
+        <View style={isStreamLandscape ? stackedPreviewStyle : styles.fullPreview}>
           <LivePreview />
         </View>
         <LiveNotices />

@@ -1,91 +1,96 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import Archive from 'lucide-react-native/icons/archive';
+import Camera from 'lucide-react-native/icons/camera';
+import Film from 'lucide-react-native/icons/film';
+import Headphones from 'lucide-react-native/icons/headphones';
+import Laptop from 'lucide-react-native/icons/laptop';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import Scale from 'lucide-react-native/icons/scale';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Signal from 'lucide-react-native/icons/signal';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
-import { CameraSettingsSection } from '../../features/cameras/CameraSettingsSection';
-import { ChatSettingsSection } from '../../features/chat/ChatSettingsSection';
-import { PlatformLimitsNotice } from '../../features/destinations/PlatformLimitsNotice';
-import { RemoteSection } from '../../features/remote/RemoteSection';
-import { useStore } from '../../lib/state/use-store';
-import { SettingNumber, SettingSwitch } from '../../stream/components/SettingFields';
-import { Notice } from '../../ui/Notice';
+import { useDerived } from '../../lib/state/use-derived';
 import { LinkRow } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { useRuntime } from '../runtime/use-runtime';
-import { AudioSection, BitrateSection, VideoSection } from './EncodingSections';
+import {
+  type SummarizeGroup,
+  summarizeCameras,
+  summarizeChat,
+  summarizeDestinations,
+  summarizeEncoding,
+  summarizeHeat,
+  summarizeLinks,
+  summarizeRemotePanel,
+  summarizeSparePhones,
+  summarizeSpeech,
+} from './group-summaries';
 
 export function SettingsScreen(): ReactElement {
-  const { encoding, remote } = useRuntime();
-  const isEncoding = useStore(encoding.isActive);
   return (
     <Screen title="Settings">
-      {isEncoding && (
-        <Notice
-          tone="textMuted"
-          text="The video and sound formats are locked while you are live or recording."
-        />
-      )}
-      <Section>
-        <LinkRow
+      <Section isCompact>
+        <GroupRow
+          icon={RadioTower}
           label="Destinations"
-          hint="Where the stream goes"
-          onPress={() => router.navigate('/destinations')}
+          href="/destinations"
+          summarize={summarizeDestinations}
         />
-        <LinkRow
-          label="Links and data"
-          hint="Backup links, usage and allowances"
-          onPress={() => router.navigate('/data-budget')}
+        <GroupRow
+          icon={Video}
+          label="Video and sound"
+          href="/settings/encoding"
+          summarize={summarizeEncoding}
         />
-        <LinkRow
-          label="Spare phones"
-          hint="Bond through other phones with Moblink"
-          onPress={() => router.navigate('/moblink')}
-        />
-        <LinkRow
-          label="Speech"
-          hint="Hear chat and notices in your headphones"
-          onPress={() => router.navigate('/speech')}
-        />
-        <LinkRow
-          label="Recordings"
-          hint="Videos saved on this phone"
-          onPress={() => router.navigate('/recordings')}
+        <GroupRow icon={Camera} label="Cameras" href="/settings/cameras" summarize={summarizeCameras} />
+      </Section>
+      <Section isCompact title="On the move">
+        <GroupRow icon={Signal} label="Links and data" href="/data-budget" summarize={summarizeLinks} />
+        <GroupRow icon={Smartphone} label="Spare phones" href="/moblink" summarize={summarizeSparePhones} />
+        <GroupRow icon={Headphones} label="Speech" href="/speech" summarize={summarizeSpeech} />
+        <GroupRow
+          icon={Thermometer}
+          label="Heat and alerts"
+          href="/settings/heat"
+          summarize={summarizeHeat}
         />
       </Section>
-      <PlatformLimitsNotice />
-      <BitrateSection />
-      <VideoSection isLocked={isEncoding} />
-      <AudioSection isLocked={isEncoding} />
-      <CameraSettingsSection />
-      <Section title="Heat and alerts">
-        <SettingNumber name="tempWarnC" label="Warning temperature" unit="°C" />
-        <SettingNumber name="tempCritC" label="Critical temperature" unit="°C" />
-        <SettingSwitch
-          name="heatControlEnabled"
-          label="Heat control"
-          hint="When warm, dims the screen and slows the preview. When hot, also slows overlays, then turns the inset’s camera off."
+      <Section isCompact title="With a crew">
+        <GroupRow
+          icon={Laptop}
+          label="Remote panel"
+          href="/settings/remote"
+          summarize={summarizeRemotePanel}
         />
-        <SettingSwitch
-          name="alertsEnabled"
-          label="Vibrate"
-          hint="Three pulses when the stream drops, one when it returns, two for a warning such as a stopped camera, heat or low battery"
-        />
+        <GroupRow icon={MessageSquare} label="Chat" href="/settings/chat" summarize={summarizeChat} />
       </Section>
-      <RemoteSection remote={remote} />
-      <ChatSettingsSection />
-      <Section>
-        <LinkRow
-          label="Backup"
-          hint="Move everything to another phone"
-          onPress={() => router.navigate('/backup')}
-        />
-        <LinkRow
-          label="Check this phone"
-          hint="Test it before a stream, and share the error log"
-          onPress={() => router.navigate('/phone-check')}
-        />
-        <LinkRow label="Open-source licences" onPress={() => router.navigate('/licenses')} />
-        <LinkRow label="Privacy policy" onPress={() => router.navigate('/privacy-policy')} />
+      <Section isCompact title="This phone">
+        <GroupRow icon={Film} label="Recordings" href="/recordings" />
+        <GroupRow icon={Archive} label="Backup" href="/backup" />
+        <GroupRow icon={Stethoscope} label="Check this phone" href="/phone-check" />
+        <GroupRow icon={ShieldCheck} label="Privacy policy" href="/privacy-policy" />
+        <GroupRow icon={Scale} label="Open-source licences" href="/licenses" />
       </Section>
     </Screen>
   );
+}
+
+interface GroupRowProps {
+  icon: LucideIcon;
+  label: string;
+  href: Href;
+  summarize?: SummarizeGroup;
+}
+
+function GroupRow({ icon, label, href, summarize }: GroupRowProps): ReactElement {
+  const runtime = useRuntime();
+  const summary = useDerived(() => summarize?.(runtime));
+  return <LinkRow icon={icon} label={label} hint={summary} onPress={() => router.navigate(href)} />;
 }

@@ -226,7 +226,7 @@ const DEFINITIONS = {
     severity: 'warning',
     summary: 'Speech is not working.',
     advice: 'Choose another voice, or restart the app.',
-    action: { label: 'Settings', route: '/settings' },
+    action: { label: 'Speech', route: '/speech' },
     alert: 'once',
   },
   obsNotStreaming: { severity: 'warning', summary: 'You are live, but OBS is not streaming.', alert: 'once' },
@@ -262,7 +262,7 @@ const DEFINITIONS = {
   panelLocked: {
     severity: 'warning',
     summary: 'Wrong PINs have locked the remote panel for a minute.',
-    action: { label: 'Settings', route: '/settings' },
+    action: { label: 'Settings', route: '/settings/remote' },
     alert: 'once',
   },
   panelPaused: {

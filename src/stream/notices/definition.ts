@@ -29,7 +29,14 @@ export interface NoticeParameters {
 export interface NoticeAction {
   label: string;
   /** The screen to open. Without it, the action is the condition's `onAction`. */
-  route?: '/data-budget' | '/destinations' | '/moblink/relay' | '/overlays' | '/recordings' | '/settings';
+  route?:
+    | '/data-budget'
+    | '/destinations'
+    | '/moblink/relay'
+    | '/overlays'
+    | '/recordings'
+    | '/settings/remote'
+    | '/speech';
 }
 
 export interface NoticeDefinition {

@@ -2,7 +2,13 @@ import type { Locator } from '@playwright/test';
 
 const STEP_COUNT = 12;
 
+/** The element's box, once the screen takes touches at every position. */
 export async function getBox(locator: Locator) {
+  await locator.waitFor();
+  await locator
+    .locator('xpath=ancestor-or-self::body')
+    .getByTestId('double-tap-guard')
+    .waitFor({ state: 'detached' });
   const box = await locator.boundingBox();
   if (!box) throw new Error(`${locator} is not visible`);
   return { ...box, centerX: box.x + box.width / 2, centerY: box.y + box.height / 2 };

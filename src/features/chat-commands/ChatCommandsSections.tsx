@@ -5,7 +5,6 @@ import { useRequiredContext } from '../../lib/state/use-required-context';
 import { useStore } from '../../lib/state/use-store';
 import { DraftTextField } from '../../ui/DraftTextField';
 import { LinkRow, Row } from '../../ui/Row';
-import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
 import type { Channel } from '../chat/channels/channel';
@@ -13,7 +12,7 @@ import { PLATFORM_NAMES, type Platform } from '../chat/events/chat-events';
 import { getChannelKey, replaceTrustedUsers } from './command-settings';
 import { ChatCommandsContext } from './context';
 
-export function ChatCommandsScreen(): ReactElement {
+export function ChatCommandsSections(): ReactElement {
   const { chat, chatCommands } = useRequiredContext(ChatCommandsContext);
   const { channels } = useStore(chat.channels);
   const { ownChannelKeys } = useStore(chatCommands);
@@ -27,9 +26,9 @@ export function ChatCommandsScreen(): ReactElement {
   }
 
   return (
-    <Screen title="Chat commands">
+    <>
       <Section
-        title="Your own channels"
+        title="Commands in your channels"
         note="Turn on only channels that are yours. Their moderators can then hide your picture with !irl privacy."
       >
         {channels.map((channel) => (
@@ -62,7 +61,7 @@ export function ChatCommandsScreen(): ReactElement {
           hint="Also privacy off, mute off, pip, swap, swap back, overlay NAME off, scene NAME"
         />
       </Section>
-    </Screen>
+    </>
   );
 }
 

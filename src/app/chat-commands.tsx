@@ -1,1 +1,0 @@
-export { ChatCommandsScreen as default } from '../features/chat-commands/ChatCommandsScreen';

@@ -1,0 +1,1 @@
+export { CameraSettingsScreen as default } from '../../shell/settings/GroupScreens';

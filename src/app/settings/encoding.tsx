@@ -1,0 +1,1 @@
+export { EncodingSettingsScreen as default } from '../../shell/settings/GroupScreens';

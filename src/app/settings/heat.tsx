@@ -1,0 +1,1 @@
+export { HeatSettingsScreen as default } from '../../shell/settings/GroupScreens';

@@ -1,0 +1,1 @@
+export { RemoteSettingsScreen as default } from '../../shell/settings/GroupScreens';
