@@ -25,7 +25,7 @@ export function startRelayPhone({
   pairing,
   routeServer,
   executablePath,
-}: RelayPhoneOptions): { close(): Promise<void> } {
+}: RelayPhoneOptions): { corePid: number; close(): Promise<void> } {
   const coreProcess = startCoreProcess(executablePath);
   const runSerially = createSerialQueue();
 
@@ -59,6 +59,7 @@ export function startRelayPhone({
   );
 
   return {
+    corePid: coreProcess.pid,
     close: () => {
       stopClient();
       return runSerially(coreProcess.close);

@@ -42,6 +42,8 @@ export interface LinkEmulatorOptions {
   /** A datagram takes the link of its source address. The first one starts as the default link. */
   linkAddresses: string[];
   port?: number;
+  /** Observes each datagram before its link can drop or delay it. */
+  onSenderDatagram?(datagram: Buffer): void;
 }
 
 export interface LinkEmulator {
@@ -71,6 +73,7 @@ export async function startLinkEmulator(options: LinkEmulatorOptions): Promise<L
   const linksBySource = new Map<string, EmulatedLink | undefined>();
   let defaultLink: EmulatedLink | undefined;
   const server = await startUdpServer(options.port ?? 0, (datagram, source) => {
+    options.onSenderDatagram?.(datagram);
     const link = linksBySource.get(formatEndpoint(source)) ?? links.get(source.host) ?? defaultLink;
     linksBySource.set(formatEndpoint(source), link);
     link?.send(datagram, source);

@@ -1,4 +1,4 @@
-const PACKET_BYTES = 188;
+export const PACKET_BYTES = 188;
 export const VIDEO_PID = 0x100;
 export const AUDIO_PID = 0x101;
 
