@@ -4,6 +4,7 @@ import { encodeClip } from './support/clip';
 import { decodeVideo, runFfmpeg } from './support/ffmpeg';
 import { PASSPHRASE, test } from './support/fixtures';
 import { NETWORKS, WIFI_ADDRESS } from './support/test-core';
+import { waitFor } from './support/wait-for';
 
 const PUBLISHER = { passphrase: PASSPHRASE, streamId: 'publish:live', latencyMs: 500 };
 
@@ -36,12 +37,16 @@ describe.concurrent('MediaMTX', () => {
       core.startStream({ ...PUBLISHER, port: server.port, latencyMs: 2000 }, { videoCodec, ...bitrates });
       await server.waitForLog('is publishing');
 
-      const { output } = await runFfmpeg(
-        `-analyzeduration 1000000 -i srt://127.0.0.1:${server.port}?streamid=read:live -frames:v 60 -c copy -f ${videoCodec} -`,
-      );
-      // The clip itself has 600 kbps.
-      expect((output.length * 8) / 2000).toBeGreaterThan(2000);
-      expect(await decodeVideo(output, videoCodec)).toHaveLength(60);
+      // Padding follows the measured capacity, which takes longer to rise on a busy machine.
+      const video = await waitFor(async () => {
+        const { output } = await runFfmpeg(
+          `-analyzeduration 1000000 -i srt://127.0.0.1:${server.port}?streamid=read:live -frames:v 60 -c copy -f ${videoCodec} -`,
+        );
+        // The clip itself has 600 kbps.
+        expect((output.length * 8) / 2000).toBeGreaterThan(2000);
+        return output;
+      });
+      expect(await decodeVideo(video, videoCodec)).toHaveLength(60);
     },
   );
 
