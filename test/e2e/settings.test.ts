@@ -85,7 +85,7 @@ test('both thresholds are saved if Settings closes while the second is being edi
   await app.getByRole('textbox', { name: 'Critical temperature' }).fill('52');
 
   // A mouse click would blur the field first, which a phone's Back does not.
-  await app.getByRole('button', { name: 'Back' }).dispatchEvent('click');
+  await app.getByRole('button', { name: 'Back', exact: true }).dispatchEvent('click');
 
   await expect
     .poll(() => phone.evaluate(({ settings }) => settings.getState()))
