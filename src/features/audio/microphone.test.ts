@@ -36,6 +36,16 @@ test('eight seconds of silence give a warning that an audio signal clears', asyn
   expect(listNoticeCodes(runtime)).toEqual([]);
 });
 
+test('the eight seconds of silence count from the last audible level', async () => {
+  const { runtime, core } = await launchTestApp();
+  await vi.advanceTimersByTimeAsync(5000);
+  core.emitEvent({ type: 'audioLevel', timeMs: 5000, peakDbfs: -20 });
+  await vi.advanceTimersByTimeAsync(7999);
+  expect(listNoticeCodes(runtime)).toEqual([]);
+  await vi.advanceTimersByTimeAsync(1);
+  expect(listNoticeCodes(runtime)).toEqual(['microphoneSilent']);
+});
+
 test('a missing input does not hide the silence of the default one', async () => {
   const { runtime } = await launchTestApp();
   await runtime.settings.update({ microphone: WIRELESS });

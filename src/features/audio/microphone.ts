@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import type { AudioPortKind, MicrophoneConfig, Microphone as MicrophoneInput } from 'stream-engine';
 import { createDerivedStore, createStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
+import type { Clock } from '../../services/services';
 import { getAudioFormat, SILENCE_THRESHOLD_DBFS } from '../../stream/audio-format';
 import type { Settings } from '../../stream/settings';
 import { createCaptureSupervisor, type SupervisorDependencies } from './capture-supervisor';
@@ -24,15 +25,17 @@ export interface Microphone extends ReadonlyStore<MicrophoneState> {
 }
 
 interface Dependencies extends SupervisorDependencies {
+  clock: Clock;
   settings: ReadonlyStore<Settings>;
 }
 
 export function createMicrophone(dependencies: Dependencies): Microphone {
-  const { core, deviceEvents, settings, captureStatus } = dependencies;
+  const { clock, core, deviceEvents, settings, captureStatus } = dependencies;
   const store = createStore<MicrophoneState>(() => ({ inputs: [], outputKinds: [], isSilent: false }));
   const peakDbfs = createStore(() => SILENCE_DBFS);
   const supervisor = createCaptureSupervisor(dependencies);
   let silenceTimer: ReturnType<typeof setTimeout> | undefined;
+  let silenceDeadlineMs = 0;
 
   const getSelectedInput = (): MicrophoneInput | undefined =>
     selectInput(store.getState().inputs, settings.getState().microphone?.id);
@@ -46,18 +49,29 @@ export function createMicrophone(dependencies: Dependencies): Microphone {
   }
 
   /** A timer, because an input that has stopped delivering sends no level events. */
-  function restartSilenceTimer(): void {
-    clearTimeout(silenceTimer);
+  function checkSilence(): void {
+    const remainingMs = silenceDeadlineMs - clock.getTimeMs();
+    if (remainingMs > 0) {
+      silenceTimer = setTimeout(checkSilence, remainingMs);
+      return;
+    }
+    silenceTimer = undefined;
+    store.setState({ isSilent: true });
+    peakDbfs.setState(SILENCE_DBFS);
+  }
+
+  /** Runs for each audible level, so it keeps a running timer: replacing one takes two native calls. */
+  function resetSilenceDeadline(): void {
     if (store.getState().isSilent) store.setState({ isSilent: false });
     const { isEnabled, isInterrupted, isMicrophoneTaken } = captureStatus.getState();
     if (!isEnabled || isInterrupted || isMicrophoneTaken) {
+      clearTimeout(silenceTimer);
+      silenceTimer = undefined;
       peakDbfs.setState(SILENCE_DBFS);
       return;
     }
-    silenceTimer = setTimeout(() => {
-      store.setState({ isSilent: true });
-      peakDbfs.setState(SILENCE_DBFS);
-    }, SILENCE_WARNING_AFTER_MS);
+    silenceDeadlineMs = clock.getTimeMs() + SILENCE_WARNING_AFTER_MS;
+    silenceTimer ??= setTimeout(checkSilence, SILENCE_WARNING_AFTER_MS);
   }
 
   deviceEvents.on('onMicrophones', (inputs) => store.setState({ inputs: inputs.map(nameInput) }));
@@ -66,7 +80,7 @@ export function createMicrophone(dependencies: Dependencies): Microphone {
   });
   core.on('audioLevel', (level) => {
     peakDbfs.setState(level.peakDbfs);
-    if (level.peakDbfs > SILENCE_THRESHOLD_DBFS) restartSilenceTimer();
+    if (level.peakDbfs > SILENCE_THRESHOLD_DBFS) resetSilenceDeadline();
   });
   watchDerived(
     () => ({ gainDb: settings.getState().audioGainDb, delayMs: settings.getState().audioDelayMs }),
@@ -74,12 +88,12 @@ export function createMicrophone(dependencies: Dependencies): Microphone {
   );
   watchDerived(createConfig, (config) => {
     supervisor.setConfig(config);
-    restartSilenceTimer();
+    resetSilenceDeadline();
   });
   activeInput.subscribe((input) => {
     if (input?.id !== getSelectedInput()?.id) supervisor.startCapture();
   });
-  captureStatus.subscribe(restartSilenceTimer);
+  captureStatus.subscribe(resetSilenceDeadline);
 
   return { ...store, activeInput, peakDbfs };
 }
