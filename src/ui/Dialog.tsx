@@ -1,9 +1,11 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, use, useLayoutEffect } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
+import { DialogCloseContext } from './DoubleTapGuard';
 import { MaxFontScaleContext } from './font-scale';
 import { HintedScrollView } from './HintedScrollView';
+import { TouchBlocker } from './TouchBlocker';
 import { colors, maxFontScales, radii, spacing } from './theme';
 import { useIsLandscape } from './use-is-landscape';
 
@@ -33,6 +35,8 @@ export function Dialog({
   const { top, right, bottom, left } = useSafeAreaInsets();
   const insetStyle = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
   const sheetStyle = useIsLandscape() ? styles.sideSheet : styles.bottomSheet;
+  const recordDialogClose = use(DialogCloseContext);
+  useLayoutEffect(() => () => recordDialogClose(), [recordDialogClose]);
   return (
     <Modal
       transparent
@@ -68,6 +72,7 @@ export function Dialog({
           </View>
         </View>
       </View>
+      <TouchBlocker />
     </Modal>
   );
 }

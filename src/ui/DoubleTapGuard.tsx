@@ -1,27 +1,23 @@
+import { noop } from 'es-toolkit';
 import { usePathname } from 'expo-router';
-import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
+import { createContext, type PropsWithChildren, type ReactElement, useReducer, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { TouchBlocker } from './TouchBlocker';
 import { sizes } from './theme';
-
-/** Android's double-tap timeout, and about the length of a screen transition. */
-const GUARD_DURATION_MS = 300;
 
 interface RecordedTouch {
   pathname: string;
   position: { left: number; top: number };
 }
 
-/** When a tap changes the screen, keeps a second tap from pressing what the new screen has at that position. */
+/** A dialog calls its value when it closes. */
+export const DialogCloseContext = createContext<() => void>(noop);
+
+/** When a tap changes the screen or closes a dialog, keeps a second tap from pressing what appears under it. */
 export function DoubleTapGuard({ children }: PropsWithChildren): ReactElement {
   const pathname = usePathname();
   const [lastTouch, setLastTouch] = useState<RecordedTouch>();
-  const isGuarding = lastTouch !== undefined && lastTouch.pathname !== pathname;
-
-  useEffect(() => {
-    if (!isGuarding) return undefined;
-    const timer = setTimeout(() => setLastTouch(undefined), GUARD_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [isGuarding]);
+  const [closedDialogCount, recordDialogClose] = useReducer((count: number) => count + 1, 0);
 
   /** Returns false, so that the touch goes on to its target. */
   function recordTouch({ nativeEvent }: GestureResponderEvent): boolean {
@@ -30,20 +26,21 @@ export function DoubleTapGuard({ children }: PropsWithChildren): ReactElement {
   }
 
   return (
-    <>
+    <DialogCloseContext value={recordDialogClose}>
       <View style={styles.screens} onStartShouldSetResponderCapture={recordTouch}>
         {children}
       </View>
-      {isGuarding && (
-        <View testID="double-tap-guard" collapsable={false} style={[styles.guard, lastTouch.position]} />
+      {lastTouch && lastTouch.pathname !== pathname && (
+        <TouchBlocker key={pathname} style={[styles.touchArea, lastTouch.position]} />
       )}
-    </>
+      {closedDialogCount > 0 && <TouchBlocker key={closedDialogCount} />}
+    </DialogCloseContext>
   );
 }
 
 const styles = StyleSheet.create({
   screens: { flex: 1 },
-  guard: {
+  touchArea: {
     position: 'absolute',
     width: 2 * sizes.touchTarget,
     height: 2 * sizes.touchTarget,

@@ -1,16 +1,18 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
+import { useIsLargeText } from './font-scale';
 import { colors, radii, spacing } from './theme';
 
 interface SectionProps extends PropsWithChildren {
   title?: string;
   note?: string;
-  /** For a list of link rows, whose own height separates them. */
+  /** For a list of link rows, whose own height separates them unless large text fills it. */
   isCompact?: boolean;
 }
 
 export function Section({ title, note, isCompact, children }: SectionProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View role="group" aria-label={title} style={styles.section}>
       {title !== undefined && (
@@ -18,7 +20,7 @@ export function Section({ title, note, isCompact, children }: SectionProps): Rea
           {title}
         </AppText>
       )}
-      <View style={[styles.panel, isCompact && styles.compactPanel]}>{children}</View>
+      <View style={[styles.panel, isCompact && !isLargeText && styles.compactPanel]}>{children}</View>
       {note !== undefined && (
         <AppText variant="caption" tone="textMuted">
           {note}

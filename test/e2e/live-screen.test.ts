@@ -36,7 +36,32 @@ test('Privacy and Mute have a banner only during a stream', async ({ app, phone 
   await expect(banners).toHaveCount(0);
 
   await phone.goLive();
-  await expect(banners.first()).toContainText('Viewers');
+  await expect(banners).toHaveText(['Privacy is on. Viewers see a card and hear nothing.']);
+});
+
+test.describe('on the small phone', () => {
+  test.use({ initialEnvironment: { phoneSize: 'small' } });
+
+  test('a double tap on Close in Tools does not reach Privacy under it', async ({ app, phone }) => {
+    await tapButtons(app, 'Privacy');
+    // Resets the Privacy button's own double-tap detector, which would also ignore the tap.
+    await phone.restart();
+    await tapButtons(app, 'Tools');
+    await app.getByRole('tab', { name: 'Camera' }).click();
+
+    await app.getByRole('button', { name: 'Close' }).dblclick();
+
+    await expect(app.getByRole('dialog')).toHaveCount(0);
+    await expect(app.getByRole('button', { name: 'End privacy' })).toBeVisible();
+  });
+});
+
+test('a double tap on Stop leaves its question open', async ({ app, phone }) => {
+  await phone.goLive();
+
+  await app.getByRole('button', { name: 'Stop' }).dblclick();
+
+  await expect(app.getByText('Stop the stream?')).toBeVisible();
 });
 
 test('the chat history pauses while it is scrolled up', async ({ app, page, phone, backend }) => {

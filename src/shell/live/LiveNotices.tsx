@@ -11,17 +11,23 @@ import { useRuntime } from '../runtime/use-runtime';
 
 /** More would cover the preview on a small phone. */
 const MAX_BANNER_COUNT = 3;
-/** While idle, these only repeat a latched button. During a stream they also say what viewers get. */
-const BUTTON_STATE_CODES: NoticeCode[] = ['privacyOn', 'muted'];
+
+/** While idle, both repeat a latched button. During a stream they say what viewers get, and Privacy's includes the audio. */
+function listRedundantCodes(isStreaming: boolean, isPrivate: boolean): NoticeCode[] {
+  if (!isStreaming) return ['privacyOn', 'muted'];
+  return isPrivate ? ['muted'] : [];
+}
 
 export function LiveNotices(): ReactElement {
+  const { privacy, settings } = useRuntime();
   const isStreaming = useIsStreaming();
-  const orientation = useStore(useRuntime().settings, (state) => state.orientation);
+  const isPrivate = useStore(privacy, (state) => state.isEnabled);
+  const orientation = useStore(settings, (state) => state.orientation);
   const isCropped = useIsLandscape() !== (orientation === 'landscape');
 
   return (
     <View style={styles.list}>
-      <NoticeList maxCount={MAX_BANNER_COUNT} omittedCodes={isStreaming ? [] : BUTTON_STATE_CODES} />
+      <NoticeList maxCount={MAX_BANNER_COUNT} omittedCodes={listRedundantCodes(isStreaming, isPrivate)} />
       {isCropped && !isStreaming && (
         <Banner tone="textMuted" text={`The stream is ${orientation}. Turn the phone for the widest view.`} />
       )}

@@ -7,7 +7,8 @@ export async function getBox(locator: Locator) {
   await locator.waitFor();
   await locator
     .locator('xpath=ancestor-or-self::body')
-    .getByTestId('double-tap-guard')
+    .getByTestId('touch-blocker')
+    .first()
     .waitFor({ state: 'detached' });
   const box = await locator.boundingBox();
   if (!box) throw new Error(`${locator} is not visible`);
