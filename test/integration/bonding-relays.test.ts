@@ -25,3 +25,7 @@ test.each([
   expect(playedKbps / capacityKbps).toBeLessThan(0.85);
   expect(brokenS).toBe(0);
 });
+
+test.each([1, 2, 3])('a fading shared uplink breaks no frame with seed %i', async (seed) => {
+  expect((await measureRelayScenario(RELAY_SCENARIOS.fadingSharedUplink, seed)).brokenS).toBe(0);
+});
