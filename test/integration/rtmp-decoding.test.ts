@@ -2,6 +2,7 @@ import { describe, expect } from 'vitest';
 import { CLIP_FRAME_COUNT, encodeClip, measureSyncErrorMs } from './support/clip';
 import { decodeVideo, runFfmpeg } from './support/ffmpeg';
 import { test } from './support/fixtures';
+import { waitFor } from './support/wait-for';
 
 const TIMESTAMP_LIMIT_S = 2 ** 24 / 1000;
 
@@ -71,6 +72,12 @@ describe.concurrent('ffmpeg gets back every frame of an RTMP stream, with audio 
       // A keyframe starts the connection's clock. Tiny frames then advance it faster than real time.
       core.pushVideo(clip.videoFrames[0], 0);
       for (let timeUs = 0; timeUs < startTimeUs; timeUs += 1.5e6) core.pushAudio(clip.audioFrames[0], timeUs);
+      // A reader that joined while those frames are being sent would never reach the video.
+      await server.waitForPublisher();
+      core.events.length = 0;
+      await waitFor(() =>
+        expect(core.events).toContainEqual(expect.objectContaining({ type: 'stats', bitrateKbps: 0 })),
+      );
       loopClip(clip, { startTimeUs });
 
       const stream = await readBack(server, 7 * 30);
