@@ -3,6 +3,7 @@ import { TEST_DESTINATION } from '../../../test/stand-ins/app';
 import { DUAL_CAMERA_PHONE } from '../../../test/stand-ins/device';
 import { launchTestPanel, TEST_PIN } from '../../../test/stand-ins/panel';
 import { REFUSAL_MESSAGES } from '../../stream/commands/refusal-messages';
+import { REPEAT_INTERVAL_MS } from './toggle-guard';
 
 const ALERTS = { name: 'Alerts', content: { html: '<p>alerts</p>' } };
 
@@ -46,6 +47,7 @@ test.each([
   await client.sendRequest({ cmd, enabled: true });
   await client.sendRequest({ cmd, enabled: true });
   expect(client.getLatest('state')[field]).toBe(true);
+  await vi.advanceTimersByTimeAsync(REPEAT_INTERVAL_MS);
   await client.sendRequest({ cmd });
   expect(client.getLatest('state')[field]).toBe(false);
 });

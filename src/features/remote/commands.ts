@@ -4,8 +4,10 @@ import type { ControlState } from '../../stream/commands/control-state';
 import { REFUSAL_MESSAGES } from '../../stream/commands/refusal-messages';
 import { resolveOverlay, resolveSwap, resolveSwitch } from '../../stream/commands/toggles';
 import type { RemoteCommand } from './requests';
+import { REPEAT_INTERVAL_MS, type ToggleGuard } from './toggle-guard';
 
 const MESSAGE_AUTHOR = 'Remote panel';
+const REPEATED_TOGGLE_MESSAGE = `Still hidden. To reveal, wait ${REPEAT_INTERVAL_MS / 1000} s or send "enabled".`;
 
 function resolveAction(state: ControlState, command: RemoteCommand): CommandAction {
   switch (command.cmd) {
@@ -41,8 +43,10 @@ function resolveAction(state: ControlState, command: RemoteCommand): CommandActi
 /** Resolves to a message for the operator if the command is refused. */
 export async function runRemoteCommand(
   { controls, runCommand }: Commands,
+  toggleGuard: ToggleGuard,
   command: RemoteCommand,
 ): Promise<string | undefined> {
+  if (toggleGuard.recordCommand(command)) return REPEATED_TOGGLE_MESSAGE;
   const action = resolveAction(controls.getState(), command);
   const refusal = await runCommand({ ...action, source: { type: 'panel' } });
   return refusal && REFUSAL_MESSAGES[refusal];

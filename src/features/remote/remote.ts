@@ -8,6 +8,7 @@ import { findLanAddress, type ListenerDependencies, type ListenerStatus, startLi
 import { createOperators } from './operators';
 import { createSnapshot, type StatusDependencies, startIdleStats, startStatusFeed } from './status-feed';
 import { loadStoredPin, type PinDependencies, type StoredPin } from './stored-pin';
+import { createToggleGuard } from './toggle-guard';
 import type { VideoClientDependencies } from './video-clients';
 
 /** The control panel that the phone serves to other devices on its network. */
@@ -40,11 +41,12 @@ function createRemoteNotices({ status, isPinLocked, approveAddress }: Remote): N
 export async function loadRemote(dependencies: Dependencies): Promise<Remote> {
   const { clock, core, environment, settings, createUuid } = dependencies;
   const pin = await loadStoredPin(dependencies);
+  const toggleGuard = createToggleGuard(dependencies);
   const operators = createOperators({
     clock,
     core,
     encoding: dependencies.encoding,
-    runCommand: (command) => runRemoteCommand(dependencies.commands, command),
+    runCommand: (command) => runRemoteCommand(dependencies.commands, toggleGuard, command),
     createSnapshot: () => createSnapshot(dependencies),
   });
   const getLanAddress = (): string | null => findLanAddress(environment.getState().networks) ?? null;

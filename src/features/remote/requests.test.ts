@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 import { TEST_DESTINATION } from '../../../test/stand-ins/app';
 import { launchTestPanel } from '../../../test/stand-ins/panel';
+import { REPEAT_INTERVAL_MS } from './toggle-guard';
 import { LOCK_DURATION_MS } from './authenticator';
 
 const SEED = 6;
@@ -38,7 +39,7 @@ function predictNotices({ isPrivate, isMuted }) {
 }
 
 test('after any commands from any operator, all operators have the predicted state', async () => {
-  const { connectClient, runtime } = await launchTestPanel();
+  const { connectClient, runtime, suspend } = await launchTestPanel();
   await runtime.destinations.saveDestination(TEST_DESTINATION);
   const clients = [await connectClient(), await connectClient()];
 
@@ -48,6 +49,7 @@ test('after any commands from any operator, all operators have the predicted sta
   })) {
     const state = predictState(sender.getLatest('state'), command);
     const expected = { ...state, notices: predictNotices(state) };
+    suspend(REPEAT_INTERVAL_MS);
     expect(await sender.sendRequest(command)).toEqual({ type: 'result', ok: true });
     expect(clients.map((client) => client.getLatest('state'))).toEqual([expected, expected]);
   }

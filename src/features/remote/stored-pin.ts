@@ -12,6 +12,7 @@ export interface StoredPin extends ReadonlyStore<string | undefined> {
   savePin(text: string): Promise<void>;
   /** Saves a random PIN if the keychain can be read and holds none. Rejects if that write fails. */
   ensurePin(): Promise<void>;
+  deletePin(): Promise<void>;
 }
 
 export interface PinDependencies extends VaultDependencies {
@@ -39,6 +40,13 @@ export async function loadStoredPin(dependencies: PinDependencies): Promise<Stor
     store.setState(pin);
   }
 
+  async function deletePin(): Promise<void> {
+    const { remotePinRef } = settings.getState();
+    store.setState(undefined);
+    await settings.update({ remotePinRef: null });
+    if (remotePinRef) await vault.discardSecret(remotePinRef);
+  }
+
   /** Damaged settings lose `remotePinRef`, but the keychain still has the PIN. */
   async function restoreReference(): Promise<void> {
     const [reference, ...otherReferences] = await vault.listReferences();
@@ -60,6 +68,7 @@ export async function loadStoredPin(dependencies: PinDependencies): Promise<Stor
   return {
     ...store,
     savePin: (text) => runSerially(() => savePin(text)),
+    deletePin: () => runSerially(deletePin),
     ensurePin: async () => {
       if (store.getState()) return;
       const isKeychainReadable = await tryReadPin();
