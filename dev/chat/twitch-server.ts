@@ -15,7 +15,12 @@ export interface TwitchServer extends ChatRoom {
 }
 
 function createUserTags(author: string): Tags {
-  return { id: randomUUID(), 'display-name': author, 'user-id': String(getNumericId(author)) };
+  return {
+    id: randomUUID(),
+    'display-name': author,
+    'user-id': String(getNumericId(author)),
+    'tmi-sent-ts': String(Date.now()),
+  };
 }
 
 function getLogin(author: string): string {

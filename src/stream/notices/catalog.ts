@@ -253,6 +253,11 @@ const DEFINITIONS = {
   chatCommandForbidden: defineCommandNotice('info', 'is not allowed to run'),
   chatCommandInvalid: defineCommandNotice('info', 'sent the unknown command'),
   chatCommandFailed: defineCommandNotice('info', 'could not run'),
+  chatCommandLate: {
+    severity: 'info',
+    summary: ({ name, message }) => `“${message}” from ${name} may be delayed, so it did not run.`,
+    isEvent: true,
+  },
   chatCommandsLimited: {
     severity: 'info',
     summary: ({ name }) => `${name} is sending commands too quickly.`,
@@ -261,7 +266,8 @@ const DEFINITIONS = {
 
   panelLocked: {
     severity: 'warning',
-    summary: 'Wrong PINs have locked the remote panel for a minute.',
+    summary: 'Wrong PINs have locked the remote panel.',
+    advice: 'A new PIN unlocks it.',
     action: { label: 'Settings', route: '/settings/remote' },
     alert: 'once',
   },

@@ -41,6 +41,8 @@ export interface Post extends MessageContent, UserReference {
 
 export interface ChatMessage extends Post {
   type: 'message';
+  /** Unix time on the platform's clock. Kick gives whole seconds. */
+  sentAtMs?: number;
   bits?: number;
   replyTo?: { id: string; author: string; text: string };
 }

@@ -48,6 +48,7 @@ const messageSchema = z
   .object({
     id: z.string(),
     content: z.string(),
+    created_at: makeLenient(z.string()),
     sender: z.object({
       id: idSchema,
       username: usernameSchema,
@@ -61,7 +62,7 @@ const messageSchema = z
     metadata: makeLenient(replyParentSchema),
   })
   .transform(
-    ({ id, content, sender, metadata }): FeedEvent => ({
+    ({ id, content, created_at: createdAt = '', sender, metadata }): FeedEvent => ({
       type: 'message',
       id,
       userId: sender.id,
@@ -70,6 +71,7 @@ const messageSchema = z
       color: parseColor(sender.identity?.color),
       badges: sender.identity?.badges?.map(({ type }) => type) ?? [],
       replyTo: metadata,
+      sentAtMs: Date.parse(createdAt) || undefined,
       ...parseContent(content),
     }),
   );

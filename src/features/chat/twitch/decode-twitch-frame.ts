@@ -79,6 +79,7 @@ function decodeMessage(line: IrcLine): ChatMessage | undefined {
   return {
     type: 'message',
     ...post,
+    sentAtMs: Number(line.tags.get('tmi-sent-ts')) || undefined,
     bits: parseCount(line.tags.get('bits')),
     replyTo: decodeReplyParent(line),
   };
