@@ -31,7 +31,7 @@ export function ExportSection({ backup }: { backup: Backup }): ReactElement {
       <TextField
         isSecret
         label="Password (optional)"
-        hint="With one, the file is encrypted and also holds your keys and source addresses. It cannot be recovered."
+        hint="With one, the file is encrypted and also holds your keys, and your sources’ addresses and CSS. It cannot be recovered."
         maxLength={200}
         value={passwordText}
         onChangeText={setPasswordText}

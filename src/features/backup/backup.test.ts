@@ -7,6 +7,7 @@ import { MAX_FILE_BYTES } from './backup-file';
 
 const PASSWORD = 'café au lait';
 const SOURCE_URL = 'https://alerts.example.com/secret-token';
+const CUSTOM_CSS = '@import url(https://themes.example.com/secret-theme);';
 const PAIRING = { address: '192.0.2.1', port: 7777, password: 'secret-pairing' };
 const PLAIN_FIXTURE = readFileSync('test/fixtures/backup-1.json', 'utf8');
 const ENCRYPTED_FIXTURE = readFileSync('test/fixtures/backup-1.encrypted.json', 'utf8');
@@ -18,7 +19,7 @@ async function launchConfiguredApp() {
   const { browserSources, destinations, moblink, remote, settings } = app.runtime;
   await settings.update({ videoBitrateMaxKbps: 9000 });
   await destinations.saveDestination(TEST_DESTINATION);
-  await browserSources.saveSource({ name: 'Alerts', content: { url: SOURCE_URL } });
+  await browserSources.saveSource({ name: 'Alerts', content: { url: SOURCE_URL }, customCss: CUSTOM_CSS });
   await app.addChannel('twitch');
   await remote.pin.savePin('73519046');
   await moblink.relay.savePairing(PAIRING);
@@ -124,6 +125,21 @@ test('a backup with keys completes a source that was imported without its addres
   expect(readState(app).sourceUrls).toEqual([SOURCE_URL]);
 });
 
+test('a backup with keys restores the CSS of a source that was imported without it', async () => {
+  const original = await launchConfiguredApp();
+  const app = await launchChatApp();
+  for (const password of ['', PASSWORD])
+    await importText(app, await exportText(original, password), password);
+  expect(app.runtime.browserSources.getState()).toMatchObject([{ customCss: CUSTOM_CSS }]);
+});
+
+test('CSS from an unencrypted file is imported, and outlasts the completion of its source', async () => {
+  const app = await launchChatApp();
+  await importText(app, PLAIN_FIXTURE.replace('"customCss": ""', `"customCss": "${CUSTOM_CSS}"`));
+  await importText(app, ENCRYPTED_FIXTURE, PASSWORD);
+  expect(app.runtime.browserSources.getState()).toMatchObject([{ customCss: CUSTOM_CSS }]);
+});
+
 test('adding the keys of a destination keeps its other fields', async () => {
   const app = await launchChatApp();
   await importText(app, PLAIN_FIXTURE.replace('"latencyMs": 2000', '"latencyMs": 3000'));
@@ -159,6 +175,22 @@ test('an import whose last write fails changes nothing', async () => {
   expect(await importText(app, PLAIN_FIXTURE)).toBe('writeFailed');
   expect(readState(app)).toEqual(expected);
   expect(readState(await launchChatApp({ storage: app.storage }))).toEqual(expected);
+});
+
+test('an import whose commit fails changes nothing, in the keychain too', async () => {
+  const text = await exportText(await launchConfiguredApp(), PASSWORD);
+  const app = await launchChatApp();
+  const expected = readState(app);
+  const { executeScript } = app.storage.sql;
+  vi.spyOn(app.storage.sql, 'executeScript').mockImplementation((script) =>
+    script.startsWith('RELEASE') && app.runtime.remote.pin.getState()
+      ? Promise.reject(new Error('database or disk is full'))
+      : executeScript(script),
+  );
+  expect(await importText(app, text, PASSWORD)).toBe('writeFailed');
+  await vi.advanceTimersByTimeAsync(0);
+  expect(readState(app)).toEqual(expected);
+  expect(await app.storage.secrets.listKeys()).toEqual([]);
 });
 
 test('a kill during an import leaves the stored data unchanged', async () => {

@@ -60,7 +60,7 @@ export function createBackup(dependencies: Dependencies, parts: BackupPart[]): B
       }),
     );
     if (!error) return undefined;
-    for (const change of startedChanges) await attemptAsync(async () => change.revertChange?.());
+    for (const change of startedChanges) await attemptAsync(async () => change.revertChange());
     return error instanceof RangeError ? 'tooManyItems' : 'writeFailed';
   }
 

@@ -75,13 +75,13 @@ export function listBackupParts(features: Features): BackupPart[] {
       saveSecret: moblink.relay.restorePairing,
       deleteSecret: moblink.relay.deletePairing,
     }),
-    // Last, because it has no revert.
     createSecretPart({
       key: 'remotePin',
       label: 'the remote panel’s PIN',
       schema: z.string().refine(parsePin),
       getSecret: remote.pin.getState,
       saveSecret: remote.pin.savePin,
+      deleteSecret: remote.pin.deletePin,
     }),
   ];
 }

@@ -5,8 +5,8 @@ export interface PlannedChange {
   description: string;
   /** Must not delete or replace a non-empty secret, because a kill rolls back only the database. */
   applyChange(): Promise<unknown>;
-  /** Restores the state in memory. It also runs if `applyChange` rejected. */
-  revertChange?(): unknown;
+  /** Restores the state in memory and in the keychain. It also runs if `applyChange` rejected. */
+  revertChange(): unknown;
 }
 
 /** One feature's share of a backup. Backup files store `key`, so it is never renamed. */
@@ -23,7 +23,7 @@ interface SecretPartOptions<Value> {
   schema: z.ZodType<Value>;
   getSecret(): Value | undefined;
   saveSecret(value: Value): Promise<void>;
-  deleteSecret?(): Promise<void>;
+  deleteSecret(): Promise<void>;
 }
 
 /** A phone that already has this secret keeps its own. */

@@ -15,7 +15,7 @@ const entrySchema = sourceOptionsSchema.extend({
   role: sourceRoleSchema,
   opacity: z.number().min(0).max(1),
   enabled: z.boolean(),
-  /** Null for a page that the backup leaves out, because its URL or HTML may hold a token. */
+  /** Null for a page that the backup leaves out. */
   content: sourceContentSchema.nullable(),
 });
 
@@ -52,11 +52,13 @@ export function createSourcesPart({ browserSources, createUuid }: Dependencies):
     };
   }
 
-  function planCompletion({ id, name, enabled }: BrowserSource, content: SourceContent): PlannedChange {
+  function planCompletion(source: BrowserSource, content: SourceContent, importedCss: string): PlannedChange {
+    const { id, name, enabled, customCss } = source;
     return {
       description: `Adds the address of the source “${name}”${enabled ? '' : ', which stays turned off'}`,
-      applyChange: () => browserSources.saveSource({ name, content }, id),
-      revertChange: () => browserSources.saveSource({ name, content: EMPTY_CONTENT }, id),
+      applyChange: () =>
+        browserSources.saveSource({ name, content, customCss: customCss || importedCss }, id),
+      revertChange: () => browserSources.saveSource({ name, content: EMPTY_CONTENT, customCss }, id),
     };
   }
 
@@ -69,16 +71,18 @@ export function createSourcesPart({ browserSources, createUuid }: Dependencies):
       if (!source || !entry.content) return planAddition(entry);
       // Names are not unique, and each source takes one address.
       pull(emptySources, [source]);
-      return planCompletion(source, entry.content);
+      return planCompletion(source, entry.content, entry.customCss);
     });
   }
 
   return {
     key: 'sources',
     readValue: (includesKeys) =>
-      browserSources.getState().map(({ content, ...source }) => {
-        const isIncluded = includesKeys || getSourceKind(content) !== 'page';
-        return entrySchema.parse({ ...source, content: (isIncluded && content) || null });
+      browserSources.getState().map((source) => {
+        const entry = entrySchema.parse({ ...source, content: source.content ?? null });
+        const omitsPage = !includesKeys && getSourceKind(source.content) === 'page';
+        // A page's URL, HTML and CSS may each hold a token.
+        return omitsPage ? { ...entry, content: null, customCss: '' } : entry;
       }),
     planChanges: async (value) =>
       planEntries(z.array(entrySchema).max(MAX_SOURCE_COUNT).parse(value).map(removeInvalidUrl)),
