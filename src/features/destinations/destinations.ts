@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { attemptAsync, omit } from 'es-toolkit';
 import type { StreamServerConfig } from 'stream-engine';
 import { normalizeUnicode } from '../../lib/parsing/normalize-unicode';
 import { createSerialQueue } from '../../lib/state/serial-queue';
@@ -49,7 +49,11 @@ export interface Destinations extends ReadonlyStore<Destination[]> {
   readServerConfig(destination: Destination): Promise<StreamServerConfig>;
   /** Rejects only if secure storage is locked. */
   readObsConfig(destination: Destination): Promise<ObsConfig | undefined>;
-  saveObsConfig(destination: Destination, obs: ObsConfig | null): Promise<unknown>;
+  /** Refused while the keys are unreadable: saving empty ones would let the stream go out unencrypted. */
+  saveObsConfig(
+    destination: Destination,
+    obs: ObsConfig | null,
+  ): Promise<'credentialsUnreadable' | undefined>;
   getLimits(destination: Destination): StreamLimits | undefined;
 }
 
@@ -185,9 +189,12 @@ export async function loadDestinations(dependencies: Dependencies): Promise<Dest
     readCredentials,
     readObsConfig,
     saveObsConfig: (destination, obs) =>
-      runSerially(async () =>
-        saveDestination({ ...destination, ...(await readCredentials(destination)), obs }, destination.id),
-      ),
+      runSerially(async () => {
+        const [, credentials] = await attemptAsync(() => readCredentials(destination));
+        if (!credentials) return 'credentialsUnreadable';
+        await saveDestination({ ...destination, ...credentials, obs }, destination.id);
+        return undefined;
+      }),
     getLimits: ({ kind }) => getPlatform(kind)?.limits,
     readServerConfig: async (destination) =>
       createServerConfig({ ...destination, ...(await readCredentials(destination)) }),

@@ -15,6 +15,8 @@ import { watchQrCodesWhileIdle } from '../destinations/import/qr-scanner';
 import { ObsContext } from './context';
 import { parseObsText } from './parse-obs-text';
 
+const KEYS_MISSING_MESSAGE = 'This destination’s keys are missing. Go back, enter them and save it first.';
+
 interface ObsForm {
   url: string;
   password: string;
@@ -54,10 +56,11 @@ export function ObsSetupScreen(): ReactElement {
     const config = parsed
       ? { url: parsed.url, password: parsed.password || password, privacySceneName }
       : null;
-    const [error] = await attemptAsync(
+    const [error, refusal] = await attemptAsync(
       async () => destination && destinations.saveObsConfig(destination, config),
     );
     if (error) setError('root', { message: SAVE_FAILED_MESSAGE });
+    if (refusal) setError('root', { message: KEYS_MISSING_MESSAGE });
   }
 
   if (isScanning) {

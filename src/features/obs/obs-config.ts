@@ -6,6 +6,7 @@ import type { Destinations } from '../destinations/destinations';
 
 /** The OBS of the destination that is live, or else of the active one. */
 export interface CurrentObsConfig extends ReadonlyStore<ObsConfig | undefined> {
+  destinationId: ReadonlyStore<string | undefined>;
   /** Rejects if the write fails. */
   savePrivacyScene(privacySceneName: string | undefined): Promise<void>;
 }
@@ -39,6 +40,7 @@ export function trackObsConfig({
 
   return {
     ...config,
+    destinationId,
     savePrivacyScene: async (privacySceneName) => {
       const [current, currentConfig] = [destination.getState(), config.getState()];
       if (current && currentConfig)

@@ -126,6 +126,46 @@ test('ending Privacy after the stream has stopped leaves OBS alone', async () =>
   expect(server.state.sceneName).toBe('BRB');
 });
 
+/** The first process is left without a stream and in the background, so it has no connection to OBS. */
+async function restartApp({ runtime, setVisible, storage, id }) {
+  await runtime.buttons.stopStream();
+  setVisible(false);
+  const app = await launchTestApp({ storage });
+  onTestFinished(() => app.runtime.destinations.deleteDestination(id));
+  await waitUntil(() => app.runtime.obs.status.getState().connection === 'connected');
+  return app;
+}
+
+test('ending Privacy after a restart restores the scene', async () => {
+  const first = await launchPrivateApp();
+  const { runtime, goLive } = await restartApp(first);
+  await goLive();
+  await waitForRequests(runtime.obs);
+  runtime.privacy.setEnabled(false);
+  await waitForRequests(runtime.obs);
+  expect(first.server.state.sceneName).toBe('Live');
+});
+
+test('going live does not restore the scene of a Privacy that ended between streams', async () => {
+  const { server, runtime, obs, goLive } = await launchPrivateApp();
+  await runtime.buttons.stopStream();
+  runtime.privacy.setEnabled(false);
+  await waitForRequests(obs);
+  await goLive();
+  await waitForRequests(obs);
+  expect(server.state.sceneName).toBe('BRB');
+});
+
+test('saving OBS on a destination without its keys is refused with that cause', async () => {
+  const { runtime, storage } = await launchTestApp();
+  await runtime.destinations.saveDestination(TEST_DESTINATION);
+  const [destination] = runtime.destinations.getState();
+  await storage.secrets.deleteSecret(destination.credentialsRef);
+  const config = { url: (await startTestObs()).url, password: OBS_PASSWORD };
+  expect(await runtime.destinations.saveObsConfig(destination, config)).toBe('credentialsUnreadable');
+  expect(await storage.secrets.listKeys()).toEqual([]);
+});
+
 test('a privacy scene that OBS no longer has is reported', async () => {
   const { listCodes } = await launchLiveApp({ privacySceneName: 'Renamed' });
   expect(listCodes()).toContain('obsPrivacySceneMissing');

@@ -45,7 +45,7 @@ async function reopenMediaSources({ callObs }: ObsConnection): ObsResult {
   return reopenedCount === 0 ? 'obsSourceNotFound' : undefined;
 }
 
-export function createObs(dependencies: Dependencies): Obs {
+export async function loadObs(dependencies: Dependencies): Promise<Obs> {
   const { environment, notices, session } = dependencies;
   const config = trackObsConfig(dependencies);
   const status = createStore(() => INITIAL_STATUS);
@@ -104,6 +104,6 @@ export function createObs(dependencies: Dependencies): Obs {
       ];
     },
   });
-  startPrivacyScene(dependencies, obs);
+  await startPrivacyScene(dependencies, obs);
   return obs;
 }

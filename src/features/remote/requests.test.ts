@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 import { TEST_DESTINATION } from '../../../test/stand-ins/app';
 import { launchTestPanel } from '../../../test/stand-ins/panel';
-import { REPEAT_INTERVAL_MS } from './toggle-guard';
 import { LOCK_DURATION_MS } from './authenticator';
+import { REPEAT_INTERVAL_MS } from './toggle-guard';
 
 const SEED = 6;
 const SWITCH_FIELDS = { mute: 'isMuted', pip: 'isPipActive', privacy: 'isPrivate' };

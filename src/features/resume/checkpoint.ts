@@ -17,7 +17,7 @@ const checkpointSchema = z.object({
 export type Checkpoint = z.infer<typeof checkpointSchema>;
 
 /** Null unless a stream is running, so a checkpoint at launch means that the app died during one. */
-export interface CheckpointDocument {
+interface CheckpointDocument {
   checkpoint: Checkpoint | null;
 }
 

@@ -11,7 +11,6 @@ import {
   CHECKPOINT_DOCUMENT,
   CHECKPOINT_INTERVAL_MS,
   type Checkpoint,
-  type CheckpointDocument,
   type CheckpointSources,
   startCheckpoints,
 } from './checkpoint';
@@ -80,10 +79,9 @@ function offerResume(checkpoint: Checkpoint, clearCheckpoint: () => void, depend
 }
 
 /** Offers to resume a stream during which the app died. It never starts one by itself. */
-export async function loadResume(dependencies: Dependencies): Promise<ReadonlyStore<CheckpointDocument>> {
+export async function loadResume(dependencies: Dependencies): Promise<void> {
   const document = await loadDocument(dependencies, CHECKPOINT_DOCUMENT);
   const { checkpoint } = document.getState();
   if (checkpoint) offerResume(checkpoint, () => void document.update({ checkpoint: null }), dependencies);
   startCheckpoints(document, dependencies);
-  return document;
 }

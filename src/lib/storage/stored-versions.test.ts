@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, test, vi } from 'vitest';
 import { createTestStorage, launchTestApp } from '../../../test/stand-ins/app';
+import { CHECKPOINT_DOCUMENT } from '../../features/resume/checkpoint';
 import { MIGRATIONS } from './migrations';
+import { loadDocument } from './stored-document';
 
 async function launchFromFixture(version) {
   const readFixture = (extension) => readFileSync(`test/fixtures/schema-${version}.${extension}`, 'utf8');
@@ -36,7 +38,7 @@ describe.each(MIGRATIONS.map((_, index) => index + 1))('data stored by schema ve
       chatSettings: runtime.chat.settings.getState(),
       chatChannels: runtime.chat.channels.getState(),
       chatCommands: runtime.chatCommands.getState(),
-      streamCheckpoint: runtime.streamCheckpoint.getState(),
+      streamCheckpoint: (await loadDocument(runtime, CHECKPOINT_DOCUMENT)).getState(),
     }).toMatchObject(storedDocuments);
   });
 

@@ -9,13 +9,11 @@ import { logNotices } from '../../features/diagnostics/error-events';
 import { createLoggedServices } from '../../features/diagnostics/logged-services';
 import { startTimelineRecorder } from '../../features/health/timeline-recorder';
 import { loadMoblink, type Moblink } from '../../features/moblink/moblink';
-import { createObs, type Obs } from '../../features/obs/obs';
+import { loadObs, type Obs } from '../../features/obs/obs';
 import { startShownMarkers } from '../../features/privacy/shown-markers';
 import { loadRemote, type Remote } from '../../features/remote/remote';
-import type { CheckpointDocument } from '../../features/resume/checkpoint';
 import { loadResume } from '../../features/resume/resume';
 import { loadSpeech, type Speech } from '../../features/speech/speech';
-import type { ReadonlyStore } from '../../lib/state/store';
 import type { StoredDocument } from '../../lib/storage/stored-document';
 import type { Services } from '../../services/services';
 import { type Buttons, createButtons } from '../../stream/commands/buttons';
@@ -41,7 +39,6 @@ export interface Runtime extends StreamFeatures {
   obs: Obs;
   remote: Remote;
   speech: Speech;
-  streamCheckpoint: ReadonlyStore<CheckpointDocument>;
 }
 
 export async function loadRuntime(entryServices: Services & CommonServices): Promise<Runtime> {
@@ -57,7 +54,7 @@ export async function loadRuntime(entryServices: Services & CommonServices): Pro
   // They also start the cameras and pages, so nothing slow may be awaited before the listener is set.
   services.device.setListener(listener);
   const chat = await loadChat(features);
-  const obs = createObs(features);
+  const obs = await loadObs(features);
   const commands = bindCommands({ ...features, crewMessages, obs }, chat);
   const buttons = createButtons(commands);
   startShownMarkers({
@@ -65,7 +62,7 @@ export async function loadRuntime(entryServices: Services & CommonServices): Pro
     hasCover: () => features.browserSources.getState().some(isCover),
     listItems: () => listHideableItems({ ...features, chat }),
   });
-  const streamCheckpoint = await loadResume({ ...features, buttons });
+  await loadResume({ ...features, buttons });
   const chatCommands = await loadChatCommands({ ...features, chat, commands });
   const remote = await loadRemote({ ...features, commands, obs });
   const moblink = await loadMoblink(features);
@@ -88,6 +85,5 @@ export async function loadRuntime(entryServices: Services & CommonServices): Pro
     phoneCheck,
     remote,
     speech,
-    streamCheckpoint,
   };
 }
