@@ -1,3 +1,4 @@
+import { toByteArray } from 'base64-js';
 import { encodeMessage, type MessageKind } from './framing';
 
 interface PcmEncoderFormat {
@@ -27,10 +28,6 @@ function encodeArguments(integers: number[], samples: Int16Array = new Int16Arra
   return payload;
 }
 
-function decodeBase64(text: string): Uint8Array<ArrayBuffer> {
-  return Uint8Array.from(atob(text), (character) => character.charCodeAt(0));
-}
-
 /** The core replies in the order of the calls. The caller passes each reply's JSON to `receiveReply`. */
 export function createCaptureCalls(write: (message: Uint8Array<ArrayBuffer>) => void): {
   calls: CaptureCalls;
@@ -55,7 +52,9 @@ export function createCaptureCalls(write: (message: Uint8Array<ArrayBuffer>) => 
       pushMicrophoneSamples: (samples, captureTimeUs, nowUs) =>
         write(encodeMessage('microphoneSamples', encodeArguments([captureTimeUs], samples), nowUs)),
       readPcmFrames: async (nowUs) =>
-        (await requestReply<string[]>('readPcmFrames', [], nowUs)).map(decodeBase64),
+        (await requestReply<string[]>('readPcmFrames', [], nowUs)).map(
+          (text) => new Uint8Array(toByteArray(text)),
+        ),
       pushAacFrame: (data) => write(encodeMessage('aacFrame', data)),
       stampCameraFrame: (captureTimeUs, nowUs) => requestReply('stampCameraFrame', [captureTimeUs], nowUs),
       stampStillFrame: (hasMainCamera, nowUs) =>

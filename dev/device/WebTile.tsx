@@ -6,6 +6,13 @@ import { MAX_WEB_LAYER_FPS } from '../../src/stream/web-layer-playback';
 import { CanvasView } from './CanvasView';
 import { openWebPage } from './web-page';
 
+function drawFrame(canvas: HTMLCanvasElement, bitmap: ImageBitmap): void {
+  const context = canvas.getContext('2d');
+  context?.reset();
+  context?.drawImage(bitmap, 0, 0);
+  bitmap.close();
+}
+
 /** Rendered by the backend, like a layer: many pages that a web view shows refuse to load in an iframe. */
 export function WebTile({ page, onLoad }: WebTileProps): ReactElement | undefined {
   const { id, url, html, widthPx, heightPx, layoutWidthPx, css } = page;
@@ -14,10 +21,12 @@ export function WebTile({ page, onLoad }: WebTileProps): ReactElement | undefine
 
   useEffect(() => {
     const config = { id, url, html, widthPx, heightPx };
+    const tileCanvas = Object.assign(document.createElement('canvas'), { width: widthPx, height: heightPx });
     const startFrames = once((): void => openPage.setRate(MAX_WEB_LAYER_FPS));
     const openPage = openWebPage(
       { config, policy: createLayerPolicy({ ...config, layoutWidthPx, css }, 0) },
       {
+        onFrame: (bitmap) => drawFrame(tileCanvas, bitmap),
         onStatus: (status) => status === 'loaded' && handleLoad(openPage.runScript),
         onMessage: (text) => {
           const report = parsePageReport(text);
@@ -25,8 +34,8 @@ export function WebTile({ page, onLoad }: WebTileProps): ReactElement | undefine
         },
       },
     );
-    openPage.canvas.style.objectFit = 'contain';
-    setCanvas(openPage.canvas);
+    tileCanvas.style.objectFit = 'contain';
+    setCanvas(tileCanvas);
     return openPage.close;
   }, [id, url, html, widthPx, heightPx, layoutWidthPx, css]);
 

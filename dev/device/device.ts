@@ -1,33 +1,28 @@
 import type { DeviceLayer, DeviceListener } from 'stream-engine';
-import { createSerialQueue } from '../../src/lib/state/serial-queue';
-import type { CameraService } from '../../src/services/camera-service';
-import type { CoreConnection } from '../core/core-connection';
 import { environmentStore, watchEnvironment } from '../environment/environment-store';
-import { createAudioPipeline } from './audio/audio-pipeline';
 import { getMicrophoneAccess, listAudioOutputs, listMicrophones } from './audio/inputs';
-import { createCameras } from './cameras/cameras';
-import type { SourceImage } from './paint-scene';
-import { getCaptureTimeUs } from './ticker';
-import { createVideoPipeline } from './video-pipeline';
+import { createMicrophone } from './audio/microphone';
+import { mediaEvents, mediaWorker, sendEnvironment } from './media-client';
 import { createWebLayerHost } from './web-layer-host';
 
-export interface BrowserDevice {
-  device: DeviceLayer;
-  cameras: CameraService;
-}
-
-/** The phone's device layer, on a browser's canvas and codecs. */
-export function createDevice(core: CoreConnection): BrowserDevice {
+/** The phone's device layer. It passes the app's calls to the media worker. */
+export async function createDevice(): Promise<DeviceLayer> {
   let listener: DeviceListener | undefined;
-  const sources = new Map<string, SourceImage>();
-  const cameras = createCameras(sources, (facing, format) => listener?.onCameraFormat(facing, format));
-  const video = createVideoPipeline(core, sources, cameras);
-  const audio = createAudioPipeline(core);
-  const runSerially = createSerialQueue();
-  const reportEncoderError = (message: string): void => listener?.onEncoderError(message);
+  const frameCounts = { front: 0, back: 0 };
+  const captureTimesMs = { front: 0, back: 0 };
+  mediaEvents.on('cameraFrame', (facing, captureTimeMs) => {
+    frameCounts[facing]++;
+    captureTimesMs[facing] = captureTimeMs;
+  });
+  mediaEvents.on('cameraFormat', (facing, format) => listener?.onCameraFormat(facing, format));
+  mediaEvents.on('encoderError', (message) => listener?.onEncoderError(message));
+  environmentStore.subscribe(sendEnvironment);
+  await sendEnvironment();
+  const workerClockOffsetMs = performance.timeOrigin - (await mediaWorker.getTimeOriginMs());
 
-  const device: DeviceLayer = {
-    ...audio.microphone,
+  return {
+    ...createMicrophone(),
+    ...createWebLayerHost(() => listener),
     setListener: (nextListener) => {
       listener = nextListener;
       watchEnvironment(listMicrophones, nextListener.onMicrophones);
@@ -35,25 +30,14 @@ export function createDevice(core: CoreConnection): BrowserDevice {
       watchEnvironment(listAudioOutputs, nextListener.onAudioOutputs);
       watchEnvironment(getMicrophoneAccess, nextListener.onMicrophoneAccess);
     },
-    setScene: video.setScene,
-    setDrawLimits: video.setPreviewFrameInterval,
-    getCameraFrameCount: cameras.getFrameCount,
-    getCaptureClockMs: () => getCaptureTimeUs() / 1000,
-    getCameraCaptureTimeMs: cameras.getCaptureTimeMs,
+    setScene: (scene) => void mediaWorker.setScene(scene),
+    setDrawLimits: (frameInterval) => void mediaWorker.setPreviewFrameInterval(frameInterval),
+    getCameraFrameCount: (facing) => frameCounts[facing],
+    getCaptureClockMs: () => performance.now() + workerClockOffsetMs,
+    getCameraCaptureTimeMs: (facing) => captureTimesMs[facing],
     isHevcSupported: () => environmentStore.getState().supportsHevc,
-    startEncoders: (config) =>
-      runSerially(async () => {
-        await video.startEncoder(config, reportEncoderError);
-        await audio.startEncoder(config, reportEncoderError);
-      }),
-    stopEncoders: () =>
-      void runSerially(async () => {
-        video.stopEncoder();
-        audio.stopEncoder();
-      }),
-    setVideoBitrate: video.setBitrate,
-    ...createWebLayerHost(sources, () => listener),
+    startEncoders: (config) => mediaWorker.startEncoders(config),
+    stopEncoders: () => void mediaWorker.stopEncoders(),
+    setVideoBitrate: (bitrateKbps) => void mediaWorker.setVideoBitrate(bitrateKbps),
   };
-
-  return { device, cameras: cameras.service };
 }

@@ -1,11 +1,13 @@
 import type { RgbColor, Scene, SceneLayer } from 'stream-engine';
+import { type CanvasContext, createCanvasContext, resizeCanvas } from './canvas';
 
-export type PaintContext = CanvasRenderingContext2D | OffscreenCanvasRenderingContext2D;
-export type SourceImage = HTMLCanvasElement | OffscreenCanvas | ImageBitmap;
+export type SourceImage = OffscreenCanvas | ImageBitmap;
+
+const maskContext = createCanvasContext({ widthPx: 1, heightPx: 1 });
 
 /** Paints one frame. A layer whose `sourceId` is not in `sources` is skipped. */
 export function paintScene(
-  context: PaintContext,
+  context: CanvasContext,
   scene: Scene,
   sources: ReadonlyMap<string, SourceImage>,
 ): void {
@@ -16,21 +18,35 @@ export function paintScene(
     if (!source) continue;
     context.save();
     context.globalAlpha = layer.opacity;
-    paintSource(context, layer, source);
+    if (layer.cornerRadiusPx > 0 || layer.borderWidthPx > 0) paintMaskedSource(context, layer, source);
+    else paintSource(context, layer, source);
     if (layer.borderWidthPx > 0) paintBorder(context, layer);
     context.restore();
   }
 }
 
-function paintSource(context: PaintContext, layer: SceneLayer, source: SourceImage): void {
-  const { crop, frame, rotationDegrees, borderWidthPx } = layer;
+/** Uses a filled outline as a mask, because Chromium does not antialias `clip` on an OffscreenCanvas. */
+function paintMaskedSource(context: CanvasContext, layer: SceneLayer, source: SourceImage): void {
+  const { frame, borderWidthPx } = layer;
+  const left = Math.floor(frame.x);
+  const top = Math.floor(frame.y);
+  resizeCanvas(maskContext.canvas, {
+    widthPx: Math.ceil(frame.x + frame.width) - left,
+    heightPx: Math.ceil(frame.y + frame.height) - top,
+  });
+  maskContext.reset();
+  maskContext.translate(-left, -top);
+  // The source extends under an opaque border, so that no seam shows between two antialiased edges.
+  traceOutline(maskContext, layer, layer.opacity < 1 ? borderWidthPx : borderWidthPx / 2);
+  maskContext.fill();
+  maskContext.globalCompositeOperation = 'source-in';
+  paintSource(maskContext, layer, source);
+  context.drawImage(maskContext.canvas, left, top);
+}
+
+function paintSource(context: CanvasContext, layer: SceneLayer, source: SourceImage): void {
+  const { crop, frame, rotationDegrees } = layer;
   context.save();
-  if (layer.cornerRadiusPx > 0 || borderWidthPx > 0) {
-    context.beginPath();
-    // The source extends under an opaque border, so that no seam shows between two antialiased edges.
-    traceOutline(context, layer, layer.opacity < 1 ? borderWidthPx : borderWidthPx / 2);
-    context.clip();
-  }
   context.translate(frame.x + frame.width / 2, frame.y + frame.height / 2);
   if (layer.isMirrored) context.scale(-1, 1);
   context.rotate((rotationDegrees * Math.PI) / 180);
@@ -51,7 +67,7 @@ function paintSource(context: PaintContext, layer: SceneLayer, source: SourceIma
   context.restore();
 }
 
-function paintBorder(context: PaintContext, layer: SceneLayer): void {
+function paintBorder(context: CanvasContext, layer: SceneLayer): void {
   context.beginPath();
   traceOutline(context, layer, 0);
   traceOutline(context, layer, layer.borderWidthPx);
@@ -59,7 +75,7 @@ function paintBorder(context: PaintContext, layer: SceneLayer): void {
   context.fill('evenodd');
 }
 
-function traceOutline(context: PaintContext, { frame, cornerRadiusPx }: SceneLayer, insetPx: number): void {
+function traceOutline(context: CanvasContext, { frame, cornerRadiusPx }: SceneLayer, insetPx: number): void {
   context.roundRect(
     frame.x + insetPx,
     frame.y + insetPx,

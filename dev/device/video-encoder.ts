@@ -16,7 +16,7 @@ interface EncoderCallbacks {
 
 export interface CanvasEncoder {
   /** Copies the canvas at once, and encodes the copy when the core's frame clock has replied. */
-  encodeFrame(canvas: HTMLCanvasElement, pendingTimeUs: Promise<number> | number): Promise<void>;
+  encodeFrame(canvas: OffscreenCanvas, pendingTimeUs: Promise<number> | number): Promise<void>;
   setBitrate(bitrateKbps: number): void;
   requestKeyframe(): void;
   close(): void;

@@ -2,24 +2,26 @@ import { noop } from 'es-toolkit';
 import type { CameraFacing, EncoderConfig, Scene } from 'stream-engine';
 import type { CoreConnection } from '../core/core-connection';
 import type { Cameras } from './cameras/cameras';
-import { createCanvasContext, createPixelReader, resizeCanvas } from './canvas';
+import { createCanvasContext, createPixelReader, getCanvasContext, resizeCanvas } from './canvas';
 import { paintScene, type SourceImage } from './paint-scene';
 import { convertToLuma } from './pixels';
 import { getCaptureTimeUs, startTicker } from './ticker';
 import { type CanvasEncoder, startVideoEncoder } from './video-encoder';
 
 const THUMBNAIL_SIZE = { widthPx: 64, heightPx: 36 };
-
-/** A frame is painted and encoded on the preview's canvas, or on the hidden one if the preview skips it. */
-export const previewContext = createCanvasContext({ widthPx: 1, heightPx: 1 }, { alpha: false });
-const hiddenContext = createCanvasContext({ widthPx: 1, heightPx: 1 }, { alpha: false });
+const OPAQUE_CANVAS = { alpha: false };
 
 export interface VideoPipeline {
-  setScene(scene: Scene): void;
-  setPreviewFrameInterval(frameInterval: number): void;
+  controls: {
+    setScene(scene: Scene): void;
+    /** Replaces a web layer's frame. Without `bitmap`, removes it. */
+    setLayerFrame(id: string, bitmap?: ImageBitmap): void;
+    setPreviewCanvas(canvas: OffscreenCanvas): void;
+    setPreviewFrameInterval(frameInterval: number): void;
+    setVideoBitrate(bitrateKbps: number): void;
+  };
   startEncoder(config: EncoderConfig, onError: (message: string) => void): Promise<void>;
   stopEncoder(): void;
-  setBitrate(bitrateKbps: number): void;
 }
 
 function getMainCamera({ layers }: Scene): CameraFacing | undefined {
@@ -30,10 +32,13 @@ function getMainCamera({ layers }: Scene): CameraFacing | undefined {
 /** Paints and encodes `sources` for each frame of the main camera, and each still frame of the core's clock. */
 export function createVideoPipeline(
   core: CoreConnection,
-  sources: ReadonlyMap<string, SourceImage>,
+  sources: Map<string, SourceImage>,
   cameras: Cameras,
 ): VideoPipeline {
   const readThumbnail = createPixelReader(THUMBNAIL_SIZE);
+  // A frame is painted and encoded on the preview's canvas, or on the hidden one if the preview skips it.
+  const hiddenContext = createCanvasContext({ widthPx: 1, heightPx: 1 }, OPAQUE_CANVAS);
+  let previewContext = hiddenContext;
   let scene: Scene | undefined;
   let encoder: CanvasEncoder | undefined;
   let stopPainting = noop;
@@ -56,10 +61,9 @@ export function createVideoPipeline(
 
   async function produceFrame(): Promise<void> {
     const facing = scene && getMainCamera(scene);
-    const previousFrameCount = facing && cameras.getFrameCount(facing);
-    cameras.captureFrames();
-    if (facing && cameras.getFrameCount(facing) !== previousFrameCount) {
-      paintFrame(core.stampCameraFrame(cameras.getCaptureTimeMs(facing) * 1000, getCaptureTimeUs()));
+    const frame = cameras.captureFrames().findLast(({ camera }) => camera.facing === facing);
+    if (facing && frame) {
+      paintFrame(core.stampCameraFrame(frame.captureTimeMs * 1000, getCaptureTimeUs()));
       if (encoder) await pushThumbnailIfDue(facing);
     } else {
       await paintStillFrameIfDue(facing !== undefined);
@@ -75,15 +79,27 @@ export function createVideoPipeline(
   core.onBitrateRequest((bitrateKbps) => encoder?.setBitrate(bitrateKbps));
 
   return {
-    setScene: (nextScene) => {
-      if (nextScene.fps !== scene?.fps) {
-        stopPainting();
-        stopPainting = startTicker(1000 / nextScene.fps, produceFrame);
-      }
-      scene = nextScene;
-    },
-    setPreviewFrameInterval: (frameInterval) => {
-      previewFrameInterval = frameInterval;
+    controls: {
+      setScene: (nextScene) => {
+        if (nextScene.fps !== scene?.fps) {
+          stopPainting();
+          stopPainting = startTicker(1000 / nextScene.fps, produceFrame);
+        }
+        scene = nextScene;
+      },
+      setLayerFrame: (id, bitmap) => {
+        const previous = sources.get(id);
+        if (previous instanceof ImageBitmap) previous.close();
+        if (bitmap) sources.set(id, bitmap);
+        else sources.delete(id);
+      },
+      setPreviewCanvas: (canvas) => {
+        previewContext = getCanvasContext(canvas, OPAQUE_CANVAS);
+      },
+      setPreviewFrameInterval: (frameInterval) => {
+        previewFrameInterval = frameInterval;
+      },
+      setVideoBitrate: (bitrateKbps) => encoder?.setBitrate(bitrateKbps),
     },
     startEncoder: async (config, onError) => {
       encoder = await startVideoEncoder(config, { onFrame: core.pushVideo, onError });
@@ -92,6 +108,5 @@ export function createVideoPipeline(
       encoder?.close();
       encoder = undefined;
     },
-    setBitrate: (bitrateKbps) => encoder?.setBitrate(bitrateKbps),
   };
 }

@@ -7,20 +7,20 @@ import { createCanvasContext } from './canvas';
 import { unpremultiplyAlpha } from './pixels';
 
 export interface PageListener {
+  /** The listener owns the bitmap. The first frame precedes the status `loaded`. */
+  onFrame(bitmap: ImageBitmap): void;
   onStatus(status: WebLayerStatus, httpStatus: number): void;
   onMessage(text: string): void;
 }
 
 export interface OpenPage {
-  /** The page's latest frame. */
-  canvas: HTMLCanvasElement;
   setRate(fps: number): void;
   runScript(script: string): void;
   close(): void;
 }
 
 /** Opens a page in the backend's headless browser. As on a phone, it does not render while the screen is locked. */
-export function openWebPage(request: OpenRequest, { onStatus, onMessage }: PageListener): OpenPage {
+export function openWebPage(request: OpenRequest, { onFrame, onStatus, onMessage }: PageListener): OpenPage {
   const { widthPx, heightPx } = request.config;
   const context = createCanvasContext(request.config, { willReadFrequently: true });
   context.globalCompositeOperation = 'copy';
@@ -37,8 +37,10 @@ export function openWebPage(request: OpenRequest, { onStatus, onMessage }: PageL
     bitmap.close();
     const pixels = context.getImageData(0, 0, widthPx, heightPx);
     unpremultiplyAlpha(pixels.data);
-    context.putImageData(pixels, 0, 0);
-    if (hasFrame || !isRunning) return;
+    const frame = await createImageBitmap(pixels);
+    if (!isRunning) return frame.close();
+    onFrame(frame);
+    if (hasFrame) return;
     hasFrame = true;
     onStatus('loaded', 0);
   }
@@ -68,7 +70,6 @@ export function openWebPage(request: OpenRequest, { onStatus, onMessage }: PageL
   };
 
   return {
-    canvas: context.canvas,
     setRate: (fps) => {
       isRunning = fps > 0;
       hasFrame &&= isRunning;

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { Runtime } from '../../src/shell/runtime/runtime';
+import { sendEnvironment } from '../device/media-client';
 import { updateEnvironment } from '../environment/environment-store';
 import { LOCAL_DESTINATION } from '../environment/local-receiver';
 import { activityStore } from '../services/phone-activity';
@@ -12,7 +13,7 @@ export function publishPhoneHandle(runtime: Runtime): void {
   window.phone = {
     runtime,
     activity: activityStore,
-    updateEnvironment,
+    updateEnvironment: (changes) => updateEnvironment(changes).then(sendEnvironment),
     pressBackButton,
     openRoute: (route) => router.navigate(route),
     addLocalReceiver: async (overrides) => {

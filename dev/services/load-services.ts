@@ -1,5 +1,6 @@
 import { once } from 'es-toolkit';
 import type { Services } from '../../src/services/services';
+import { createCameraService } from '../device/cameras/camera-service';
 import { createDevice } from '../device/device';
 import { Preview } from '../device/Preview';
 import { WebTile } from '../device/WebTile';
@@ -23,12 +24,11 @@ export const loadServices = once(async (): Promise<Services> => {
   const core = await connectCore();
   // Gives the backend the stored environment.
   await updateEnvironment({});
-  const { device, cameras } = createDevice(core);
   return {
     clock,
     core,
-    device,
-    cameras,
+    device: await createDevice(),
+    cameras: createCameraService(),
     diagnostics,
     discovery,
     permissions,

@@ -20,7 +20,7 @@ async function acceptRelays({ app, phone }) {
 
 /** Lists the frames given to the encoder, because a slow machine skips some before that. */
 async function recordEncodedTimes(phone) {
-  const handle = await phone.getFrame().evaluateHandle(() => {
+  const handle = await phone.getMediaWorker().evaluateHandle(() => {
     const timesMs = [];
     const { encode } = VideoEncoder.prototype;
     VideoEncoder.prototype.encode = function (frame, options) {

@@ -27,11 +27,7 @@ async function paintWithCanvas(page: Page, scene: Scene): Promise<number[]> {
       for (const [id, { rgba, widthPx }] of Object.entries(sources)) {
         images.set(id, await createImageBitmap(new ImageData(new Uint8ClampedArray(rgba), widthPx)));
       }
-      // Not an OffscreenCanvas, on which Chromium does not antialias clipping.
-      const canvas = document.createElement('canvas');
-      canvas.width = scene.widthPx;
-      canvas.height = scene.heightPx;
-      const context = canvas.getContext('2d');
+      const context = new OffscreenCanvas(scene.widthPx, scene.heightPx).getContext('2d');
       globalThis.canvasPainter.paintScene(context, scene, images);
       return [...context.getImageData(0, 0, scene.widthPx, scene.heightPx).data];
     },

@@ -1,7 +1,8 @@
+import type { Route } from '@playwright/test';
 import { TEST_MICROPHONES } from '../../dev/device/audio/inputs';
 import { hasMoved, identifyCamera } from './support/bitmap';
 import { expect, test } from './support/fixtures';
-import { getLongestGapMs } from './support/received-stream';
+import { getLongestGapMs, SILENCE_DBFS } from './support/received-stream';
 
 test('check 3: Go Live is live within 5 s, and the receiver decodes moving video with audio', async ({
   app,
@@ -73,4 +74,36 @@ test('check 5: airplane mode leads to Reconnecting, then Error, and the stream r
   await expect(app.getByLabel('State: Live')).toBeVisible();
   const frameAfterOutage = await received.waitForFrame();
   await received.waitForFrame((frame) => hasMoved(frameAfterOutage, frame));
+});
+
+test("the stream keeps playing while the app's JavaScript thread is stalled", async ({
+  page,
+  phone,
+  received,
+}) => {
+  await phone.goLive({ latencyMs: 1000 });
+  await received.waitForFrame();
+  const getStates = await phone.recordStates();
+  let blockingRoute: Route | undefined;
+  await page.route('**/stall', (route) => {
+    blockingRoute = route;
+  });
+
+  // A synchronous request blocks the thread until it is answered.
+  const stall = phone.getFrame().evaluate(() => {
+    const request = new XMLHttpRequest();
+    request.open('GET', '/stall', false);
+    request.send();
+  });
+  await expect.poll(() => blockingRoute).toBeDefined();
+
+  const frameAtStall = await received.waitForFrame();
+  // Twice the latency, so this media was captured during the stall.
+  const isLater = ({ timeMs }) => timeMs > frameAtStall.timeMs + 2000;
+  await received.waitForFrame((frame) => isLater(frame) && hasMoved(frameAtStall, frame));
+  await received.waitForAudio((frame) => isLater(frame) && frame.peakDbfs > SILENCE_DBFS);
+  await blockingRoute.fulfill();
+  await stall;
+  expect(await getStates()).toEqual(['live']);
+  expect(received.decodeErrors).toEqual([]);
 });

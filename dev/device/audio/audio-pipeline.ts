@@ -1,16 +1,22 @@
 import { clamp } from 'es-toolkit';
-import type { DeviceLayer, EncoderConfig, MicrophoneConfig } from 'stream-engine';
+import type { EncoderConfig, MicrophoneConfig } from 'stream-engine';
+import type { ReadonlyStore } from '../../../src/lib/state/store';
 import type { CoreConnection } from '../../core/core-connection';
-import { environmentStore } from '../../environment/environment-store';
+import type { Environment } from '../../environment/environment';
 import { getCaptureTimeUs, startTicker } from '../ticker';
 import { type AacEncoder, PRIMING_LENGTH, startAacEncoder } from './aac-encoder';
-import { type AudioInput, openAudioInput } from './inputs';
+import { type AudioInput, createPortInput, createToneInput } from './inputs';
 
 const BLOCK_INTERVAL_MS = 20;
 const MAX_SAMPLE = 32_767;
 
 export interface AudioPipeline {
-  microphone: Pick<DeviceLayer, 'startMicrophone' | 'stopMicrophone' | 'setMuted'>;
+  controls: {
+    /** Without `port`, the input is the tone of a test microphone. */
+    startAudioInput(config: MicrophoneConfig, port?: MessagePort): void;
+    stopAudioInput(): void;
+    setMuted(isMuted: boolean): void;
+  };
   startEncoder(config: EncoderConfig, onError: (message: string) => void): Promise<void>;
   stopEncoder(): void;
 }
@@ -22,14 +28,17 @@ function interleaveSamples(mono: Float32Array, channelCount: number): Int16Array
 }
 
 /** Connects the microphone and the AAC encoder to the core's PCM stage. */
-export function createAudioPipeline(core: CoreConnection): AudioPipeline {
+export function createAudioPipeline(
+  core: CoreConnection,
+  environment: ReadonlyStore<Environment>,
+): AudioPipeline {
   let microphoneConfig: MicrophoneConfig | undefined;
   let input: AudioInput | undefined;
   let encoder: AacEncoder | undefined;
   let blockStartUs = getCaptureTimeUs();
 
   function captureBlock(nowUs: number): void {
-    const { isCallActive, isMicrophoneSilent, isMicrophoneTaken } = environmentStore.getState();
+    const { isCallActive, isMicrophoneSilent, isMicrophoneTaken } = environment.getState();
     if (!input || !microphoneConfig || isCallActive) {
       blockStartUs = nowUs;
       return;
@@ -45,7 +54,7 @@ export function createAudioPipeline(core: CoreConnection): AudioPipeline {
     for (const frame of await core.readPcmFrames(nowUs)) encodeFrame(frame);
   }
 
-  function stopMicrophone(): void {
+  function stopAudioInput(): void {
     input?.close();
     input = undefined;
     microphoneConfig = undefined;
@@ -58,15 +67,13 @@ export function createAudioPipeline(core: CoreConnection): AudioPipeline {
   });
 
   return {
-    microphone: {
-      startMicrophone: async (config) => {
-        microphoneConfig = config;
-        const openedInput = await openAudioInput(config);
-        if (microphoneConfig !== config) return openedInput.close();
+    controls: {
+      startAudioInput: (config, port) => {
         input?.close();
-        input = openedInput;
+        input = port ? createPortInput(port, config) : createToneInput(config);
+        microphoneConfig = config;
       },
-      stopMicrophone,
+      stopAudioInput,
       setMuted: (isMuted) => core.setMuted(isMuted, getCaptureTimeUs()),
     },
     startEncoder: async (config, onError) => {

@@ -1,14 +1,15 @@
 import { noop } from 'es-toolkit';
 import type { AudioPortKind, Microphone, MicrophoneAccess, MicrophoneConfig } from 'stream-engine';
 import type { Environment } from '../../environment/environment';
-import { openComputerMicrophone } from './computer-microphone';
 
 /** The tones differ in pitch and by 12 dB, so that a listener or a test can tell them apart. */
 export const TEST_MICROPHONES = {
   builtIn: { id: 'built-in', name: 'Built-in microphone', kind: 'builtIn', frequencyHz: 220, peakDbfs: -24 },
   headset: { id: 'headset', name: 'Headset microphone', kind: 'bluetooth', frequencyHz: 440, peakDbfs: -12 },
 } as const;
-const COMPUTER_MICROPHONE: Microphone = { id: 'computer', name: 'Computer microphone', kind: 'other' };
+export const COMPUTER_MICROPHONE: Microphone = { id: 'computer', name: 'Computer microphone', kind: 'other' };
+/** The sound card has a clock of its own. Samples beyond this backlog are dropped to keep lip sync. */
+const MAX_BACKLOG_SECONDS = 0.06;
 
 export interface AudioInput {
   /** The next `sampleCount` mono samples, from -1 to 1. */
@@ -32,8 +33,22 @@ export function getMicrophoneAccess({ isCallActive, isMicrophoneTaken }: Environ
   return { isInCall: isCallActive, isInCommunication: false, isSilenced: isMicrophoneTaken };
 }
 
-export async function openAudioInput({ microphoneId, sampleRateHz }: MicrophoneConfig): Promise<AudioInput> {
-  if (microphoneId === COMPUTER_MICROPHONE.id) return openComputerMicrophone(sampleRateHz);
+/** Reads the port of the computer's microphone. */
+export function createPortInput(port: MessagePort, { sampleRateHz }: MicrophoneConfig): AudioInput {
+  const backlog: number[] = [];
+  port.onmessage = ({ data }) => backlog.push(...data);
+  return {
+    readSamples: (sampleCount) => {
+      const samples = new Float32Array(sampleCount);
+      if (backlog.length >= sampleCount) samples.set(backlog.splice(0, sampleCount));
+      backlog.splice(0, backlog.length - MAX_BACKLOG_SECONDS * sampleRateHz);
+      return samples;
+    },
+    close: () => port.close(),
+  };
+}
+
+export function createToneInput({ microphoneId, sampleRateHz }: MicrophoneConfig): AudioInput {
   const { builtIn, headset } = TEST_MICROPHONES;
   const { frequencyHz, peakDbfs } = microphoneId === headset.id ? headset : builtIn;
   const amplitude = 10 ** (peakDbfs / 20);

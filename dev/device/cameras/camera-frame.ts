@@ -1,19 +1,20 @@
 import type { CameraFacing } from 'stream-engine';
 import type { Point } from '../../../src/services/camera-service';
 import type { Environment } from '../../environment/environment';
+import type { CanvasContext } from '../canvas';
 import { drawNoise } from './noise';
 import { drawQrCode } from './qr-code';
 import { drawTestScene, SCENE_HEIGHT, SCENE_WIDTH } from './test-scene';
-import type { Webcam } from './webcam';
 
 export interface OpenCamera {
   facing: CameraFacing;
-  context: CanvasRenderingContext2D;
+  context: CanvasContext;
   lensMagnification: number;
   zoomFactor: number;
   isTorchOn: boolean;
   focusPoint?: Point;
-  webcam?: Webcam;
+  /** Copies of the camera share this object, because a webcam's earlier frames are closed. */
+  webcam: { latestFrame?: VideoFrame };
 }
 
 /** The state of a camera and of the environment when a frame was captured. */
@@ -58,9 +59,9 @@ function drawSubject(
   timeMs: number,
 ): void {
   const { width, height } = context.canvas;
-  const video = webcam?.getFrame();
-  const subjectWidth = video?.videoWidth ?? SCENE_WIDTH;
-  const subjectHeight = video?.videoHeight ?? SCENE_HEIGHT;
+  const video = webcam.latestFrame;
+  const subjectWidth = video?.displayWidth ?? SCENE_WIDTH;
+  const subjectHeight = video?.displayHeight ?? SCENE_HEIGHT;
   const scale = Math.max(width / subjectWidth, height / subjectHeight) * lensMagnification * zoomFactor;
   if (video) context.clearRect(0, 0, width, height);
   context.translate(width / 2, height / 2);

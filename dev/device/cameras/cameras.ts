@@ -1,25 +1,31 @@
-import { isEqual, noop, remove } from 'es-toolkit';
-import type { CameraFacing, CameraFormat, DeviceListener } from 'stream-engine';
-import type { CameraService } from '../../../src/services/camera-service';
+import { isEqual, remove } from 'es-toolkit';
+import type { CameraFacing, CameraFormat } from 'stream-engine';
+import type { ReadonlyStore } from '../../../src/lib/state/store';
+import type { CameraRequest } from '../../../src/services/camera-service';
 import { type Environment, getDisplayRotationDegrees } from '../../environment/environment';
-import { environmentStore, watchEnvironment } from '../../environment/environment-store';
 import { createCanvasContext } from '../canvas';
+import { postMediaEvent } from '../media-events';
 import type { SourceImage } from '../paint-scene';
-import { getCaptureTimeUs, startTicker } from '../ticker';
+import { getCaptureTimeUs } from '../ticker';
 import { type CameraFrame, drawCameraFrame, type OpenCamera } from './camera-frame';
-import { getCapabilities, getLensMagnification } from './capabilities';
+import { getLensMagnification } from './capabilities';
 import { readQrCode } from './qr-code';
-import { openWebcam } from './webcam';
 
-const QR_SCAN_INTERVAL_MS = 500;
 const STABILIZER_DELAY_MS = 1600;
 
+type CameraChanges = Partial<Pick<OpenCamera, 'zoomFactor' | 'focusPoint' | 'isTorchOn'>>;
+
 export interface Cameras {
-  service: CameraService;
-  /** Makes each open, working camera take one frame, and delivers the frames that are due. */
-  captureFrames(): void;
-  getFrameCount(facing: CameraFacing): number;
-  getCaptureTimeMs(facing: CameraFacing): number;
+  controls: {
+    openCameras(request: CameraRequest): void;
+    closeCameras(): void;
+    updateCamera(facing: CameraFacing, changes: CameraChanges): void;
+    /** Shows `frames` in place of the test scene, until they end. */
+    readWebcamFrames(facing: CameraFacing, frames: ReadableStream<VideoFrame>): Promise<void>;
+    readQrCode(): string | undefined;
+  };
+  /** Makes each open, working camera take one frame. Delivers the frames that are due, and returns them. */
+  captureFrames(): CameraFrame[];
 }
 
 /** A computer's camera does not turn with the phone's frame, so its rotation cancels the display's. */
@@ -34,91 +40,77 @@ function getFormat({ facing, context }: OpenCamera, environment: Environment): C
 
 /** Each camera puts its frame in `sources` under its facing. The frame stays after the camera closes. */
 export function createCameras(
+  environmentStore: ReadonlyStore<Environment>,
   sources: Map<string, SourceImage>,
-  onFormat: DeviceListener['onCameraFormat'],
 ): Cameras {
-  const frameCounts = { front: 0, back: 0 };
-  const captureTimesMs = { front: 0, back: 0 };
   const reportedFormats = new Map<CameraFacing, CameraFormat>();
   let openCameras: OpenCamera[] = [];
   let pendingFrames: CameraFrame[] = [];
-  let stopWatchingSource = noop;
 
   function deliverFrame(frame: CameraFrame): void {
     const { camera, environment, captureTimeMs } = frame;
     drawCameraFrame(frame);
     sources.set(camera.facing, camera.context.canvas);
-    frameCounts[camera.facing]++;
-    captureTimesMs[camera.facing] = captureTimeMs;
     const format = getFormat(camera, environment);
-    if (isEqual(format, reportedFormats.get(camera.facing))) return;
-    reportedFormats.set(camera.facing, format);
-    onFormat(camera.facing, format);
+    if (!isEqual(format, reportedFormats.get(camera.facing))) {
+      reportedFormats.set(camera.facing, format);
+      postMediaEvent('cameraFormat', camera.facing, format);
+    }
+    postMediaEvent('cameraFrame', camera.facing, captureTimeMs);
   }
 
-  function captureFrames(): void {
+  function captureFrames(): CameraFrame[] {
     const environment = environmentStore.getState();
-    if (environment.permissions.camera !== 'granted') return;
+    if (environment.permissions.camera !== 'granted') return [];
     const nowMs = getCaptureTimeUs() / 1000;
     for (const camera of openCameras.filter(({ facing }) => !environment.stalledCameras.includes(facing))) {
       pendingFrames.push({ camera: { ...camera }, environment, captureTimeMs: nowMs });
     }
     const dueTimeMs = nowMs - (environment.areCamerasDelayed ? STABILIZER_DELAY_MS : 0);
-    for (const frame of remove(pendingFrames, ({ captureTimeMs }) => captureTimeMs <= dueTimeMs)) {
-      deliverFrame(frame);
-    }
+    const dueFrames = remove(pendingFrames, ({ captureTimeMs }) => captureTimeMs <= dueTimeMs);
+    for (const frame of dueFrames) deliverFrame(frame);
+    return dueFrames;
   }
 
   function closeCameras(): void {
-    stopWatchingSource();
-    for (const { webcam } of openCameras) webcam?.close();
     openCameras = [];
     pendingFrames = [];
     reportedFormats.clear();
   }
 
-  async function updateCamera(facing: CameraFacing, changes: Partial<OpenCamera>): Promise<void> {
+  function getCamera(facing: CameraFacing): OpenCamera {
     const camera = openCameras.find((candidate) => candidate.facing === facing);
     if (!camera) throw new Error(`The ${facing} camera is not open`);
-    Object.assign(camera, changes);
+    return camera;
   }
 
-  const service: CameraService = {
-    getCapabilities: async () => getCapabilities(environmentStore.getState()),
-    open: async (request) => {
-      closeCameras();
-      openCameras = request.cameras.map(({ id, facing }) => ({
-        facing,
-        context: createCanvasContext(request, { alpha: false }),
-        lensMagnification: getLensMagnification(id),
-        zoomFactor: 1,
-        isTorchOn: false,
-      }));
-      stopWatchingSource = watchEnvironment(
-        ({ cameraSource }) => cameraSource === 'computer',
-        (usesWebcams) => {
-          for (const camera of openCameras) {
-            camera.webcam?.close();
-            camera.webcam = usesWebcams ? openWebcam(camera.facing, request) : undefined;
-          }
-        },
-      );
-    },
-    close: async () => closeCameras(),
-    setZoom: (facing, zoomFactor) => updateCamera(facing, { zoomFactor }),
-    focusAt: (facing, focusPoint) => updateCamera(facing, { focusPoint }),
-    setTorch: (facing, isTorchOn) => updateCamera(facing, { isTorchOn }),
-    watchQrCodes: (listener) =>
-      startTicker(QR_SCAN_INTERVAL_MS, () => {
-        const text = openCameras.map(({ context }) => readQrCode(context.canvas)).find(Boolean);
-        if (text) listener(text);
-      }),
-  };
+  async function readWebcamFrames(facing: CameraFacing, frames: ReadableStream<VideoFrame>): Promise<void> {
+    const { webcam } = getCamera(facing);
+    function replaceFrame(frame?: VideoFrame): void {
+      webcam.latestFrame?.close();
+      webcam.latestFrame = frame;
+    }
+    await frames.pipeTo(new WritableStream({ write: replaceFrame })).finally(replaceFrame);
+  }
 
   return {
-    service,
-    getFrameCount: (facing) => frameCounts[facing],
-    getCaptureTimeMs: (facing) => captureTimesMs[facing],
     captureFrames,
+    controls: {
+      openCameras: (request) => {
+        closeCameras();
+        openCameras = request.cameras.map(({ id, facing }) => ({
+          facing,
+          context: createCanvasContext(request, { alpha: false }),
+          lensMagnification: getLensMagnification(id),
+          zoomFactor: 1,
+          isTorchOn: false,
+          webcam: {},
+        }));
+      },
+      closeCameras,
+      updateCamera: (facing, changes) => void Object.assign(getCamera(facing), changes),
+      readWebcamFrames,
+      readQrCode: () => openCameras.map(({ context }) => readQrCode(context.canvas)).find(Boolean),
+    },
   };
 }

@@ -1,9 +1,9 @@
 import { once, randomInt } from 'es-toolkit';
-import { createCanvasContext } from '../canvas';
+import { type CanvasContext, createCanvasContext } from '../canvas';
 
 const TILE_SIZE_PX = 512;
 
-const getNoiseTile = once((): HTMLCanvasElement => {
+const getNoiseTile = once((): OffscreenCanvas => {
   const context = createCanvasContext({ widthPx: TILE_SIZE_PX, heightPx: TILE_SIZE_PX });
   const pixels = context.createImageData(TILE_SIZE_PX, TILE_SIZE_PX);
   for (let offset = 0; offset < pixels.data.length; offset += 4) {
@@ -15,7 +15,7 @@ const getNoiseTile = once((): HTMLCanvasElement => {
 });
 
 /** Blends grey noise over the whole canvas. Each call shifts it at random, so an encoder cannot predict it. */
-export function drawNoise(context: CanvasRenderingContext2D, grainPx: number, opacity: number): void {
+export function drawNoise(context: CanvasContext, grainPx: number, opacity: number): void {
   const tilePx = TILE_SIZE_PX * grainPx;
   const left = -randomInt(tilePx);
   context.save();

@@ -1,12 +1,12 @@
 import { memoize } from 'es-toolkit';
 import jsQR from 'jsqr';
 import { encode } from 'uqr';
-import { createPixelReader } from '../canvas';
+import { type CanvasContext, createPixelReader } from '../canvas';
 
 const encodeModules = memoize((text: string) => encode(text, { border: 4 }).data);
 const readPixels = createPixelReader({ widthPx: 1280, heightPx: 720 });
 
-export function drawQrCode(context: CanvasRenderingContext2D, text: string): void {
+export function drawQrCode(context: CanvasContext, text: string): void {
   const { width, height } = context.canvas;
   const rows = encodeModules(text);
   const modulePx = Math.floor((height * 0.8) / rows.length);

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import type { CameraFacing } from 'stream-engine';
+import type { CanvasContext } from '../canvas';
 
 /** Scenes are drawn in these units, whatever the camera's resolution. */
 export const SCENE_WIDTH = 1600;
@@ -31,7 +32,7 @@ const BUILDING_WIDTH = 200;
 const BUILDING_HEIGHTS = [0.7, 1, 0.55, 0.85, 0.45, 0.95, 0.6];
 
 /** A street that scrolls past. It extends beyond the scene's edges, for the ultra-wide lens. */
-export function drawTestScene(context: CanvasRenderingContext2D, facing: CameraFacing, timeMs: number): void {
+export function drawTestScene(context: CanvasContext, facing: CameraFacing, timeMs: number): void {
   const colors = SCENE_COLORS[facing];
   context.fillStyle = colors.sky;
   context.fillRect(-SCENE_WIDTH, -SCENE_HEIGHT, 3 * SCENE_WIDTH, SCENE_HEIGHT + STREET_Y + 1);
@@ -58,7 +59,7 @@ interface BuildingRow {
   windowColor?: string;
 }
 
-function drawBuildings(context: CanvasRenderingContext2D, row: BuildingRow): void {
+function drawBuildings(context: CanvasContext, row: BuildingRow): void {
   const firstIndex = Math.floor(row.offset / BUILDING_WIDTH);
   for (const index of range(firstIndex, firstIndex + (2 * SCENE_WIDTH) / BUILDING_WIDTH + 1)) {
     const left = index * BUILDING_WIDTH - row.offset - SCENE_WIDTH / 2;
@@ -74,7 +75,7 @@ function drawBuildings(context: CanvasRenderingContext2D, row: BuildingRow): voi
   }
 }
 
-function drawStreamer(context: CanvasRenderingContext2D, timeMs: number): void {
+function drawStreamer(context: CanvasContext, timeMs: number): void {
   const x = SCENE_WIDTH / 2 + 16 * Math.sin(timeMs / 400);
   const y = 520 + 8 * Math.sin(timeMs / 200);
   context.fillStyle = '#ff9478';
@@ -82,7 +83,7 @@ function drawStreamer(context: CanvasRenderingContext2D, timeMs: number): void {
   fillCircle(context, x, y + 440, 290);
 }
 
-function fillCircle(context: CanvasRenderingContext2D, x: number, y: number, radius: number): void {
+function fillCircle(context: CanvasContext, x: number, y: number, radius: number): void {
   context.beginPath();
   context.arc(x, y, radius, 0, 2 * Math.PI);
   context.fill();

@@ -1,14 +1,12 @@
-import { noop } from 'es-toolkit';
 import type { CameraFacing } from 'stream-engine';
 import type { CameraRequest } from '../../../src/services/camera-service';
 
 const DEVICE_INDEXES: Record<CameraFacing, number> = { back: 0, front: 1 };
 
-export interface Webcam {
-  /** Undefined until the camera delivers, and for good if it is missing or the browser denies it. */
-  getFrame(): HTMLVideoElement | undefined;
-  close(): void;
-}
+/** Chromium has this on a window, while TypeScript declares it only for workers. */
+declare const MediaStreamTrackProcessor: new (init: {
+  track: MediaStreamTrack | undefined;
+}) => { readable: ReadableStream<VideoFrame> };
 
 async function findDevice(facing: CameraFacing): Promise<MediaDeviceInfo | undefined> {
   const devices = await navigator.mediaDevices.enumerateDevices();
@@ -35,19 +33,18 @@ async function openStream(facing: CameraFacing, request: CameraRequest): Promise
   });
 }
 
-/** Opens the computer's first camera as the back camera, or its second as the front camera. */
-export function openWebcam(facing: CameraFacing, request: CameraRequest): Webcam {
-  const video = document.createElement('video');
-  video.muted = true;
-  const opening = openStream(facing, request);
-  opening
-    .then((stream) => {
-      video.srcObject = stream;
-      return video.play();
-    })
-    .catch(noop);
-  return {
-    getFrame: () => (video.readyState >= HTMLMediaElement.HAVE_CURRENT_DATA ? video : undefined),
-    close: () => void opening.then(stopTracks, noop),
-  };
+/**
+ * Opens the computer's first camera as the back camera, or its second as the front camera.
+ * The frames end when `signal` aborts.
+ */
+export async function openWebcam(
+  facing: CameraFacing,
+  request: CameraRequest,
+  signal: AbortSignal,
+): Promise<ReadableStream<VideoFrame>> {
+  const stream = await openStream(facing, request);
+  if (signal.aborted) stopTracks(stream);
+  signal.throwIfAborted();
+  signal.addEventListener('abort', () => stopTracks(stream));
+  return new MediaStreamTrackProcessor({ track: stream.getVideoTracks()[0] }).readable;
 }

@@ -1,4 +1,4 @@
-import { expect, type Frame, type Page } from '@playwright/test';
+import { expect, type Frame, type Page, type Worker } from '@playwright/test';
 import { PHONE_FRAME_NAME } from '../../../dev/phone/phone-handle';
 import type { DestinationInput } from '../../../src/features/destinations/destinations';
 import type { Runtime } from '../../../src/shell/runtime/runtime';
@@ -18,8 +18,11 @@ export async function waitForPreview(page: Page, timeoutMs = LAUNCH_TIMEOUT_MS):
       const canvas = window.frames[0]?.document.querySelector<HTMLCanvasElement>(
         '[data-testid=preview] canvas',
       );
-      const pixel = canvas?.getContext('2d')?.getImageData(canvas.width / 2, canvas.height / 2, 1, 1);
-      return pixel?.data.subarray(0, 3).some(Boolean);
+      if (!canvas) return false;
+      // The media worker owns the canvas, so the page can read only a copy.
+      const context = new OffscreenCanvas(1, 1).getContext('2d');
+      context?.drawImage(canvas, -canvas.width / 2, -canvas.height / 2);
+      return context?.getImageData(0, 0, 1, 1).data.subarray(0, 3).some(Boolean);
     },
     undefined,
     { timeout: timeoutMs },
@@ -34,6 +37,13 @@ export function createPhoneDriver(page: Page, url: string) {
     const frame = page.frame(PHONE_FRAME_NAME);
     if (!frame) throw new Error('The app is not launched');
     return frame;
+  }
+
+  /** The worker that paints and encodes. */
+  function getMediaWorker(): Worker {
+    const worker = page.workers().findLast((candidate) => candidate.url().includes('media-worker'));
+    if (!worker) throw new Error('The media worker is not running');
+    return worker;
   }
 
   /** Runs `callback` in the app's window. It is serialized, so it sees only its two parameters. */
@@ -67,6 +77,7 @@ export function createPhoneDriver(page: Page, url: string) {
 
   return {
     getFrame,
+    getMediaWorker,
     evaluate,
     updateSettings,
     addLocalReceiver,
@@ -105,7 +116,9 @@ export function createPhoneDriver(page: Page, url: string) {
         .locator('canvas')
         .evaluate((canvas: HTMLCanvasElement) => {
           const { width, height } = canvas;
-          const rgba = canvas.getContext('2d')?.getImageData(0, 0, width, height).data ?? [];
+          const context = new OffscreenCanvas(width, height).getContext('2d');
+          context?.drawImage(canvas, 0, 0);
+          const rgba = context?.getImageData(0, 0, width, height).data ?? [];
           return {
             width,
             height,
