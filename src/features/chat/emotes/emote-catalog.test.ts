@@ -105,6 +105,18 @@ test('a set that failed is requested again, and then applies to the lines on sho
   expect(await waitForTexts()).toEqual(['[irlHeart]']);
 });
 
+test('a set loads after its service has been down for hours', async () => {
+  const hourMs = 3_600_000;
+  const { network, waitForTexts } = await postOnTwitch('hi', {
+    '7tv.io': () => new Response('', { status: 502 }),
+  });
+  await vi.advanceTimersByTimeAsync(2 * hourMs);
+  network.overrides.clear();
+  await vi.advanceTimersByTimeAsync(hourMs / 4);
+  network.twitch.postMessage({ author: 'viewer', text: 'irlHeart' });
+  expect((await waitForTexts()).at(-1)).toBe('[irlHeart]');
+});
+
 test('a reconnection does not download the sets again', async () => {
   const { network } = await postOnTwitch('hi');
   const requestCount = network.requestedUrls.length;

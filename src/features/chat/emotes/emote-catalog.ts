@@ -15,9 +15,9 @@ import {
 const SEVEN_TV_API_URL = 'https://7tv.io/v3';
 const BETTER_TTV_API_URL = 'https://api.betterttv.net/3/cached';
 const FRANKER_FACE_Z_API_URL = 'https://api.frankerfacez.com/v1';
-/** The delay doubles, so the retries span about half an hour. A set can be megabytes of mobile data. */
+/** The delay doubles, because a set can be megabytes of mobile data. */
 export const FIRST_RETRY_DELAY_MS = 15_000;
-const RETRY_COUNT = 7;
+const MAX_RETRY_DELAY_MS = 15 * 60_000;
 
 export type FindEmote = (name: string) => Emote | undefined;
 type FetchSet = () => Promise<Emote[] | null | undefined>;
@@ -73,8 +73,7 @@ export function createEmoteCatalog(
   const sets = listSetFetchers(network, platform, ownerId).map((fetchSet) => {
     const emotesByName = new Map<string, Emote>();
     retry(fetchSet, {
-      retries: RETRY_COUNT,
-      delay: (retryIndex) => FIRST_RETRY_DELAY_MS * 2 ** retryIndex,
+      delay: (retryIndex) => Math.min(FIRST_RETRY_DELAY_MS * 2 ** retryIndex, MAX_RETRY_DELAY_MS),
       signal,
     })
       .then((emotes) => {
