@@ -103,6 +103,14 @@ test('a connection that hangs is replaced', async () => {
   expect(sockets).toHaveLength(2);
 });
 
+test('a socket that ignores close while it connects, as on Android, is closed once it opens', async () => {
+  const { sockets } = await launchRelayApp();
+  await vi.advanceTimersByTimeAsync(IDENTIFY_TIMEOUT_MS);
+  sockets[0].close.mockClear();
+  sockets[0].onopen?.();
+  expect(sockets[0].close).toHaveBeenCalled();
+});
+
 test('datagrams keep the connection open without requests', async () => {
   const app = await launchWithTunnel();
   await vi.advanceTimersByTimeAsync(IDLE_TIMEOUT_MS - 1);

@@ -103,6 +103,8 @@ export function connectToStreamer(
     tunnel = undefined;
     socket.onmessage = null;
     socket.onclose = null;
+    // React Native on Android ignores `close` until the socket has opened.
+    socket.onopen = () => socket.close();
     socket.close();
   }
 
