@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { TLSSocket } from 'node:tls';
 import { describe, expect, inject } from 'vitest';
 import { findFreeTcpPort } from '../../dev/network/tcp';
+import { SERVER_FAULTS } from '../stand-ins/faulty-proxy';
 import { encodeClip } from './support/clip';
 import { test } from './support/fixtures';
 import { STREAM_KEY } from './support/rtmp-servers';
@@ -23,6 +24,20 @@ const FAILURE_CASES = [
     step: 'roundTrip',
     cause: 'portBlocked',
     startServer: async () => ({ port: await findFreeTcpPort() }),
+  },
+  {
+    name: 'a server that hangs',
+    step: 'rtmpHandshake',
+    cause: 'noResponse',
+    startServer: async (servers) => ({ port: (await servers.startTcpServer(SERVER_FAULTS.hangs)).port }),
+  },
+  {
+    name: 'a proxy that answers 502',
+    step: 'rtmpHandshake',
+    cause: 'rtmpUnsupported',
+    startServer: async (servers) => ({
+      port: (await servers.startTcpServer(SERVER_FAULTS['answers 502'])).port,
+    }),
   },
   {
     name: 'a self-signed certificate',
