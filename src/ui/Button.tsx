@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { ActivityIndicator, Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { AppText } from './AppText';
 import { colors, radii, sizes, spacing } from './theme';
 
@@ -20,6 +20,8 @@ interface ButtonProps {
   variant?: keyof typeof VARIANTS;
   /** `stacked` puts the label under the icon. `icon` hides the label. */
   layout?: 'row' | 'stacked' | 'icon';
+  /** Shows a spinner in place of the icon. The button still takes taps. */
+  isBusy?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -31,6 +33,7 @@ export function Button({
   icon: Icon,
   variant = 'neutral',
   layout = 'row',
+  isBusy,
   disabled,
   style,
 }: ButtonProps): ReactElement {
@@ -39,6 +42,7 @@ export function Button({
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
+      aria-busy={isBusy}
       disabled={disabled}
       onPress={() => onPress()}
       style={({ pressed }) => [
@@ -50,7 +54,8 @@ export function Button({
         style,
       ]}
     >
-      {Icon && <Icon color={foreground} size={sizes.icon} strokeWidth={2.25} />}
+      {isBusy && <ActivityIndicator color={foreground} />}
+      {Icon && !isBusy && <Icon color={foreground} size={sizes.icon} strokeWidth={2.25} />}
       {layout !== 'icon' && (
         <AppText
           variant={layout === 'stacked' ? 'smallLabel' : 'strong'}

@@ -51,11 +51,11 @@ async function runCommand({ getApp }: Simulation, origin: Origin, command: objec
   core.emitEvent({ type: 'panelClientClosed', clientId });
 }
 
-/** The streamer means the opposite of what the button shows, except that a second tap never means to reveal. */
-function tapButton(simulation: Simulation, { control, origin }, { isSecondTap }) {
+/** The streamer means the opposite of what the button shows, except that a double tap never means to reveal. */
+function tapButton(simulation: Simulation, { control, origin }, { isDoubleTap }) {
   const { buttons, privacy } = simulation.getApp().runtime;
   const isLatched = control === 'privacy' ? privacy.getState().isEnabled : privacy.getState().isMuted;
-  simulation.intent[control] = isSecondTap || !isLatched;
+  simulation.intent[control] = isDoubleTap || !isLatched;
   const pressButton = control === 'privacy' ? buttons.togglePrivacy : buttons.toggleMute;
   return runCommand(simulation, origin, { cmd: control }, pressButton);
 }
@@ -95,11 +95,11 @@ async function runAction(simulation: Simulation, action: Action) {
     case 'pip':
       return runCommand(simulation, action.origin, { cmd: 'pip' }, buttons.togglePip);
     case 'tap':
-      return tapButton(simulation, action, { isSecondTap: false });
+      return tapButton(simulation, action, { isDoubleTap: false });
     case 'doubleTap':
-      await tapButton(simulation, action, { isSecondTap: false });
+      await tapButton(simulation, action, { isDoubleTap: true });
       await simulation.advanceTime(DOUBLE_TAP_GAP_MS);
-      return tapButton(simulation, action, { isSecondTap: true });
+      return tapButton(simulation, action, { isDoubleTap: true });
     case 'set':
       intent[action.control] = action.enabled;
       return runCommand(simulation, action.origin, { cmd: action.control, enabled: action.enabled });

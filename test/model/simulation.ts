@@ -45,10 +45,11 @@ export async function startSimulation(platform: Platform) {
   /** The changes of intent that no action causes. */
   function updateIntent(stream?: { startedAtMs: number }) {
     if (intent.cover === 'loading' && app.deviceModel.paintScene().hasCover) intent.cover = 'covering';
-    // The streamer relies on a latched button, also if the app latched it.
-    const { isEnabled, isMuted } = app.runtime.privacy.getState();
-    intent.privacy ||= isEnabled;
-    intent.mute ||= isMuted;
+    // The streamer relies on a latched button, also if the app latched it, unless it shows that it is ending.
+    const { buttons, privacy } = app.runtime;
+    const { isEnabled, isMuted } = privacy.getState();
+    intent.privacy ||= isEnabled && !buttons.isRevealPending('setPrivacy');
+    intent.mute ||= isMuted && !buttons.isRevealPending('setMute');
     if (environment.network === 'working') {
       if (stream && environment.nowMs - Math.max(onlineAtMs, stream.startedAtMs) >= LONG_OUTAGE_MS)
         returnedStream = stream;

@@ -3,9 +3,10 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRequiredContext } from '../../lib/state/use-required-context';
+import { createRevealGuard } from '../../stream/commands/reveal-guard';
 import { Button } from '../../ui/Button';
 import { DeleteButton } from '../../ui/DeleteButton';
 import { useIsLargeText } from '../../ui/font-scale';
@@ -37,6 +38,9 @@ export function SourceItem({ source, isTop, isBottom }: SourceItemProps): ReactE
   const { browserSources, buttons, webLayers } = useRequiredContext(BrowserSourcesContext);
   const { id, name, content } = source;
   const isLargeText = useIsLargeText();
+  const [coverGuard] = useState(createRevealGuard);
+  const setEnabled = (enabled: boolean): void => void buttons.setOverlay(id, enabled);
+  const toggleCover = (): void => coverGuard.handleTap(source.enabled, setEnabled);
 
   return (
     <View role="group" aria-label={name} style={styles.item}>
@@ -49,7 +53,7 @@ export function SourceItem({ source, isTop, isBottom }: SourceItemProps): ReactE
             label={name}
             hint={describeSource(source)}
             value={source.enabled}
-            onChange={(enabled) => buttons.setOverlay(id, enabled)}
+            onChange={source.role === 'cover' ? toggleCover : setEnabled}
           />
         </View>
       </View>

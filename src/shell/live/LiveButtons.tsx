@@ -10,8 +10,8 @@ import Settings from 'lucide-react-native/icons/settings';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import type { ReactElement } from 'react';
+import { useDerived } from '../../lib/state/use-derived';
 import { useStore } from '../../lib/state/use-store';
-import { REFUSAL_MESSAGES } from '../../stream/commands/refusal-messages';
 import { Button } from '../../ui/Button';
 import { useRuntime } from '../runtime/use-runtime';
 import type { LayoutProps } from './layout-props';
@@ -19,6 +19,7 @@ import type { LayoutProps } from './layout-props';
 export function PrivacyButton(): ReactElement {
   const { buttons, privacy } = useRuntime();
   const isPrivate = useStore(privacy, (state) => state.isEnabled);
+  const isRevealPending = useDerived(() => buttons.isRevealPending('setPrivacy'));
   return (
     <Button
       layout="stacked"
@@ -26,6 +27,7 @@ export function PrivacyButton(): ReactElement {
       accessibilityLabel={isPrivate ? 'End privacy' : 'Privacy'}
       icon={EyeOff}
       variant={isPrivate ? 'latched' : 'neutral'}
+      isBusy={isRevealPending}
       onPress={buttons.togglePrivacy}
     />
   );
@@ -34,12 +36,14 @@ export function PrivacyButton(): ReactElement {
 export function MuteButton(): ReactElement {
   const { buttons, privacy } = useRuntime();
   const isMuted = useStore(privacy, (state) => state.isMuted);
+  const isRevealPending = useDerived(() => buttons.isRevealPending('setMute'));
   return (
     <Button
       layout="stacked"
       label={isMuted ? 'Unmute' : 'Mute'}
       icon={isMuted ? MicOff : Mic}
       variant={isMuted ? 'latched' : 'neutral'}
+      isBusy={isRevealPending}
       onPress={buttons.toggleMute}
     />
   );
@@ -72,21 +76,17 @@ export function SwapButton(): ReactElement {
 }
 
 export function PipButton(): ReactElement {
-  const { buttons, cameraManager, showToast } = useRuntime();
+  const { buttons, cameraManager } = useRuntime();
   const isPipActive = useStore(cameraManager.selection, (state) => state.isPipActive);
-
-  async function togglePip(): Promise<void> {
-    const refusal = await buttons.togglePip();
-    if (refusal) showToast(REFUSAL_MESSAGES[refusal]);
-  }
-
+  const isRevealPending = useDerived(() => buttons.isRevealPending('setPip'));
   return (
     <Button
       layout="stacked"
       label={isPipActive ? 'PiP on' : 'PiP off'}
       icon={PictureInPicture}
       variant={isPipActive ? 'latched' : 'neutral'}
-      onPress={togglePip}
+      isBusy={isRevealPending}
+      onPress={buttons.togglePip}
     />
   );
 }

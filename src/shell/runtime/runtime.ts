@@ -56,7 +56,7 @@ export async function loadRuntime(entryServices: Services & CommonServices): Pro
   const chat = await loadChat(features);
   const obs = await loadObs(features);
   const commands = bindCommands({ ...features, crewMessages, obs }, chat);
-  const buttons = createButtons(commands);
+  const buttons = createButtons({ ...features, commands });
   startShownMarkers({
     ...features,
     hasCover: () => features.browserSources.getState().some(isCover),

@@ -1,6 +1,8 @@
-import type { CommandAction, CommandRefusal } from './command';
+import type { Session } from '../session';
+import type { CommandAction, CommandRefusal, SwitchType } from './command';
 import type { Commands } from './commands';
-import { createTapResolver, resolveSwap, resolveSwitch } from './toggles';
+import { REFUSAL_MESSAGES } from './refusal-messages';
+import { createSwitchButtons, resolveSwap } from './toggles';
 
 type CommandResult = Promise<CommandRefusal | undefined>;
 
@@ -11,20 +13,41 @@ export interface Buttons {
   startRecording(): CommandResult;
   stopRecording(): CommandResult;
   swapCameras(): CommandResult;
-  togglePip(): CommandResult;
-  toggleMute(): CommandResult;
-  togglePrivacy(): CommandResult;
+  /** The three toggles follow the rule of `RevealGuard`, and show a refusal as a toast. */
+  togglePip(): void;
+  toggleMute(): void;
+  togglePrivacy(): void;
+  /** It reads a store, so a derived value can depend on it. */
+  isRevealPending(type: SwitchType): boolean;
   setOverlay(id: string, enabled: boolean): CommandResult;
 }
 
-export function createButtons({ controls, runCommand }: Commands): Buttons {
-  const taps = createTapResolver();
+interface Dependencies {
+  commands: Commands;
+  session: Pick<Session, 'events'>;
+  showToast(text: string): void;
+}
+
+export function createButtons({ commands, session, showToast }: Dependencies): Buttons {
+  const { controls, events, runCommand } = commands;
+  const switches = createSwitchButtons();
   const runAction = (action: CommandAction): CommandResult =>
     runCommand({ ...action, source: { type: 'phone' } });
-  const tapSwitch = (type: 'setPrivacy' | 'setMute'): CommandResult =>
-    runAction({ type, enabled: taps.resolveTap(controls.getState(), type) });
 
-  controls.subscribe(taps.recordChanges);
+  function tapSwitch(type: SwitchType): void {
+    switches.handleTap(controls.getState(), type, async (enabled) => {
+      const refusal = await runAction({ type, enabled });
+      if (refusal) showToast(REFUSAL_MESSAGES[refusal]);
+    });
+  }
+
+  controls.subscribe(switches.recordChanges);
+  // Hiding what is already hidden changes no control, but it must cancel a pending reveal too.
+  events.on('finished', ({ type, source }) => {
+    const isSwitch = type === 'setPrivacy' || type === 'setMute' || type === 'setPip';
+    if (isSwitch && source.type !== 'phone') switches.guards[type].recordChange();
+  });
+  session.events.on('longOutage', switches.guards.setPrivacy.recordChange);
 
   return {
     startStream: () => runAction({ type: 'startStream' }),
@@ -32,9 +55,10 @@ export function createButtons({ controls, runCommand }: Commands): Buttons {
     startRecording: () => runAction({ type: 'startRecording' }),
     stopRecording: () => runAction({ type: 'stopRecording' }),
     swapCameras: () => runAction(resolveSwap(controls.getState())),
-    togglePip: () => runAction(resolveSwitch(controls.getState(), 'setPip')),
+    togglePip: () => tapSwitch('setPip'),
     toggleMute: () => tapSwitch('setMute'),
     togglePrivacy: () => tapSwitch('setPrivacy'),
+    isRevealPending: (type) => switches.guards[type].isRevealPending.getState(),
     setOverlay: (id, enabled) => runAction({ type: 'setOverlay', idOrName: id, enabled }),
   };
 }

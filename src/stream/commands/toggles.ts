@@ -1,6 +1,6 @@
-import { createDoubleTapDetector } from '../../ui/double-tap';
 import type { CommandAction, SwitchType } from './command';
 import { type ControlState, findOverlays } from './control-state';
+import { createRevealGuard, type RevealGuard } from './reveal-guard';
 
 const SWITCH_FIELDS = {
   setPrivacy: 'isPrivate',
@@ -23,21 +23,31 @@ export function resolveOverlay(state: ControlState, idOrName: string, enabled?: 
   return { type: 'setOverlay', idOrName, enabled: enabled ?? !overlay?.enabled };
 }
 
-/** The rule of the Privacy and Mute buttons: a tap always hides, but does not reveal right after another. */
-export interface TapResolver {
-  /** A change from any source counts as a tap, because the button has just turned into its opposite. */
+/** The Privacy, Mute and PiP buttons of the phone, or of one panel. */
+export interface SwitchButtons {
+  guards: Record<SwitchType, RevealGuard>;
   recordChanges(state: ControlState, previousState: ControlState): void;
-  /** Records a tap, and returns the value of `enabled` that it requests. */
-  resolveTap(state: ControlState, type: 'setPrivacy' | 'setMute'): boolean;
+  /** Calls `setEnabled` at once to hide, later to reveal, or never. */
+  handleTap(state: ControlState, type: SwitchType, setEnabled: (enabled: boolean) => void): void;
 }
 
-export function createTapResolver(): TapResolver {
-  const detectors = { setPrivacy: createDoubleTapDetector(), setMute: createDoubleTapDetector() };
+export function createSwitchButtons(): SwitchButtons {
+  const guards = {
+    setPrivacy: createRevealGuard(),
+    setMute: createRevealGuard(),
+    setPip: createRevealGuard(),
+  };
   return {
+    guards,
     recordChanges: (state, previousState) => {
-      if (state.isPrivate !== previousState.isPrivate) detectors.setPrivacy.recordTap();
-      if (state.isMuted !== previousState.isMuted) detectors.setMute.recordTap();
+      if (state.isPrivate !== previousState.isPrivate) guards.setPrivacy.recordChange();
+      if (state.isMuted !== previousState.isMuted) guards.setMute.recordChange();
+      if (state.isPipActive !== previousState.isPipActive) guards.setPip.recordChange();
     },
-    resolveTap: (state, type) => detectors[type].recordTap() || !state[SWITCH_FIELDS[type]],
+    handleTap: (state, type, setEnabled) => {
+      const isEnabled = state[SWITCH_FIELDS[type]];
+      if (type === 'setPip') guards.setPip.handleTap(!isEnabled, (isHidden) => setEnabled(!isHidden));
+      else guards[type].handleTap(isEnabled, setEnabled);
+    },
   };
 }

@@ -63,6 +63,11 @@ input {
   color: var(--textOnLight);
 }
 
+.button[aria-busy="true"] {
+  opacity: 0.6;
+  cursor: progress;
+}
+
 .switch {
   position: relative;
   justify-content: space-between;

@@ -1,5 +1,6 @@
 import { EyeOff, Mic, MicOff, PictureInPicture2, Radio, Square, SwitchCamera } from 'lucide';
-import { createTapResolver } from '../../../stream/commands/toggles';
+import type { SwitchType } from '../../../stream/commands/command';
+import { createSwitchButtons } from '../../../stream/commands/toggles';
 import { createDoubleTapDetector } from '../../../ui/double-tap';
 import type { StateMessage } from '../protocol';
 import type { PanelConnection } from './connection';
@@ -9,7 +10,8 @@ import { getElement, renderButton, setText } from './dom';
 export function mountControls({ events, status, sendCommand }: PanelConnection): void {
   const stopDialog = getElement<HTMLDialogElement>('#stop-dialog');
   const startTaps = createDoubleTapDetector();
-  const taps = createTapResolver();
+  const switches = createSwitchButtons();
+  const isPending = (type: SwitchType): boolean => switches.guards[type].isRevealPending.getState();
   let previousState: StateMessage | undefined;
 
   function renderButtons(state: StateMessage): void {
@@ -36,19 +38,23 @@ export function mountControls({ events, status, sendCommand }: PanelConnection):
       label: isPipActive ? 'PiP on' : 'PiP off',
       icon: PictureInPicture2,
       isLatched: isPipActive,
-      onClick: () => sendCommand({ cmd: 'pip', enabled: !isPipActive }),
+      isBusy: isPending('setPip'),
+      onClick: () => switches.handleTap(state, 'setPip', (enabled) => sendCommand({ cmd: 'pip', enabled })),
     });
     renderButton('#mute', {
       label: isMuted ? 'Unmute' : 'Mute',
       icon: isMuted ? MicOff : Mic,
       isLatched: isMuted,
-      onClick: () => sendCommand({ cmd: 'mute', enabled: taps.resolveTap(state, 'setMute') }),
+      isBusy: isPending('setMute'),
+      onClick: () => switches.handleTap(state, 'setMute', (enabled) => sendCommand({ cmd: 'mute', enabled })),
     });
     renderButton('#privacy', {
       label: isPrivate ? 'End privacy' : 'Privacy',
       icon: EyeOff,
       isLatched: isPrivate,
-      onClick: () => sendCommand({ cmd: 'privacy', enabled: taps.resolveTap(state, 'setPrivacy') }),
+      isBusy: isPending('setPrivacy'),
+      onClick: () =>
+        switches.handleTap(state, 'setPrivacy', (enabled) => sendCommand({ cmd: 'privacy', enabled })),
     });
     setText(getElement('#main-camera'), `Main camera: ${mainCamera}`);
   }
@@ -59,6 +65,8 @@ export function mountControls({ events, status, sendCommand }: PanelConnection):
     toggle.onclick = () => sendCommand({ cmd: 'record', enabled: !isRecording });
   }
 
+  for (const { isRevealPending } of Object.values(switches.guards))
+    isRevealPending.subscribe(() => previousState && renderButtons(previousState));
   getElement('#confirm-stop').onclick = () => sendCommand({ cmd: 'stop' });
   status.subscribe(() => stopDialog.close());
   events.on('message', (message) => {
@@ -67,7 +75,7 @@ export function mountControls({ events, status, sendCommand }: PanelConnection):
     if (message.type !== 'state') return;
     setText(getElement('#command-error'), '');
     if (!message.isActive) stopDialog.close();
-    if (previousState) taps.recordChanges(message, previousState);
+    if (previousState) switches.recordChanges(message, previousState);
     previousState = message;
     renderButtons(message);
     renderRecordSwitch(message);

@@ -24,17 +24,19 @@ interface ButtonOptions {
   label: string;
   icon: IconNode;
   isLatched?: boolean;
+  isBusy?: boolean;
   isHidden?: boolean;
   onClick(): void;
 }
 
 export function renderButton(
   selector: string,
-  { label, icon, isLatched = false, isHidden = false, onClick }: ButtonOptions,
+  { label, icon, isLatched = false, isBusy = false, isHidden = false, onClick }: ButtonOptions,
 ): void {
   const button = getElement(selector);
   if (button.textContent !== label) button.replaceChildren(createIcon(icon), label);
   button.classList.toggle('latched', isLatched);
+  button.setAttribute('aria-busy', String(isBusy));
   button.hidden = isHidden;
   button.onclick = onClick;
 }
