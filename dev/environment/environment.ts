@@ -57,6 +57,8 @@ export interface Environment {
 
   phoneSize: PhoneSize;
   orientation: Orientation;
+  /** The system's text size. 1 is the default. */
+  fontScale: number;
   permissions: Record<Permission, PermissionStatus>;
   isCallActive: boolean;
   isScreenLocked: boolean;
@@ -97,6 +99,7 @@ export const DEFAULT_ENVIRONMENT: Environment = {
   supportsHevc: false,
   phoneSize: 'large',
   orientation: 'landscape',
+  fontScale: 1,
   permissions: { camera: 'granted', microphone: 'granted', localNetwork: 'granted' },
   isCallActive: false,
   isScreenLocked: false,
@@ -104,6 +107,9 @@ export const DEFAULT_ENVIRONMENT: Environment = {
   heat: { batteryTemperatureC: 33 },
   battery: { levelPct: 86, isCharging: false },
 };
+
+/** Android's largest. */
+export const LARGE_FONT_SCALE = 2;
 
 export const ENVIRONMENT_STORAGE_KEY = 'environment';
 

@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from '../../src/lib/state/use-store';
+import { LARGE_FONT_SCALE } from '../environment/environment';
 import { environmentStore, updateEnvironment } from '../environment/environment-store';
 import { PHONE_FRAME_NAME, PHONE_READY_EVENT, type PhoneHandle } from '../phone/phone-handle';
 import { getScreenGeometry } from '../phone/screen-geometry';
@@ -16,7 +17,7 @@ export function PhoneFrame({
   onPhoneChange(phone: PhoneHandle | undefined): void;
 }): ReactElement {
   const environment = useStore(environmentStore);
-  const { phoneSize, orientation } = environment;
+  const { fontScale, phoneSize, orientation } = environment;
   const { width, height, cornerRadius } = getScreenGeometry(environment);
   const zoom = Math.min(1, (useWindowDimensions().height - RESERVED_HEIGHT_PX) / height);
   const iframe = useRef<HTMLIFrameElement>(null);
@@ -48,6 +49,11 @@ export function PhoneFrame({
         <Button
           label={phoneSize === 'small' ? 'Larger' : 'Smaller'}
           onPress={() => updateEnvironment({ phoneSize: phoneSize === 'small' ? 'large' : 'small' })}
+        />
+        <Button
+          label="Large text"
+          isLatched={fontScale > 1}
+          onPress={() => updateEnvironment({ fontScale: fontScale > 1 ? 1 : LARGE_FONT_SCALE })}
         />
         <Button label="Back" onPress={() => iframe.current?.contentWindow?.phone?.pressBackButton()} />
         <Button label="Restart" onPress={() => setRestartCount(restartCount + 1)} />

@@ -16,6 +16,7 @@ export function pressBackButton(): void {
 export const system: SystemService = {
   watchBattery: (listener) => watchEnvironment(({ battery }) => battery, listener),
   watchDisplayRotation: (listener) => watchEnvironment(getDisplayRotationDegrees, listener),
+  watchFontScale: (listener) => watchEnvironment(({ fontScale }) => fontScale, listener),
   watchVisibility: (listener) => {
     let wasVisible = false;
     return watchEnvironment(

@@ -28,6 +28,8 @@ export interface SystemService {
   watchBattery(listener: (status: BatteryStatus) => void): Unsubscribe;
   /** 0 in portrait, 90 with the phone turned counterclockwise, 180, or 270. */
   watchDisplayRotation(listener: (rotationDegrees: number) => void): Unsubscribe;
+  /** The text size in the system's settings. 1 is the default. */
+  watchFontScale(listener: (fontScale: number) => void): Unsubscribe;
   /** False while the app is in the background or the screen is locked. */
   watchVisibility(listener: (isVisible: boolean) => void): Unsubscribe;
   /** Calls the handler instead of leaving the screen when the system's Back button is pressed. */

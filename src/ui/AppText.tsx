@@ -1,6 +1,6 @@
 import { type ReactElement, use } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { MaxFontScaleContext } from './font-scale';
+import { MaxFontScaleContext, useFontScale } from './font-scale';
 import { colors, fonts, lineHeights, maxFontScales, type Tone } from './theme';
 
 type Variant = keyof typeof variants;
@@ -24,16 +24,19 @@ interface AppTextProps extends TextProps {
 export function AppText({ variant = 'body', tone = 'text', style, ...props }: AppTextProps): ReactElement {
   const metrics = VARIANT_METRICS[variant];
   const maxFontScale = Math.min(metrics.maxFontScale ?? Infinity, use(MaxFontScaleContext));
-  const isScaleLimited = Number.isFinite(maxFontScale);
+  const fontScale = Math.min(useFontScale(), maxFontScale);
+  const fontSize = StyleSheet.flatten(style)?.fontSize ?? variants[variant].fontSize;
+  // Text with a limit is short of space, so it uses the font's own, tighter line height.
+  const lineHeight = Number.isFinite(maxFontScale) ? undefined : metrics.lineHeight;
   return (
     <Text
-      maxFontSizeMultiplier={isScaleLimited ? maxFontScale : undefined}
+      allowFontScaling={false}
       style={[
         variants[variant],
-        // Android scales lineHeight past maxFontSizeMultiplier, so limited text uses the font's own.
-        isScaleLimited ? { includeFontPadding: false } : { lineHeight: metrics.lineHeight },
+        lineHeight === undefined ? { includeFontPadding: false } : { lineHeight: lineHeight * fontScale },
         { color: colors[tone], fontVariant: ['tabular-nums'] },
         style,
+        { fontSize: fontSize * fontScale },
       ]}
       {...props}
     />

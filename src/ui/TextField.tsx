@@ -5,7 +5,10 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Field, type FieldProps } from './Field';
+import { useFontScale } from './font-scale';
 import { colors, fonts, radii, sizes, spacing } from './theme';
+
+const FONT_SIZE = 16;
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -23,11 +26,13 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isRevealed, setRevealed] = useState(false);
+  const fontScale = useFontScale();
   return (
     <Field label={label} hint={hint} error={error}>
       <View style={styles.row}>
         <TextInput
           aria-label={label}
+          allowFontScaling={false}
           autoCapitalize="none"
           autoCorrect={false}
           autoComplete="off"
@@ -41,6 +46,7 @@ export function TextField({
           secureTextEntry={isSecret && !isRevealed}
           style={[
             styles.input,
+            { fontSize: FONT_SIZE * fontScale },
             inputProps.multiline && styles.multiline,
             inputProps.readOnly && styles.disabled,
             error !== undefined && styles.invalid,
@@ -78,7 +84,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
     color: colors.text,
     fontFamily: fonts.medium,
-    fontSize: 16,
   },
   multiline: { height: 132, paddingVertical: spacing.md, textAlignVertical: 'top' },
   invalid: { borderColor: colors.danger },

@@ -80,6 +80,7 @@ export async function launchTestApp(options: TestAppOptions = {}) {
     watchBattery: battery.watchValue,
     watchVisibility: visibility.watchValue,
     watchDisplayRotation: createWatchedValue(0).watchValue,
+    watchFontScale: createWatchedValue(1).watchValue,
     interceptBackButton: () => () => {},
     setKeepAwake: vi.fn(),
     setBrightnessLimit: vi.fn(),

@@ -21,11 +21,28 @@ function createTestBattery() {
   };
 }
 
+function createTestDimensions() {
+  const window = { fontScale: 1 };
+  const listeners = new Set<() => void>();
+  return {
+    get: () => window,
+    addEventListener: (_type, listener) => {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    },
+    setFontScale: (fontScale) => {
+      window.fontScale = fontScale;
+      for (const listener of listeners) listener();
+    },
+  };
+}
+
 function createTestReactNative(platform) {
   const settings = {};
   return {
     AppRegistry: { registerHeadlessTask: noop },
     AppState: createTestAppState(),
+    Dimensions: createTestDimensions(),
     PermissionsAndroid: { request: vi.fn(async () => 'granted') },
     Platform: { OS: platform, Version: platform === 'android' ? 36 : '26.4' },
     Settings: { get: (key) => settings[key], set: (changes) => Object.assign(settings, changes) },

@@ -50,6 +50,14 @@ test.each([
   expect(listener).toHaveBeenLastCalledWith(isVisible);
 });
 
+test('a change of the text size is reported', async () => {
+  const { system, reactNative, listener } = createFixture('ios');
+  system.watchFontScale(listener);
+  reactNative.Dimensions.setFontScale(2);
+  await vi.runAllTimersAsync();
+  expect(listener).toHaveBeenLastCalledWith(2);
+});
+
 test('a stream starts the foreground service on Android', async () => {
   const { system, streamEngine } = createFixture('android');
   system.setBackgroundStreaming(true);

@@ -8,7 +8,7 @@ import { watchDisplayRotation } from './display-rotation';
 import { createForegroundService } from './foreground-service';
 import { overrideRotationLock } from './rotation-lock';
 import { createScreenBrightness, keepScreenAwake } from './screen';
-import { watchBattery, watchVisibility } from './sensors';
+import { watchBattery, watchFontScale, watchVisibility } from './sensors';
 import { createVibrationPattern } from './vibration-pattern';
 
 type PlatformSystem = BackgroundStreaming & Pick<SystemService, 'vibrate'>;
@@ -61,6 +61,7 @@ export function createPhoneSystem(libraries: PhoneLibraries): SystemService {
     ...(libraries.platform === 'android' ? createAndroidSystem(libraries) : createIosSystem(libraries)),
     watchBattery: (listener) => watchBattery(libraries, listener),
     watchDisplayRotation: createRotationWatcher(libraries),
+    watchFontScale: (listener) => watchFontScale(libraries, listener),
     watchVisibility: (listener) => watchVisibility(AppState, listener),
     interceptBackButton: (handler) => {
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

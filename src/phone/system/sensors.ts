@@ -27,6 +27,17 @@ export function watchBattery(
   );
 }
 
+export function watchFontScale(
+  { reactNative: { Dimensions } }: PhoneLibraries,
+  listener: (fontScale: number) => void,
+): Unsubscribe {
+  return watchReading(
+    async () => Dimensions.get('window').fontScale,
+    (trigger) => [Dimensions.addEventListener('change', trigger)],
+    listener,
+  );
+}
+
 export function watchVisibility(
   appState: AppStateSource,
   listener: (isVisible: boolean) => void,
