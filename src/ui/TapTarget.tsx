@@ -15,6 +15,7 @@ export function TapTarget({ label, onTap, style, children }: TapTargetProps): Re
     <GestureDetector gesture={Gesture.Tap().runOnJS(true).onStart(onTap)}>
       <View
         accessible
+        testID="tap-target"
         role="button"
         aria-label={label}
         accessibilityActions={[{ name: 'activate' }]}

@@ -103,7 +103,7 @@ test.describe
   .serial('moblink: as a relay', () => {
     test.beforeEach(async ({ app, environment }) => {
       await environment.update({ isStreamerNearby: true });
-      await tapButtons(app, 'Settings', 'Spare phones', 'Use this phone as a relay');
+      await tapButtons(app, 'Settings', 'Use as a relay');
     });
 
     test('the phone pairs with one scan, and reconnects by itself', async ({ app, environment }) => {

@@ -1,12 +1,10 @@
 import { round } from 'es-toolkit';
-import { router } from 'expo-router';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { useStore } from '../../lib/state/use-store';
 import { Button } from '../../ui/Button';
 import { Notice, type NoticeProps } from '../../ui/Notice';
-import { LinkRow } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { SliderField } from '../../ui/SliderField';
@@ -14,6 +12,7 @@ import { SwitchRow } from '../../ui/SwitchRow';
 import { SpeechContext } from './context';
 import type { SpeechOutput } from './speech-output';
 import { MAX_SPEECH_RATE, MIN_SPEECH_RATE } from './speech-settings';
+import { VoiceList } from './VoiceList';
 
 const OUTPUT_NOTICES: Record<SpeechOutput, NoticeProps> = {
   headphones: { tone: 'good', text: 'Headphones are connected.' },
@@ -22,11 +21,19 @@ const OUTPUT_NOTICES: Record<SpeechOutput, NoticeProps> = {
 };
 
 export function SpeechScreen(): ReactElement {
+  return (
+    <Screen title="Speech" isScrollable={false}>
+      <VoiceList header={<SpeechSections />} />
+    </Screen>
+  );
+}
+
+function SpeechSections(): ReactElement {
   const { settings, output, playSample } = useRequiredContext(SpeechContext).speech;
   const values = useStore(settings);
   const currentOutput = useStore(output);
   return (
-    <Screen title="Speech">
+    <>
       <Notice {...OUTPUT_NOTICES[currentOutput]} />
       <Section title="Read aloud">
         <SwitchRow
@@ -49,11 +56,6 @@ export function SpeechScreen(): ReactElement {
         />
       </Section>
       <Section title="Sound">
-        <LinkRow
-          label="Voice"
-          hint={values.voice?.name ?? 'The phone’s default'}
-          onPress={() => router.navigate('/speech/voice')}
-        />
         <SliderField
           label="Speed"
           value={values.rate}
@@ -87,6 +89,6 @@ export function SpeechScreen(): ReactElement {
           onChange={(isBluetoothSpeaker) => settings.update({ isBluetoothSpeaker })}
         />
       </Section>
-    </Screen>
+    </>
   );
 }

@@ -77,7 +77,7 @@ export function BitrateSection(): ReactElement {
 
 export function AudioSection({ isLocked }: { isLocked: boolean }): ReactElement {
   return (
-    <Section title="Sound">
+    <Section title="Sound format">
       <SettingNumber name="audioBitrateKbps" label="Audio bitrate" unit="kbps" disabled={isLocked} />
       <SettingChoice name="sampleRateHz" label="Sample rate" choices={SAMPLE_RATES} disabled={isLocked} />
       <SettingSwitch name="stereo" label="Stereo" disabled={isLocked} />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { MicrophoneTools } from '../../features/audio/MicrophoneTools';
 import { CameraSettingsSection } from '../../features/cameras/CameraSettingsSection';
 import { ChatSettingsSection } from '../../features/chat/ChatSettingsSection';
 import { ChatCommandsSections } from '../../features/chat-commands/ChatCommandsSections';
@@ -13,7 +14,8 @@ import { useRuntime } from '../runtime/use-runtime';
 import { AudioSection, BitrateSection, VideoSection } from './EncodingSections';
 
 export function EncodingSettingsScreen(): ReactElement {
-  const isEncoding = useStore(useRuntime().encoding.isActive);
+  const { encoding, microphone } = useRuntime();
+  const isEncoding = useStore(encoding.isActive);
   return (
     <Screen title="Video and sound">
       {isEncoding && (
@@ -25,6 +27,9 @@ export function EncodingSettingsScreen(): ReactElement {
       <PlatformLimitsNotice />
       <VideoSection isLocked={isEncoding} />
       <BitrateSection />
+      <Section title="Sound">
+        <MicrophoneTools microphone={microphone} />
+      </Section>
       <AudioSection isLocked={isEncoding} />
     </Screen>
   );

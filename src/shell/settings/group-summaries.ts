@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import { getLinkMode } from 'stream-engine';
 import { getChannelKey } from '../../features/chat-commands/command-settings';
+import { describeStatus } from '../../features/obs/describe-status';
 import { applyStreamLimits } from '../../stream/stream-limits';
 import type { Runtime } from '../runtime/runtime';
 
@@ -31,11 +32,12 @@ export function summarizeEncoding({ broadcast, cameraManager, settings }: Runtim
   ]);
 }
 
-export function summarizeCameras({ cameraManager, settings }: Runtime): string {
-  return joinValues([
-    formatSwitch('PiP', cameraManager.selection.getState().isPipActive),
-    settings.getState().mirrorFrontCamera && 'Mirrored',
-  ]);
+export function summarizeCameras({ settings }: Runtime): string {
+  return joinValues(['Stabilization', formatSwitch('Mirror', settings.getState().mirrorFrontCamera)]);
+}
+
+export function summarizePip({ cameraManager }: Runtime): string {
+  return formatSwitch('Inset', cameraManager.selection.getState().isPipActive);
 }
 
 export function summarizeLinks({ dataBudget, links }: Runtime): string {
@@ -47,8 +49,11 @@ export function summarizeLinks({ dataBudget, links }: Runtime): string {
 }
 
 export function summarizeSparePhones({ moblink }: Runtime): string {
-  const { isServerEnabled, isRelayEnabled } = moblink.settings.getState();
-  return joinValues([isServerEnabled && 'Accepting relays', isRelayEnabled && 'This phone is a relay']);
+  return moblink.settings.getState().isServerEnabled ? 'Accepting relays' : 'Off';
+}
+
+export function summarizeRelay({ moblink }: Runtime): string {
+  return moblink.settings.getState().isRelayEnabled ? 'Lending mobile data' : 'Off';
 }
 
 export function summarizeSpeech({ speech }: Runtime): string {
@@ -71,4 +76,9 @@ export function summarizeChat({ chat, chatCommands }: Runtime): string {
     .getState()
     .channels.some((channel) => channel.enabled && ownChannelKeys.includes(getChannelKey(channel)));
   return formatSwitch('Commands', hasOwnChannel);
+}
+
+export function summarizeObs({ obs }: Runtime): string {
+  const status = obs.status.getState();
+  return status.connection === 'none' ? 'Off' : describeStatus(status).text;
 }

@@ -1,14 +1,15 @@
 import { pick, sortBy } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
-import { type ReactElement, useEffect, useState } from 'react';
-import { FlatList, Pressable } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { FlatList, Pressable, StyleSheet, View } from 'react-native';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { useStore } from '../../lib/state/use-store';
 import type { Voice } from '../../services/speech-service';
+import { AppText } from '../../ui/AppText';
 import { Notice } from '../../ui/Notice';
 import { getPressedStyle, Row } from '../../ui/Row';
-import { contentStyle, Screen } from '../../ui/Screen';
-import { colors, sizes } from '../../ui/theme';
+import { contentStyle } from '../../ui/Screen';
+import { colors, radii, sizes, spacing } from '../../ui/theme';
 import { SpeechContext } from './context';
 
 const NO_VOICES_MESSAGE = 'No voices were found. Add one in the phone’s text-to-speech settings.';
@@ -23,7 +24,8 @@ function sortVoices(voices: Voice[]): Voice[] {
   ]);
 }
 
-export function VoiceScreen(): ReactElement {
+/** The voices are too many for a scroll view, so this list scrolls the screen, with `header` above them. */
+export function VoiceList({ header }: { header: ReactNode }): ReactElement {
   const { listVoices } = useRequiredContext(SpeechContext).speech;
   const [voices, setVoices] = useState<Voice[]>();
   useEffect(() => {
@@ -33,17 +35,23 @@ export function VoiceScreen(): ReactElement {
   }, [listVoices]);
   const statusText = voices ? NO_VOICES_MESSAGE : 'Loading voices…';
   return (
-    <Screen title="Voice" isScrollable={false}>
-      <FlatList
-        role="radiogroup"
-        data={voices}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <VoiceRow voice={item} />}
-        ListHeaderComponent={<VoiceRow />}
-        ListEmptyComponent={<Notice tone="textMuted" text={statusText} />}
-        contentContainerStyle={contentStyle}
-      />
-    </Screen>
+    <FlatList
+      data={voices}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <VoiceRow voice={item} />}
+      ListHeaderComponent={
+        <>
+          <View style={styles.header}>{header}</View>
+          <AppText variant="heading" tone="textMuted" role="heading">
+            Voice
+          </AppText>
+          <VoiceRow />
+        </>
+      }
+      ListHeaderComponentStyle={styles.list}
+      ListEmptyComponent={<Notice tone="textMuted" text={statusText} />}
+      contentContainerStyle={[contentStyle, styles.list]}
+    />
   );
 }
 
@@ -56,10 +64,26 @@ function VoiceRow({ voice }: { voice?: Voice }): ReactElement {
     playSample();
   }
   return (
-    <Pressable role="radio" aria-checked={isSelected} onPress={selectVoice} style={getPressedStyle}>
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={selectVoice}
+      style={(state) => [styles.row, getPressedStyle(state)]}
+    >
       <Row label={voice?.name ?? 'The phone’s default'} hint={voice?.language}>
         {isSelected && <Check color={colors.text} size={sizes.icon} />}
       </Row>
     </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.sm },
+  header: { gap: spacing.xl, marginBottom: spacing.lg },
+  row: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.button,
+    backgroundColor: colors.surface,
+  },
+});

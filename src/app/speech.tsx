@@ -1,0 +1,1 @@
+export { SpeechScreen as default } from '../features/speech/SpeechScreen';

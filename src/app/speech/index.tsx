@@ -1,1 +1,0 @@
-export { SpeechScreen as default } from '../../features/speech/SpeechScreen';

@@ -1,1 +1,0 @@
-export { VoiceScreen as default } from '../../features/speech/VoiceScreen';
