@@ -31,7 +31,7 @@ export async function createDevice(): Promise<DeviceLayer> {
       watchEnvironment(getMicrophoneAccess, nextListener.onMicrophoneAccess);
     },
     setScene: (scene) => void mediaWorker.setScene(scene),
-    setDrawLimits: (frameInterval) => void mediaWorker.setPreviewFrameInterval(frameInterval),
+    setPreviewFrameInterval: (frameInterval) => void mediaWorker.setPreviewFrameInterval(frameInterval),
     getCameraFrameCount: (facing) => frameCounts[facing],
     getCaptureClockMs: () => performance.now() + workerClockOffsetMs,
     getCameraCaptureTimeMs: (facing) => captureTimesMs[facing],

@@ -40,6 +40,7 @@ export const system: SystemService = {
   setBackgroundStreaming: (isBackgroundStreaming) => activityStore.setState({ isBackgroundStreaming }),
   setBackgroundRelaying: (isBackgroundRelaying) => activityStore.setState({ isBackgroundRelaying }),
   watchBackgroundFailure: (listener) => watchEnvironment(() => false, listener),
+  bindProcessToNetwork: () => false,
   vibrate: (pulseCount) =>
     activityStore.setState(({ vibrations }) => ({ vibrations: [...vibrations, pulseCount] })),
   shareText: async (text) => recordShare(text),

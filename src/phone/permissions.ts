@@ -4,6 +4,8 @@ import type { PhoneLibraries } from './libraries/phone-libraries';
 import { createLocalNetworkPermission, type SinglePermission } from './local-network';
 
 const LOCAL_NETWORK_SETTING = 'hasRequestedLocalNetwork';
+/** A link-local address needs the permission (TN3179). Without Wi-Fi, the system asks at the first real use instead. */
+const PROBED_ENDPOINT = { host: 'fe80::1%en0', port: 9 };
 const NOTIFICATION_PERMISSION_API_LEVEL = 33;
 
 const CAPTURE_STATUSES: Record<CaptureStatus, PermissionStatus> = {
@@ -13,15 +15,16 @@ const CAPTURE_STATUSES: Record<CaptureStatus, PermissionStatus> = {
   restricted: 'denied',
 };
 
-function createLocalNetwork({ platform, reactNative, streamEngine }: PhoneLibraries): SinglePermission {
+function createLocalNetwork({ platform, reactNative, nitro }: PhoneLibraries): SinglePermission {
   if (platform === 'android') {
     // Android asks for ACCESS_LOCAL_NETWORK only in apps that target API 37 or later. This app targets 36.
     return { getStatus: async () => 'granted', request: async () => undefined };
   }
   const { AppState, Settings } = reactNative;
-  const privacy = streamEngine.createIosPrivacy();
+  const privacy = nitro.createHybridObject('IosPrivacy');
   return createLocalNetworkPermission({
-    probeAccess: (durationMs) => privacy.probeLocalNetworkAccess(durationMs),
+    probeAccess: (durationMs) =>
+      privacy.probeLocalNetworkAccess(PROBED_ENDPOINT.host, PROBED_ENDPOINT.port, durationMs),
     isAppActive: () => AppState.currentState === 'active',
     hasRequested: () => Boolean(Settings.get(LOCAL_NETWORK_SETTING)),
     markRequested: () => Settings.set({ [LOCAL_NETWORK_SETTING]: true }),

@@ -9,5 +9,5 @@ test.each(['android', 'ios'])("a launch on %s creates none of the other platform
 test("a launch on iOS excludes the app's data from backups", () => {
   const libraries = createTestLibraries('ios');
   createPhoneServices(libraries);
-  expect(libraries.streamEngine.privacy.excludeAppDataFromBackup).toHaveBeenCalledOnce();
+  expect(libraries.nitro.objects.IosPrivacy.excludeAppDataFromBackup).toHaveBeenCalledOnce();
 });

@@ -1,6 +1,7 @@
 import type { Services } from '../services/services';
 import { createBackupFiles } from './backup-files';
 import { createPhoneCameras } from './cameras/phone-cameras';
+import { createDeviceLayer } from './device/device-layer';
 import { createDiagnostics } from './diagnostics';
 import { createDiscovery } from './discovery';
 import { createKeychain } from './keychain';
@@ -10,12 +11,15 @@ import { createPermissions } from './permissions';
 import { createRecordingFiles } from './recording-files';
 import { createPhoneSpeech } from './speech';
 import { createPhoneSystem } from './system/phone-system';
+import { createViews } from './views/views';
 
 export function createPhoneServices(libraries: PhoneLibraries): Services {
-  const { platform, streamEngine, visionCamera, Zeroconf } = libraries;
-  if (platform === 'ios') streamEngine.createIosPrivacy().excludeAppDataFromBackup();
+  const { platform, nitro, visionCamera, Zeroconf } = libraries;
+  if (platform === 'ios') nitro.createHybridObject('IosPrivacy').excludeAppDataFromBackup();
 
-  const { core, device, cameraBridge } = streamEngine.getEngine();
+  const core = nitro.createHybridObject('Core');
+  const device = createDeviceLayer(libraries, core);
+  const cameraBridge = nitro.createHybridObject('CameraBridge');
   const system = createPhoneSystem(libraries);
   return {
     clock: { getTimeMs: () => core.getContinuousTimeMs() },
@@ -38,6 +42,6 @@ export function createPhoneServices(libraries: PhoneLibraries): Services {
     speechEngine: createPhoneSpeech(libraries.speech),
     system,
     network: { fetch: (url, init) => fetch(url, init), openWebSocket: (url) => new WebSocket(url) },
-    views: libraries.views,
+    views: createViews(libraries, cameraBridge),
   };
 }

@@ -43,6 +43,11 @@ export interface SystemService {
   setBackgroundRelaying(isEnabled: boolean): void;
   /** True while the system refuses either request, which is retried. */
   watchBackgroundFailure(listener: (hasFailed: boolean) => void): Unsubscribe;
+  /**
+   * Routes the new connections of JavaScript and of web pages over a `DeviceNetwork`, or with undefined over the
+   * default route. Returns false if the system refuses, as iOS always does.
+   */
+  bindProcessToNetwork(networkId: string | undefined): boolean;
   vibrate(pulseCount: number): void;
   shareText(text: string): Promise<void>;
 }

@@ -79,11 +79,14 @@ export function createCompositor(dependencies: Dependencies): Compositor {
 
   function listOverlays(): SceneOverlay[] {
     const layers = Object.values(webLayers.getState()).filter(isLayerShown);
-    return sortBy(layers, ['zIndex']).map(({ page, frame, area = FULL_AREA, opacity }) => ({
-      sourceId: page.id,
-      frame: frame ?? convertAreaToPixels(area, getFrameSize(settings.getState())),
-      opacity,
-    }));
+    return sortBy(layers, ['zIndex']).map(
+      ({ page, frame, area = FULL_AREA, opacity, isHiddenWhenFrozen }) => ({
+        sourceId: page.id,
+        frame: frame ?? convertAreaToPixels(area, getFrameSize(settings.getState())),
+        opacity,
+        isHiddenWhenFrozen,
+      }),
+    );
   }
 
   const scene = createDerivedStore(() => {

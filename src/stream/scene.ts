@@ -27,7 +27,10 @@ export interface SceneInset {
   border: boolean;
 }
 
-export type SceneOverlay = Pick<SceneLayer, 'sourceId' | 'frame' | 'opacity'>;
+export type SceneOverlay = Pick<
+  Scene['layers'][number],
+  'sourceId' | 'frame' | 'opacity' | 'isHiddenWhenFrozen'
+>;
 
 export interface SceneInputs {
   size: FrameSize;

@@ -10,7 +10,7 @@ export type { WebLayer, WebLayerState };
 
 /** The off-screen pages of the scene, by id. A page that fails or crashes is reloaded with back-off. */
 export interface WebLayers extends ReadonlyStore<Record<string, WebLayerState>> {
-  /** Adds or updates a layer. The page loads again only if `page` or `isHiddenWhenFrozen` changed. */
+  /** Adds or updates a layer. The page loads again only if `page` changed. */
   setLayer(layer: WebLayer): void;
   /** The compositor closes the page, once the scene no longer holds it. */
   removeLayer(id: string): void;
@@ -40,10 +40,7 @@ export function createWebLayers({ clock, device, deviceEvents }: Dependencies): 
     if (!layer) return;
     const loadIndex = ++loadCount;
     updateLayer(id, { loadIndex, documentState: undefined });
-    device.openWebLayer(
-      createLayerConfig(layer.page, layer.isHiddenWhenFrozen),
-      createLayerPolicy(layer.page, loadIndex),
-    );
+    device.openWebLayer(createLayerConfig(layer.page), createLayerPolicy(layer.page, loadIndex));
   }
 
   function openLayer(layer: WebLayer): void {
@@ -88,8 +85,7 @@ export function createWebLayers({ clock, device, deviceEvents }: Dependencies): 
     reportFailure,
     setLayer: (layer) => {
       const current = store.getState()[layer.page.id];
-      if (isEqual(current?.page, layer.page) && current?.isHiddenWhenFrozen === layer.isHiddenWhenFrozen)
-        updateLayer(layer.page.id, layer);
+      if (isEqual(current?.page, layer.page)) updateLayer(layer.page.id, layer);
       else openLayer(layer);
     },
     removeLayer: (id) => {

@@ -28,8 +28,8 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
     expect(readOutput('hbc').readBigUInt64LE()).toBe(HERMES_MAGIC_NUMBER);
   });
 
-  test('uses the native engine', () => {
-    expect(readSourcePaths()).toContain('/modules/stream-engine/src/native.ts');
+  test('uses the real libraries', () => {
+    expect(readSourcePaths()).toContain('/src/phone/libraries/phone-libraries.ts');
   });
 
   test('holds no stand-in and no test', () => {

@@ -3,14 +3,39 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import swiftLanguage from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
-import { lowerFirst } from 'es-toolkit';
+import { difference, lowerFirst } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import nitroConfig from '../../modules/stream-engine/nitro.json';
 import { findFiles, MODULE_DIRECTORY, PACKAGES_DIRECTORY } from './support';
 
 const VISION_CAMERA_DIRECTORY = path.join(PACKAGES_DIRECTORY, 'react-native-vision-camera');
 
+/** Indexes, and factors between units. */
+const COMMON_NUMBERS = [0, 1, 1e3, 1e6, 1e9];
+/** Any other number belongs in TypeScript or the core. */
+const DICTATED_NUMBERS = {
+  'AacEncoder.kt': [1024, 2], // The samples of an AAC frame, and the channels of stereo.
+  'AudioEncoder.swift': [1024],
+  'AudioSession.swift': [2],
+  'MicrophoneCapture.kt': [2],
+  'MicrophoneCapture.swift': [2],
+  'MicrophoneController.swift': [2],
+  'GlContext.kt': [2, 8], // OpenGL ES 2, and the bits of a color channel.
+  'HybridIosSocket.swift': [2, 256], // A size as a big-endian uint16.
+  'OffscreenPage.kt': [100], // The text zoom, in percent, that changes nothing.
+  'ScenePainter.swift': [8, 90, 180, 270], // The bits of a color channel, and right angles.
+  'StreamCameraOutput.swift': [90],
+  'TemperatureMonitor.kt': [10], // Tenths of a degree.
+  'TextureSource.kt': [16], // A 4x4 matrix.
+  'VideoEncoder.swift': [8], // Bits per byte.
+};
+
 const readText = (file: string) => readFileSync(file, 'utf8');
+
+function listNumbers(source: string) {
+  const code = source.replace(/".*?"|\/\/.*|\/\*[\s\S]*?\*\//g, '');
+  return (code.match(/\b\d\w*(\.\d+)?/g) ?? []).map((literal) => Number(literal.replace(/_|L$/g, '')));
+}
 
 /** Lists the first group of each match, without whitespace, trailing commas or package names. */
 function listSignatures(source: string, pattern: RegExp) {
@@ -33,9 +58,8 @@ describe.each([
     definition: /(func \w+\([^)]*\)|var \w+)/g,
   },
 ])('on $platform', ({ platform, extension, declaration, definition }) => {
-  const sources = findFiles(path.join(MODULE_DIRECTORY, platform), new RegExp(`\\.${extension}$`)).map(
-    readText,
-  );
+  const files = findFiles(path.join(MODULE_DIRECTORY, platform), new RegExp(`\\.${extension}$`));
+  const sources = files.map(readText);
   const ownSpecs = Object.entries(nitroConfig.autolinking)
     .filter(([, platforms]) => platform in platforms)
     .map(([name]) => [name, MODULE_DIRECTORY]);
@@ -48,6 +72,17 @@ describe.each([
   test('no source defines a timeout', () => {
     const timeoutConstant = /(?:val|let) \w*(?:timeout|linger|duration|delay)\w* = \d.*/gi;
     expect(sources.flatMap((source) => source.match(timeoutConstant) ?? [])).toEqual([]);
+  });
+
+  test('every number is a unit factor, or dictated by an API or a format', () => {
+    const unexplainedNumbers = files.flatMap((file) => {
+      const fileName = path.basename(file);
+      const allowedNumbers = [...COMMON_NUMBERS, ...(DICTATED_NUMBERS[fileName] ?? [])];
+      return difference(listNumbers(readText(file)), allowedNumbers).map(
+        (number) => `${fileName}: ${number}`,
+      );
+    });
+    expect(unexplainedNumbers).toEqual([]);
   });
 
   test.each(specs)('every member of %s is implemented', (name, packageDirectory) => {

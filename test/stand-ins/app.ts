@@ -87,6 +87,7 @@ export async function launchTestApp(options: TestAppOptions = {}) {
     setBackgroundStreaming: vi.fn(),
     setBackgroundRelaying: vi.fn(),
     watchBackgroundFailure: backgroundFailure.watchValue,
+    bindProcessToNetwork: vi.fn((_networkId?: string) => false),
     vibrate: vi.fn(),
     shareText: vi.fn(async () => {}),
   } satisfies SystemService;

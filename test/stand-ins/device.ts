@@ -83,7 +83,7 @@ export function createTestDevice(capabilities: CameraCapabilities) {
     startEncoders: vi.fn<DeviceLayer['startEncoders']>(async () => {}),
     stopEncoders: vi.fn(),
     setVideoBitrate: vi.fn(),
-    setDrawLimits: vi.fn(),
+    setPreviewFrameInterval: vi.fn(),
     startMicrophone: vi.fn<DeviceLayer['startMicrophone']>(async () => {}),
     stopMicrophone: vi.fn(),
     openWebLayer: vi.fn<DeviceLayer['openWebLayer']>(),

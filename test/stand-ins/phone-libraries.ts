@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 import { createNanoEvents } from 'nanoevents';
 import { vi } from 'vitest';
+import nitroConfig from '../../modules/stream-engine/nitro.json';
 import { createTestAppState } from './app-state';
 import { createTestFileSystem } from './expo-file-system';
 import { createTestScreen } from './expo-screen';
@@ -43,33 +44,53 @@ function createTestReactNative(platform) {
     AppRegistry: { registerHeadlessTask: noop },
     AppState: createTestAppState(),
     Dimensions: createTestDimensions(),
+    Image: vi.fn(),
     PermissionsAndroid: { request: vi.fn(async () => 'granted') },
+    PixelRatio: { get: () => 3 },
     Platform: { OS: platform, Version: platform === 'android' ? 36 : '26.4' },
     Settings: { get: (key) => settings[key], set: (changes) => Object.assign(settings, changes) },
     Vibration: { vibrate: vi.fn() },
+    View: vi.fn(({ children }) => children),
+  };
+}
+
+function createNativeObjects() {
+  return {
+    AndroidMedia: {
+      setAudioTiming: vi.fn(),
+      listAacEncoderNames: () => ['c2.android.aac.encoder'],
+      listVideoEncoders: () => [{ name: 'c2.vendor.avc.encoder', isHardwareAccelerated: true }],
+    },
+    AndroidPower: {
+      setNetworksRequested: noop,
+      bindProcessToNetwork: vi.fn(() => true),
+      startService: vi.fn(async () => {}),
+      stopService: noop,
+      vibrateAsAlarm: vi.fn(),
+    },
+    CameraBridge: { createPreviewRenderer: () => ({}) },
+    Core: { attach: noop, setMuted: vi.fn() },
+    IosPrivacy: { excludeAppDataFromBackup: vi.fn(), probeLocalNetworkAccess: async () => true },
+    Phone: {
+      getCaptureClockMs: vi.fn(),
+      setScene: vi.fn(),
+      setVideoBitrate: noop,
+      setWebLayerRate: vi.fn(),
+      startEncoders: vi.fn(async () => {}),
+      stopEncoders: noop,
+    },
   };
 }
 
 /** Nitro throws for an object that only the other platform registers. */
-function createTestStreamEngine(platform) {
-  const power = {
-    setNetworksRequested: noop,
-    startService: vi.fn(async () => {}),
-    stopService: noop,
-    vibrateAsAlarm: vi.fn(),
-  };
-  const privacy = { excludeAppDataFromBackup: vi.fn(), probeLocalNetworkAccess: async () => true };
-  function getHybridObject(object, requiredPlatform) {
-    if (platform !== requiredPlatform) throw new Error(`The hybrid object is not registered on ${platform}`);
-    return object;
+function createTestNitro(platform) {
+  const objects = createNativeObjects();
+  function createHybridObject(name) {
+    const platforms = nitroConfig.autolinking[name];
+    if (!platforms.all && !platforms[platform]) throw new Error(`${name} is not registered on ${platform}`);
+    return objects[name];
   }
-  return {
-    power,
-    privacy,
-    createAndroidPower: () => getHybridObject(power, 'android'),
-    createIosPrivacy: () => getHybridObject(privacy, 'ios'),
-    getEngine: () => ({ core: {}, device: {}, cameraBridge: {} }),
-  };
+  return { objects, createHybridObject };
 }
 
 /** Stands in for `phoneLibraries`. Call it inside a test. */
@@ -81,16 +102,18 @@ export function createTestLibraries(platform: 'android' | 'ios') {
     battery: createTestBattery(),
     fileSystem: createTestFileSystem(),
     keychain: createTestKeychain(),
+    NativeFrameRendererView: vi.fn(),
+    nitro: createTestNitro(platform),
     reactNative: createTestReactNative(platform),
     screenOrientation: { addOrientationChangeListener: () => ({ remove: noop }) },
     sharing: { shareAsync: vi.fn(async () => {}) },
     speech: {},
-    streamEngine: createTestStreamEngine(platform),
     visionCamera: {
       cameraPermissionStatus: 'not-determined',
       microphonePermissionStatus: 'not-determined',
       createOrientationManager: () => ({ currentOrientation: 'up', startOrientationUpdates: noop }),
     },
+    WebView: vi.fn(),
     Zeroconf: class {
       on = noop;
     },

@@ -1,5 +1,5 @@
 import { noop } from 'es-toolkit';
-import type { AudioPortKind, Microphone, MicrophoneAccess, MicrophoneConfig } from 'stream-engine';
+import type { AudioPort, Microphone, MicrophoneAccess, MicrophoneConfig } from 'stream-engine';
 import type { Environment } from '../../environment/environment';
 
 /** The tones differ in pitch and by 12 dB, so that a listener or a test can tell them apart. */
@@ -8,6 +8,8 @@ export const TEST_MICROPHONES = {
   headset: { id: 'headset', name: 'Headset microphone', kind: 'bluetooth', frequencyHz: 440, peakDbfs: -12 },
 } as const;
 export const COMPUTER_MICROPHONE: Microphone = { id: 'computer', name: 'Computer microphone', kind: 'other' };
+const EARBUDS: AudioPort = { id: 'earbuds', name: 'Earbuds', kind: 'bluetooth' };
+const SPEAKER: AudioPort = { id: 'speaker', name: 'Speaker', kind: 'builtIn' };
 /** The sound card has a clock of its own. Samples beyond this backlog are dropped to keep lip sync. */
 const MAX_BACKLOG_SECONDS = 0.06;
 
@@ -25,8 +27,8 @@ export function listMicrophones({ isHeadsetConnected, cameraSource }: Environmen
   ].map(({ id, name, kind }) => ({ id, name, kind }));
 }
 
-export function listAudioOutputs({ isHeadsetConnected }: Environment): AudioPortKind[] {
-  return [isHeadsetConnected ? TEST_MICROPHONES.headset.kind : 'builtIn'];
+export function listAudioOutputs({ isHeadsetConnected }: Environment): AudioPort[] {
+  return [isHeadsetConnected ? EARBUDS : SPEAKER];
 }
 
 export function getMicrophoneAccess({ isCallActive, isMicrophoneTaken }: Environment): MicrophoneAccess {

@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import type { AudioPortKind, MicrophoneConfig, Microphone as MicrophoneInput } from 'stream-engine';
+import type { AudioPort, MicrophoneConfig, Microphone as MicrophoneInput } from 'stream-engine';
 import { createDerivedStore, createStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
 import type { Clock } from '../../services/services';
 import { getAudioFormat, SILENCE_THRESHOLD_DBFS } from '../../stream/audio-format';
@@ -13,7 +13,7 @@ const SILENCE_WARNING_AFTER_MS = 8000;
 export interface MicrophoneState {
   inputs: MicrophoneInput[];
   /** Where the phone plays sound. Before Android 13 it lists every connected output. */
-  outputKinds: AudioPortKind[];
+  outputs: AudioPort[];
   isSilent: boolean;
 }
 
@@ -31,7 +31,7 @@ interface Dependencies extends SupervisorDependencies {
 
 export function createMicrophone(dependencies: Dependencies): Microphone {
   const { clock, core, deviceEvents, settings, captureStatus } = dependencies;
-  const store = createStore<MicrophoneState>(() => ({ inputs: [], outputKinds: [], isSilent: false }));
+  const store = createStore<MicrophoneState>(() => ({ inputs: [], outputs: [], isSilent: false }));
   const peakDbfs = createStore(() => SILENCE_DBFS);
   const supervisor = createCaptureSupervisor(dependencies);
   let silenceTimer: ReturnType<typeof setTimeout> | undefined;
@@ -75,8 +75,8 @@ export function createMicrophone(dependencies: Dependencies): Microphone {
   }
 
   deviceEvents.on('onMicrophones', (inputs) => store.setState({ inputs: inputs.map(nameInput) }));
-  deviceEvents.on('onAudioOutputs', (outputKinds) => {
-    if (!isEqual(outputKinds, store.getState().outputKinds)) store.setState({ outputKinds });
+  deviceEvents.on('onAudioOutputs', (outputs) => {
+    if (!isEqual(outputs, store.getState().outputs)) store.setState({ outputs });
   });
   core.on('audioLevel', (level) => {
     peakDbfs.setState(level.peakDbfs);

@@ -21,7 +21,6 @@ test('a source is rendered at the stream’s size, above the cameras', async () 
     url: ALERT_URL,
     widthPx: 1920,
     heightPx: 1080,
-    isHiddenWhenFrozen: false,
   });
   expect(app.getLayerIds()).toEqual(['back', 'front', id]);
 });

@@ -40,10 +40,10 @@ test.each(INTERRUPTIONS)('an alert source leaves the scene after %s', async (_na
 });
 
 test('the device layer is told when a source becomes an alert source', async () => {
-  const { runtime, device, id } = await launchWithSource('overlay');
+  const { runtime, deviceState, id } = await launchWithSource('overlay');
   const [{ name, content }] = runtime.browserSources.getState();
   await runtime.browserSources.saveSource({ name, content, role: 'alert' }, id);
-  expect(device.openWebLayer.mock.lastCall[0]).toMatchObject({ id, isHiddenWhenFrozen: true });
+  expect(deviceState.scene.layers.at(-1)).toMatchObject({ sourceId: id, isHiddenWhenFrozen: true });
 });
 
 test('a source fills every scene of a resolution change', async () => {

@@ -33,14 +33,8 @@ export function startHeatControl(dependencies: Dependencies): void {
 
   watchDerived(getBrightnessLimit, (limit) => system.setBrightnessLimit(limit));
   watchDerived(
-    () => ({
-      previewFrameInterval: isApplied('preview')
-        ? Math.ceil(compositor.scene.getState().fps / REDUCED_PREVIEW_FPS)
-        : 1,
-      pageDrawDelayMs: isApplied('webLayers') ? 1000 / REDUCED_WEB_LAYER_FPS : 0,
-    }),
-    ({ previewFrameInterval, pageDrawDelayMs }) =>
-      device.setDrawLimits(previewFrameInterval, pageDrawDelayMs),
+    () => (isApplied('preview') ? Math.ceil(compositor.scene.getState().fps / REDUCED_PREVIEW_FPS) : 1),
+    (frameInterval) => device.setPreviewFrameInterval(frameInterval),
   );
   watchDerived(
     () => (isApplied('webLayers') ? REDUCED_WEB_LAYER_FPS : MAX_WEB_LAYER_FPS),

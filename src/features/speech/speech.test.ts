@@ -5,13 +5,15 @@ import { listNoticeCodes, startAudioLevels } from '../../../test/stand-ins/notic
 
 const ALL_ON = { readsNotices: true, readsPaidEvents: true, readsChat: true };
 
+const createOutput = (kind) => ({ id: kind, name: kind, kind });
+
 async function launchSpeechApp(settings = ALL_ON, outputKinds = ['wired']) {
   const app = await launchChatApp();
   const { runtime, deviceState, network, speechEngine } = app;
   startAudioLevels(app.core);
   await app.addChannel('twitch');
   await runtime.speech.settings.update(settings);
-  deviceState.listener.onAudioOutputs(outputKinds);
+  deviceState.listener.onAudioOutputs(outputKinds.map(createOutput));
 
   async function waitForSpokenTexts(durationMs = 10_000) {
     await vi.advanceTimersByTimeAsync(durationMs);
@@ -61,7 +63,7 @@ describe('switches and outputs', () => {
   });
 
   test.each([
-    ['unplugging the headphones', (listener) => listener.onAudioOutputs(['builtIn'])],
+    ['unplugging the headphones', (listener) => listener.onAudioOutputs([createOutput('builtIn')])],
     ['a call', (listener) => listener.onMicrophoneAccess({ isInCall: true })],
   ])('%s stops speech at once and empties the queue', async (_name, reportChange) => {
     const { deviceState, postEachKind, speechEngine, waitForSpokenTexts } = await launchSpeechApp();
@@ -82,7 +84,7 @@ describe('switches and outputs', () => {
     const app = await launchSpeechApp({ ...ALL_ON, allowsSpeaker: true });
     await app.sendCrewMessage('Your address is visible');
     await app.sendCrewMessage('Turn around');
-    app.deviceState.listener.onAudioOutputs(['builtIn']);
+    app.deviceState.listener.onAudioOutputs([createOutput('builtIn')]);
     expect(app.speechEngine.stopSpeaking).toHaveBeenCalledOnce();
     expect(await app.waitForSpokenTexts()).toEqual(['Mod says: Your address is visible']);
   });

@@ -1,4 +1,4 @@
-import type { AudioPortKind } from 'stream-engine';
+import type { AudioPort } from 'stream-engine';
 import { createDerivedStore, type ReadonlyStore } from '../../lib/state/store';
 import {
   type DocumentDependencies,
@@ -26,7 +26,7 @@ interface Dependencies extends DocumentDependencies, NoticeSpeechDependencies {
   captureStatus: ReadonlyStore<{ isInterrupted: boolean }>;
   chat: Chat;
   clock: Clock;
-  microphone: ReadonlyStore<{ outputKinds: AudioPortKind[] }>;
+  microphone: ReadonlyStore<{ outputs: AudioPort[] }>;
   speechEngine: SpeechService;
 }
 
@@ -34,7 +34,10 @@ export async function loadSpeech(dependencies: Dependencies): Promise<Speech> {
   const { captureStatus, chat, microphone, notices, speechEngine } = dependencies;
   const settings = await loadDocument(dependencies, SPEECH_SETTINGS_DOCUMENT);
   const output = createDerivedStore(() =>
-    getSpeechOutput(microphone.getState().outputKinds, settings.getState()),
+    getSpeechOutput(
+      microphone.getState().outputs.map(({ kind }) => kind),
+      settings.getState(),
+    ),
   );
   const allowedKinds = createDerivedStore(() =>
     captureStatus.getState().isInterrupted ? [] : listAllowedKinds(output.getState(), settings.getState()),

@@ -127,6 +127,7 @@ export function createPhoneCameras(dependencies: Dependencies): CameraService {
       const controller = getController(facing);
       if (controller?.device.hasTorch) await controller.setTorchMode(isOn ? 'on' : 'off');
     },
-    watchQrCodes: (listener) => pollQrCodes(() => bridge.readQrCode(), listener),
+    watchQrCodes: (listener) =>
+      pollQrCodes((widthPx, heightPx) => bridge.readQrCode(widthPx, heightPx), listener),
   };
 }

@@ -13,25 +13,26 @@ import {
   AppState,
   BackHandler,
   Dimensions,
+  Image,
   Linking,
   PermissionsAndroid,
+  PixelRatio,
   Platform,
   Settings,
   Share,
   Vibration,
+  View,
 } from 'react-native';
 import * as keychain from 'react-native-keychain';
-import { VisionCamera } from 'react-native-vision-camera';
+import { NitroModules } from 'react-native-nitro-modules';
+import { NativeFrameRendererView, VisionCamera } from 'react-native-vision-camera';
+import { WebView } from 'react-native-webview';
 import Zeroconf from 'react-native-zeroconf';
-import { createAndroidPower, createIosPrivacy } from 'stream-engine/native';
-import { getEngine } from '../native/engine';
-import { platform } from '../native/platform';
-import { Preview } from '../views/Preview';
-import { RemoteImage } from '../views/RemoteImage';
-import { WebTile } from '../views/WebTile';
+import type { NativeObjectFactory } from 'stream-engine/native';
+import type { PlatformName } from '../native/platform';
 
 export const phoneLibraries = {
-  platform,
+  platform: Platform.OS as PlatformName,
   appVersion: Constants.expoConfig?.version,
   accelerometer: Accelerometer,
   battery,
@@ -41,24 +42,28 @@ export const phoneLibraries = {
   hermes: HermesInternal,
   keepAwake,
   keychain,
+  NativeFrameRendererView,
+  nitro: NitroModules as NativeObjectFactory,
   reactNative: {
     AppRegistry,
     AppState,
     BackHandler,
     Dimensions,
+    Image,
     Linking,
     PermissionsAndroid,
+    PixelRatio,
     Platform,
     Settings,
     Share,
     Vibration,
+    View,
   },
   screenOrientation,
   sharing,
   speech,
-  streamEngine: { createAndroidPower, createIosPrivacy, getEngine },
-  views: { Preview, RemoteImage, WebTile },
   visionCamera: VisionCamera,
+  WebView,
   Zeroconf,
 };
 

@@ -1,5 +1,1 @@
-import { Platform } from 'react-native';
-
 export type PlatformName = 'android' | 'ios';
-
-export const platform: PlatformName = Platform.OS === 'ios' ? 'ios' : 'android';

@@ -59,22 +59,29 @@ test('a change of the text size is reported', async () => {
 });
 
 test('a stream starts the foreground service on Android', async () => {
-  const { system, streamEngine } = createFixture('android');
+  const { system, nitro } = createFixture('android');
   system.setBackgroundStreaming(true);
   await vi.advanceTimersByTimeAsync(0);
-  expect(streamEngine.power.startService).toHaveBeenCalledWith(
+  expect(nitro.objects.AndroidPower.startService).toHaveBeenCalledWith(
     expect.objectContaining({ isCapturing: true }),
   );
 });
 
 test('Android vibrates as an alarm', () => {
-  const { system, streamEngine } = createFixture('android');
+  const { system, nitro } = createFixture('android');
   system.vibrate(1);
-  expect(streamEngine.power.vibrateAsAlarm).toHaveBeenCalledWith([0, 400]);
+  expect(nitro.objects.AndroidPower.vibrateAsAlarm).toHaveBeenCalledWith([0, 400]);
 });
 
 test('iOS vibrates through React Native', () => {
   const { system, reactNative } = createFixture('ios');
   system.vibrate(1);
   expect(reactNative.Vibration.vibrate).toHaveBeenCalledWith([0]);
+});
+
+test.each([
+  ['android', true],
+  ['ios', false],
+])('binding the process to a network on %s returns %s', (platform, expected) => {
+  expect(createFixture(platform).system.bindProcessToNetwork('437197393933')).toBe(expected);
 });

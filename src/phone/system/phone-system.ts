@@ -11,7 +11,7 @@ import { createScreenBrightness, keepScreenAwake } from './screen';
 import { watchBattery, watchFontScale, watchVisibility } from './sensors';
 import { createVibrationPattern } from './vibration-pattern';
 
-type PlatformSystem = BackgroundStreaming & Pick<SystemService, 'vibrate'>;
+type PlatformSystem = BackgroundStreaming & Pick<SystemService, 'bindProcessToNetwork' | 'vibrate'>;
 
 function createRotationWatcher(libraries: PhoneLibraries): SystemService['watchDisplayRotation'] {
   const { platform, visionCamera } = libraries;
@@ -23,13 +23,14 @@ function createRotationWatcher(libraries: PhoneLibraries): SystemService['watchD
 
 function createAndroidSystem(libraries: PhoneLibraries): PlatformSystem {
   const { AppRegistry, AppState } = libraries.reactNative;
-  const power = libraries.streamEngine.createAndroidPower();
+  const power = libraries.nitro.createHybridObject('AndroidPower');
   return {
     ...createBackgroundStreaming({
       appState: AppState,
       service: createForegroundService(power, AppRegistry),
       setNetworksRequested: (isRequested) => power.setNetworksRequested(isRequested),
     }),
+    bindProcessToNetwork: (networkId) => power.bindProcessToNetwork(networkId),
     vibrate: (pulseCount) => power.vibrateAsAlarm(createVibrationPattern(pulseCount, 'android')),
   };
 }
@@ -51,6 +52,7 @@ function createIosSystem(libraries: PhoneLibraries): PlatformSystem {
       listener(false);
       return noop;
     },
+    bindProcessToNetwork: () => false,
     vibrate: (pulseCount) => Vibration.vibrate(createVibrationPattern(pulseCount, 'ios')),
   };
 }

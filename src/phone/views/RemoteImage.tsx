@@ -1,15 +1,21 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet } from 'react-native';
 import type { RemoteImageProps } from '../../services/services';
+import type { PhoneLibraries } from '../libraries/phone-libraries';
+import { FILL_PARENT } from './fill';
 
-export function RemoteImage({ url, onError }: RemoteImageProps): ReactElement {
+export function RemoteImage({
+  url,
+  onError,
+  libraries,
+}: RemoteImageProps & { libraries: PhoneLibraries }): ReactElement {
+  const { Image } = libraries.reactNative;
   return (
     <Image
       source={{ uri: url }}
       resizeMode="contain"
       fadeDuration={0}
       onError={onError}
-      style={StyleSheet.absoluteFill}
+      style={FILL_PARENT}
     />
   );
 }

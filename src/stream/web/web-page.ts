@@ -7,6 +7,8 @@ import type { FrameMessage, FrameScriptOptions, PageReport } from './protocol';
 
 /** What any frame of a layer or a tile may navigate to. Other schemes open files or other apps. */
 const ALLOWED_URL_PATTERN = '^(https?|about|data|blob):';
+/** RFC 9110 defines 4xx and 5xx as the error classes. */
+const MIN_ERROR_STATUS = 400;
 /** Covers the few display frames between a frame's commit and its arrival in the texture. */
 const DISPLAY_DELAY_MS = 100;
 const MAX_REPORT_LENGTH = 4_000_000;
@@ -36,15 +38,16 @@ export function createFrameScript(page: WebPage, { loadIndex = 0, scale = 1 } = 
   return `{const frameScriptOptions = ${JSON.stringify(options)};${bundledScript.script}}`;
 }
 
-export function createLayerConfig(page: WebPage, isHiddenWhenFrozen?: boolean): WebLayerConfig {
+export function createLayerConfig(page: WebPage): WebLayerConfig {
   const { layoutWidthPx: _layoutWidthPx, css: _css, ...config } = page;
-  return { ...config, isHiddenWhenFrozen };
+  return config;
 }
 
 export function createLayerPolicy(page: WebPage, loadIndex: number): WebLayerPolicy {
   return {
     frameScript: createFrameScript(page, { loadIndex }),
     allowedUrlPattern: ALLOWED_URL_PATTERN,
+    minErrorStatus: MIN_ERROR_STATUS,
     displayDelayMs: DISPLAY_DELAY_MS,
   };
 }
