@@ -12,7 +12,7 @@ export interface Choice<Value> {
 
 interface ChoiceFieldProps<Value> extends FieldProps {
   choices: readonly Choice<Value>[];
-  value: Value;
+  value: Value | undefined;
   onChange: (value: Value) => void;
   disabled?: boolean;
 }

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { type Choice, ChoiceField } from '../../ui/ChoiceField';
-import type { SourceRole } from './source-role';
+import type { FieldsProps } from './PageFields';
+import { getDefaultRole, type SourceRole } from './source-role';
 
 const ROLE_CHOICES: Choice<SourceRole>[] = [
   { value: 'overlay', label: 'Overlay' },
@@ -14,19 +16,18 @@ const ROLE_HINTS: Record<SourceRole, string> = {
   cover: 'Keeps its last picture, and the cameras stay hidden until it has loaded.',
 };
 
-interface RoleFieldProps {
-  value?: SourceRole;
-  onChange: (role: SourceRole) => void;
-}
-
-export function RoleField({ value = 'overlay', onChange }: RoleFieldProps): ReactElement {
+export function RoleField({ control }: FieldsProps): ReactElement {
+  const { field, fieldState } = useController({ control, name: 'role' });
+  const [kind, name, page] = useWatch({ control, name: ['kind', 'name', 'page'] });
+  const role = field.value ?? getDefaultRole({ kind, name, page });
   return (
     <ChoiceField
       label="Use as"
-      hint={ROLE_HINTS[value]}
+      hint={role && ROLE_HINTS[role]}
+      error={role ? undefined : fieldState.error?.message}
       choices={ROLE_CHOICES}
-      value={value}
-      onChange={onChange}
+      value={role}
+      onChange={field.onChange}
     />
   );
 }

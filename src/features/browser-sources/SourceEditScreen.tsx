@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { SAVE_FAILED_MESSAGE } from '../../lib/storage/stored-document';
 import { getFrameSize } from '../../stream/frame-size';
@@ -59,11 +59,7 @@ export function SourceEditScreen(): ReactElement {
           label="Only for me"
           hint="Shows on your screen, and not on the stream"
         />
-        <Controller
-          control={control}
-          name="role"
-          render={({ field }) => <RoleField value={field.value} onChange={field.onChange} />}
-        />
+        <RoleField control={control} />
       </Section>
       {kind === 'page' && <PageLayoutSection control={control} />}
     </FormScreen>

@@ -14,7 +14,7 @@ import {
   type SourceKind,
   sourceKindSchema,
 } from './source-content';
-import { sourceRoleSchema } from './source-role';
+import { getDefaultRole, sourceRoleSchema } from './source-role';
 
 const MAX_CSS_LENGTH = 100_000;
 const TEXT_PAGE_SIZE: FrameSize = { widthPx: 800, heightPx: 160 };
@@ -24,7 +24,8 @@ const pageLengthSchema = createIntegerRangeSchema(16, 4096, 'px');
 const fieldsSchema = z.object({
   kind: sourceKindSchema,
   name: z.string().trim().max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`),
-  role: sourceRoleSchema,
+  /** Undefined until the user chooses one. */
+  role: sourceRoleSchema.optional(),
   isPrivate: z.boolean(),
   page: z.string(),
   pageWidth: z.string(),
@@ -54,7 +55,7 @@ function readContent({
 
 /** The error of each kind's content goes to the field that has the kind's name. */
 export const sourceFormSchema = fieldsSchema.transform((fields, context) => {
-  const { kind, name, role, isPrivate, usesDefaultCss, customCss, image } = fields;
+  const { kind, name, isPrivate, usesDefaultCss, customCss, image } = fields;
   const addIssue = (field: keyof SourceFields, message?: string): never => {
     context.addIssue({ code: 'custom', path: [field], message });
     return z.NEVER;
@@ -69,6 +70,8 @@ export const sourceFormSchema = fieldsSchema.transform((fields, context) => {
   };
   const content = readContent(fields);
   if ('error' in content) return addIssue(kind, content.error);
+  const role = fields.role ?? getDefaultRole(fields);
+  if (!role) return addIssue('role', 'Choose Alert if this page shows your alerts');
   return { name, role, isPrivate, usesDefaultCss, customCss, content, pageSize };
 });
 
@@ -87,7 +90,7 @@ export function createFormFields(
   return {
     kind,
     name: hasDefaultName ? '' : (source?.name ?? ''),
-    role: source?.role ?? 'overlay',
+    role: source?.role,
     isPrivate,
     page: url ?? html ?? '',
     pageWidth: String(pageSize.widthPx),
