@@ -1,6 +1,7 @@
 import { attemptAsync, omit } from 'es-toolkit';
 import type { StreamServerConfig } from 'stream-engine';
 import { normalizeUnicode } from '../../lib/parsing/normalize-unicode';
+import { findFreeName } from '../../lib/parsing/unique-name';
 import { createSerialQueue } from '../../lib/state/serial-queue';
 import { createDerivedStore, createStore, type ReadonlyStore } from '../../lib/state/store';
 import { createSecretVault, type VaultDependencies } from '../../lib/storage/secret-vault';
@@ -80,10 +81,11 @@ export function normalizeName(name: string): string {
 /** Adds a number to `baseName` if it is taken. */
 export function createUniqueName(baseName: string, takenNames: string[]): string {
   const taken = new Set(takenNames.map(normalizeName));
-  let name = baseName;
-  for (let number = 2; taken.has(normalizeName(name)); number++)
-    name = `${baseName.slice(0, MAX_BASE_NAME_LENGTH)} ${number}`;
-  return name;
+  return findFreeName(
+    baseName,
+    (name) => taken.has(normalizeName(name)),
+    (number) => `${baseName.slice(0, MAX_BASE_NAME_LENGTH)} ${number}`,
+  );
 }
 
 function serializeCredentials({ passphrase, streamId, obs }: Credentials): string {

@@ -1,6 +1,7 @@
 import { difference, isEqual, omit, sortBy } from 'es-toolkit';
 import { type CoreClient, getLinkId, type RelayLink } from 'stream-engine';
 import { z } from 'zod';
+import { findFreeName } from '../../lib/parsing/unique-name';
 import { createDerivedStore, createStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
 import {
   type DocumentDefinition,
@@ -47,8 +48,11 @@ interface Dependencies extends DocumentDependencies {
 function upsertLink(links: NamedLink[], link: NamedLink): NamedLink[] {
   const otherLinks = [...BUILT_IN_LINKS, ...links].filter(({ id }) => id !== link.id);
   const usedNames = new Set(otherLinks.map(({ name }) => name));
-  let name = link.name;
-  for (let suffix = 2; usedNames.has(name); suffix++) name = `${link.name} (${suffix})`;
+  const name = findFreeName(
+    link.name,
+    (candidate) => usedNames.has(candidate),
+    (number) => `${link.name} (${number})`,
+  );
   const linksById = new Map(links.map((known) => [known.id, known]));
   return [...linksById.set(link.id, { ...link, name }).values()];
 }

@@ -1,11 +1,17 @@
-import { attemptAsync, isEqual } from 'es-toolkit';
+import { attemptAsync, isEqual, memoize, noop } from 'es-toolkit';
 import type { Session } from '../../../stream/session';
 import { type Address, formatUrl } from '../address/address';
 import { detectKind } from '../address/destination-kind';
 import { DEFAULT_LATENCY_MS, MAX_BASE_NAME_LENGTH, MAX_DESTINATION_COUNT } from '../address/limits';
 import { getPlatform } from '../address/platforms';
 import type { Destination } from '../destination-rows';
-import { createServerConfig, type DestinationInput, type Destinations, normalizeName } from '../destinations';
+import {
+  createServerConfig,
+  createUniqueName,
+  type DestinationInput,
+  type Destinations,
+  normalizeName,
+} from '../destinations';
 
 export type ImportRefusal = 'streaming' | 'limitReached' | 'saveFailed';
 
@@ -29,17 +35,6 @@ export function createInput(address: Address): DestinationInput {
   };
 }
 
-async function hasSameServer(
-  destinations: Destinations,
-  saved: Destination,
-  input: DestinationInput,
-): Promise<boolean> {
-  const [, credentials] = await attemptAsync(() => destinations.readCredentials(saved));
-  return (
-    !!credentials && isEqual(createServerConfig({ ...saved, ...credentials }), createServerConfig(input))
-  );
-}
-
 interface PlannedDestination {
   input: DestinationInput;
   /** An identical destination exists, as after scanning a code twice. */
@@ -48,22 +43,24 @@ interface PlannedDestination {
 
 /** Gives each address a name that overwrites nothing. */
 async function planImport(destinations: Destinations, addresses: Address[]): Promise<PlannedDestination[]> {
-  const savedByName = new Map(destinations.getState().map((saved) => [normalizeName(saved.name), saved]));
-  const plannedByName = new Map<string, PlannedDestination>();
+  const saved = destinations.getState();
+  const readServer = memoize((destination: Destination) =>
+    destinations.readServerConfig(destination).catch(noop),
+  );
+  const planned: PlannedDestination[] = [];
   for (const input of addresses.map(createInput)) {
-    for (let number = 1; ; number++) {
-      const name = number === 1 ? input.name : `${input.name} ${number}`;
-      const key = normalizeName(name);
-      const saved = savedByName.get(key);
-      if (plannedByName.has(key) || (saved && !(await hasSameServer(destinations, saved, input)))) continue;
-      plannedByName.set(key, {
-        input: { ...input, name: saved?.name ?? name },
-        isSaved: saved !== undefined,
-      });
-      break;
-    }
+    const server = createServerConfig(input);
+    const servers = await Promise.all(
+      saved.map((destination) => destination.url === input.url && readServer(destination)),
+    );
+    // The name of an identical destination counts as free, so that it is found and not added again.
+    const others = saved.filter((_, index) => !isEqual(servers[index], server));
+    const takenNames = [...others, ...planned.map((entry) => entry.input)].map(({ name }) => name);
+    const name = createUniqueName(input.name, takenNames);
+    const match = saved.find((destination) => normalizeName(destination.name) === normalizeName(name));
+    planned.push({ input: { ...input, name: match?.name ?? name }, isSaved: match !== undefined });
   }
-  return [...plannedByName.values()];
+  return planned;
 }
 
 /** Saves every address as a destination, or none, and activates the first. */
