@@ -54,7 +54,7 @@ function LinkSection({ link }: { link: Link }): ReactElement {
         error={refusedMode && plan.findError(withMode(refusedMode))}
         onChange={selectMode}
       />
-      <AllowanceField linkId={link.id} />
+      <AllowanceField linkId={link.id} hint="Once it is used up, this link is only a backup" />
       <LinkUsage linkId={link.id} allowanceGb={allowancesGb[link.id] ?? null} />
       {link.type === 'relay' && !link.isAvailable && (
         <Button label="Remove from this list" onPress={() => links.removeLink(link.id)} />

@@ -96,6 +96,37 @@ test.each([
   expect(app.runtime.dataBudget.conditions.getState()).toEqual(expected);
 });
 
+async function useUpAllowance(modes = {}) {
+  const app = await launchTestApp();
+  vi.setSystemTime(new Date(2027, 0, 31));
+  await app.runtime.dataBudget.plan.update({ modes, allowancesGb: { cellular: 0.1 } });
+  await streamMegabytePerSecond(app, 100);
+  return { ...app, getCoreModes: () => app.core.getCommands('setLinkModes').at(-1).modes };
+}
+
+test('a link whose allowance is used up becomes a backup, and its stored mode stays', async () => {
+  const { getCoreModes, runtime } = await useUpAllowance();
+  expect(getCoreModes()).toEqual({ cellular: 'backup' });
+  expect(runtime.dataBudget.plan.getState().modes).toEqual({});
+});
+
+test('a link that is off stays off when its allowance is used up', async () => {
+  expect((await useUpAllowance({ cellular: 'off' })).getCoreModes()).toEqual({ cellular: 'off' });
+});
+
+test('raising a used-up allowance restores the mode', async () => {
+  const { getCoreModes, runtime } = await useUpAllowance();
+  await runtime.dataBudget.plan.update({ allowancesGb: { cellular: 1 } });
+  expect(getCoreModes()).toEqual({});
+});
+
+test('a new month restores the mode', async () => {
+  const app = await useUpAllowance();
+  vi.setSystemTime(new Date(2027, 1, 1));
+  await streamMegabytePerSecond(app, 1);
+  expect(app.getCoreModes()).toEqual({});
+});
+
 test('both months keep their totals when the clock crosses the first of the month and returns', async () => {
   const app = await launchTestApp();
   vi.setSystemTime(new Date(2027, 0, 31, 23, 30));

@@ -69,9 +69,22 @@ export async function loadDataBudget(dependencies: Dependencies): Promise<DataBu
     return presentLinks.every((link) => getLinkMode(modes, link) === 'off') ? NO_LINK_MESSAGE : undefined;
   }
 
+  function getUsedFraction(linkId: string): number {
+    const allowanceBytes = (plan.getState().allowancesGb[linkId] ?? Infinity) * BYTES_PER_GB;
+    return (usage.getState().monthBytes[linkId] ?? 0) / allowanceBytes;
+  }
+
+  /** A link past its allowance becomes a backup. Turning it off could end the stream. */
+  function getEffectiveModes(): LinkModes {
+    const modes = { ...plan.getState().modes };
+    for (const link of links.getState()) {
+      if (getLinkMode(modes, link) === 'on' && getUsedFraction(link.id) >= 1) modes[link.id] = 'backup';
+    }
+    return modes;
+  }
+
   function listAllowanceConditions({ id, type, name }: Link): BudgetCondition[] {
-    const allowanceBytes = (plan.getState().allowancesGb[id] ?? Infinity) * BYTES_PER_GB;
-    const usedFraction = (usage.getState().monthBytes[id] ?? 0) / allowanceBytes;
+    const usedFraction = getUsedFraction(id);
     if (usedFraction < NEARLY_USED_FRACTION) return [];
     return [{ code: usedFraction < 1 ? 'allowanceNearlyUsed' : 'allowanceUsed', linkType: type, name }];
   }
@@ -86,10 +99,7 @@ export async function loadDataBudget(dependencies: Dependencies): Promise<DataBu
     const { allowancesGb } = plan.getState();
     if (allowancesGb.ethernet) void plan.update({ allowancesGb: moveEthernetEntry(allowancesGb, adapterId) });
   });
-  watchDerived(
-    () => plan.getState().modes,
-    (modes) => core.send({ type: 'setLinkModes', modes }),
-  );
+  watchDerived(getEffectiveModes, (modes) => core.send({ type: 'setLinkModes', modes }));
 
   return {
     storedPlan: plan,

@@ -76,8 +76,8 @@ test('each modem has its own allowance notice', async () => {
   transferBytes(app, 'ethernet:eth0', 1e9);
   transferBytes(app, 'ethernet:eth1', 2e9);
   expect(app.runtime.notices.getState().filter(({ code }) => code === 'allowanceUsed')).toMatchObject([
-    { text: 'Ethernet has used up its monthly allowance.' },
-    { text: 'Ethernet (2) has used up its monthly allowance.' },
+    { text: 'Ethernet has used up its monthly allowance. It is now only a backup.' },
+    { text: 'Ethernet (2) has used up its monthly allowance. It is now only a backup.' },
   ]);
 });
 

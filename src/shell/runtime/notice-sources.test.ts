@@ -55,7 +55,7 @@ test.each([
 test.each([
   [899_999_999, []],
   [999_999_999, ['Cellular is close to its monthly allowance.']],
-  [1_000_000_000, ['Cellular has used up its monthly allowance.']],
+  [1_000_000_000, ['Cellular has used up its monthly allowance. It is now only a backup.']],
 ])('warnings after %i bytes of a 1 GB allowance', async (transferredBytes, expected) => {
   const { runtime, core, goLive } = await launchTestApp();
   await runtime.dataBudget.plan.update({ allowancesGb: { wifi: null, cellular: 1, ethernet: null } });

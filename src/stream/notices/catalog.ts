@@ -87,6 +87,7 @@ const DEFINITIONS = {
   allowanceUsed: {
     severity: 'warning',
     summary: ({ name }) => `${name} has used up its monthly allowance.`,
+    advice: 'It is now only a backup.',
     action: OPEN_LINKS,
     alert: 'once',
   },
