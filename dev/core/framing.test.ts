@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { getRunOptions } from '../../test/properties/run-options';
 import { createMessageDecoder, encodeMessage } from './framing';
 
 function decodeChunks(chunks) {
@@ -24,7 +25,7 @@ test('decodes the encoded messages for any chunk size', () => {
       );
       expect(decodeChunks(chunks)).toEqual(messages);
     }),
-    { seed: 1 },
+    getRunOptions(100),
   );
 });
 

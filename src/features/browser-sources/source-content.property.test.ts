@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { getRunOptions } from '../../../test/properties/run-options';
 import { parseSourceContent } from './source-content';
 import { getUrlHost } from './source-url';
 
@@ -24,5 +25,5 @@ test('any text that gives a URL gives an HTTP or HTTPS one with a host', () => {
     expect(url).toMatch(/^https?:\/\/\S+$/);
     expect(getUrlHost(url)).not.toBe('');
   });
-  fc.assert(property, { seed: 1, numRuns: 500 });
+  fc.assert(property, getRunOptions(500));
 });

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { getRunOptions } from '../../../test/properties/run-options';
 import { getAppCommandText } from '../chat/events/app-command';
 import { parseCommand } from './parse-command';
 
@@ -43,5 +44,5 @@ test('privacy with any argument other than off hides', () => {
   const property = fc.property(argument, (text) => {
     expect(parseCommand(`privacy ${text}`, CONTEXT)).toEqual(PRIVACY_ON);
   });
-  fc.assert(property, { seed: 1, numRuns: 500 });
+  fc.assert(property, getRunOptions(500));
 });

@@ -2,12 +2,13 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import kickCases from '../../../test/cases/kick.json';
 import twitchCases from '../../../test/cases/twitch.json';
+import { getRunOptions } from '../../../test/properties/run-options';
 import { EMOTE_URL_PREFIXES } from './emotes/emote';
 import { decodeKickFrame } from './kick/decode-kick-frame';
 import { splitIntoParts } from './overlay/line-parts';
 import { decodeTwitchFrame } from './twitch/decode-twitch-frame';
 
-const PARAMETERS = { seed: 5, numRuns: 2000 };
+const PARAMETERS = getRunOptions(2000);
 /** A property that checks fewer values fails, so a decoder cannot pass by returning nothing. */
 const MIN_CHECKED_VALUE_COUNT = 50;
 

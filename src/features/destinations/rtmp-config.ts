@@ -3,7 +3,8 @@ import { findPlatformKind, PLATFORMS } from './address/platforms';
 import { parseRtmpUrl } from './address/rtmp-url';
 
 export function createRtmpConfig(url: string, streamKey: string): RtmpServerConfig {
-  const address = parseRtmpUrl({ url });
+  // With the placeholder, no segment of the application can be mistaken for a key.
+  const address = parseRtmpUrl({ url: `${url}/{key}` });
   if ('error' in address) throw new Error(`url is not a valid RTMP address: ${address.error}`);
   const { host, port, app } = address;
   const protocol = address.protocol === 'rtmps' ? 'rtmps' : 'rtmp';

@@ -1,10 +1,13 @@
+import { attempt } from 'es-toolkit';
 import ipaddr from 'ipaddr.js';
 import { parseJson } from '../../lib/parsing/parse-json';
 
 /** A PIN's length. A shorter value would match ordinary words. */
 const MIN_SECRET_LENGTH = 4;
 const URL_PATTERN = /\b(https?|wss?|srt|srtla|rtmps?|moblin|irlstreaming):\/\/\S+/gi;
-const IP_ADDRESS_PATTERN = /\b\d{1,3}(\.\d{1,3}){3}\b|\b[\da-f]{1,4}(:[\da-f]{0,4}){2,7}/gi;
+/** An IPv6 address may end in `::` or in an IPv4 address, but a single final colon is punctuation. */
+const IP_ADDRESS_PATTERN =
+  /\b([\da-f]{1,4}::?){0,6}\d{1,3}(\.\d{1,3}){3}\b|\b[\da-f]{1,4}(?=:)(::?[\da-f]{1,4}){0,7}(::)?/gi;
 
 export interface Redactor {
   /** Takes a value of the keychain. If it is a JSON object, each of its strings is a secret too. */
@@ -18,12 +21,19 @@ function listStrings(value: unknown): string[] {
   return value && typeof value === 'object' ? Object.values(value).flatMap(listStrings) : [];
 }
 
+/** An error may quote the JSON or the URL that held `secret`. */
+function listEncodings(secret: string): string[] {
+  const [, percentEncoded] = attempt(() => encodeURIComponent(secret));
+  return [secret, JSON.stringify(secret).slice(1, -1), percentEncoded ?? secret];
+}
+
 export function createRedactor(): Redactor {
   const secrets = new Set<string>();
   return {
     addSecret: (value) => {
       for (const secret of [value, ...listStrings(parseJson(value))]) {
-        if (secret.length >= MIN_SECRET_LENGTH) secrets.add(secret);
+        if (secret.length < MIN_SECRET_LENGTH) continue;
+        for (const encoding of listEncodings(secret)) secrets.add(encoding);
       }
     },
     redactText: (text) =>

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { getRunOptions } from '../../../test/properties/run-options';
 import { parseObsText } from './parse-obs-text';
 
 const MOBLIN_STREAM = {
@@ -29,5 +30,5 @@ test('the password of a QR code is taken as written', () => {
       expect(parseObsText(`obsws://192.168.1.5:4455/${password}`).password).toBe(password);
     },
   );
-  fc.assert(property, { seed: 1, numRuns: 500 });
+  fc.assert(property, getRunOptions(500));
 });

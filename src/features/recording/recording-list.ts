@@ -24,7 +24,9 @@ export function getDisplayNames(fileNames: string[]): Map<string, string> {
   const counts: Record<string, number> = {};
   return new Map(
     [...fileNames].sort().map((fileName) => {
-      const minute = formatDateTime(parseRecordingDate(fileName));
+      const date = parseRecordingDate(fileName);
+      if (Number.isNaN(date.getTime())) return [fileName, fileName];
+      const minute = formatDateTime(date);
       const count = (counts[minute] ?? 0) + 1;
       counts[minute] = count;
       return [fileName, count === 1 ? minute : `${minute} (${count})`];

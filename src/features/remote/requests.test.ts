@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
+import { getRunOptions } from '../../../test/properties/run-options';
 import { TEST_DESTINATION } from '../../../test/stand-ins/app';
 import { launchTestPanel } from '../../../test/stand-ins/panel';
 import { LOCK_DURATION_MS } from './authenticator';
 import { REPEAT_INTERVAL_MS } from './toggle-guard';
 
-const SEED = 6;
 const SWITCH_FIELDS = { mute: 'isMuted', pip: 'isPipActive', privacy: 'isPrivate' };
 
 const validCommand = fc.oneof(
@@ -43,10 +43,10 @@ test('after any commands from any operator, all operators have the predicted sta
   await runtime.destinations.saveDestination(TEST_DESTINATION);
   const clients = [await connectClient(), await connectClient()];
 
-  for (const [sender, command] of fc.sample(fc.tuple(fc.constantFrom(...clients), validCommand), {
-    seed: SEED,
-    numRuns: 100,
-  })) {
+  for (const [sender, command] of fc.sample(
+    fc.tuple(fc.constantFrom(...clients), validCommand),
+    getRunOptions(100),
+  )) {
     const state = predictState(sender.getLatest('state'), command);
     const expected = { ...state, notices: predictNotices(state) };
     suspend(REPEAT_INTERVAL_MS);
@@ -65,7 +65,7 @@ test('any text from an operator gets exactly one result, and a failed one change
       const result = await client.sendRequest(text);
       expect(client.getMessages(result.ok ? 'result' : undefined)).toEqual([{ ...result, type: 'result' }]);
     }),
-    { seed: SEED, numRuns: 500 },
+    getRunOptions(500),
   );
 });
 
@@ -84,6 +84,6 @@ test('any text without the PIN gets only a refusal, and changes nothing', async 
       expect(runtime.privacy.getState().isEnabled || runtime.privacy.getState().isMuted).toBe(false);
       expect(runtime.pipLayout.getState()).toBe(initialLayout);
     }),
-    { seed: SEED, numRuns: 200 },
+    getRunOptions(200),
   );
 });

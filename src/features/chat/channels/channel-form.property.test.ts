@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { getRunOptions } from '../../../../test/properties/run-options';
 import { parseChannelText } from './channel-form';
 
 const TOKENS = ['https://', 'twitch.tv/', 'kick.com/', 'popout/', '?channel=', 'Some_Name', ...'/@#, \r\n'];
@@ -14,5 +15,5 @@ test('any text that gives a channel gives a name that needs no escaping in IRC o
     fc.pre(name !== undefined);
     expect(name).toMatch(/^[a-z0-9_-]+$/);
   });
-  fc.assert(property, { seed: 1, numRuns: 200 });
+  fc.assert(property, getRunOptions(200));
 });

@@ -4,7 +4,9 @@ import type { EmoteRange, MessageContent } from './chat-events';
 const MAX_TEXT_CODE_POINTS = 500;
 const MAX_AUTHOR_CODE_POINTS = 50;
 /** Chat clients append U+034F or U+E0000 to get a repeated message past the duplicate filter. */
-const TRAILING_BLANKS = /(?:\s|\u034f|\u{e0000})+$/u;
+const BLANK = '(?:\\s|\u034f|\u{e0000})';
+/** The lookbehind keeps the search linear. */
+const TRAILING_BLANKS = new RegExp(`(?<!${BLANK})${BLANK}+$`);
 const HEX_COLOR = /^#[0-9a-f]{6}$/i;
 
 /** Cuts at a grapheme boundary, so no emoji or accented letter is split. */

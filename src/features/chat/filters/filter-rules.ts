@@ -5,8 +5,10 @@ import { trimPastedText } from '../../../lib/parsing/trim-pasted-text';
 export const MAX_TERM_COUNT = 1000;
 const MAX_TERM_LENGTH = 100;
 const WORD_SEPARATOR = /[,;，、،\t\r\n]/;
-const USER_SEPARATOR = /[,;，、،\s]/;
-const ENCLOSING_QUOTES = /^["“”]|["“”]$/g;
+/** No name holds a quote or an `@`. */
+const USER_SEPARATOR = /[,;，、،\s"“”„«»@]/;
+/** The lookbehind keeps the search linear. */
+const ENCLOSING_QUOTES = /^[\s"“”„«»]+|(?<![\s"“”„«»])[\s"“”„«»]+$/g;
 const PROFILE_URL = /(?:twitch\.tv|kick\.com)\/([\w-]+)/i;
 
 const termsSchema = z
@@ -40,8 +42,6 @@ export function parseWordList(text: string): string[] {
 
 /** Reads names, `@names` and profile URLs, separated by commas or white space. */
 export function parseUserList(text: string): string[] {
-  const names = splitTerms(text, USER_SEPARATOR).map(
-    (term) => PROFILE_URL.exec(term)?.[1] ?? term.replace(/^@/, ''),
-  );
+  const names = splitTerms(text, USER_SEPARATOR).map((term) => PROFILE_URL.exec(term)?.[1] ?? term);
   return uniq(names.filter(Boolean));
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import cases from '../../../../test/cases/kick.json';
+import { getRunOptions } from '../../../../test/properties/run-options';
 import { decodeKickFrame } from './decode-kick-frame';
 
 const CHATROOM_ID = '5550123';
@@ -70,7 +71,7 @@ test('emotes are found between any texts', () => {
         texts.map(() => 'ding'),
       );
     }),
-    { seed: 20 },
+    getRunOptions(100),
   );
 });
 

@@ -2,6 +2,7 @@ import { mapValues } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import cases from '../../../../test/cases/twitch.json';
+import { getRunOptions } from '../../../../test/properties/run-options';
 import { decodeTwitchFrame } from './decode-twitch-frame';
 
 function decodeMessage(tags, text) {
@@ -80,7 +81,7 @@ test('an emote is found after any text', () => {
         emotes: [{ name: 'Kappa', offset: before.length + 1 }],
       });
     }),
-    { seed: 19 },
+    getRunOptions(100),
   );
 });
 

@@ -1,13 +1,8 @@
+import { type Endpoint, type EndpointError, formatHost } from './endpoint';
 import type { KeyLengthBytes } from './limits';
 import type { ObsConfig } from './obs-address';
 
 export const DEFAULT_RTMP_PORTS = { rtmp: 1935, rtmps: 443 };
-
-export interface Endpoint {
-  /** In lower case. An IPv6 address has no brackets. */
-  host: string;
-  port: number;
-}
 
 /** Null means that the text gave no value. */
 export interface SrtOptions {
@@ -65,13 +60,8 @@ export type AddressError =
   | 'unsupported-scheme'
   | 'key-needs-address'
   | 'playback-address'
-  | 'login-unsupported'
-  | 'bad-host'
-  | 'ipv6-needs-brackets'
-  | 'missing-port'
-  | 'bad-port'
+  | EndpointError
   | 'unexpected-path'
-  | 'listener-address'
   | 'rendezvous-unsupported'
   | 'conflicting-parameter'
   | 'latency-not-a-number'
@@ -104,7 +94,7 @@ export function isRtmpUrl(url: string): boolean {
 
 /** The URL without its options or stream key, and so without secrets. */
 export function formatUrl({ protocol, host, port, app }: Address): string {
-  const origin = `${protocol}://${host.includes(':') ? `[${host}]` : host}`;
+  const origin = `${protocol}://${formatHost(host)}`;
   if (protocol === 'srt' || protocol === 'srtla') return `${origin}:${port}`;
   const portText = port === DEFAULT_RTMP_PORTS[protocol] ? '' : `:${port}`;
   // Without the final slash, the last of several segments would be read back as the key.

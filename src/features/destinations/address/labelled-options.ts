@@ -1,4 +1,4 @@
-import { uniq, uniqBy } from 'es-toolkit';
+import { compact, uniq, uniqBy } from 'es-toolkit';
 import type { KeyCandidate, KeyName, ParseWarning } from './address';
 import { isPlaybackLabel, splitAtLabels } from './labels';
 import { isValidPassphrase, isValidStreamId } from './limits';
@@ -37,7 +37,7 @@ function readValue(text: string): string {
 /** The words after a space are either part of the key or a remark, so both readings are listed. */
 function listReadings(key: KeyName, value: string): string[] {
   if (MASKED_VALUE.test(value)) return [];
-  return uniq([value.replace(/\s.*/, ''), value]).filter(KEY_RULES[key].isValid);
+  return uniq(compact([value.replace(/\s.*/, ''), value])).filter(KEY_RULES[key].isValid);
 }
 
 function getKeyName(label: string): KeyName | undefined {

@@ -12,7 +12,7 @@ const ROLE = `(?:${PLAYBACK_ROLES}|${OTHER_ROLES})`;
 const NAME = '(?:stream[ _-]?(?:id|key)|passphrase|latency|url|server|address)';
 /** A label starts a word and ends in `:`, `=` or, as in a copied table or card, white space. */
 const LABEL = new RegExp(
-  `(?<=^|[\\s"*])((?:${ROLE}[ _]?){0,2}${NAME}(?: \\([\\w ]{1,20}\\))?)(?:["*]{0,2} ?([:=])(?:\\*\\*(?= ))?|(?=\\s|$))`,
+  `(?<=^|[\\s"*])((?:${ROLE}[ _]?){0,2}${NAME}(?: \\([\\w ]{1,20}\\))?)(?:["*]{0,2}[ \u00a0\u202f]?([:：=])(?:\\*\\*(?= ))?|(?=\\s|$))`,
   'gi',
 );
 const PLAYBACK_LABEL = new RegExp(`(?:^|[ _(])(?:${PLAYBACK_ROLES})`, 'i');

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { trimPastedText } from '../../../lib/parsing/trim-pasted-text';
+import { formatHost, parseEndpoint } from './endpoint';
 
 const DEFAULT_OBS_PORT = 4455;
 const MAX_TEXT_LENGTH = 2000;
-const OBS_ADDRESS = /^(?:(obswss?|wss?|https?):\/\/)?([\w.-]+|\[[\da-f:]+\])(?::(\d{1,5}))?(\/.*)?$/i;
+const OBS_ADDRESS = /^(?:(obswss?|wss?|https?):\/\/)?([^/]+)(\/.*)?$/i;
 
 /** An obs-websocket 5 server. */
 export const obsConfigSchema = z.object({
@@ -19,13 +20,14 @@ export type ObsConfig = z.infer<typeof obsConfigSchema>;
 export function parseObsAddress(text: string): ObsConfig | undefined {
   const match = text.length <= MAX_TEXT_LENGTH && OBS_ADDRESS.exec(trimPastedText(text));
   if (!match) return undefined;
-  const [, scheme = 'ws', host = '', portText, path = ''] = match;
+  const [, scheme = 'ws', authority = '', path = ''] = match;
   const isSecure = /(wss|https)$/i.test(scheme);
-  const port = Number(portText ?? (isSecure ? 443 : DEFAULT_OBS_PORT));
-  if (port < 1 || port > 65_535) return undefined;
-  const origin = `${isSecure ? 'wss' : 'ws'}://${host.toLowerCase()}:${port}`;
+  // On Android, opening a WebSocket to a malformed host throws in native code.
+  const endpoint = parseEndpoint(authority, isSecure ? 443 : DEFAULT_OBS_PORT);
+  if ('error' in endpoint) return undefined;
+  const origin = `${isSecure ? 'wss' : 'ws'}://${formatHost(endpoint.host)}:${endpoint.port}`;
   const config = /^obs/i.test(scheme)
     ? { url: origin, password: path.slice(1) }
-    : { url: origin + path, password: '' };
+    : { url: origin + path.replace(/#.*/, ''), password: '' };
   return obsConfigSchema.safeParse(config).data;
 }

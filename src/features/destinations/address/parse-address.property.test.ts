@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { getRunOptions } from '../../../../test/properties/run-options';
 import { formatUrl } from './address';
 import { isValidPassphrase, isValidStreamId } from './limits';
 import { ERROR_MESSAGES } from './messages';
 import { parseAddress } from './parse-address';
 
-const RUN_OPTIONS = { seed: 20_270_108, numRuns: 500 };
+const RUN_OPTIONS = getRunOptions(500);
 
 const addressArbitrary = fc.record({
   protocol: fc.constantFrom('srt', 'srtla'),
@@ -55,6 +56,6 @@ test('any text gives an error code alone, or an address within the limits', () =
       expect(result.passphrase ?? '').toSatisfy(isValidPassphrase);
       expect(result.streamId ?? '').toSatisfy(isValidStreamId);
     }),
-    { ...RUN_OPTIONS, numRuns: 3000 },
+    getRunOptions(3000),
   );
 });

@@ -31,12 +31,19 @@ function parseLink(link: string, options: LinkEntry['options']): LinkEntry[] | A
   return [{ url: link, options }];
 }
 
+function parseEntry(entry: LinkEntry): Address | AddressFailure {
+  const address = isRtmpUrl(entry.url) ? parseRtmpUrl(entry) : parseSrtUrl(entry);
+  if ('error' in address) return address;
+  // Neither the form nor a backup could read such a URL back.
+  return /\s/.test(address.app ?? '') ? { error: 'contains-space' } : address;
+}
+
 function parseEntries(entries: LinkEntry[]): ParsedAddress | AddressFailure {
   const addresses: Address[] = [];
   const skippedEntries: SkippedEntry[] = [];
   let selected: Address | undefined;
   for (const entry of entries) {
-    const result = isRtmpUrl(entry.url) ? parseRtmpUrl(entry) : parseSrtUrl(entry);
+    const result = parseEntry(entry);
     if ('error' in result) {
       skippedEntries.push({ ...result, name: entry.name || null });
       continue;

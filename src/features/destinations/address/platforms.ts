@@ -60,7 +60,8 @@ export interface PlatformKey {
   streamKey: string;
 }
 
-const WORD_SEPARATOR = /[\s"'“”`:.,;]+/;
+/** White space, punctuation, quotes, brackets and chat markup. */
+const WORD_SEPARATOR = /[\s:.,;"'“”‘’„«»`()<>[\]*|]+/;
 const HOST_NAME_PART = /\w\.\w|:\/\//;
 
 export function getPlatform(kind: DestinationKind): Platform | undefined {

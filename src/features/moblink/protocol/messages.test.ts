@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { getRunOptions } from '../../../../test/properties/run-options';
 import { parseMessageToRelay, parseMessageToStreamer } from './messages';
 
-const OPTIONS = { seed: 1, numRuns: 300 };
+const OPTIONS = getRunOptions(300);
 const anyText = fc.oneof(fc.string({ unit: 'binary' }), fc.json());
 const isPort = (value) => Number.isInteger(value) && value >= 1 && value <= 65_535;
 const anyPort = fc.oneof(fc.integer({ min: -10, max: 70_000 }), fc.jsonValue());

@@ -1,9 +1,11 @@
 import { isIPv4 } from 'node:net';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { createTextArbitrary, pasteArbitrary } from '../../../../test/properties/arbitraries';
+import { getRunOptions } from '../../../../test/properties/run-options';
 import { formatPairingCode, parsePairingCode, parseStreamerUrl } from './pairing';
 
-const OPTIONS = { seed: 1, numRuns: 300 };
+const OPTIONS = getRunOptions(300);
 
 test.each([
   'ws://192.168.1.20:7777',
@@ -37,14 +39,16 @@ test('any text yields no address or a valid one', () => {
   fc.assert(property, OPTIONS);
 });
 
-test('a pairing code round-trips', () => {
+test('a pasted pairing code round-trips', () => {
   const pairing = fc.record({
     address: fc.ipV4(),
     port: fc.integer({ min: 1, max: 65_535 }),
     password: fc.string({ unit: 'binary', minLength: 1, maxLength: 32 }),
   });
   fc.assert(
-    fc.property(pairing, (value) => void expect(parsePairingCode(formatPairingCode(value))).toEqual(value)),
+    fc.property(pairing, pasteArbitrary, (value, pasteText) => {
+      expect(parsePairingCode(pasteText(formatPairingCode(value)))).toEqual(value);
+    }),
     OPTIONS,
   );
 });
@@ -53,3 +57,15 @@ test.each(['ws://192.168.1.20:7777', 'ws://192.168.1.20:7777#password=%', 'https
   '%j is not a pairing code',
   (text) => expect(parsePairingCode(text)).toBeUndefined(),
 );
+
+test('any text yields no pairing, or one that round-trips', () => {
+  const property = fc.property(
+    fc.constantFrom('', '192.168.1.20', 'ws://192.168.1.20:7777#password='),
+    createTextArbitrary(['#password=', ':7777', '%20', '%E2%80', '%', 'a']),
+    (prefix, text) => {
+      const pairing = parsePairingCode(prefix + text);
+      if (pairing) expect(parsePairingCode(formatPairingCode(pairing))).toEqual(pairing);
+    },
+  );
+  fc.assert(property, OPTIONS);
+});

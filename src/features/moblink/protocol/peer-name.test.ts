@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { getRunOptions } from '../../../../test/properties/run-options';
 import { sanitizePeerName } from './peer-name';
 
 test('any name becomes one line of 1 to 30 code points', () => {
@@ -7,7 +8,7 @@ test('any name becomes one line of 1 to 30 code points', () => {
   const property = fc.property(fc.string({ unit }), (name) => {
     expect(sanitizePeerName(name, 'Relay')).toMatch(/^[^\p{Cc}\p{Cs}\u202e]{1,30}$/u);
   });
-  fc.assert(property, { seed: 1 });
+  fc.assert(property, getRunOptions(100));
 });
 
 test('markup is kept as text', () => {
