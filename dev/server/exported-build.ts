@@ -8,6 +8,8 @@ import type { Frontend } from './routes';
 const OUTPUT_DIRECTORY = path.join(DEV_DIRECTORY, 'dist');
 const SOURCE_HASH_PATH = path.join(OUTPUT_DIRECTORY, '.source-hash');
 const SOURCE_DIRECTORIES = ['src', 'dev', 'modules/stream-engine/src'];
+/** Outlasts a run of the browser tests, which share one cache. */
+const CACHE_LIFETIME_S = 3600;
 const UNBUNDLED_PATHS = /^dev\/(dist|server|network|send|node_modules|\.expo)\/|\.test\.ts$/;
 
 function hashSources(): string {
@@ -35,5 +37,5 @@ export async function exportDevBuild(): Promise<void> {
 }
 
 export function serveExportedBuild(): Frontend {
-  return { handleRequest: sirv(OUTPUT_DIRECTORY, { single: true }) };
+  return { handleRequest: sirv(OUTPUT_DIRECTORY, { single: true, maxAge: CACHE_LIFETIME_S }) };
 }

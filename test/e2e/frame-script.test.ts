@@ -13,7 +13,7 @@ const GREEN_VIDEO_HTML = `<video style="margin: 20px; width: 160px" autoplay></v
   document.querySelector('video').srcObject = source.captureStream();
 </script>`;
 
-test.use({ permissions: ['local-network-access'] });
+test.use({ needsOwnContext: true, permissions: ['local-network-access'] });
 
 async function openPage(page, html, waitUntil = 'load') {
   await page.addInitScript(

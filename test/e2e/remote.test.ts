@@ -10,6 +10,7 @@ import { enablePanel, openPanel, submitPin } from './support/panel';
 
 /** Playwright's clock covers every page of the context: the app and the panel. */
 const testWithClock = test.extend({
+  needsOwnContext: true,
   context: async ({ context }, use) => {
     await context.clock.install();
     await use(context);

@@ -105,31 +105,30 @@ test('source placement: an image and a text need no HTML', async ({ app, phone, 
   expect(identifyCamera(frame.getColor(0.4, 0.3))).toBe('back');
 });
 
-test('the privacy card shows the streamer’s words and image after a restart in which no page can open', async ({
-  page,
-  app,
-  phone,
-  received,
-}) => {
-  const isLettering = (color) => isCloseColor(color, { red: 244, green: 238, blue: 227 });
-  await tapButtons(app, 'Privacy', 'Overlays', 'Privacy card');
-  await app.getByRole('textbox', { name: 'Text' }).fill('Lunch break');
-  await chooseHalfGreenImage(app);
-  await tapButtons(app.filter({ hasText: 'Remove image' }), 'Save');
-  await expect
-    .poll(() =>
-      phone.evaluate(({ sql }) =>
-        sql.executeQuery(
-          `SELECT json ->> '$.rendering.imageKey' AS imageKey FROM documents WHERE name = 'privacyCard'`,
+test.describe('after a restart in which no page can open', () => {
+  test.use({ needsOwnContext: true });
+
+  test('the privacy card shows the streamer’s words and image', async ({ page, app, phone, received }) => {
+    const isLettering = (color) => isCloseColor(color, { red: 244, green: 238, blue: 227 });
+    await tapButtons(app, 'Privacy', 'Overlays', 'Privacy card');
+    await app.getByRole('textbox', { name: 'Text' }).fill('Lunch break');
+    await chooseHalfGreenImage(app);
+    await tapButtons(app.filter({ hasText: 'Remove image' }), 'Save');
+    await expect
+      .poll(() =>
+        phone.evaluate(({ sql }) =>
+          sql.executeQuery(
+            `SELECT json ->> '$.rendering.imageKey' AS imageKey FROM documents WHERE name = 'privacyCard'`,
+          ),
         ),
-      ),
-    )
-    .toEqual([{ imageKey: '1 landscape' }]);
+      )
+      .toEqual([{ imageKey: '1 landscape' }]);
 
-  await page.routeWebSocket('**/backend/web-layer', (socket) => socket.close());
-  await phone.restart();
-  await phone.goLive();
+    await page.routeWebSocket('**/backend/web-layer', (socket) => socket.close());
+    await phone.restart();
+    await phone.goLive();
 
-  const frame = await received.waitForFrame(isGreenAt(0.25, 0.4));
-  expect(frame.countPixels(isLettering, { x: 0, y: 0.75, width: 1, height: 0.2 })).toBeGreaterThan(1000);
+    const frame = await received.waitForFrame(isGreenAt(0.25, 0.4));
+    expect(frame.countPixels(isLettering, { x: 0, y: 0.75, width: 1, height: 0.2 })).toBeGreaterThan(1000);
+  });
 });

@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { expect } from '@playwright/test';
 import type { Backend } from '../../../dev/server/backend';
 import {
   DEFAULT_LAUNCH_OPTIONS,
@@ -6,8 +6,10 @@ import {
   type LaunchOptions,
   launchApp,
   startTestBackend,
+  uninstallApp,
 } from './harness';
 import { decodeReceivedStream, type ReceivedStream } from './received-stream';
+import { testWithSharedPage } from './shared-page';
 
 export { expect };
 
@@ -18,14 +20,14 @@ interface Fixtures extends LaunchOptions, LaunchedApp {
   launchedApp: LaunchedApp;
 }
 
-export const test = base.extend<Fixtures>({
+export const test = testWithSharedPage.extend<Fixtures>({
   initialEnvironment: [DEFAULT_LAUNCH_OPTIONS.initialEnvironment, { option: true }],
   initialSettings: [DEFAULT_LAUNCH_OPTIONS.initialSettings, { option: true }],
   showsWholePage: [DEFAULT_LAUNCH_OPTIONS.showsWholePage, { option: true }],
   receiverPassphrase: [undefined, { option: true }],
 
-  backend: async ({ browser, receiverPassphrase }, use) => {
-    const backend = await startTestBackend(browser, receiverPassphrase);
+  backend: async ({ browser, backendPort, receiverPassphrase }, use) => {
+    const backend = await startTestBackend(browser, { port: backendPort, receiverPassphrase });
     await use(backend);
     await backend.close();
   },
@@ -40,10 +42,12 @@ export const test = base.extend<Fixtures>({
     testInfo,
   ) => {
     const uncaughtErrors: Error[] = [];
-    page.on('pageerror', (error) => uncaughtErrors.push(error));
+    const recordError = (error: Error) => uncaughtErrors.push(error);
+    page.on('pageerror', recordError);
     try {
       await use(await launchApp(page, backend, { initialEnvironment, initialSettings, showsWholePage }));
     } finally {
+      page.off('pageerror', recordError);
       expect
         .soft(
           uncaughtErrors.map((error) => error.stack || error.message),
@@ -52,7 +56,7 @@ export const test = base.extend<Fixtures>({
         .toEqual([]);
       if (testInfo.errors.length > 0 && !page.isClosed())
         await page.screenshot({ path: testInfo.outputPath('failure.png') });
-      await page.close();
+      if (!page.isClosed()) await uninstallApp(page, backend);
     }
   },
   app: ({ launchedApp }, use) => use(launchedApp.app),

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { type Browser, chromium, type Locator, type Page } from '@playwright/test';
 import { ENVIRONMENT_STORAGE_KEY, type Environment } from '../../../dev/environment/environment';
 import { PHONE_FRAME_NAME } from '../../../dev/phone/phone-handle';
-import { type Backend, startBackend } from '../../../dev/server/backend';
+import { type Backend, type BackendOptions, startBackend } from '../../../dev/server/backend';
 import { getLaunchOptions } from '../../../dev/server/chromium';
 import { serveExportedBuild } from '../../../dev/server/exported-build';
 import type { Settings } from '../../../src/stream/settings';
@@ -40,14 +40,17 @@ export interface LaunchedApp {
 }
 
 /** A backend on free ports that reaches only loopback, and renders web layers in `browser`. */
-export async function startTestBackend(browser: Browser, receiverPassphrase?: string): Promise<Backend> {
+export async function startTestBackend(
+  browser: Browser,
+  options?: Pick<BackendOptions, 'port' | 'receiverPassphrase'>,
+): Promise<Backend> {
   const recordingsDirectory = await mkdtemp(path.join(tmpdir(), 'irl-recordings-'));
   const backend = await startBackend({
     frontend: serveExportedBuild(),
     getBrowser: async () => browser,
     allowsInternet: false,
     recordingsDirectory,
-    receiverPassphrase,
+    ...options,
   });
   return {
     ...backend,
@@ -60,7 +63,7 @@ export async function startTestBackend(browser: Browser, receiverPassphrase?: st
 
 export async function launchApp(page: Page, backend: Backend, options: LaunchOptions): Promise<LaunchedApp> {
   const storedEnvironment = { cameraSource: 'testScenes', ...options.initialEnvironment };
-  await page.addInitScript(
+  const initScript = await page.addInitScript(
     ({ origin, key, json }) => {
       if (location.origin === origin) localStorage[key] ??= json;
     },
@@ -68,6 +71,7 @@ export async function launchApp(page: Page, backend: Backend, options: LaunchOpt
   );
   const phone = createPhoneDriver(page, options.showsWholePage ? backend.url : `${backend.url}/?phone-only`);
   await phone.restart();
+  await initScript.dispose();
   await phone.updateSettings(options.initialSettings);
   return {
     app: page.frameLocator(`iframe[name=${PHONE_FRAME_NAME}]`).locator('body'),
@@ -77,6 +81,15 @@ export async function launchApp(page: Page, backend: Backend, options: LaunchOpt
         phone.getFrame().evaluate((argument) => window.phone.updateEnvironment(argument), changes),
     },
   };
+}
+
+/** Kills the app and deletes all that it has stored. */
+export async function uninstallApp(page: Page, backend: Backend): Promise<void> {
+  await page.goto('about:blank');
+  const session = await page.context().newCDPSession(page);
+  await session.send('Storage.clearDataForOrigin', { origin: backend.url, storageTypes: 'all' });
+  await session.send('Page.resetNavigationHistory');
+  await session.detach();
 }
 
 export interface Harness extends LaunchedApp {
