@@ -1,5 +1,7 @@
 /** Above the 500 ms that Windows and macOS allow a double click. Android allows a double tap 300 ms. */
 export const DOUBLE_TAP_INTERVAL_MS = 600;
+/** Android's double-tap timeout, and about the length of a screen transition. */
+export const TOUCH_BLOCK_DURATION_MS = 300;
 
 /** For a button whose first tap turns it into its opposite. */
 export interface DoubleTapDetector {

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { connectChatChannels } from './chat-channels';
 import { expect, test } from './support/fixtures';
-import { tapButtons } from './support/gestures';
+import { doubleTapElement, tapButtons } from './support/gestures';
 
 test.describe('in portrait', () => {
   test.use({ initialEnvironment: { phoneSize: 'small', orientation: 'portrait' } });
@@ -49,7 +49,7 @@ test.describe('on the small phone', () => {
     await tapButtons(app, 'Tools');
     await app.getByRole('tab', { name: 'Camera' }).click();
 
-    await app.getByRole('button', { name: 'Close' }).dblclick();
+    await doubleTapElement(app.getByRole('button', { name: 'Close' }));
 
     await expect(app.getByRole('dialog')).toHaveCount(0);
     await expect(app.getByRole('button', { name: 'End privacy' })).toBeVisible();
@@ -59,7 +59,7 @@ test.describe('on the small phone', () => {
 test('a double tap on Stop leaves its question open', async ({ app, phone }) => {
   await phone.goLive();
 
-  await app.getByRole('button', { name: 'Stop' }).dblclick();
+  await doubleTapElement(app.getByRole('button', { name: 'Stop' }));
 
   await expect(app.getByText('Stop the stream?')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { colord } from 'colord';
 import { colors } from '../../src/ui/theme';
 import { expect, test } from './support/fixtures';
-import { tapButtons } from './support/gestures';
+import { doubleTapElement, tapButtons } from './support/gestures';
 
 async function enterNumber(app, name, text) {
   const field = app.getByRole('textbox', { name });
@@ -33,9 +33,9 @@ test('the index of Settings shows a changed value', async ({ app }) => {
 test('a double tap on a row or on Back moves by one screen', async ({ app }) => {
   await tapButtons(app, 'Settings');
 
-  await app.getByRole('button', { name: 'Destinations' }).dblclick();
+  await doubleTapElement(app.getByRole('button', { name: 'Destinations' }));
   await expect(app.getByRole('heading', { name: 'Destinations', exact: true })).toBeVisible();
-  await app.getByRole('button', { name: 'Back', exact: true }).dblclick();
+  await doubleTapElement(app.getByRole('button', { name: 'Back', exact: true }));
 
   await expect(app.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });

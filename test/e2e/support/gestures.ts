@@ -1,4 +1,5 @@
 import type { Locator } from '@playwright/test';
+import { TOUCH_BLOCK_DURATION_MS } from '../../../src/ui/double-tap';
 
 const STEP_COUNT = 12;
 
@@ -39,6 +40,24 @@ export async function pinchElement(locator: Locator, startSpanPx: number, endSpa
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
+}
+
+/** Defers the timeouts of the app's touch blockers until the second tap, however late a busy machine sends it. */
+export async function doubleTapElement(locator: Locator) {
+  await locator.click({ trial: true });
+  const resumeTimeouts = await locator.evaluateHandle((_element, deferredDelayMs) => {
+    const setRealTimeout = window.setTimeout.bind(window);
+    const { promise: resumed, resolve } = Promise.withResolvers<void>();
+    window.setTimeout = ((handler: () => void, delayMs = 0, ...parameters: unknown[]) =>
+      setRealTimeout(
+        delayMs === deferredDelayMs ? () => resumed.then(handler) : handler,
+        delayMs,
+        ...parameters,
+      )) as typeof window.setTimeout;
+    return resolve;
+  }, TOUCH_BLOCK_DURATION_MS);
+  await locator.dblclick();
+  await resumeTimeouts.evaluate((resolve) => resolve());
 }
 
 export async function tapButtons(app: Locator, ...names: string[]) {
