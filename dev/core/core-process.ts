@@ -15,9 +15,12 @@ export interface CoreProcess extends CoreConnection {
   close(): Promise<void>;
 }
 
-export function startCoreProcess(executablePath = CORE_EXECUTABLE_PATH): CoreProcess {
+export function startCoreProcess(
+  executablePath = CORE_EXECUTABLE_PATH,
+  { detached = false } = {},
+): CoreProcess {
   if (!existsSync(executablePath)) throw new Error('The core is not built. Run `npm run build:core`.');
-  const child = spawn(executablePath, { stdio: ['pipe', 'pipe', 'inherit'] });
+  const child = spawn(executablePath, { detached, stdio: ['pipe', 'pipe', 'inherit'] });
   if (child.pid === undefined) throw new Error(`Cannot start ${executablePath}`);
 
   const exited = once(child, 'close').then(([exitCode, signal]) => exitCode ?? signal);

@@ -1,24 +1,10 @@
 import type { Locator } from '@playwright/test';
 import { BLOCKED_CHANNEL, getKickIds } from '../../dev/chat/kick-api';
 import { PLATFORM_NAMES, PLATFORMS } from '../../src/features/chat/events/chat-events';
-import type { Bitmap } from './support/bitmap';
+import { COLORED_MESSAGE, showsColoredMessage } from './chat-message';
 import { expect, test } from './support/fixtures';
 
-/** The name is green and the emote is magenta. Neither color is in the test scenes. */
-const MESSAGE = { channel: 'city_walks', author: '██████', color: '#00FF00', text: 'hello irlHeart' };
-const CHAT_AREA = { x: 0, y: 0.8, width: 0.4, height: 0.2 };
-
-function showsMessage(frame: Bitmap) {
-  const namePixelCount = frame.countPixels(
-    ({ red, green, blue }) => green - Math.max(red, blue) > 180,
-    CHAT_AREA,
-  );
-  const emotePixelCount = frame.countPixels(
-    ({ red, green, blue }) => Math.min(red, blue) - green > 150,
-    CHAT_AREA,
-  );
-  return namePixelCount > 300 && emotePixelCount > 100;
-}
+const MESSAGE = { ...COLORED_MESSAGE, channel: 'city_walks' };
 
 async function addChannel(app: Locator, platformName: string, channelText: string) {
   await app.getByRole('button', { name: 'Overlays' }).click();
@@ -31,6 +17,7 @@ async function addChannel(app: Locator, platformName: string, channelText: strin
 for (const platform of PLATFORMS) {
   const platformName = PLATFORM_NAMES[platform];
 
+  // The `deadlines` benchmark checks the limit of 3 s.
   test(`check 8: a ${platformName} message reaches the stream, also after a restart`, async ({
     app,
     phone,
@@ -41,23 +28,21 @@ for (const platform of PLATFORMS) {
     await expect(app.getByText('Connected', { exact: true })).toBeVisible();
     await app.getByRole('button', { name: 'Back' }).click();
     await phone.goLive();
-    expect(showsMessage(await received.waitForFrame())).toBe(false);
+    expect(showsColoredMessage(await received.waitForFrame())).toBe(false);
 
     backend.chat.postMessage({ platform, ...MESSAGE });
-    await expect
-      .poll(async () => showsMessage(await phone.capturePreview()), { timeout: 3000, intervals: [100] })
-      .toBe(true);
-    await received.waitForFrame(showsMessage);
+    await expect.poll(async () => showsColoredMessage(await phone.capturePreview())).toBe(true);
+    await received.waitForFrame(showsColoredMessage);
 
     backend.chat[platform].banUser(MESSAGE);
-    await received.waitForFrame((frame) => !showsMessage(frame));
+    await received.waitForFrame((frame) => !showsColoredMessage(frame));
 
     await phone.restart();
     await expect
       .poll(() => phone.evaluate(({ chat }) => Object.values(chat.channels.statuses.getState())))
       .toEqual(['connected']);
     backend.chat.postMessage({ platform, ...MESSAGE });
-    await expect.poll(async () => showsMessage(await phone.capturePreview())).toBe(true);
+    await expect.poll(async () => showsColoredMessage(await phone.capturePreview())).toBe(true);
   });
 }
 
@@ -94,5 +79,5 @@ test('private chat shows on the Live screen and not in the video', async ({ app,
   backend.chat.postMessage({ platform: 'twitch', ...MESSAGE });
 
   await expect(app.getByRole('button', { name: 'Chat history' })).toContainText('hello');
-  expect(showsMessage(await phone.capturePreview())).toBe(false);
+  expect(showsColoredMessage(await phone.capturePreview())).toBe(false);
 });

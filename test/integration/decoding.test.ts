@@ -11,6 +11,9 @@ import { waitFor } from './support/wait-for';
 
 const START_CODE = new RegExp(`${'\0'}{2,3}${'\x01'}`);
 
+/** If a process group with a stopped member is orphaned, all its members get SIGHUP, the test runner included. */
+const testWithDetachedCore = test.extend({ isCoreDetached: true });
+
 function joinWithLengthPrefixes(nalUnits) {
   return Buffer.concat(
     nalUnits.flatMap((nalUnit) => {
@@ -59,26 +62,27 @@ describe.concurrent('ffmpeg decodes what the listener receives', () => {
     expect(await decodePixelHashes(await listener.waitForFrames(CLIP_FRAME_COUNT))).toEqual(clip.pixelHashes);
   });
 
-  test('the stream resumes after a suspension that outlasts the connection', async ({
-    core,
-    servers,
-    loopClip,
-  }) => {
-    const clip = await encodeClip('h264');
-    const listener = await connectBonded(core, servers);
-    process.kill(core.pid, 'SIGSTOP');
-    try {
-      await waitFor(() => expect(listener.connectionChanges).toEqual([true, false]));
-    } finally {
-      process.kill(core.pid, 'SIGCONT');
-    }
-    await waitFor(() => expect(listener.connectionChanges).toEqual([true, false, true]));
-    await core.waitForEvent('capacity', core.getEvents('capacity').length);
-    loopClip(clip);
-    await core.waitForEvent('connected', 1);
+  testWithDetachedCore(
+    'the stream resumes after a suspension that outlasts the connection',
+    async ({ core, servers, loopClip }) => {
+      const clip = await encodeClip('h264');
+      const listener = await connectBonded(core, servers);
+      process.kill(core.pid, 'SIGSTOP');
+      try {
+        await waitFor(() => expect(listener.connectionChanges).toEqual([true, false]));
+      } finally {
+        process.kill(core.pid, 'SIGCONT');
+      }
+      await waitFor(() => expect(listener.connectionChanges).toEqual([true, false, true]));
+      await core.waitForEvent('capacity', core.getEvents('capacity').length);
+      loopClip(clip);
+      await core.waitForEvent('connected', 1);
 
-    expect(await decodePixelHashes(await listener.waitForFrames(32))).toEqual(clip.pixelHashes.slice(0, 32));
-  });
+      expect(await decodePixelHashes(await listener.waitForFrames(32))).toEqual(
+        clip.pixelHashes.slice(0, 32),
+      );
+    },
+  );
 
   // Reported against another product: https://github.com/eerimoq/moblin/issues/65
   test('video that arrives 500 ms late stays in sync', async ({ core, servers, loopClip }) => {

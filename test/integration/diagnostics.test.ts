@@ -1,7 +1,7 @@
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { describe, expect } from 'vitest';
-import { encodeClip, playClip } from './support/clip';
+import { CLIP_DURATION_US, encodeClip, playClip, pushClipLoop } from './support/clip';
 import { test } from './support/fixtures';
 import { NETWORKS } from './support/test-core';
 
@@ -10,7 +10,9 @@ describe.concurrent('diagnostics', () => {
     const clip = await encodeClip('h264');
     core.startMedia();
     core.send({ type: 'startOutput', outputId: 3, kind: 'meter', durationMs: 1000 });
-    await playClip(core, clip, { loopCount: 1 });
+    // At once, so that the meter has frames although a busy machine delays this process.
+    pushClipLoop(core, clip, 0);
+    await playClip(core, clip, { startTimeUs: CLIP_DURATION_US, loopCount: 1 });
 
     const { audio, video, elapsedMs } = await core.waitForEvent('mediaMeasured');
     expect(core.getEvents('mediaMeasured')).toHaveLength(1);

@@ -1,15 +1,17 @@
 import { describe, expect } from 'vitest';
-import { getPacketType, PACKET_TYPES } from '../../dev/network/packets';
+import { getPacketType, isSrtDataPacket, PACKET_TYPES } from '../../dev/network/packets';
 import { encodeClip } from './support/clip';
 import { decodeVideo, runFfmpeg } from './support/ffmpeg';
 import { PASSPHRASE, test } from './support/fixtures';
 import { NETWORKS, WIFI_ADDRESS } from './support/test-core';
 import { waitFor } from './support/wait-for';
 
+const TIMESTAMP_OFFSET = 8;
 const PUBLISHER = { passphrase: PASSPHRASE, streamId: 'publish:live', latencyMs: 500 };
 
 describe.concurrent('MediaMTX', () => {
-  test('does not add the time for which it was unreachable to the delay', async ({
+  // MediaMTX would add that time to the delay, which the `deadlines` benchmark measures.
+  test('gets timestamps that exclude the time for which it was unreachable', async ({
     core,
     servers,
     loopClip,
@@ -17,15 +19,19 @@ describe.concurrent('MediaMTX', () => {
     const clip = await encodeClip('h264');
     const server = await servers.startMediaMtx();
     const capture = await servers.startCapture(server.port);
-    capture.dropPackets(() => core.getEvents('stats').length < 4);
+    let reachedAtMs: number | undefined;
+    capture.dropPackets(() => {
+      if (core.getEvents('stats').length >= 4) reachedAtMs ??= performance.now();
+      return reachedAtMs === undefined;
+    });
     core.send({ type: 'setNetworks', networks: [NETWORKS[0]] });
     core.startStream({ ...PUBLISHER, port: capture.port });
     await core.waitForEvent('connected');
 
-    const connectedAtMs = performance.now();
     loopClip(clip);
     await server.waitForLog('is publishing');
-    expect(performance.now() - connectedAtMs).toBeLessThan(4000);
+    const lastPacket = (await capture.takePackets()).findLast(isSrtDataPacket);
+    expect(lastPacket.readUInt32BE(TIMESTAMP_OFFSET) / 1000).toBeLessThan(performance.now() - reachedAtMs);
   });
 
   test.for(['h264', 'hevc'] as const)(

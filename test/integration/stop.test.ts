@@ -3,6 +3,7 @@ import { getPacketType, PACKET_TYPES } from '../../dev/network/packets';
 import { encodeClip, playClip } from './support/clip';
 import { test } from './support/fixtures';
 import { NETWORKS } from './support/test-core';
+import { waitFor } from './support/wait-for';
 
 /** Stops the stream, feeds the core a whole clip, and returns the types of the packets before and after the stop. */
 async function stopAndKeepEncoding(core, capture) {
@@ -51,7 +52,7 @@ describe.for([{ bonding: true }, { bonding: false }])(
         lastType: PACKET_TYPES.srtShutdown,
         typesAfterStop: [],
       });
-      expect(listener.connectionChanges).toEqual([true, false]);
+      await waitFor(() => expect(listener.connectionChanges).toEqual([true, false]));
     });
 
     test('while reconnecting, sends the shutdown and nothing more', async ({ core, servers }) => {

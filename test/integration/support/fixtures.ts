@@ -20,6 +20,8 @@ export const PASSPHRASE = 'madeUpPass12';
 /** Everything that these fixtures start is closed after the test. */
 export const test = baseTest.extend<{
   directory: string;
+  /** Runs `core` in a process group of its own. */
+  isCoreDetached: boolean;
   core: ReturnType<typeof startTestCore>;
   /** Plays a clip into `core` until the test ends. */
   loopClip: (clip: Clip, options?: PlayOptions) => void;
@@ -30,9 +32,9 @@ export const test = baseTest.extend<{
     await use(directory);
     await rm(directory, { recursive: true });
   },
-  // biome-ignore lint/correctness/noEmptyPattern: Vitest reads a fixture's dependencies from this pattern.
-  core: async ({}, use) => {
-    const core = startTestCore();
+  isCoreDetached: false,
+  core: async ({ isCoreDetached }, use) => {
+    const core = startTestCore({ detached: isCoreDetached });
     await use(core);
     await core.close();
     // A sanitizer report gives another exit code.
@@ -83,11 +85,7 @@ function createServerFactory(directory: string) {
       ),
     startCapture: async (upstreamPort: number) => register(await startPacketCapture(upstreamPort)),
     startSilentServer: async () => register(await startPacketCapture()),
-    startMediaMtx: async () => {
-      const server = register(await startMediaMtx(directory, PASSPHRASE));
-      await server.waitForLog('listener opened');
-      return server;
-    },
+    startMediaMtx: async () => register(await startMediaMtx(directory, PASSPHRASE)),
     startMediaMtxRtmp: async (certificateName?: string) =>
       register(await startMediaMtxRtmp(directory, certificateName)),
     startNginxRtmp: async (port?: number) => register(await startNginxRtmp(directory, port)),

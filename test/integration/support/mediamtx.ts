@@ -22,5 +22,6 @@ export async function startMediaMtx(directory: string, passphrase: string) {
     directory,
     'mediamtx (conda-forge or Homebrew)',
   );
+  await server.waitForLog('listener opened');
   return { ...server, port };
 }

@@ -1,24 +1,37 @@
 import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { expect } from 'vitest';
-import { waitFor } from './wait-for';
+import { EventEmitter, once } from 'node:events';
+
+const LOG_TIMEOUT_MS = 40_000;
 
 /** Runs a server in `directory` and collects what it prints. */
-export async function startServerProcess(command: string[], directory: string, packageName: string) {
-  const child = spawn(command[0], command.slice(1), { cwd: directory, stdio: ['ignore', 'pipe', 'pipe'] });
+export async function startServerProcess(
+  [program, ...programArguments]: [string, ...string[]],
+  directory: string,
+  packageName: string,
+) {
+  const child = spawn(program, programArguments, { cwd: directory, stdio: ['ignore', 'pipe', 'pipe'] });
   await once(child, 'spawn').catch(() => {
     throw new Error(`Missing system package: ${packageName}`);
   });
   const exited = once(child, 'exit');
+  const logEvents = new EventEmitter();
   let log = '';
   for (const output of [child.stdout, child.stderr]) {
     output.on('data', (chunk) => {
       log += chunk;
+      logEvents.emit('append');
     });
   }
   return {
     getLog: () => log,
-    waitForLog: (text: string) => waitFor(() => expect(log).toContain(text)),
+    waitForLog: async (text: string) => {
+      const signal = AbortSignal.timeout(LOG_TIMEOUT_MS);
+      while (!log.includes(text)) {
+        await once(logEvents, 'append', { signal }).catch(() => {
+          throw new Error(`${program} did not log "${text}" within ${LOG_TIMEOUT_MS} ms:\n${log}`);
+        });
+      }
+    },
     close: async () => {
       child.kill();
       await exited;

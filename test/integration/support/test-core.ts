@@ -47,8 +47,8 @@ export function createRtmpServerConfig(overrides: RtmpServerOverrides): RtmpServ
 }
 
 /** The core's process with two networks and a log of its events. */
-export function startTestCore() {
-  const core = startCoreProcess(inject('coreExecutablePath'));
+export function startTestCore(options?: { detached: boolean }) {
+  const core = startCoreProcess(inject('coreExecutablePath'), options);
   const events: CoreEvent[] = [];
   core.setEventListener((json) => events.push(JSON.parse(json)));
   const send = (command: CoreCommand) => core.sendCommand(JSON.stringify(command));
