@@ -7,6 +7,8 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['{src,dev,scripts}/**/*.test.ts', 'modules/*/src/**/*.test.ts', 'test/model/*.test.ts'],
+          // Loading the app's modules again for each file would take most of the run.
+          isolate: false,
           testTimeout: 30_000,
         },
       },
