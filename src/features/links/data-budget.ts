@@ -12,7 +12,7 @@ import type { Environment, NetworkCounts } from '../../stream/environment';
 import type { Session } from '../../stream/session';
 import { type DataUsage, loadDataUsage } from './data-usage';
 import { moveEthernetEntry, watchFirstAdapter } from './first-adapter';
-import { isLinkPresent, type Link } from './link';
+import { isLinkPresent, type Link, listBilledIds } from './link';
 
 /** Carriers count decimal gigabytes. */
 export const BYTES_PER_GB = 1e9;
@@ -78,7 +78,8 @@ export async function loadDataBudget(dependencies: Dependencies): Promise<DataBu
   function getEffectiveModes(): LinkModes {
     const modes = { ...plan.getState().modes };
     for (const link of links.getState()) {
-      if (getLinkMode(modes, link) === 'on' && getUsedFraction(link.id) >= 1) modes[link.id] = 'backup';
+      const isUsedUp = listBilledIds(link).some((id) => getUsedFraction(id) >= 1);
+      if (isUsedUp && getLinkMode(modes, link) === 'on') modes[link.id] = 'backup';
     }
     return modes;
   }
@@ -92,7 +93,9 @@ export async function loadDataBudget(dependencies: Dependencies): Promise<DataBu
   function listConditions(): BudgetCondition[] {
     const enabledLinks = listEnabledLinks();
     if (listAvailableLinks().length > 0 && enabledLinks.length === 0) return [{ code: 'linksOff' }];
-    return enabledLinks.flatMap(listAllowanceConditions);
+    const billedIds = enabledLinks.flatMap(listBilledIds);
+    const billedLinks = links.getState().filter(({ id }) => billedIds.includes(id));
+    return billedLinks.flatMap(listAllowanceConditions);
   }
 
   watchFirstAdapter(links, (adapterId) => {

@@ -10,7 +10,7 @@ import {
 import type { Environment } from '../../stream/environment';
 import type { Session } from '../../stream/session';
 import { moveEthernetEntry, watchFirstAdapter } from './first-adapter';
-import type { Link } from './link';
+import { type Link, listBilledIds } from './link';
 
 /** A crash loses at most this much of the count. */
 const SAVE_INTERVAL_S = 10;
@@ -59,8 +59,15 @@ function addMonthBytes(usage: DataUsage, links: Transfer[]): DataUsage {
   return { ...usage, month, monthBytes, bytesByMonth: { ...usage.bytesByMonth, [month]: monthBytes } };
 }
 
+function listBilledTransfers(stats: LinkStat[], links: Link[]): Transfer[] {
+  return stats.flatMap((stat) => {
+    const link = links.find(({ id }) => id === stat.id) ?? stat;
+    return listBilledIds(link).map((id) => ({ id, transferredBytes: stat.transferredBytes }));
+  });
+}
+
 /** `links` covers one second. */
-function addLinkStats(usage: DataUsage, links: LinkStat[]): DataUsage {
+function addLinkStats(usage: DataUsage, links: Transfer[]): DataUsage {
   return {
     ...addMonthBytes(usage, links),
     streamBytes: addTransferredBytes(usage.streamBytes, links),
@@ -102,8 +109,8 @@ export async function loadDataUsage(dependencies: Dependencies): Promise<Readonl
     saveUsage();
   });
   environment.subscribe(() => usage.setState(selectCurrentMonth));
-  core.on('stats', ({ links }) => {
-    usage.setState((current) => addLinkStats(current, links));
+  core.on('stats', (stats) => {
+    usage.setState((current) => addLinkStats(current, listBilledTransfers(stats.links, links.getState())));
     if (usage.getState().streamDurationS % SAVE_INTERVAL_S === 0) saveUsage();
   });
   core.on('tunnelStats', ({ transferredBytes }) => {

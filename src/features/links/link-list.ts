@@ -10,6 +10,7 @@ import {
 } from '../../lib/storage/stored-document';
 import type { Environment } from '../../stream/environment';
 import { LINK_LABELS, LINK_TYPES } from '../../stream/messages';
+import { trackHotspotHosts } from './hotspot-hosts';
 import { BUILT_IN_LINKS, type Link, type NamedLink } from './link';
 
 /** The Ethernet adapters and relays that have connected, oldest first. */
@@ -65,7 +66,8 @@ function dropOldestRelays(links: NamedLink[], connectedIds: string[]): NamedLink
 export async function loadLinkList(dependencies: Dependencies): Promise<LinkList> {
   const { core, environment } = dependencies;
   const document = await loadDocument(dependencies, KNOWN_LINKS_DOCUMENT);
-  const relayIds = createStore<string[]>(() => []);
+  const connectedRelays = createStore<NamedRelay[]>(() => []);
+  const hotspotHosts = trackHotspotHosts(environment, connectedRelays);
 
   const mergeLinks = (links: NamedLink[]): NamedLink[] => links.reduce(upsertLink, document.getState().links);
 
@@ -79,12 +81,14 @@ export async function loadLinkList(dependencies: Dependencies): Promise<LinkList
   }
 
   function listLinks(): Link[] {
-    const availableIds = [...environment.getState().networks.map(getLinkId), ...relayIds.getState()];
+    const relayIds = connectedRelays.getState().map(({ id }) => id);
+    const availableIds = [...environment.getState().networks.map(getLinkId), ...relayIds];
     const links = [...BUILT_IN_LINKS, ...document.getState().links];
     if (!links.some(({ type }) => type === 'ethernet')) links.push(ETHERNET_PLACEHOLDER);
     return sortBy(links, [({ type }) => LINK_TYPES.indexOf(type)]).map((link) => ({
       ...link,
       isAvailable: availableIds.includes(link.id),
+      hotspotHostId: hotspotHosts.getState()[link.id]?.id,
     }));
   }
 
@@ -98,7 +102,7 @@ export async function loadLinkList(dependencies: Dependencies): Promise<LinkList
       saveLinks(
         dropOldestRelays(mergeLinks(relays.map(({ id, name }) => ({ id, type: 'relay', name }))), ids),
       );
-      relayIds.setState(ids, true);
+      connectedRelays.setState(relays, true);
       core.send({ type: 'setRelayLinks', links: relays.map((relay) => omit(relay, ['name'])) });
     },
   };

@@ -9,6 +9,8 @@ export interface NamedLink extends LinkIdentity {
 export interface Link extends NamedLink {
   /** Whether its network or relay is connected, whatever its mode. */
   isAvailable: boolean;
+  /** The relay whose hotspot this link uses, if any. */
+  hotspotHostId?: string;
 }
 
 /** Every phone has these, so they are shown also while they are disconnected. */
@@ -29,6 +31,11 @@ export function isBuiltInLink({ id }: LinkIdentity): boolean {
 
 export function isLinkPresent(link: Link): boolean {
   return link.isAvailable || isBuiltInLink(link);
+}
+
+/** The links against whose allowances this link's data counts. */
+export function listBilledIds({ id, hotspotHostId }: Pick<Link, 'id' | 'hotspotHostId'>): string[] {
+  return hotspotHostId ? [id, hotspotHostId] : [id];
 }
 
 export function getLinkName(links: NamedLink[], { id, type }: LinkIdentity): string {
