@@ -13,7 +13,8 @@ test('speech', async ({ app, phone, environment, backend }) => {
   await tapButtons(app, 'Settings', 'Speech');
   for (const name of ['Notices', 'Paid events', 'Chat'])
     await app.getByRole('switch', { name, exact: true }).click();
-  await app.getByRole('radio').nth(1).click();
+  await app.getByRole('radio', { name: 'Headphones' }).click();
+  await app.getByRole('radio').last().click();
   await phone.evaluate(({ speech }) => speech.settings.update({ rate: 2 }));
   kick.postSubscription({ author: 'Sue', months: 3 });
   await waitForSpeech('Sue subscribed for 3 months');

@@ -4,21 +4,14 @@ import type { ReactElement } from 'react';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { useStore } from '../../lib/state/use-store';
 import { Button } from '../../ui/Button';
-import { Notice, type NoticeProps } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { SliderField } from '../../ui/SliderField';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { SpeechContext } from './context';
-import type { SpeechOutput } from './speech-output';
+import { OutputSection } from './OutputSection';
 import { MAX_SPEECH_RATE, MIN_SPEECH_RATE } from './speech-settings';
 import { VoiceList } from './VoiceList';
-
-const OUTPUT_NOTICES: Record<SpeechOutput, NoticeProps> = {
-  headphones: { tone: 'good', text: 'Headphones are connected.' },
-  speaker: { tone: 'warning', text: 'Speech plays on the speaker, so viewers may hear it.' },
-  none: { tone: 'textMuted', text: 'Connect headphones to hear speech.' },
-};
 
 export function SpeechScreen(): ReactElement {
   return (
@@ -34,7 +27,7 @@ function SpeechSections(): ReactElement {
   const currentOutput = useStore(output);
   return (
     <>
-      <Notice {...OUTPUT_NOTICES[currentOutput]} />
+      <OutputSection />
       <Section title="Read aloud">
         <SwitchRow
           label="Notices"
@@ -81,12 +74,6 @@ function SpeechSections(): ReactElement {
           hint="The microphone will pick it up, so anyone in chat can talk on your stream"
           value={values.allowsSpeaker}
           onChange={(allowsSpeaker) => settings.update({ allowsSpeaker })}
-        />
-        <SwitchRow
-          label="My Bluetooth device is a speaker"
-          hint="The app cannot tell a speaker or a car from earbuds"
-          value={values.isBluetoothSpeaker}
-          onChange={(isBluetoothSpeaker) => settings.update({ isBluetoothSpeaker })}
         />
       </Section>
     </>

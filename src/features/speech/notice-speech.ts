@@ -10,7 +10,7 @@ const MIN_WARNING_INTERVAL_MS = 60_000;
 /** Viewers must not hear these. An unknown command may be a mistyped `!irl say`. */
 const PRIVATE_CODES: NoticeCode[] = ['crewMessage', 'chatCommandInvalid'];
 /** `appNotVisible` is for the remote panel, and starts each time that the idle app is left. */
-const UNSPOKEN_CODES: NoticeCode[] = ['appNotVisible', 'speechFailed'];
+const UNSPOKEN_CODES: NoticeCode[] = ['appNotVisible', 'speechFailed', 'speechOutputUnknown'];
 
 export interface NoticeSpeechDependencies {
   notices: Notices;

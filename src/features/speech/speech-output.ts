@@ -1,16 +1,14 @@
 import { compact } from 'es-toolkit';
-import type { AudioPortKind } from 'stream-engine';
+import type { AudioOutput } from './audio-outputs';
 import type { UtteranceKind } from './speech-queue';
 import type { SpeechSettings } from './speech-settings';
 
 export type SpeechOutput = 'headphones' | 'speaker' | 'none';
 
-/** Before Android 13 the built-in speaker is always listed, and media plays on the other output if there is one. */
-export function getSpeechOutput(outputKinds: AudioPortKind[], settings: SpeechSettings): SpeechOutput {
-  const hasHeadphones = outputKinds.includes('bluetooth')
-    ? !settings.isBluetoothSpeaker
-    : outputKinds.includes('wired') || outputKinds.includes('usb');
-  if (hasHeadphones) return 'headphones';
+/** Before Android 13 every connected output is listed, and any of them may be the one that plays. */
+export function getSpeechOutput(outputs: AudioOutput[], settings: SpeechSettings): SpeechOutput {
+  if (outputs.length > 0 && outputs.every(({ deviceType }) => deviceType === 'headphones'))
+    return 'headphones';
   return settings.allowsSpeaker ? 'speaker' : 'none';
 }
 

@@ -5,12 +5,18 @@ import type { DocumentDefinition } from '../../lib/storage/stored-document';
 export const MIN_SPEECH_RATE = 0.5;
 export const MAX_SPEECH_RATE = 2;
 
+const deviceTypeSchema = z.enum(['headphones', 'speaker']);
+
+export type DeviceType = z.infer<typeof deviceTypeSchema>;
+
 const speechSettingsSchema = z.object({
   readsNotices: z.boolean(),
   readsPaidEvents: z.boolean(),
   readsChat: z.boolean(),
   allowsSpeaker: z.boolean(),
-  /** Neither system's audio route tells a Bluetooth speaker from earbuds. */
+  /** By `AudioPort.id`. */
+  bluetoothTypes: z.record(z.string(), deviceTypeSchema),
+  /** Schema 2's answer for all Bluetooth devices. It applies to those without an entry in `bluetoothTypes`. */
   isBluetoothSpeaker: z.boolean(),
   rate: createRangeSchema(MIN_SPEECH_RATE, MAX_SPEECH_RATE),
   /** Null is the system's default voice. */
@@ -27,9 +33,9 @@ export const SPEECH_SETTINGS_DOCUMENT: DocumentDefinition<SpeechSettings> = {
     readsPaidEvents: false,
     readsChat: false,
     allowsSpeaker: false,
+    bluetoothTypes: {},
     isBluetoothSpeaker: false,
     rate: 1,
     voice: null,
   },
-  fallbacks: { isBluetoothSpeaker: true },
 };

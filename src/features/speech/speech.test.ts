@@ -14,6 +14,9 @@ async function launchSpeechApp(settings = ALL_ON, outputKinds = ['wired']) {
   await app.addChannel('twitch');
   await runtime.speech.settings.update(settings);
   deviceState.listener.onAudioOutputs(outputKinds.map(createOutput));
+  const { audioOutputs } = runtime.speech;
+  for (const output of audioOutputs.getState())
+    audioOutputs.setDeviceType(output, output.deviceType ?? 'headphones');
 
   async function waitForSpokenTexts(durationMs = 10_000) {
     await vi.advanceTimersByTimeAsync(durationMs);

@@ -50,7 +50,7 @@ export function listBackupParts(features: Features): BackupPart[] {
     createDocumentPart('linkPlan', 'Link modes and allowances', dataBudget.storedPlan),
     createDocumentPart('chatSettings', 'Chat style and filters', chat.settings),
     createDocumentPart('chatCommands', 'Who may run chat commands', chatCommands),
-    createDocumentPart('speech', 'Speech', features.speech.settings, ['voice']),
+    createDocumentPart('speech', 'Speech', features.speech.settings, ['voice', 'bluetoothTypes']),
     createDocumentPart('moblink', 'Moblink', moblink.settings, [
       'deviceId',
       'isServerEnabled',

@@ -226,9 +226,14 @@ const DEFINITIONS = {
   speechFailed: {
     severity: 'warning',
     summary: 'Speech is not working.',
-    advice: 'Choose another voice, or restart the app.',
+    advice: 'Choose another voice, or stop the stream and restart the app.',
     action: { label: 'Speech', route: '/speech' },
     alert: 'once',
+  },
+  speechOutputUnknown: {
+    severity: 'warning',
+    summary: ({ name }) => `For speech: is “${name}” a pair of headphones?`,
+    action: { label: 'Yes' },
   },
   obsNotStreaming: { severity: 'warning', summary: 'You are live, but OBS is not streaming.', alert: 'once' },
   obsOffline: { severity: 'info', summary: 'OBS does not answer, so its state is unknown.' },
