@@ -10,6 +10,7 @@ import {
 } from '../../lib/storage/stored-document';
 import type { Environment, NetworkCounts } from '../../stream/environment';
 import type { Session } from '../../stream/session';
+import { createAdapterModes } from './adapter-modes';
 import { type DataUsage, loadDataUsage } from './data-usage';
 import { moveEthernetEntry, watchFirstAdapter } from './first-adapter';
 import { isLinkPresent, type Link, listBilledIds } from './link';
@@ -35,11 +36,16 @@ const LINK_PLAN_DOCUMENT: DocumentDefinition<LinkPlan> = {
 
 export type BudgetCondition =
   /** The phone has a network, but each one is off in the app. */
-  { code: 'linksOff' } | { code: 'allowanceNearlyUsed' | 'allowanceUsed'; linkType: LinkType; name: string };
+  | { code: 'linksOff' }
+  | {
+      code: 'adapterUnidentified' | 'allowanceNearlyUsed' | 'allowanceUsed';
+      linkType: LinkType;
+      name: string;
+    };
 
 export interface DataBudget {
   plan: StoredDocument<LinkPlan>;
-  /** The same document, without the rule that a connected link must be on. */
+  /** The same document, without the restrictions on adapters and the rule that a connected link must be on. */
   storedPlan: StoredDocument<LinkPlan>;
   usage: ReadonlyStore<DataUsage>;
   conditions: ReadonlyStore<BudgetCondition[]>;
@@ -55,10 +61,22 @@ interface Dependencies extends DocumentDependencies {
 
 export async function loadDataBudget(dependencies: Dependencies): Promise<DataBudget> {
   const { core, links } = dependencies;
-  const [plan, usage] = await Promise.all([
+  const [storedPlan, usage] = await Promise.all([
     loadDocument(dependencies, LINK_PLAN_DOCUMENT),
     loadDataUsage(dependencies),
   ]);
+  const adapterModes = createAdapterModes({ ...dependencies, storedPlan });
+  const plan: StoredDocument<LinkPlan> = {
+    ...createDerivedStore(() => ({ ...storedPlan.getState(), modes: adapterModes.getModes() })),
+    findError: (changes) => storedPlan.findError(changes) ?? (changes.modes && findModesError(changes.modes)),
+    update: async ({ modes, allowancesGb }) => {
+      const results = await Promise.all([
+        !modes || adapterModes.saveModes(modes),
+        !allowancesGb || storedPlan.update({ allowancesGb }),
+      ]);
+      return results.every(Boolean);
+    },
+  };
   const listAvailableLinks = (): Link[] => links.getState().filter(({ isAvailable }) => isAvailable);
   const listEnabledLinks = (): Link[] =>
     listAvailableLinks().filter((link) => getLinkMode(plan.getState().modes, link) !== 'off');
@@ -76,7 +94,7 @@ export async function loadDataBudget(dependencies: Dependencies): Promise<DataBu
 
   /** A link past its allowance becomes a backup. Turning it off could end the stream. */
   function getEffectiveModes(): LinkModes {
-    const modes = { ...plan.getState().modes };
+    const modes = { ...adapterModes.getCoreModes() };
     for (const link of links.getState()) {
       const isUsedUp = listBilledIds(link).some((id) => getUsedFraction(id) >= 1);
       if (isUsedUp && getLinkMode(modes, link) === 'on') modes[link.id] = 'backup';
@@ -92,10 +110,13 @@ export async function loadDataBudget(dependencies: Dependencies): Promise<DataBu
 
   function listConditions(): BudgetCondition[] {
     const enabledLinks = listEnabledLinks();
-    if (listAvailableLinks().length > 0 && enabledLinks.length === 0) return [{ code: 'linksOff' }];
     const billedIds = enabledLinks.flatMap(listBilledIds);
     const billedLinks = links.getState().filter(({ id }) => billedIds.includes(id));
-    return billedLinks.flatMap(listAllowanceConditions);
+    const conditions = adapterModes
+      .listRestrictedAdapters()
+      .map(({ type, name }): BudgetCondition => ({ code: 'adapterUnidentified', linkType: type, name }));
+    if (listAvailableLinks().length > 0 && enabledLinks.length === 0) conditions.push({ code: 'linksOff' });
+    return [...conditions, ...billedLinks.flatMap(listAllowanceConditions)];
   }
 
   watchFirstAdapter(links, (adapterId) => {
@@ -105,11 +126,8 @@ export async function loadDataBudget(dependencies: Dependencies): Promise<DataBu
   watchDerived(getEffectiveModes, (modes) => core.send({ type: 'setLinkModes', modes }));
 
   return {
-    storedPlan: plan,
-    plan: {
-      ...plan,
-      findError: (changes) => plan.findError(changes) ?? (changes.modes && findModesError(changes.modes)),
-    },
+    storedPlan,
+    plan,
     usage,
     conditions: createDerivedStore(listConditions),
     networkCounts: createDerivedStore(() => ({

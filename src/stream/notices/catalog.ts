@@ -79,6 +79,12 @@ const DEFINITIONS = {
     summary: 'A VPN is on, so the stream cannot move to another link.',
     advice: 'Check the VPN, or turn Wi-Fi off on the phone.',
   },
+  adapterUnidentified: {
+    severity: 'warning',
+    summary: ({ name }) => `${name} is held back, because it may be a modem that you limited.`,
+    advice: 'Choose again which modem to use.',
+    action: OPEN_LINKS,
+  },
   allowanceNearlyUsed: {
     severity: 'warning',
     summary: ({ name }) => `${name} is close to its monthly allowance.`,
