@@ -34,6 +34,8 @@ export interface Environment {
   /** A streamer that the app can join as a relay. */
   isStreamerNearby: boolean;
   isAirplaneMode: boolean;
+  /** The app sets it, as on Android. HTTP and WebSocket traffic then uses this network. */
+  boundNetworkId: string | null;
   usesRealChatServices: boolean;
   isChatReplayEnabled: boolean;
 
@@ -62,6 +64,8 @@ export interface Environment {
   permissions: Record<Permission, PermissionStatus>;
   isCallActive: boolean;
   isScreenLocked: boolean;
+  /** The system refuses the foreground service, as Android can. */
+  isBackgroundRefused: boolean;
   isDiskNearlyFull: boolean;
   heat: HeatReading;
   battery: BatteryStatus;
@@ -85,6 +89,7 @@ export const DEFAULT_ENVIRONMENT: Environment = {
   isHotspotEnabled: false,
   isStreamerNearby: false,
   isAirplaneMode: false,
+  boundNetworkId: null,
   usesRealChatServices: false,
   isChatReplayEnabled: false,
   cameraSource: 'computer',
@@ -103,6 +108,7 @@ export const DEFAULT_ENVIRONMENT: Environment = {
   permissions: { camera: 'granted', microphone: 'granted', localNetwork: 'granted' },
   isCallActive: false,
   isScreenLocked: false,
+  isBackgroundRefused: false,
   isDiskNearlyFull: false,
   heat: { batteryTemperatureC: 33 },
   battery: { levelPct: 86, isCharging: false },

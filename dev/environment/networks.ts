@@ -50,8 +50,9 @@ export function isLinkUp(environment: Environment, name: LinkName): boolean {
   return !environment.isAirplaneMode && environment[name] === 'up';
 }
 
-/** The link that carries HTTP and WebSocket traffic, or undefined while the default route carries nothing. */
+/** The link that carries HTTP and WebSocket traffic, or undefined while that route carries nothing. */
 export function findInternetLink(environment: Environment): LinkName | undefined {
-  const name = listConnectedLinks(environment)[0];
+  const names = listConnectedLinks(environment);
+  const name = names.find((candidate) => INTERFACES[candidate].id === environment.boundNetworkId) ?? names[0];
   return name && isLinkUp(environment, name) ? name : undefined;
 }

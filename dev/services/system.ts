@@ -1,11 +1,18 @@
 import { pick, pull } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { SystemService } from '../../src/services/services';
-import { getDisplayRotationDegrees } from '../environment/environment';
-import { watchEnvironment } from '../environment/environment-store';
+import { type Environment, getDisplayRotationDegrees } from '../environment/environment';
+import { environmentStore, updateEnvironment, watchEnvironment } from '../environment/environment-store';
 import { activityStore, recordShare } from './phone-activity';
 
 const backHandlers: (() => void)[] = [];
+/** The environment follows it once the backend has answered. */
+let requestedNetworkId = environmentStore.getState().boundNetworkId;
+
+function hasBackgroundFailed({ isBackgroundRefused }: Environment): boolean {
+  const { isBackgroundStreaming, isBackgroundRelaying } = activityStore.getState();
+  return isBackgroundRefused && (isBackgroundStreaming || isBackgroundRelaying);
+}
 
 export function pressBackButton(): void {
   const handler = backHandlers.at(-1);
@@ -39,8 +46,13 @@ export const system: SystemService = {
   setBrightnessLimit: (brightnessLimit) => activityStore.setState({ brightnessLimit }),
   setBackgroundStreaming: (isBackgroundStreaming) => activityStore.setState({ isBackgroundStreaming }),
   setBackgroundRelaying: (isBackgroundRelaying) => activityStore.setState({ isBackgroundRelaying }),
-  watchBackgroundFailure: (listener) => watchEnvironment(() => false, listener),
-  bindProcessToNetwork: () => false,
+  watchBackgroundFailure: (listener) => watchEnvironment(hasBackgroundFailed, listener),
+  bindProcessToNetwork: (networkId) => {
+    const boundNetworkId = networkId ?? null;
+    if (boundNetworkId !== requestedNetworkId) void updateEnvironment({ boundNetworkId });
+    requestedNetworkId = boundNetworkId;
+    return true;
+  },
   vibrate: (pulseCount) =>
     activityStore.setState(({ vibrations }) => ({ vibrations: [...vibrations, pulseCount] })),
   shareText: async (text) => recordShare(text),

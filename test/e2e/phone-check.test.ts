@@ -1,6 +1,13 @@
 import { expect, test } from './support/fixtures';
 
-test.use({ initialEnvironment: { cellular: 'cut', isDiskNearlyFull: true } });
+test.use({
+  initialEnvironment: {
+    cellular: 'cut',
+    wifiRateKbps: 800,
+    isDiskNearlyFull: true,
+    isBackgroundRefused: true,
+  },
+});
 
 test('Check this phone names the injected faults, and its report can be shared', async ({
   app,
@@ -13,7 +20,9 @@ test('Check this phone names the injected faults, and its report can be shared',
   await environment.update({ stalledCameras: ['front'] });
   await app.getByRole('switch', { name: 'Also contact my destination' }).click();
   await app.getByRole('button', { name: 'Start the check' }).click();
-  await expect(app.getByText(/^Failed: Destination,.* Front camera, Both cameras/)).toBeVisible({
+  await expect(
+    app.getByText(/^Failed: Background running, Destination,.* Front camera, Both cameras/),
+  ).toBeVisible({
     timeout: 60_000,
   });
 
@@ -23,6 +32,7 @@ test('Check this phone names the injected faults, and its report can be shared',
   expect(report).toContain('Storage: warning');
   expect(report).toContain('Overlays: passed');
   expect(report).toMatch(/Wi.Fi link: passed/);
+  expect(report).toMatch(/Wi.Fi speed: warning/);
   // It runs only if the core has measured video. The rates depend on the computer's load.
   expect(report).toContain('H.264 bitrate');
   expect(report).not.toContain('secret-stream-id');

@@ -12,6 +12,8 @@ export async function launchCheckedPhone(options: Parameters<typeof launchTestAp
     cameraFps: 30,
     peakDbfs: -20 as number | undefined,
     blockedNetworkIds: [] as string[],
+    cutLinkIds: [] as string[],
+    ratesKbpsByLinkId: {},
     webLayerStatus: 'loaded',
     getEncodedKbps: (targetKbps: number) => targetKbps,
     /** Overrides of each track's measurement. */
@@ -35,7 +37,19 @@ export async function launchCheckedPhone(options: Parameters<typeof launchTestAp
     });
   }
 
+  function answerThoroughTest() {
+    for (const { id: linkId, type: linkType, isAvailable } of app.runtime.links.getState()) {
+      if (!isAvailable) continue;
+      const isCut = hardware.cutLinkIds.includes(linkId);
+      core.emitEvent({ type: 'connectionTestStep', linkId, linkType, result: isCut ? 'failed' : 'passed' });
+      const rateKbps = hardware.ratesKbpsByLinkId[linkId] ?? 100_000;
+      if (!isCut) core.emitEvent({ type: 'connectionTestRate', linkId, rateKbps });
+    }
+    core.emitEvent({ type: 'connectionTestFinished' });
+  }
+
   function answerCommand(command) {
+    if (command.isThorough) setTimeout(answerThoroughTest, 5000);
     if (command.kind === 'meter')
       setTimeout(() => emitMeasurement(command.outputId, command.durationMs), command.durationMs);
     if (command.type !== 'startSocketCheck') return;

@@ -16,6 +16,9 @@ export function PhoneControls(): ReactElement {
           <FlagButton label="Phone call" flag="isCallActive" />
           <FlagButton label="Screen locked" flag="isScreenLocked" />
         </ControlRow>
+        <ControlRow label="Background">
+          <FlagButton label="Refused" flag="isBackgroundRefused" />
+        </ControlRow>
         <HeatControls />
         <SliderRow
           label="Battery level"

@@ -63,7 +63,7 @@ export function PhoneCheckScreen(): ReactElement {
         )}
         <SwitchRow
           label="Also contact my destination"
-          hint="Finds a link that is connected but carries nothing. Only this step sends anything: it signs in, with no picture or sound."
+          hint="Finds a link or spare phone that is slow or carries nothing. Only this step sends anything: it signs in and uses up to 0.2 MB on each link, with no picture or sound."
           value={contactsDestination}
           onChange={setContactsDestination}
           disabled={isRunning}

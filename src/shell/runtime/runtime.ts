@@ -72,7 +72,11 @@ export async function loadRuntime(entryServices: Services & CommonServices): Pro
     features,
     listBackupParts({ ...features, chat, chatCommands, moblink, remote, speech }),
   );
-  const phoneCheck = createPhoneCheck({ ...features, scene: features.compositor.scene });
+  const phoneCheck = createPhoneCheck({
+    ...features,
+    relays: moblink.streamer.relays,
+    scene: features.compositor.scene,
+  });
   return {
     ...features,
     backup,

@@ -31,6 +31,7 @@ export function startConnectionTest(
   { core, links, session }: Dependencies,
   server: StreamServerConfig,
   listener: (report: ConnectionTestReport) => void,
+  options: { isThorough?: boolean } = {},
 ): Unsubscribe {
   // A second connection with the same stream id can make a server drop the live one.
   if (session.status.getState().isActive) {
@@ -69,6 +70,7 @@ export function startConnectionTest(
   core.send({
     type: 'startConnectionTest',
     server: 'protocol' in server ? addTestParameter(server) : server,
+    ...options,
   });
   return cancelTest;
 }

@@ -11,11 +11,12 @@ async function runCheckUntilStep({ runtime: { phoneCheck } }, name) {
 
 test('a working phone passes every step', async () => {
   const { listProblems, runtime } = await launchCheckedPhone();
-  await listProblems();
+  await runtime.destinations.saveDestination(TEST_DESTINATION);
+  await listProblems({ contactsDestination: true });
 
   const { status, steps } = runtime.phoneCheck.getState();
   expect(status).toBe('finished');
-  expect(steps).toHaveLength(18);
+  expect(steps).toHaveLength(22);
   expect(steps.filter((step) => step.status !== 'passed')).toEqual([]);
 });
 
@@ -33,6 +34,36 @@ test('the check starts no output but the meter, and no connection', async () => 
     'stopMedia',
   ]);
 });
+
+test('the check says what it cannot know without sending', async () => {
+  const { listProblems, runtime } = await launchCheckedPhone();
+  await listProblems();
+
+  expect(runtime.phoneCheck.getState().steps).toContainEqual({
+    name: 'Destination',
+    status: 'skipped',
+    detail: expect.stringContaining('slow or carries nothing'),
+  });
+});
+
+test('the relays get new tunnels after the check has used them', async () => {
+  const { listProblems, runtime } = await launchCheckedPhone();
+  const renewTunnels = vi.spyOn(runtime.moblink.streamer.relays, 'renewTunnels');
+  await runtime.destinations.saveDestination(TEST_DESTINATION);
+  await listProblems({ contactsDestination: true });
+
+  expect(renewTunnels).toHaveBeenCalledOnce();
+});
+
+test.each(['setKeepAwake', 'setBackgroundStreaming'])(
+  '%s is on only during the check',
+  async (methodName) => {
+    const { listProblems, system } = await launchCheckedPhone();
+    await listProblems();
+
+    expect(system[methodName].mock.calls).toEqual([[false], [true], [false]]);
+  },
+);
 
 test('the check is refused while live', async () => {
   const { cameras, goLive, runtime } = await launchCheckedPhone();

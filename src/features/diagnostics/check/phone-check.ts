@@ -1,8 +1,10 @@
 import { delay } from 'es-toolkit';
 import { createStore, type ReadonlyStore, type Store } from '../../../lib/state/store';
 import type { Clock } from '../../../services/services';
+import { type BackgroundStepDependencies, checkBackground } from './background-step';
 import { type CameraStepDependencies, checkCameras } from './camera-steps';
 import { type CheckRun, type CheckStep, createCheckRun } from './check-run';
+import { checkDestination, type DestinationStepDependencies } from './destination-steps';
 import {
   checkBattery,
   checkHeat,
@@ -14,7 +16,7 @@ import {
   type DeviceStepDependencies,
 } from './device-steps';
 import { checkEncoders, type EncoderStepDependencies } from './encoder-steps';
-import { checkDestination, checkLinks, type LinkStepDependencies } from './link-steps';
+import { checkLinks, type LinkStepDependencies } from './link-steps';
 
 /** These two add up to less than a minute. */
 const CHECK_TIMEOUT_MS = 54_000;
@@ -33,7 +35,9 @@ export interface PhoneCheck extends ReadonlyStore<PhoneCheckState> {
   cancelCheck(): void;
 }
 
-type Dependencies = CameraStepDependencies &
+type Dependencies = BackgroundStepDependencies &
+  CameraStepDependencies &
+  DestinationStepDependencies &
   DeviceStepDependencies &
   EncoderStepDependencies &
   LinkStepDependencies & {
@@ -79,6 +83,7 @@ export function createPhoneCheck(dependencies: Dependencies): PhoneCheck {
 
   async function runCheck({ contactsDestination } = { contactsDestination: false }): Promise<void> {
     if (encoding.isActive.getState() || isPhoneCheckRunning.getState()) return;
+    if (!environment.getState().isVisible) return store.setState({ status: 'appHidden', steps: [] });
     controller = new AbortController();
     abortReason = undefined;
     const run = createCheckRun(clock, controller.signal, upsertStep);
@@ -93,8 +98,9 @@ export function createPhoneCheck(dependencies: Dependencies): PhoneCheck {
       run.runStep('Storage', () => checkStorage(dependencies, run)),
       run.runStep('Keychain', () => checkKeychain(dependencies, run)),
       run.runStep('Overlays', () => checkWebLayer(dependencies, run)),
+      run.runStep('Background running', () => checkBackground(dependencies, run)),
       checkLinks(dependencies, run),
-      contactsDestination && run.runStep('Destination', () => checkDestination(dependencies, run)),
+      checkDestination(dependencies, run, contactsDestination),
       checkCapture(dependencies, run).catch((error) =>
         upsertStep({ name: 'Cameras and microphone', status: 'failed', detail: String(error) }),
       ),

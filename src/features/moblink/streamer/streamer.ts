@@ -9,7 +9,7 @@ import type { MoblinkSettings } from '../common/moblink-settings';
 import { loadStoredSecret, type SecretDependencies, type StoredSecret } from '../common/stored-secret';
 import type { StreamerEndpoint } from '../protocol/pairing';
 import { generatePassword } from '../protocol/password';
-import { type ConnectedRelay, trackConnectedRelays } from './connected-relays';
+import { type ConnectedRelays, trackConnectedRelays } from './connected-relays';
 import { type ListenerStatus, startListeners } from './listener';
 import { type ConnectionDependencies, createRelayConnections } from './relay-connections';
 import { selectRelayLinks } from './relay-links';
@@ -19,7 +19,7 @@ import { type TunnelServerDependencies, watchTunnelServer } from './tunnel-serve
 /** The role of the phone that streams: it accepts relays and makes each one a link. */
 export interface Streamer {
   listeners: ReadonlyStore<ListenerStatus[]>;
-  relays: ReadonlyStore<ConnectedRelay[]>;
+  relays: ConnectedRelays;
   tunnelServer: ReadonlyStore<TunnelServer | undefined>;
   password: StoredSecret;
   /** Enabling saves a random password if there is none, and rejects if that fails. */
