@@ -7,11 +7,12 @@ export const LOAD_TIMEOUT_MS = 45_000;
 
 interface Dependencies {
   environment: ReadonlyStore<Environment>;
+  fallbackNetworkId: ReadonlyStore<string | undefined>;
   webLayers: WebLayers;
 }
 
-/** Fails a load that never ends, and retries failed layers as soon as a network appears. */
-export function startLayerRecovery({ environment, webLayers }: Dependencies): void {
+/** Fails a load that never ends, and retries failed layers as soon as a network appears or the route changes. */
+export function startLayerRecovery({ environment, fallbackNetworkId, webLayers }: Dependencies): void {
   const timersByLoadIndex = new Map<number, ReturnType<typeof setTimeout>>();
 
   /** A page cannot deliver its first frame while the app is not visible, so that time does not count. */
@@ -36,10 +37,14 @@ export function startLayerRecovery({ environment, webLayers }: Dependencies): vo
     }
   });
 
-  environment.subscribe(({ networks }, previous) => {
-    if (differenceBy(networks, previous.networks, ({ id }) => id).length === 0) return;
+  function reloadFailedLayers(): void {
     for (const { page, status } of Object.values(webLayers.getState())) {
       if (status === 'failed') webLayers.reloadLayer(page.id);
     }
+  }
+
+  environment.subscribe(({ networks }, previous) => {
+    if (differenceBy(networks, previous.networks, ({ id }) => id).length > 0) reloadFailedLayers();
   });
+  fallbackNetworkId.subscribe(reloadFailedLayers);
 }

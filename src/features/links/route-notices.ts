@@ -15,6 +15,7 @@ const UNREACHABLE_CAUSES: (FailureCause | undefined)[] = [
 ];
 
 interface Dependencies {
+  fallbackNetworkId: ReadonlyStore<string | undefined>;
   session: Pick<Session, 'status' | 'stats' | 'events'>;
   environment: ReadonlyStore<Pick<Environment, 'networks'>>;
 }
@@ -27,7 +28,7 @@ function isOnlyWifiDead(links: LinkStat[]): boolean {
 }
 
 /** Faults of the phone's default route, which only its system settings can change. */
-export function createRouteNotices({ session, environment }: Dependencies): NoticeSource {
+export function createRouteNotices({ session, environment, fallbackNetworkId }: Dependencies): NoticeSource {
   const isBonding = createStore(() => false);
   const isWifiFaultSustained = createStore(() => false);
   let faultStatsCount = 0;
@@ -44,10 +45,11 @@ export function createRouteNotices({ session, environment }: Dependencies): Noti
       const defaultNetwork = networks.find((network) => network.isDefault);
       const isBehindVpn = networks.length > 0 && !defaultNetwork;
       const isUnreachable = UNREACHABLE_CAUSES.includes(session.status.getState().cause);
+      const isChatOnWifi = defaultNetwork?.type === 'wifi' && !fallbackNetworkId.getState();
       return [
         isBehindVpn &&
           isUnreachable && { code: isBonding.getState() ? 'vpnPreventsBonding' : 'vpnLimitsLinks' },
-        defaultNetwork?.type === 'wifi' && isWifiFaultSustained.getState() && { code: 'wifiDead' },
+        isChatOnWifi && isWifiFaultSustained.getState() && { code: 'wifiDead' },
       ];
     },
   };

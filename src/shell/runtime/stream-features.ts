@@ -18,6 +18,7 @@ import { startHeatControl } from '../../features/heat/heat-control';
 import { createHeatMonitor } from '../../features/heat/heat-monitor';
 import { createHeatStep } from '../../features/heat/heat-steps';
 import { type DataBudget, loadDataBudget } from '../../features/links/data-budget';
+import { startFallbackRoute } from '../../features/links/fallback-route';
 import { type LinkList, loadLinkList } from '../../features/links/link-list';
 import { createPocketMode, type PocketMode } from '../../features/pocket/pocket-mode';
 import { createPrivacy, type Privacy } from '../../features/privacy/privacy';
@@ -48,6 +49,8 @@ export interface StreamFeatures extends AppContext {
   links: LinkList;
   dataBudget: DataBudget;
   destinations: Destinations;
+  /** The network that chat and web pages use in place of a dead default route. */
+  fallbackNetworkId: ReadonlyStore<string | undefined>;
   heat: ReadonlyStore<HeatStatus>;
   heatStep: ReadonlyStore<number>;
   insetPause: InsetPause;
@@ -114,6 +117,7 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
     microphone,
     privacy,
   });
+  const fallbackNetworkId = startFallbackRoute({ ...context, dataBudget });
   const notices = createNotices(onAir);
 
   startSourceLayers(context.settings, browserSources, webLayers, hasCoveredFrames);
@@ -129,7 +133,7 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
     pocketMode,
   });
   startLayerPlayback({ ...context, privacy, scene: compositor.scene, maxWebLayerFps, webLayers });
-  startLayerRecovery({ ...context, webLayers });
+  startLayerRecovery({ ...context, fallbackNetworkId, webLayers });
   startAlerts(context, notices);
 
   return {
@@ -149,6 +153,7 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
     links,
     dataBudget,
     destinations,
+    fallbackNetworkId,
     heat,
     heatStep,
     insetPause,
