@@ -4,9 +4,10 @@ import type { ChatMessage, Platform } from '../chat/events/chat-events';
 import type { CommandSettings, TrustedUser } from './command-settings';
 
 const MODERATOR_BADGES = ['moderator', 'lead_moderator'];
+/** Twitch's and Kick's. */
+const BOT_BADGES = ['bot-badge', 'bot'];
 
-/** Only `trusted` may run a command whose effect is `reveal`. */
-export type Role = 'trusted' | 'moderator' | 'viewer';
+export type Role = 'trusted' | 'moderator' | 'moderatorBot' | 'viewer';
 
 export function getRole(
   { badges, userId }: ChatMessage,
@@ -16,7 +17,8 @@ export function getRole(
   if (!userId) return 'viewer';
   const isListed = trustedUsers.some((user) => user.platform === platform && user.userId === userId);
   if (isListed || badges.includes('broadcaster')) return 'trusted';
-  return badges.some((badge) => MODERATOR_BADGES.includes(badge)) ? 'moderator' : 'viewer';
+  if (!badges.some((badge) => MODERATOR_BADGES.includes(badge))) return 'viewer';
+  return badges.some((badge) => BOT_BADGES.includes(badge)) ? 'moderatorBot' : 'moderator';
 }
 
 /** Stores the author's id if their login is listed and has none yet. */
@@ -51,5 +53,19 @@ export function getEffect(action: CommandAction): 'hide' | 'reveal' | 'neutral' 
       return 'neutral';
     default:
       return 'reveal';
+  }
+}
+
+export function isAllowed(role: Role, action: CommandAction): boolean {
+  switch (role) {
+    case 'trusted':
+      return true;
+    case 'moderator':
+      return getEffect(action) !== 'reveal';
+    // A bot may repeat a viewer's text, and an overlay that is off may show the streamer's location.
+    case 'moderatorBot':
+      return getEffect(action) === 'hide' && action.type !== 'setOverlay';
+    case 'viewer':
+      return false;
   }
 }

@@ -84,6 +84,24 @@ test.each([
   expect(app.getControls().isMuted).toBe(false);
 });
 
+const BOT_TAGS = 'id=1;user-id=7;badges=moderator/1,bot-badge/1';
+
+test.each(['say rude words', 'overlay chat', 'bitrate 600'])(
+  'a moderator bot cannot run "%s"',
+  async (text) => {
+    const app = await launchCommandApp();
+    app.receiveIrcLine(BOT_TAGS, 'echo', `!irl ${text}`);
+    await vi.advanceTimersByTimeAsync(0);
+    expect(app.listNoticeTexts()).toEqual([`echo is not allowed to run “${text}”.`]);
+  },
+);
+
+test('a moderator bot can turn Privacy on', async () => {
+  const app = await launchCommandApp();
+  app.receiveIrcLine(BOT_TAGS, 'echo', '!irl privacy');
+  expect(app.getControls().isPrivate).toBe(true);
+});
+
 test('a new owner of a trusted login has no authority', async () => {
   const app = await launchCommandApp();
   app.receiveIrcLine('id=1;user-id=7', 'friend', '!irl mute');

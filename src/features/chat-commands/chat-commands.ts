@@ -12,7 +12,7 @@ import type { Notices } from '../../stream/notices/notices';
 import type { Chat } from '../chat/chat';
 import { getAppCommandText } from '../chat/events/app-command';
 import type { ChatMessage, Platform } from '../chat/events/chat-events';
-import { getEffect, getRole, type Role, recordTrustedUserId } from './authorization';
+import { getEffect, getRole, isAllowed, type Role, recordTrustedUserId } from './authorization';
 import { createCommandReports, describeCommand } from './command-reports';
 import { COMMAND_SETTINGS_DOCUMENT, type CommandSettings, getChannelKey } from './command-settings';
 import { createDelayMonitor, type DelayMonitor } from './delay-monitor';
@@ -52,10 +52,9 @@ export async function loadChatCommands(dependencies: Dependencies): Promise<Stor
     { role, isLate }: CommandMessage,
   ): Promise<NoticeCondition> {
     if (!action) return { code: 'chatCommandInvalid' };
-    const isRevealing = getEffect(action) === 'reveal';
-    if (isRevealing && role !== 'trusted') return { code: 'chatCommandForbidden' };
+    if (!isAllowed(role, action)) return { code: 'chatCommandForbidden' };
     // Its sender judged an earlier moment.
-    if (isRevealing && isLate) return { code: 'chatCommandLate' };
+    if (isLate && getEffect(action) === 'reveal') return { code: 'chatCommandLate' };
     const refusal = await commands.runCommand({ ...action, source: { type: 'chat' } });
     return refusal ? { code: 'chatCommandFailed', refusal } : { code: 'chatCommandRan' };
   }
@@ -68,7 +67,7 @@ export async function loadChatCommands(dependencies: Dependencies): Promise<Stor
       return reports.addReport({ code: 'chatCommandsLimited', name: author });
     const outcome = await runAction(action, message);
     // A message has a notice of its own.
-    if (action?.type === 'showMessage') return;
+    if (action?.type === 'showMessage' && outcome.code === 'chatCommandRan') return;
     reports.addReport({ ...outcome, name: author, message: describeCommand(action, text) });
   }
 
