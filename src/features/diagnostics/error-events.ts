@@ -1,4 +1,5 @@
 import type { CoreClient, DeviceEvents } from 'stream-engine';
+import { type ReadonlyStore, watchDerived } from '../../lib/state/store';
 import type { Notices } from '../../stream/notices/notices';
 import type { ErrorLog } from './error-log';
 
@@ -33,5 +34,12 @@ export function logErrorEvents({ core, deviceEvents, errorLog: { logError } }: D
 export function logNotices({ errorLog, notices }: { errorLog: ErrorLog; notices: Notices }): void {
   notices.events.on('started', ({ alert, code, severity }) => {
     if (severity === 'error' || (severity === 'warning' && alert)) errorLog.logError('notice', code);
+  });
+}
+
+/** A destination's URL does not pass through the keychain, but its host name may be that of the streamer's home. */
+export function redactDestinations(errorLog: ErrorLog, destinations: ReadonlyStore<{ url: string }[]>): void {
+  watchDerived(destinations.getState, (list) => {
+    for (const { url } of list) errorLog.addSecret(url);
   });
 }

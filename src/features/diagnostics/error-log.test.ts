@@ -65,6 +65,20 @@ describe('the log leaves out', () => {
     expect(diagnostics.readLog()).toContain(`network: ${expected}`);
   });
 
+  test('the host names of a destination, its OBS and a source', async () => {
+    const { deviceState, runtime, setVisible } = await launchTestApp();
+    // The app does not connect to OBS while it is hidden and idle.
+    setVisible(false);
+    const obs = { url: 'wss://obs.example.com:4455', password: '' };
+    await runtime.destinations.saveDestination({ ...TEST_DESTINATION, obs });
+    await runtime.browserSources.saveSource({
+      name: 'Map',
+      content: { url: 'https://Map.example.com/walk' },
+    });
+    deviceState.listener.onRecoveredError('relay.example.com, obs.example.com, "map.example.com"');
+    expect(runtime.diagnostics.readLog()).toContain('device: [secret], [secret], "[secret]"');
+  });
+
   test('the keys of a destination', async () => {
     const { deviceState, runtime } = await launchTestApp();
     await runtime.destinations.saveDestination(TEST_DESTINATION);

@@ -5,12 +5,13 @@ import { parseJson } from '../../lib/parsing/parse-json';
 /** A PIN's length. A shorter value would match ordinary words. */
 const MIN_SECRET_LENGTH = 4;
 const URL_PATTERN = /\b(https?|wss?|srt|srtla|rtmps?|moblin|irlstreaming):\/\/\S+/gi;
+const URL_HOST_PATTERN = /^[a-z]+:\/\/(?:[^/?#@]*@)?([^/?#:[]+)/i;
 /** An IPv6 address may end in `::` or in an IPv4 address, but a single final colon is punctuation. */
 const IP_ADDRESS_PATTERN =
   /\b([\da-f]{1,4}::?){0,6}\d{1,3}(\.\d{1,3}){3}\b|\b[\da-f]{1,4}(?=:)(::?[\da-f]{1,4}){0,7}(::)?/gi;
 
 export interface Redactor {
-  /** Takes a value of the keychain. If it is a JSON object, each of its strings is a secret too. */
+  /** Each string of a JSON object is a secret too, and so is the host name of a URL. */
   addSecret(value: string): void;
   /** Removes the secrets, URLs, which hold tokens, and IP addresses, which locate a streamer. */
   redactText(text: string): string;
@@ -31,7 +32,9 @@ export function createRedactor(): Redactor {
   const secrets = new Set<string>();
   return {
     addSecret: (value) => {
-      for (const secret of [value, ...listStrings(parseJson(value))]) {
+      const strings = [value, ...listStrings(parseJson(value))];
+      const hostNames = strings.flatMap((text) => URL_HOST_PATTERN.exec(text)?.[1]?.toLowerCase() ?? []);
+      for (const secret of [...strings, ...hostNames]) {
         if (secret.length < MIN_SECRET_LENGTH) continue;
         for (const encoding of listEncodings(secret)) secrets.add(encoding);
       }

@@ -5,7 +5,7 @@ import { type Chat, loadChat } from '../../features/chat/chat';
 import { loadChatCommands } from '../../features/chat-commands/chat-commands';
 import type { CommandSettings } from '../../features/chat-commands/command-settings';
 import { createPhoneCheck, type PhoneCheck } from '../../features/diagnostics/check/phone-check';
-import { logNotices } from '../../features/diagnostics/error-events';
+import { logNotices, redactDestinations } from '../../features/diagnostics/error-events';
 import { createLoggedServices } from '../../features/diagnostics/logged-services';
 import { startTimelineRecorder } from '../../features/health/timeline-recorder';
 import { loadMoblink, type Moblink } from '../../features/moblink/moblink';
@@ -50,6 +50,7 @@ export async function loadRuntime(entryServices: Services & CommonServices): Pro
   [crewMessages, ...listNoticeSources(features)].forEach(features.notices.addSource);
   startTimelineRecorder(features);
   logNotices(features);
+  redactDestinations(features.errorLog, features.destinations);
   // The device layer reports its current state to a new listener, so the features subscribe first.
   // They also start the cameras and pages, so nothing slow may be awaited before the listener is set.
   services.device.setListener(listener);
