@@ -27,6 +27,7 @@ const DICTATED_NUMBERS = {
   'StreamCameraOutput.swift': [90],
   'TemperatureMonitor.kt': [10], // Tenths of a degree.
   'TextureSource.kt': [16], // A 4x4 matrix.
+  'TransparentWebView.swift': [26], // The iOS version that has edge effects.
   'VideoEncoder.swift': [8], // Bits per byte.
 };
 
