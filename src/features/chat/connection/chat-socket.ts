@@ -1,5 +1,7 @@
 import type { Services } from '../../../services/services';
+import { mayContainAppCommand } from '../events/app-command';
 import type { ChatEvent, FeedEvent } from '../events/chat-events';
+import { createMessageBacklog } from './message-backlog';
 
 /** For each of: opening the socket, joining the channel, and answering a ping. */
 export const RESPONSE_TIMEOUT_MS = 10_000;
@@ -15,6 +17,10 @@ export interface ChatEndpoint {
   url: string;
   openingFrames: string[];
   pingFrame: string;
+  /** For a platform that packs several events into a frame. Each part is a valid frame. */
+  splitFrame?(frame: string): string[];
+  /** Tells an unpaid chat message from every other frame, far more cheaply than `decodeFrame`. */
+  isUnpaidMessage(frame: string): boolean;
   decodeFrame(frame: string): ChatEvent[];
   isImmediateRetryCode?(closeCode: number): boolean;
   /** What it means when the server answers a ping but has not confirmed the join. */
@@ -43,6 +49,7 @@ export function openChatSocket(
   listener: ChatSocketListener,
 ): ChatSocket {
   const socket = network.openWebSocket(endpoint.url);
+  const backlog = createMessageBacklog(clock, handleFrame);
   let state: 'joining' | 'joined' | 'closed' = 'joining';
   let isPingPending = false;
   let lastFrameAtMs = clock.getTimeMs();
@@ -61,6 +68,7 @@ export function openChatSocket(
 
   function closeWithReason(reason: CloseReason): void {
     if (state === 'closed') return;
+    backlog.flushMessages();
     close();
     listener.onClose(reason, lastFrameAtMs);
   }
@@ -93,7 +101,23 @@ export function openChatSocket(
     else if (event.type === 'reconnect')
       closeWithReason(event.when === 'now' ? 'reconnect-requested' : 'offline');
     else if (event.type === 'notice' && event.kind === 'channel-unavailable') closeWithReason('not-found');
-    else listener.onEvent(event);
+    else handleFeedEvent(event);
+  }
+
+  function handleFeedEvent(event: FeedEvent): void {
+    if (event.type !== 'message' && event.type !== 'notice') backlog.applyModeration(event);
+    listener.onEvent(event);
+  }
+
+  function handleFrame(frame: string): void {
+    endpoint.decodeFrame(frame).forEach(handleEvent);
+  }
+
+  function receiveText(text: string): void {
+    for (const frame of endpoint.splitFrame?.(text) ?? [text]) {
+      if (endpoint.isUnpaidMessage(frame) && !mayContainAppCommand(frame)) backlog.addMessage(frame);
+      else handleFrame(frame);
+    }
   }
 
   socket.onopen = () => {
@@ -104,7 +128,7 @@ export function openChatSocket(
   };
   socket.onmessage = ({ data }) => {
     lastFrameAtMs = clock.getTimeMs();
-    if (typeof data === 'string') endpoint.decodeFrame(data).forEach(handleEvent);
+    if (typeof data === 'string') receiveText(data);
     if (!isPingPending) return;
     isPingPending = false;
     if (state === 'joined') pingWhenIdle();

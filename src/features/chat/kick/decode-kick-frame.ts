@@ -2,7 +2,7 @@ import { compact, inRange } from 'es-toolkit';
 import { z } from 'zod';
 import { parseJson } from '../../../lib/parsing/parse-json';
 import type { ChatEvent } from '../events/chat-events';
-import { KICK_EVENT_SCHEMAS } from './kick-events';
+import { KICK_EVENT_SCHEMAS, MESSAGE_EVENT_NAME } from './kick-events';
 import type { KickIds } from './kick-ids';
 
 const frameSchema = z.object({
@@ -11,6 +11,12 @@ const frameSchema = z.object({
   data: z.unknown().optional(),
 });
 const errorSchema = z.object({ code: z.number() });
+/** A viewer cannot type this into a frame, because the backslashes of a text are escaped twice. */
+const ENCODED_MESSAGE_EVENT_NAME = JSON.stringify(MESSAGE_EVENT_NAME);
+
+export function isUnpaidKickMessage(frame: string): boolean {
+  return frame.includes(ENCODED_MESSAGE_EVENT_NAME);
+}
 
 export function encodePusherFrame(event: string, data: object = {}): string {
   return JSON.stringify({ event, data });

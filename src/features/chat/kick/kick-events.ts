@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { ChatNotice, EmoteRange, FeedEvent, MessageContent } from '../events/chat-events';
 import { normalizeAuthor, normalizeContent, parseColor } from '../events/message-content';
 
+export const MESSAGE_EVENT_NAME = 'App\\Events\\ChatMessageEvent';
 const EMOTE_TOKEN = /\[emote:(\d{1,20}):([^[\]]{1,100})\]/g;
 
 /** Replaces each emote token with the emote's name. */
@@ -146,7 +147,7 @@ const raidSchema = z
 
 /** Maps each of Kick's event names to the schema that converts its data. */
 export const KICK_EVENT_SCHEMAS = new Map<string, z.ZodType<FeedEvent>>([
-  ['App\\Events\\ChatMessageEvent', messageSchema],
+  [MESSAGE_EVENT_NAME, messageSchema],
   ['App\\Events\\MessageDeletedEvent', deletionSchema],
   ['App\\Events\\UserBannedEvent', banSchema],
   ['App\\Events\\ChatroomClearEvent', clearSchema],

@@ -4,7 +4,12 @@ import type { Clock, NetworkService } from '../../../services/services';
 import type { ChatEndpoint, FailureStatus } from '../connection/chat-socket';
 import { type ChatSource, type ChatSourceListener, createChatSource } from '../connection/chat-source';
 import { lookUpKickIds } from './channel-lookup';
-import { decodeKickFrame, encodePusherFrame, isImmediateRetryCode } from './decode-kick-frame';
+import {
+  decodeKickFrame,
+  encodePusherFrame,
+  isImmediateRetryCode,
+  isUnpaidKickMessage,
+} from './decode-kick-frame';
 import type { KickIds } from './kick-ids';
 import { getPusherUrl, type PusherCredentials, requestPusherCredentials } from './pusher-credentials';
 
@@ -53,6 +58,7 @@ export function createKickSource(
       url: getPusherUrl(pusherCredentials.getState()),
       openingFrames: [],
       pingFrame: encodePusherFrame('pusher:ping'),
+      isUnpaidMessage: isUnpaidKickMessage,
       decodeFrame: (frame) => decodeKickFrame(frame, ids),
       isImmediateRetryCode,
       unansweredJoinStatus: 'offline',

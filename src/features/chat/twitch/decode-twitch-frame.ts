@@ -5,6 +5,7 @@ import { type IrcLine, parseIrcLine } from './irc-line';
 
 const CTCP_DELIMITER = '\u0001';
 const ACTION_PREFIX = `${CTCP_DELIMITER}ACTION `;
+const MESSAGE_LINE = /^@[^ ]* [^ ]+ PRIVMSG /;
 const UNAVAILABLE_CODES = ['msg_channel_suspended', 'msg_channel_blocked', 'msg_room_not_found', 'tos_ban'];
 const NOTICE_KINDS = new Map<string | undefined, ChatNotice['kind']>([
   ['sub', 'sub'],
@@ -15,9 +16,17 @@ const NOTICE_KINDS = new Map<string | undefined, ChatNotice['kind']>([
   ['announcement', 'announcement'],
 ]);
 
+export function splitTwitchFrame(frame: string): string[] {
+  return frame.split('\r\n').filter(Boolean);
+}
+
+export function isUnpaidTwitchMessage(line: string): boolean {
+  return MESSAGE_LINE.test(line) && !line.includes('bits=');
+}
+
 /** Never throws: a line that is malformed or of no interest gives no event. */
 export function decodeTwitchFrame(frame: string): ChatEvent[] {
-  return frame.split('\r\n').flatMap((line) => (line && decodeLine(parseIrcLine(line))) || []);
+  return splitTwitchFrame(frame).flatMap((line) => decodeLine(parseIrcLine(line)) ?? []);
 }
 
 function decodeLine(line: IrcLine): ChatEvent | undefined {

@@ -1,7 +1,7 @@
 import { randomInt } from 'es-toolkit';
 import type { SocketServices } from '../connection/chat-socket';
 import { type ChatSource, type ChatSourceListener, createChatSource } from '../connection/chat-source';
-import { decodeTwitchFrame } from './decode-twitch-frame';
+import { decodeTwitchFrame, isUnpaidTwitchMessage, splitTwitchFrame } from './decode-twitch-frame';
 
 /** Reads a channel over anonymous IRC. */
 export function createTwitchSource(services: SocketServices, listener: ChatSourceListener): ChatSource {
@@ -15,6 +15,8 @@ export function createTwitchSource(services: SocketServices, listener: ChatSourc
       `JOIN #${channelName}`,
     ],
     pingFrame: 'PING :keepalive',
+    splitFrame: splitTwitchFrame,
+    isUnpaidMessage: isUnpaidTwitchMessage,
     decodeFrame: decodeTwitchFrame,
     // Twitch may not answer a JOIN of a channel that does not exist.
     unansweredJoinStatus: 'not-found',
