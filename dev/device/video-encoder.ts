@@ -1,4 +1,6 @@
+import { isNotNil } from 'es-toolkit';
 import type { EncoderConfig } from 'stream-engine';
+import { createSerialQueue } from '../../src/lib/state/serial-queue';
 
 /** Beyond this, frames are skipped, so that a slow computer lowers the frame rate instead of adding delay. */
 const MAX_QUEUED_FRAMES = 3;
@@ -14,9 +16,12 @@ interface EncoderCallbacks {
   onError(message: string): void;
 }
 
+/** Asks the core's frame clock for a frame's capture time. Null means that the frame is not due. */
+export type StampFrame = () => Promise<number | null>;
+
 export interface CanvasEncoder {
-  /** Copies the canvas at once, and encodes the copy when the core's frame clock has replied. */
-  encodeFrame(canvas: OffscreenCanvas, pendingTimeUs: Promise<number> | number): Promise<void>;
+  /** Encodes while the core replies, because `stampFrame` is a round trip here and a function call on a phone. */
+  encodeFrame(canvas: OffscreenCanvas, nowUs: number, stampFrame: StampFrame): void;
   setBitrate(bitrateKbps: number): void;
   requestKeyframe(): void;
   close(): void;
@@ -38,11 +43,17 @@ export async function startVideoEncoder(
   const { supported } = await VideoEncoder.isConfigSupported(createCodecConfig(config.videoBitrateKbps));
   if (!supported) throw new Error(`This browser cannot encode ${config.videoCodec}`);
 
+  const stampsByTimestamp = new Map<number, ReturnType<StampFrame>>();
+  const runSerially = createSerialQueue();
   const encoder = new VideoEncoder({
     output: (chunk) => {
       const data = new Uint8Array(chunk.byteLength);
       chunk.copyTo(data);
-      onFrame(data, chunk.timestamp);
+      void runSerially(async () => {
+        const captureTimeUs = await stampsByTimestamp.get(chunk.timestamp);
+        stampsByTimestamp.delete(chunk.timestamp);
+        if (isNotNil(captureTimeUs) && encoder.state !== 'closed') onFrame(data, captureTimeUs);
+      });
     },
     error: ({ message }) => onError(message),
   });
@@ -50,14 +61,13 @@ export async function startVideoEncoder(
   let nextKeyframeAtUs = 0;
 
   return {
-    encodeFrame: async (canvas, pendingTimeUs) => {
-      if (encoder.encodeQueueSize >= MAX_QUEUED_FRAMES) return;
-      const image = new VideoFrame(canvas, { timestamp: 0 });
-      const frame = new VideoFrame(image, { timestamp: await pendingTimeUs });
-      image.close();
-      const keyFrame = frame.timestamp >= nextKeyframeAtUs;
-      if (keyFrame) nextKeyframeAtUs = frame.timestamp + config.keyframeIntervalSeconds * 1e6;
-      if (encoder.state !== 'closed') encoder.encode(frame, { keyFrame });
+    encodeFrame: (canvas, nowUs, stampFrame) => {
+      if (encoder.state === 'closed' || encoder.encodeQueueSize >= MAX_QUEUED_FRAMES) return;
+      stampsByTimestamp.set(nowUs, stampFrame());
+      const frame = new VideoFrame(canvas, { timestamp: nowUs });
+      const keyFrame = nowUs >= nextKeyframeAtUs;
+      if (keyFrame) nextKeyframeAtUs = nowUs + config.keyframeIntervalSeconds * 1e6;
+      encoder.encode(frame, { keyFrame });
       frame.close();
     },
     setBitrate: (bitrateKbps) => {

@@ -6,7 +6,7 @@ import { createCanvasContext, createPixelReader, getCanvasContext, resizeCanvas 
 import { paintScene, type SourceImage } from './paint-scene';
 import { convertToLuma } from './pixels';
 import { getCaptureTimeUs, startTicker } from './ticker';
-import { type CanvasEncoder, startVideoEncoder } from './video-encoder';
+import { type CanvasEncoder, type StampFrame, startVideoEncoder } from './video-encoder';
 
 const THUMBNAIL_SIZE = { widthPx: 64, heightPx: 36 };
 const OPAQUE_CANVAS = { alpha: false };
@@ -45,12 +45,12 @@ export function createVideoPipeline(
   let previewFrameInterval = 1;
   let frameCount = 0;
 
-  function paintFrame(timeUs: Promise<number> | number): void {
+  function paintFrame(nowUs: number, stampFrame: StampFrame): void {
     if (!scene) return;
     const context = frameCount++ % previewFrameInterval === 0 ? previewContext : hiddenContext;
     resizeCanvas(context.canvas, scene);
     paintScene(context, scene, sources);
-    void encoder?.encodeFrame(context.canvas, timeUs);
+    encoder?.encodeFrame(context.canvas, nowUs, stampFrame);
   }
 
   async function pushThumbnailIfDue(facing: CameraFacing): Promise<void> {
@@ -60,19 +60,18 @@ export function createVideoPipeline(
   }
 
   async function produceFrame(): Promise<void> {
+    const nowUs = getCaptureTimeUs();
     const facing = scene && getMainCamera(scene);
-    const frame = cameras.captureFrames().findLast(({ camera }) => camera.facing === facing);
-    if (facing && frame) {
-      paintFrame(core.stampCameraFrame(frame.captureTimeMs * 1000, getCaptureTimeUs()));
+    const frame = cameras.captureFrames(nowUs / 1000).findLast(({ camera }) => camera.facing === facing);
+    if (!facing) {
+      paintFrame(nowUs, () => core.stampStillFrame(false, nowUs));
+    } else if (frame) {
+      paintFrame(nowUs, () => core.stampCameraFrame(frame.captureTimeMs * 1000, nowUs));
       if (encoder) await pushThumbnailIfDue(facing);
     } else {
-      await paintStillFrameIfDue(facing !== undefined);
+      const timeUs = await core.stampStillFrame(true, nowUs);
+      if (timeUs !== null) paintFrame(nowUs, async () => timeUs);
     }
-  }
-
-  async function paintStillFrameIfDue(hasMainCamera: boolean): Promise<void> {
-    const timeUs = await core.stampStillFrame(hasMainCamera, getCaptureTimeUs());
-    if (timeUs !== null) paintFrame(timeUs);
   }
 
   core.onKeyframeRequest(() => encoder?.requestKeyframe());

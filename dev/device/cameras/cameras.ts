@@ -6,7 +6,6 @@ import { type Environment, getDisplayRotationDegrees } from '../../environment/e
 import { createCanvasContext } from '../canvas';
 import { postMediaEvent } from '../media-events';
 import type { SourceImage } from '../paint-scene';
-import { getCaptureTimeUs } from '../ticker';
 import { type CameraFrame, drawCameraFrame, type OpenCamera } from './camera-frame';
 import { getLensMagnification } from './capabilities';
 import { readQrCode } from './qr-code';
@@ -25,7 +24,7 @@ export interface Cameras {
     readQrCode(): string | undefined;
   };
   /** Makes each open, working camera take one frame. Delivers the frames that are due, and returns them. */
-  captureFrames(): CameraFrame[];
+  captureFrames(nowMs: number): CameraFrame[];
 }
 
 /** A computer's camera does not turn with the phone's frame, so its rotation cancels the display's. */
@@ -59,10 +58,9 @@ export function createCameras(
     postMediaEvent('cameraFrame', camera.facing, captureTimeMs);
   }
 
-  function captureFrames(): CameraFrame[] {
+  function captureFrames(nowMs: number): CameraFrame[] {
     const environment = environmentStore.getState();
     if (environment.permissions.camera !== 'granted') return [];
-    const nowMs = getCaptureTimeUs() / 1000;
     for (const camera of openCameras.filter(({ facing }) => !environment.stalledCameras.includes(facing))) {
       pendingFrames.push({ camera: { ...camera }, environment, captureTimeMs: nowMs });
     }
