@@ -13,12 +13,14 @@ export function useLevelDbfs(microphone: Microphone): number {
 }
 
 interface LevelBarProps {
-  levelDbfs: number;
+  microphone: Microphone;
   height: number;
   isMuted?: boolean;
 }
 
-export function LevelBar({ levelDbfs, height, isMuted }: LevelBarProps): ReactElement {
+/** Subscribes by itself, because a voice changes the level ten times a second. */
+export function LevelBar({ microphone, height, isMuted }: LevelBarProps): ReactElement {
+  const levelDbfs = useLevelDbfs(microphone);
   const levelPct = getLevelPct(levelDbfs);
   return (
     <View

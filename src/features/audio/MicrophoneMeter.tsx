@@ -6,7 +6,7 @@ import type { ReadonlyStore } from '../../lib/state/store';
 import { useStore } from '../../lib/state/use-store';
 import { AppText } from '../../ui/AppText';
 import { colors, radii, spacing } from '../../ui/theme';
-import { LevelBar, useLevelDbfs } from './LevelBar';
+import { LevelBar } from './LevelBar';
 import type { Microphone } from './microphone';
 
 interface MicrophoneMeterProps {
@@ -17,7 +17,6 @@ interface MicrophoneMeterProps {
 /** A plate over the picture, with the active input's name and level. */
 export function MicrophoneMeter({ microphone, isOutputMuted }: MicrophoneMeterProps): ReactElement {
   const name = useStore(microphone.activeInput, (input) => input?.name ?? 'No microphone');
-  const levelDbfs = useLevelDbfs(microphone);
   const isMuted = useStore(isOutputMuted);
   const Icon = isMuted ? MicOff : Mic;
   return (
@@ -27,7 +26,7 @@ export function MicrophoneMeter({ microphone, isOutputMuted }: MicrophoneMeterPr
         <AppText variant="chipCaption" numberOfLines={1}>
           {name}
         </AppText>
-        <LevelBar levelDbfs={levelDbfs} height={5} isMuted={isMuted} />
+        <LevelBar microphone={microphone} height={5} isMuted={isMuted} />
       </View>
     </View>
   );

@@ -51,7 +51,7 @@ function LevelMeter({ microphone }: { microphone: Microphone }): ReactElement {
   const levelDbfs = useLevelDbfs(microphone);
   return (
     <Field label="Level" valueText={describeLevel(levelDbfs)}>
-      <LevelBar levelDbfs={levelDbfs} height={12} />
+      <LevelBar microphone={microphone} height={12} />
     </Field>
   );
 }
