@@ -8,9 +8,9 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { StartFailureScreen } from '../features/diagnostics/StartFailureScreen';
 import type { Services } from '../services/services';
-import { SystemFontScaleContext } from '../ui/font-scale';
 import { colors } from '../ui/theme';
 import { FeatureProviders } from './FeatureProviders';
+import { FontScaleProvider } from './FontScaleProvider';
 import type { Runtime } from './runtime/runtime';
 import { type StartResult, startRuntime } from './runtime/start-runtime';
 
@@ -24,9 +24,7 @@ interface AppProps {
 export function App({ services, onReady }: AppProps): ReactElement {
   const [areFontsLoaded, fontError] = useFonts({ SpaceGrotesk_500Medium, SpaceGrotesk_700Bold });
   const [{ runtime, failure }, setStartResult] = useState<StartResult>({});
-  const [fontScale, setFontScale] = useState(1);
 
-  useEffect(() => services.system.watchFontScale(setFontScale), [services]);
   useEffect(() => {
     void startRuntime(services).then((result) => {
       setStartResult(result);
@@ -46,14 +44,14 @@ export function App({ services, onReady }: AppProps): ReactElement {
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <SystemFontScaleContext value={fontScale}>
+      <FontScaleProvider system={services.system}>
         {failure && <StartFailureScreen failure={failure} services={services} />}
         {runtime && (areFontsLoaded || fontError) && (
           <FeatureProviders runtime={runtime}>
             <ExpoRoot context={routes} />
           </FeatureProviders>
         )}
-      </SystemFontScaleContext>
+      </FontScaleProvider>
     </GestureHandlerRootView>
   );
 }

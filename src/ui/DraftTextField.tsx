@@ -1,5 +1,6 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, use, useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { InvalidDraftContext } from './DraftGuard';
 import { TextField, type TextFieldProps } from './TextField';
 import { showToast } from './toast';
 
@@ -13,6 +14,11 @@ interface DraftTextFieldProps extends Omit<TextFieldProps, 'error' | 'onChangeTe
 export function DraftTextField({ value, findError, onCommit, ...props }: DraftTextFieldProps): ReactElement {
   const [draft, setDraft] = useState<{ text: string; isEditing: boolean }>();
   const error = draft && findError(draft.text);
+  const registerInvalidDraft = use(InvalidDraftContext);
+  useEffect(
+    () => (error === undefined ? undefined : registerInvalidDraft({ label: props.label, error })),
+    [error, props.label, registerInvalidDraft],
+  );
 
   function commitOrReject(text: string): void {
     const finalError = findError(text);

@@ -72,7 +72,7 @@ export function FormScreen({
           <ErrorViewsContext value={errorViews}>{children}</ErrorViewsContext>
         </View>
       )}
-      <UnsavedChangesGuard hasChanges={hasChanges && !isDone} />
+      {!isDone && <UnsavedChangesGuard hasChanges={hasChanges} />}
     </Screen>
   );
 }

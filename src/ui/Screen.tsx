@@ -13,6 +13,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { Banner } from './Banner';
 import { Button } from './Button';
+import { DraftGuard } from './DraftGuard';
 import { MaxFontScaleContext } from './font-scale';
 import { goBack } from './navigation';
 import { colors, maxFontScales, sizes, spacing } from './theme';
@@ -65,7 +66,7 @@ export function Screen({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={contentStyle}
         >
-          {children}
+          <DraftGuard>{children}</DraftGuard>
         </KeyboardAwareScrollView>
       ) : (
         children

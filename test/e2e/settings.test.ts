@@ -111,9 +111,20 @@ test('leaving Settings with an invalid number says that it was not saved', async
   await tapButtons(app, 'Settings', 'Video and sound');
   await enterNumber(app, 'Maximum bitrate', '30000');
 
-  await tapButtons(app, 'Back');
+  await tapButtons(app, 'Back', 'Discard');
 
   await expect(app.getByText('Maximum bitrate was not changed')).toBeVisible();
+});
+
+test('Back asks before it discards text that cannot be saved', async ({ app }) => {
+  await tapButtons(app, 'Settings', 'Video and sound');
+  await enterNumber(app, 'Maximum bitrate', '30000');
+
+  await tapButtons(app, 'Back');
+  await expect(app.getByRole('dialog')).toContainText('Maximum bitrate cannot be saved');
+  await tapButtons(app, 'Keep editing');
+
+  await expect(app.getByRole('textbox', { name: 'Maximum bitrate' })).toHaveValue('30000');
 });
 
 test('the chosen formats reach the receiver, and are locked while live', async ({ app, phone, received }) => {

@@ -11,6 +11,7 @@ import { Button } from '../../ui/Button';
 import { FormScreen } from '../../ui/FormScreen';
 import { FormTextField } from '../../ui/FormTextField';
 import { Section } from '../../ui/Section';
+import { UnsavedChangesGuard } from '../../ui/UnsavedChangesGuard';
 import { watchQrCodesWhileIdle } from '../destinations/import/qr-scanner';
 import { ObsContext } from './context';
 import { parseObsText } from './parse-obs-text';
@@ -67,6 +68,7 @@ export function ObsSetupScreen(): ReactElement {
     return (
       <ScannerScreen title="Scan OBS’s code" onSwapCameras={dependencies.buttons.swapCameras}>
         <Button label="Cancel" onPress={() => setScanning(false)} />
+        <UnsavedChangesGuard hasChanges={formState.isDirty} />
       </ScannerScreen>
     );
   }
