@@ -79,6 +79,22 @@ test('the chat history pauses while it is scrolled up', async ({ app, page, phon
   await expect(app.getByText('latest')).toBeInViewport();
 });
 
+test('in landscape, several warnings take one banner, which ends above the middle of the preview', async ({
+  app,
+  environment,
+}) => {
+  await environment.update({
+    phoneSize: 'small',
+    heat: { batteryTemperatureC: 46 },
+    battery: { levelPct: 9, isCharging: false },
+  });
+
+  const count = await app.getByRole('button', { name: /^Show all \d notices/ }).boundingBox();
+  const preview = await app.getByTestId('preview').boundingBox();
+  await expect(app.getByRole('alert')).toHaveCount(1);
+  expect(count.y + count.height).toBeLessThan(preview.y + preview.height / 2);
+});
+
 test('the buttons fold to Privacy, Mute and More, and come back', async ({ app }) => {
   const buttons = app.getByRole('button', {
     name: /^(Privacy|Mute|More|Fold|Go Live|Swap|PiP|Tools|Overlays|Settings)/,

@@ -23,8 +23,10 @@ interface NoticeListProps {
 /** The first `maxCount` notices as banners. The last one has a button that opens the whole list. */
 export function NoticeList({ maxCount, omittedCodes = [] }: NoticeListProps): ReactNode {
   const { notices } = useRequiredContext(StreamContext);
-  const currentNotices = useStore(notices).filter(({ code }) => !omittedCodes.includes(code));
   const pathname = usePathname();
+  const isRedundant = ({ code, severity, action }: Notice): boolean =>
+    omittedCodes.includes(code) || (severity === 'info' && action?.route === pathname);
+  const currentNotices = useStore(notices).filter((notice) => !isRedundant(notice));
   const isFocused = useIsFocused();
   const [isSheetOpen, setSheetOpen] = useState(false);
   const hiddenCount = currentNotices.length - maxCount;

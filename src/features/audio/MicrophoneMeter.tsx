@@ -34,8 +34,7 @@ export function MicrophoneMeter({ microphone, isOutputMuted }: MicrophoneMeterPr
 
 const styles = StyleSheet.create({
   plate: {
-    alignSelf: 'flex-start',
-    maxWidth: 220,
+    maxWidth: 180,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -8,6 +8,7 @@ import { Notice, type NoticeProps } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { ToggleGuard } from '../../ui/ToggleGuard';
 import { showShareError } from '../../ui/toast';
 import type { CheckStep } from './check/check-run';
 import { summarizeCheck } from './check/summary';
@@ -51,16 +52,18 @@ export function PhoneCheckScreen(): ReactElement {
     >
       <Section>
         <Notice {...summarizeCheck(check, isEncoding)} />
-        {isRunning ? (
-          <Button label="Stop the check" onPress={phoneCheck.cancelCheck} />
-        ) : (
-          <Button
-            label="Start the check"
-            variant="primary"
-            disabled={isEncoding}
-            onPress={() => phoneCheck.runCheck({ contactsDestination })}
-          />
-        )}
+        <ToggleGuard value={isRunning}>
+          {isRunning ? (
+            <Button label="Stop the check" onPress={phoneCheck.cancelCheck} />
+          ) : (
+            <Button
+              label="Start the check"
+              variant="primary"
+              disabled={isEncoding}
+              onPress={() => phoneCheck.runCheck({ contactsDestination })}
+            />
+          )}
+        </ToggleGuard>
         <SwitchRow
           label="Also contact my destination"
           hint="Finds a link or spare phone that is slow or carries nothing. Only this step sends anything: it signs in and uses up to 0.2 MB on each link, with no picture or sound."

@@ -38,6 +38,7 @@ export function ObsChip(): ReactNode {
 const styles = StyleSheet.create({
   chip: {
     minHeight: sizes.touchTarget,
+    maxWidth: 200,
     flexShrink: 1,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,

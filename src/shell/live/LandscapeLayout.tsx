@@ -13,6 +13,7 @@ import { LivePreview } from './LivePreview';
 import type { LayoutProps } from './layout-props';
 import { StatusRow } from './StatusRow';
 import { TopBar } from './TopBar';
+import { useHasLinkGrid } from './use-shown-links';
 
 const GO_LIVE_WIDTH = 112;
 const OPEN_CHAT_WIDTH = 320;
@@ -22,6 +23,7 @@ export function LandscapeLayout(props: LayoutProps): ReactElement {
   const { areButtonsFolded, isChatOpen, onChatOpenChange, onRequestStop } = props;
   const { chat, privacy, settings } = useRuntime();
   const safeAreaInsets = useSafeAreaInsets();
+  const hasLinkGrid = useHasLinkGrid();
   const { isAvailable: hasChat, isShown } = useStore(chat.overlay);
   const isPrivate = useStore(privacy, (state) => state.isEnabled);
   const overlayPosition = useStore(chat.settings, (settings) => settings.position);
@@ -52,8 +54,12 @@ export function LandscapeLayout(props: LayoutProps): ReactElement {
           <View style={styles.row}>
             {isLeft && foldedButtons}
             <View style={styles.column}>
-              <StatusRow />
-              <LiveNotices />
+              <View style={styles.statusArea}>
+                {!hasLinkGrid && <StatusRow />}
+                <View style={styles.notices}>
+                  <LiveNotices />
+                </View>
+              </View>
               {showsReader && (
                 <View
                   style={[
@@ -92,6 +98,15 @@ const styles = StyleSheet.create({
   },
   column: { flex: 1, gap: spacing.xs, pointerEvents: 'box-none' },
   row: { flex: 1, flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none' },
+  // Notices sit beside the status row if there is room, to stay off the middle of the preview.
+  statusArea: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+    pointerEvents: 'box-none',
+  },
+  notices: { flexGrow: 1, flexBasis: 300, alignItems: 'flex-start', pointerEvents: 'box-none' },
   // As wide when folded, so the top bar neither moves nor covers an inset at the top right.
   buttons: {
     minWidth: 2 * sizes.stackedButtonWidth + spacing.sm,

@@ -13,6 +13,7 @@ import type { ReactElement } from 'react';
 import { useDerived } from '../../lib/state/use-derived';
 import { useStore } from '../../lib/state/use-store';
 import { Button } from '../../ui/Button';
+import { ToggleGuard } from '../../ui/ToggleGuard';
 import { useRuntime } from '../runtime/use-runtime';
 import type { LayoutProps } from './layout-props';
 
@@ -52,13 +53,16 @@ export function MuteButton(): ReactElement {
 export function FoldButton({ areButtonsFolded, onFoldedChange }: LayoutProps): ReactElement {
   const label = areButtonsFolded ? 'More' : 'Fold';
   return (
-    <Button
-      layout="stacked"
-      label={label}
-      accessibilityLabel={`${label} buttons`}
-      icon={areButtonsFolded ? LayoutGrid : Minimize}
-      onPress={() => onFoldedChange(!areButtonsFolded)}
-    />
+    <ToggleGuard value={areButtonsFolded}>
+      {' '}
+      <Button
+        layout="stacked"
+        label={label}
+        accessibilityLabel={`${label} buttons`}
+        icon={areButtonsFolded ? LayoutGrid : Minimize}
+        onPress={() => onFoldedChange(!areButtonsFolded)}
+      />
+    </ToggleGuard>
   );
 }
 

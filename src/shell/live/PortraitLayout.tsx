@@ -33,7 +33,7 @@ export function PortraitLayout(props: LayoutProps): ReactElement {
         <View style={isStreamLandscape ? stackedPreviewStyle : styles.fullPreview}>
           <LivePreview />
         </View>
-        <LiveNotices />
+        <LiveNotices hasFreeSpace={isStreamLandscape && !hasChat} />
         {hasChat && (
           <View style={styles.chatArea}>
             <ChatReader
@@ -55,7 +55,13 @@ const styles = StyleSheet.create({
   overPreview: { zIndex: 1, pointerEvents: 'box-none' },
   meter: { paddingTop: spacing.xs, pointerEvents: 'box-none' },
   // Over the preview, so that it takes no height from chat.
-  floatingMeter: { position: 'absolute', top: '100%', left: spacing.xs, right: spacing.xs },
+  floatingMeter: {
+    position: 'absolute',
+    top: '100%',
+    left: spacing.xs,
+    right: spacing.xs,
+    marginTop: spacing.xs,
+  },
   fullPreview: { position: 'absolute', top: 0, bottom: 0, left: -spacing.sm, right: -spacing.sm },
   stackedPreview: {
     width: '100%',

@@ -5,12 +5,16 @@ import { ObsChip } from '../../features/obs/ObsChip';
 import { spacing } from '../../ui/theme';
 import { useRuntime } from '../runtime/use-runtime';
 
+export function LiveMicrophoneMeter(): ReactElement {
+  const { microphone, privacy } = useRuntime();
+  return <MicrophoneMeter microphone={microphone} isOutputMuted={privacy.isOutputMuted} />;
+}
+
 /** The readings under the top bar. */
 export function StatusRow(): ReactElement {
-  const { microphone, privacy } = useRuntime();
   return (
     <View style={styles.row}>
-      <MicrophoneMeter microphone={microphone} isOutputMuted={privacy.isOutputMuted} />
+      <LiveMicrophoneMeter />
       <ObsChip />
     </View>
   );

@@ -1,28 +1,28 @@
 import { type Href, router } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ObsChip } from '../../features/obs/ObsChip';
 import { useFontScale } from '../../ui/font-scale';
 import { getPressedStyle } from '../../ui/Row';
 import { colors, maxFontScales, radii, sizes, spacing } from '../../ui/theme';
 import { useIsLandscape } from '../../ui/use-is-landscape';
 import { BatteryChip, HeatChip } from './DeviceChips';
 import { LinkChip } from './LinkChip';
+import { LiveMicrophoneMeter } from './StatusRow';
 import { BitrateChip, DestinationChip, StateBadge } from './StreamChips';
-import { useShownLinks } from './use-shown-links';
+import { useHasLinkGrid, useShownLinks } from './use-shown-links';
 
 /** At font scale 1. The readings wrap to a second row before the widest badge can hide the destination. */
 const STATE_CELL_MIN_WIDTH = 210;
-/** At font scale 1. The small phone has four columns in portrait and seven in landscape. */
-const GRID_CELL_MIN_WIDTH = 70;
-const MAX_INLINE_LINK_COUNT = 3;
+/** At font scale 1. The small phone has four columns in portrait and seven in landscape, or five beside OBS. */
+const GRID_CELL_MIN_WIDTH = 66;
 
 /** Each chip subscribes to its own text, so a stats event renders only the chips that change. */
 export function TopBar(): ReactElement {
   const isLandscape = useIsLandscape();
   const fontScale = Math.min(useFontScale(), maxFontScales.compact);
   const links = useShownLinks();
-  // Many links, or relays with their long names, get a grid of their own.
-  const isGrid = links.length > MAX_INLINE_LINK_COUNT || links.some(({ type }) => type === 'relay');
+  const isGrid = useHasLinkGrid();
   const cellStyle = isGrid && [
     styles.gridCell,
     { width: GRID_CELL_MIN_WIDTH * fontScale, minWidth: isLandscape ? '14%' : '25%' } as const,
@@ -33,32 +33,54 @@ export function TopBar(): ReactElement {
       <BatteryChip />
     </>
   );
+  const statePanel = (
+    <View style={[styles.panel, styles.shrinking, isGrid && styles.fullWidth]}>
+      <StateBadge />
+      <ChipLink href="/destinations" hint="Opens the destinations" style={styles.shrinking}>
+        <DestinationChip />
+      </ChipLink>
+      {isGrid && deviceChips}
+    </View>
+  );
+  const linksPanel = (
+    <View style={[styles.panel, styles.wrapping, isGrid && styles.fullWidth]}>
+      <ChipLink
+        href="/health"
+        hint="Opens the stream health graphs"
+        style={[styles.shrinking, styles.wrapping, isGrid && styles.fullWidth]}
+      >
+        <BitrateChip style={cellStyle} />
+        {links.map((link) => (
+          <LinkChip key={link.id} link={link} style={cellStyle} />
+        ))}
+      </ChipLink>
+      {!isGrid && deviceChips}
+    </View>
+  );
+
+  // The grid takes a second row, so a third for the status row would reach the middle of the preview.
+  if (isLandscape && isGrid) {
+    return (
+      <View style={styles.bar}>
+        <View style={styles.row}>
+          <View style={styles.filling}>{statePanel}</View>
+          <LiveMicrophoneMeter />
+        </View>
+        <View style={styles.row}>
+          <View style={styles.filling}>{linksPanel}</View>
+          <ObsChip />
+        </View>
+      </View>
+    );
+  }
   return (
     <View style={[styles.bar, isLandscape && styles.landscapeBar]}>
       <View
         style={isLandscape && [styles.landscapeStateCell, { flexBasis: STATE_CELL_MIN_WIDTH * fontScale }]}
       >
-        <View style={[styles.panel, styles.shrinking, isGrid && styles.fullWidth]}>
-          <StateBadge />
-          <ChipLink href="/destinations" hint="Opens the destinations" style={styles.shrinking}>
-            <DestinationChip />
-          </ChipLink>
-          {isGrid && deviceChips}
-        </View>
+        {statePanel}
       </View>
-      <View style={[styles.panel, styles.wrapping, isGrid && styles.fullWidth]}>
-        <ChipLink
-          href="/health"
-          hint="Opens the stream health graphs"
-          style={[styles.shrinking, styles.wrapping, isGrid && styles.fullWidth]}
-        >
-          <BitrateChip style={cellStyle} />
-          {links.map((link) => (
-            <LinkChip key={link.id} link={link} style={cellStyle} />
-          ))}
-        </ChipLink>
-        {!isGrid && deviceChips}
-      </View>
+      {linksPanel}
     </View>
   );
 }
@@ -84,6 +106,7 @@ function ChipLink({ href, hint, style, children }: ChipLinkProps): ReactElement 
 
 const styles = StyleSheet.create({
   bar: { gap: spacing.xs, pointerEvents: 'box-none' },
+  row: { flexDirection: 'row', gap: spacing.xs },
   landscapeBar: { flexDirection: 'row', flexWrap: 'wrap' },
   landscapeStateCell: { flexGrow: 1, flexDirection: 'row', pointerEvents: 'box-none' },
   panel: {
@@ -96,5 +119,6 @@ const styles = StyleSheet.create({
   link: { minHeight: sizes.touchTarget, flexGrow: 3, flexDirection: 'row' },
   fullWidth: { width: '100%' },
   gridCell: { flexGrow: 0, paddingVertical: spacing.xs },
+  filling: { flex: 1 },
   shrinking: { flexShrink: 1 },
 });

@@ -13,3 +13,11 @@ export function useShownLinks(): Link[] {
     (link) => isLinkPresent(link) || (link.type === 'relay' && isStreaming && usedLinkIds.includes(link.id)),
   );
 }
+
+const MAX_INLINE_LINK_COUNT = 3;
+
+/** Many links, or relays with their long names, get a grid of their own in the top bar. */
+export function useHasLinkGrid(): boolean {
+  const links = useShownLinks();
+  return links.length > MAX_INLINE_LINK_COUNT || links.some(({ type }) => type === 'relay');
+}
