@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { pick } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { ImageField } from '../../stream/components/ImageField';
 import { FormScreen } from '../../ui/FormScreen';
 import { FormTextField } from '../../ui/FormTextField';
 import { Section } from '../../ui/Section';
+import { CardPreview } from './CardPreview';
 import { cardDesignSchema } from './card-design';
 import { PrivacyContext } from './context';
 
@@ -17,6 +18,7 @@ export function PrivacyCardScreen(): ReactElement {
     defaultValues: pick(privacyCard.getState(), ['text', 'image']),
   });
   const { field } = useController({ control, name: 'image' });
+  const text = useWatch({ control, name: 'text' });
 
   return (
     <FormScreen
@@ -41,6 +43,7 @@ export function PrivacyCardScreen(): ReactElement {
           onChange={field.onChange}
         />
       </Section>
+      <CardPreview text={text} image={field.value} />
     </FormScreen>
   );
 }

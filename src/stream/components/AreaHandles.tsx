@@ -66,13 +66,13 @@ export function AreaHandles({ label, size, area, ...handlers }: AreaHandlesProps
 }
 
 const styles = StyleSheet.create({
-  outline: { position: 'absolute', borderWidth: 1, borderStyle: 'dashed', borderColor: colors.accent },
+  outline: { position: 'absolute', borderWidth: 2, borderStyle: 'dashed', borderColor: colors.accent },
   handle: {
     position: 'absolute',
-    right: -6,
-    bottom: -6,
+    right: -2,
+    bottom: -2,
     padding: 4,
-    borderRadius: radii.chip,
+    borderTopLeftRadius: radii.chip,
     backgroundColor: colors.accent,
   },
 });

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { LayerRect } from 'stream-engine';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { useStore } from '../../lib/state/use-store';
-import { colors } from '../../ui/theme';
 import { StreamContext } from './context';
 
 /** In density-independent pixels. */
@@ -54,6 +53,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    backgroundColor: colors.black,
   },
 });
