@@ -51,7 +51,7 @@ export function PhoneFrame({
           onPress={() => updateEnvironment({ phoneSize: phoneSize === 'small' ? 'large' : 'small' })}
         />
         <Button
-          label="Large text"
+          label="2× text"
           isLatched={fontScale > 1}
           onPress={() => updateEnvironment({ fontScale: fontScale > 1 ? 1 : LARGE_FONT_SCALE })}
         />

@@ -74,6 +74,7 @@
 .phone {
   position: relative;
   display: flex;
+  width: fit-content;
   padding: 10px;
   border: 2px solid var(--outline);
   background: var(--black);

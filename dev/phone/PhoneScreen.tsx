@@ -16,7 +16,7 @@ export default function PhoneScreen(): ReactElement {
     <>
       <SafeAreaStyle />
       {services && <App services={services} onReady={publishPhoneHandle} />}
-      <Toaster theme="dark" />
+      <Toaster theme="dark" className="toaster" />
       <SystemOverlay />
     </>
   );

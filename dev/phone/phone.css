@@ -1,3 +1,12 @@
+/* On a phone a double tap selects no label, and a toast takes no touch. */
+body {
+  user-select: none;
+}
+
+.toaster {
+  pointer-events: none;
+}
+
 .canvas-view,
 .canvas-view > canvas {
   position: absolute;

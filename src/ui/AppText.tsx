@@ -14,6 +14,7 @@ const VARIANT_METRICS: Record<Variant, { lineHeight?: number; maxFontScale?: num
   chip: { maxFontScale: maxFontScales.compact },
   chipCaption: { maxFontScale: maxFontScales.compact },
   smallLabel: { maxFontScale: maxFontScales.compact },
+  iconLabel: { maxFontScale: maxFontScales.iconLabel },
 };
 
 interface AppTextProps extends TextProps {
@@ -52,4 +53,5 @@ const variants = StyleSheet.create({
   chip: { fontFamily: fonts.bold, fontSize: 14 },
   chipCaption: { fontFamily: fonts.medium, fontSize: 11 },
   smallLabel: { fontFamily: fonts.bold, fontSize: 12 },
+  iconLabel: { fontFamily: fonts.bold, fontSize: 12 },
 });

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { AppText } from './AppText';
+import { useIsLargeText } from './font-scale';
 import { colors, radii, sizes, spacing } from './theme';
 
 const VARIANTS = {
@@ -38,6 +39,9 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { background, edge, foreground } = VARIANTS[variant];
+  const isLargeText = useIsLargeText();
+  // Beside large text, the icon would make the label wrap.
+  const showsIcon = !isBusy && !(isLargeText && layout === 'row');
   return (
     <Pressable
       role="button"
@@ -55,10 +59,10 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator color={foreground} />}
-      {Icon && !isBusy && <Icon color={foreground} size={sizes.icon} strokeWidth={2.25} />}
+      {Icon && showsIcon && <Icon color={foreground} size={sizes.icon} strokeWidth={2.25} />}
       {layout !== 'icon' && (
         <AppText
-          variant={layout === 'stacked' ? 'smallLabel' : 'strong'}
+          variant={layout === 'stacked' ? 'iconLabel' : 'strong'}
           numberOfLines={layout === 'stacked' ? 1 : undefined}
           adjustsFontSizeToFit={layout === 'stacked'}
           style={[styles.label, layout === 'row' && styles.rowLabel, { color: foreground }]}
@@ -80,7 +84,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: sizes.buttonEdge,
   },
   row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
-  stacked: { minHeight: sizes.stackedButtonHeight, gap: 1, paddingHorizontal: spacing.xs },
+  stacked: { minHeight: sizes.stackedButtonHeight, gap: 1, paddingHorizontal: 2 },
   icon: { width: sizes.touchTarget },
   label: { flexShrink: 1, textAlign: 'center' },
   rowLabel: { marginVertical: spacing.xs },

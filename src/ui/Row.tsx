@@ -19,18 +19,20 @@ interface RowProps extends PropsWithChildren {
 export function Row({ icon: Icon, label, hint, children }: RowProps): ReactElement {
   const fontScale = useFontScale();
   const isLargeText = useIsLargeText();
+  const hintText = hint !== undefined && (
+    <AppText variant="caption" tone="textMuted" style={isLargeText && styles.stackedHint}>
+      {hint}
+    </AppText>
+  );
   return (
     <View style={[styles.row, isLargeText && styles.wrappingRow]}>
       {Icon && !isLargeText && <Icon color={colors.textMuted} size={sizes.icon} />}
       <View style={[styles.texts, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
         <AppText>{label}</AppText>
-        {hint !== undefined && (
-          <AppText variant="caption" tone="textMuted">
-            {hint}
-          </AppText>
-        )}
+        {!isLargeText && hintText}
       </View>
       {children}
+      {isLargeText && hintText}
     </View>
   );
 }
@@ -59,7 +61,8 @@ export function getPressedStyle({ pressed }: { pressed: boolean }): { opacity: n
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  wrappingRow: { flexWrap: 'wrap', alignContent: 'center' },
+  wrappingRow: { flexWrap: 'wrap', alignContent: 'center', rowGap: spacing.xs },
+  stackedHint: { width: '100%' },
   linkLabel: { flex: 1 },
   texts: { flexGrow: 1, flexShrink: 1 },
 });

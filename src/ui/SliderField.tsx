@@ -27,22 +27,24 @@ export function SliderField({
   ...fieldProps
 }: SliderFieldProps): ReactElement {
   const [draggedValue, setDraggedValue] = useState<number>();
+  // The library treats a value of 0 as unset, so a range that starts below 0 is shifted to start at 0.
+  const offset = Math.max(0, -min);
   return (
     <Field {...fieldProps} valueText={formatValue(draggedValue ?? value)}>
       <Slider
         aria-label={fieldProps.label}
         tapToSeek
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
+        value={value + offset}
+        minimumValue={min + offset}
+        maximumValue={max + offset}
         step={step}
         onValueChange={(nextValue) => {
-          setDraggedValue(nextValue);
-          onChange?.(nextValue);
+          setDraggedValue(nextValue - offset);
+          onChange?.(nextValue - offset);
         }}
         onSlidingComplete={(finalValue) => {
           setDraggedValue(undefined);
-          onCommit?.(finalValue);
+          onCommit?.(finalValue - offset);
         }}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.outline}

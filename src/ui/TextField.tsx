@@ -9,6 +9,8 @@ import { useFontScale } from './font-scale';
 import { colors, fonts, radii, sizes, spacing } from './theme';
 
 const FONT_SIZE = 16;
+/** The field grows with its text. `min` is at font scale 1. */
+const MULTILINE_HEIGHTS = { min: 72, max: 132 };
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -47,7 +49,10 @@ export function TextField({
           style={[
             styles.input,
             { fontSize: FONT_SIZE * fontScale },
-            inputProps.multiline && styles.multiline,
+            inputProps.multiline && [
+              styles.multiline,
+              { minHeight: Math.min(MULTILINE_HEIGHTS.min * fontScale, MULTILINE_HEIGHTS.max) },
+            ],
             inputProps.readOnly && styles.disabled,
             error !== undefined && styles.invalid,
           ]}
@@ -85,7 +90,7 @@ const styles = StyleSheet.create({
     color: colors.text,
     fontFamily: fonts.medium,
   },
-  multiline: { height: 132, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  multiline: { maxHeight: MULTILINE_HEIGHTS.max, paddingVertical: spacing.md, textAlignVertical: 'top' },
   invalid: { borderColor: colors.danger },
   disabled: { opacity: 0.45 },
   unit: { minWidth: 40 },

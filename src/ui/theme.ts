@@ -43,8 +43,14 @@ export const fonts = { medium: 'SpaceGrotesk_500Medium', bold: 'SpaceGrotesk_700
 
 export const lineHeights = { heading: 18, body: 22, caption: 19 } as const;
 
-/** `compact` is for text over the preview and in headers. `medium` is for titles, footers and narrow panels. */
-export const maxFontScales = { compact: 1.25, medium: 1.5 } as const;
+export const maxFontScales = {
+  /** The largest at which five buttons fit across the small phone with their labels whole. */
+  iconLabel: 1.15,
+  /** For text over the preview and in headers. */
+  compact: 1.25,
+  /** For titles, footers and narrow panels. */
+  medium: 1.5,
+} as const;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 

@@ -10,6 +10,7 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { Dialog } from '../../ui/Dialog';
+import { useIsLargeText } from '../../ui/font-scale';
 import { Notice } from '../../ui/Notice';
 import { LinkRow } from '../../ui/Row';
 import { spacing } from '../../ui/theme';
@@ -38,6 +39,8 @@ export function ObsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const privacySceneName = useStore(obs.config, (config) => config?.privacySceneName);
   const [pendingChange, setPendingChange] = useState<keyof typeof CONFIRMATIONS>();
   const [isChoosingPrivacyScene, setChoosingPrivacyScene] = useState(false);
+  // With large text, a fixed footer would leave room for one row of scenes.
+  const isLargeText = useIsLargeText();
   const isStale = status.connection !== 'connected';
   const sceneChoices = status.sceneNames.map((name) => ({ value: name, label: name }));
 
@@ -51,21 +54,19 @@ export function ObsSheet({ onClose }: { onClose: () => void }): ReactElement {
     setChoosingPrivacyScene(false);
   }
 
-  const footer = (
-    <View style={styles.footer}>
-      <ButtonRow>
-        <Button
-          label="Reopen source"
-          disabled={isStale}
-          onPress={() => runAction({ type: 'reopenObsSources' })}
-        />
-        <Button
-          label={status.isOutputActive ? 'Stop OBS' : 'Start OBS'}
-          disabled={isStale}
-          onPress={() => setPendingChange(status.isOutputActive ? 'stop' : 'start')}
-        />
-      </ButtonRow>
-    </View>
+  const actions = (
+    <ButtonRow>
+      <Button
+        label="Reopen source"
+        disabled={isStale}
+        onPress={() => runAction({ type: 'reopenObsSources' })}
+      />
+      <Button
+        label={status.isOutputActive ? 'Stop OBS' : 'Start OBS'}
+        disabled={isStale}
+        onPress={() => setPendingChange(status.isOutputActive ? 'stop' : 'start')}
+      />
+    </ButtonRow>
   );
 
   return (
@@ -74,7 +75,7 @@ export function ObsSheet({ onClose }: { onClose: () => void }): ReactElement {
       title="OBS"
       onClose={onClose}
       action={<Button label="Close" icon={X} layout="icon" onPress={onClose} />}
-      footer={footer}
+      footer={isLargeText ? undefined : <View style={styles.footer}>{actions}</View>}
     >
       <Notice {...describeStatus(status)} />
       <ChoiceField
@@ -89,6 +90,7 @@ export function ObsSheet({ onClose }: { onClose: () => void }): ReactElement {
         hint={privacySceneName ?? NO_SCENE_CHOICE.label}
         onPress={() => setChoosingPrivacyScene(true)}
       />
+      {isLargeText && actions}
       {isChoosingPrivacyScene && (
         <Dialog
           title="Scene during Privacy"

@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.background,
   },
-  hint: { textAlign: 'center', userSelect: 'none' },
+  hint: { marginLeft: THUMB_SIZE, textAlign: 'center' },
   thumb: {
     position: 'absolute',
     width: THUMB_SIZE,
