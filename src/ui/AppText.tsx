@@ -11,6 +11,8 @@ const VARIANT_METRICS: Record<Variant, { lineHeight?: number; maxFontScale?: num
   strong: { lineHeight: lineHeights.body },
   body: { lineHeight: lineHeights.body },
   caption: { lineHeight: lineHeights.caption },
+  // Any larger, and a line break would fall inside the port.
+  address: { maxFontScale: maxFontScales.compact },
   chip: { maxFontScale: maxFontScales.compact },
   chipCaption: { maxFontScale: maxFontScales.compact },
   smallLabel: { maxFontScale: maxFontScales.compact },
@@ -50,6 +52,7 @@ const variants = StyleSheet.create({
   strong: { fontFamily: fonts.bold, fontSize: 16 },
   body: { fontFamily: fonts.medium, fontSize: 16 },
   caption: { fontFamily: fonts.medium, fontSize: 14 },
+  address: { fontFamily: fonts.bold, fontSize: 16 },
   chip: { fontFamily: fonts.bold, fontSize: 14 },
   chipCaption: { fontFamily: fonts.medium, fontSize: 11 },
   smallLabel: { fontFamily: fonts.bold, fontSize: 12 },

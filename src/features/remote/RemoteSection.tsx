@@ -72,7 +72,7 @@ function PanelStatus({ remote }: { remote: Remote }): ReactNode {
   return (
     <View style={styles.address}>
       <QrCode text={status.url} label="QR code of the panel’s address" />
-      <AppText variant="strong" selectable style={styles.url}>
+      <AppText variant="address" selectable style={styles.url}>
         {status.url}
       </AppText>
       <Notice

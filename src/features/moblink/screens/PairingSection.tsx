@@ -75,7 +75,7 @@ function Address({ listener, password }: { listener: ListenerStatus; password: s
     return <Notice tone="warning" text={PROBLEM_MESSAGES[listener.state]} />;
   return (
     <View style={styles.address}>
-      <AppText variant="strong" selectable>
+      <AppText variant="address" selectable>
         {formatStreamerUrl(listener)}
       </AppText>
       {isCodeShown && <QrCode text={formatPairingCode({ ...listener, password })} label="Pairing code" />}
