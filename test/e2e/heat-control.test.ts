@@ -19,7 +19,9 @@ test('heat control', async ({ app, phone, environment, received }) => {
   expect(await phone.getActivity()).toMatchObject({ brightnessLimit: 0.4 });
 
   await environment.update({ heat: { batteryTemperatureC: 46 } });
+  await app.getByRole('button', { name: /^Show all/ }).click();
   await expect(app.getByText('the inset’s camera is off')).toBeVisible();
+  await app.getByRole('button', { name: 'Close' }).click();
   await received.waitForFrame((frame) => isCloseColor(getInsetColor(frame), COVER_COLOR));
   await expect(app.getByRole('button', { name: 'PiP on' })).toBeVisible();
 
