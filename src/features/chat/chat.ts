@@ -31,6 +31,7 @@ export interface Chat extends ChatStores {
 }
 
 interface Dependencies extends ChannelDependencies, StreamLayerDependencies {
+  fallbackNetworkId: ReadonlyStore<string | undefined>;
   notices: Notices;
   settings: ReadonlyStore<Settings>;
   cameraManager: { selection: ReadonlyStore<{ isPipActive: boolean }> };
@@ -74,6 +75,7 @@ export async function loadChat(dependencies: Dependencies): Promise<Chat> {
     const hasWokenUp = current.isVisible && !previous.isVisible;
     if (hasWokenUp || !isEqual(current.networks, previous.networks)) channels.checkConnections();
   });
+  dependencies.fallbackNetworkId.subscribe(channels.reconnectChannels);
   watchDerived(
     () => settings.getState().connectsAtLaunch,
     (connectsAtLaunch) => {

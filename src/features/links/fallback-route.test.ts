@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { launchChatApp } from '../../../test/stand-ins/chat-app';
 import { CELLULAR, WIFI } from '../../../test/stand-ins/checked-phone';
 import { createLinkStat } from '../../../test/stand-ins/core';
@@ -75,6 +75,16 @@ describe('with a dead default Wi-Fi, the process', () => {
     await applyChange(app);
     expect(app.getBoundId()).toBe(expectedId);
   });
+});
+
+test('a move reconnects a chat socket that has gone silent', async () => {
+  const app = await launchLiveApp();
+  await app.addChannel('twitch');
+  app.network.sockets[0].isSilent = true;
+  app.emitStats([WIFI]);
+  await vi.advanceTimersByTimeAsync(100);
+  expect(app.network.sockets.map(({ isClosed }) => isClosed)).toEqual([true, false]);
+  expect(app.listStatuses()).toEqual(['connected']);
 });
 
 test('a move reloads a failed web layer', async () => {

@@ -6,7 +6,7 @@ import { createKickSource, type KickDependencies, type KickIdCache } from '../ki
 import { createTwitchSource } from '../twitch/twitch-source';
 import type { Channel } from './channel';
 
-export interface ChannelConnection extends Pick<ChatSource, 'checkConnection'> {
+export interface ChannelConnection extends Pick<ChatSource, 'checkConnection' | 'reconnect'> {
   /** Also removes the channel's posts from the history. */
   close(): void;
 }
@@ -43,6 +43,7 @@ export function openChannelConnection(
 
   return {
     checkConnection: source.checkConnection,
+    reconnect: source.reconnect,
     close: () => {
       source.disconnect();
       emoteController.abort();

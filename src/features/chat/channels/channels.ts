@@ -26,6 +26,7 @@ export interface Channels extends ReadonlyStore<ChannelList> {
   /** Connects each enabled channel that has no connection yet. */
   connectEnabledChannels(): void;
   checkConnections(): void;
+  reconnectChannels(): void;
 }
 
 function applyInput(previous: Channel, { platform, name, chatroomId }: ChannelInput): Channel {
@@ -130,6 +131,9 @@ export async function loadChannels(
     },
     checkConnections: () => {
       for (const connection of connections.values()) connection.checkConnection();
+    },
+    reconnectChannels: () => {
+      for (const connection of connections.values()) connection.reconnect();
     },
   };
 }

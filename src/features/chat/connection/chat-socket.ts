@@ -39,6 +39,8 @@ export interface ChatSocketListener {
 export interface ChatSocket {
   /** Closes the socket as offline unless a frame arrives within `timeoutMs`. Call it only after the join. */
   sendPing(timeoutMs: number): void;
+  /** Closes the socket as a server's request to reconnect would. */
+  requestReconnect(): void;
   close(): void;
 }
 
@@ -141,5 +143,5 @@ export function openChatSocket(
     );
 
   restartTimer(() => closeWithReason('offline'), RESPONSE_TIMEOUT_MS);
-  return { sendPing, close };
+  return { sendPing, close, requestReconnect: () => closeWithReason('reconnect-requested') };
 }

@@ -31,6 +31,8 @@ export interface ChatSource {
   disconnect(): void;
   /** Tests a joined connection, and retries any other at once. For a network change or a wake-up. */
   checkConnection(): void;
+  /** Replaces the connection at once, because a socket keeps the route that it was opened on. */
+  reconnect(): void;
 }
 
 /** Runs before each attempt. `signal` aborts when the attempt is abandoned. */
@@ -102,6 +104,15 @@ export function createChatSource(
     listener.onStatus(isRequested ? 'connecting' : reason);
   }
 
+  function checkConnection(): void {
+    if (currentAttempt?.joinedAtMs !== undefined) {
+      currentAttempt.socket?.sendPing(CHECK_TIMEOUT_MS);
+    } else if (currentAttempt) {
+      retryCount = 0;
+      startAttempt(currentAttempt.channelName);
+    }
+  }
+
   return {
     disconnect,
     connect: (channelName) => {
@@ -109,13 +120,10 @@ export function createChatSource(
       listener.onStatus('connecting');
       startAttempt(channelName);
     },
-    checkConnection: () => {
-      if (currentAttempt?.joinedAtMs !== undefined) {
-        currentAttempt.socket?.sendPing(CHECK_TIMEOUT_MS);
-      } else if (currentAttempt) {
-        retryCount = 0;
-        startAttempt(currentAttempt.channelName);
-      }
+    checkConnection,
+    reconnect: () => {
+      currentAttempt?.socket?.requestReconnect();
+      checkConnection();
     },
   };
 }
