@@ -21,7 +21,7 @@ export function SourcesSection(): ReactElement {
   return (
     <Section
       title="Browser sources"
-      note="The first source is drawn on top. Their sound plays on this phone, so viewers hear it only if the microphone picks it up; Privacy silences it. They hold their last picture while the screen is locked; pocket mode keeps them running."
+      note="The first source is drawn on top. Their sound plays on this phone, so viewers hear it only if the microphone picks it up; Privacy silences it. All but alerts hold their last picture while the screen is locked; pocket mode keeps them running."
     >
       {sources.length === 0 && (
         <AppText tone="textMuted">

@@ -14,8 +14,6 @@ const OUTPUT_NOTICES: Record<SpeechOutput, NoticeProps> = {
   none: { tone: 'textMuted', text: 'Connect headphones to hear speech.' },
 };
 
-const UNKNOWN_OUTPUT_NOTICE: NoticeProps = { tone: 'warning', text: 'Speech waits for your answer.' };
-
 const DEVICE_TYPE_CHOICES: Choice<DeviceType>[] = [
   { value: 'headphones', label: 'Headphones' },
   { value: 'speaker', label: 'Speaker or car' },
@@ -28,7 +26,7 @@ export function OutputSection(): ReactElement {
   const isAwaitingAnswer = currentOutput === 'none' && devices.some(({ deviceType }) => !deviceType);
   return (
     <>
-      <Notice {...(isAwaitingAnswer ? UNKNOWN_OUTPUT_NOTICE : OUTPUT_NOTICES[currentOutput])} />
+      {!isAwaitingAnswer && <Notice {...OUTPUT_NOTICES[currentOutput]} />}
       {devices.map((device) => (
         <Section key={device.id}>
           <ChoiceField
