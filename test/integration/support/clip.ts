@@ -83,7 +83,9 @@ export async function playClip(core: FrameSink, clip: Clip, options: PlayOptions
   for (let loopIndex = 0; loopIndex < loopCount; loopIndex++) {
     for (const { data, push, delayUs, timeUs } of schedule) {
       const elapsedUs = loopIndex * CLIP_DURATION_US + timeUs;
-      await setTimeout(Math.max(0, startedAtMs + (elapsedUs + delayUs) / 1000 - performance.now()));
+      const remainingMs = startedAtMs + (elapsedUs + delayUs) / 1000 - performance.now();
+      // A timer for each overdue frame would play the clip in slow motion on a busy machine.
+      if (remainingMs > 0) await setTimeout(remainingMs);
       if (signal?.aborted) return;
       push(data, startTimeUs + elapsedUs);
     }
