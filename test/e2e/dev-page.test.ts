@@ -9,7 +9,7 @@ async function waitForViewerFrames(page: Page, frameCount: number) {
     page
       .locator('video')
       .evaluate((video: HTMLVideoElement) => video.getVideoPlaybackQuality().totalVideoFrames);
-  await expect.poll(getFrameCount, { timeout: 40_000 }).toBeGreaterThan((await getFrameCount()) + frameCount);
+  await expect.poll(getFrameCount).toBeGreaterThan((await getFrameCount()) + frameCount);
 }
 
 function getViewerSkyColor(page: Page) {

@@ -38,9 +38,7 @@ test('obs: a scanned code gives control of the OBS that plays the stream', async
   await expect(app.getByRole('heading', { name: 'Edit destination' })).toBeVisible();
   await tapButtons(app, 'Back', 'Back', 'Back');
   await phone.goLive();
-  await expect(async () => expect(identifyCamera(await obs.readSourceColor())).toBe('back')).toPass({
-    timeout: 40_000,
-  });
+  await expect(async () => expect(identifyCamera(await obs.readSourceColor())).toBe('back')).toPass();
   await expect(app.getByText('You are live, but OBS is not streaming.')).toBeVisible();
 
   await tapButtons(app, 'OBS: Not streaming · Scene', 'Start OBS', 'Start');

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { EVENT_TIMEOUT_MS } from './support/timeouts';
 
 test.use({
   initialEnvironment: {
@@ -22,9 +23,7 @@ test('Check this phone names the injected faults, and its report can be shared',
   await app.getByRole('button', { name: 'Start the check' }).click();
   await expect(
     app.getByText(/^Failed: Background running, Destination,.* Front camera, Both cameras/),
-  ).toBeVisible({
-    timeout: 60_000,
-  });
+  ).toBeVisible({ timeout: 2 * EVENT_TIMEOUT_MS });
 
   await app.getByRole('button', { name: 'Share the results and the error log' }).click();
   const [report] = (await phone.getActivity()).shares;

@@ -102,7 +102,7 @@ test('recording: a nearly full disk stops it with a warning until there is room'
   await environment.update({ isDiskNearlyFull: false });
 
   await expect
-    .poll(() => phone.evaluate(({ recorder }) => recorder.getState()), { timeout: 20_000 })
+    .poll(() => phone.evaluate(({ recorder }) => recorder.getState()))
     .toMatchObject({ activeFileName: expect.any(String), failure: undefined });
 });
 

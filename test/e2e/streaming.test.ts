@@ -67,7 +67,7 @@ test('check 5: airplane mode leads to Reconnecting, then Error, and the stream r
   await environment.update({ isAirplaneMode: true });
 
   await expect(app.getByLabel('State: Reconnecting')).toBeVisible();
-  await expect(app.getByLabel('State: Error')).toBeVisible({ timeout: 40_000 });
+  await expect(app.getByLabel('State: Error')).toBeVisible();
   expect(performance.now() - outageStartMs).toBeGreaterThanOrEqual(30_000);
 
   await environment.update({ isAirplaneMode: false });

@@ -63,9 +63,9 @@ export async function startObsStudio(receiver: Receiver) {
     mediaServer,
     qrCodeText: `obsws://${address}/${PASSWORD}`,
     setUpScenes: async () => {
-      await expect(() => client.connect(`ws://${address}`, PASSWORD)).toPass({ timeout: 60_000 });
+      await expect(() => client.connect(`ws://${address}`, PASSWORD)).toPass();
       // OBS creates its first scene after its server has started.
-      await expect(() => client.call('GetSceneItemList', { sceneName: 'Scene' })).toPass({ timeout: 30_000 });
+      await expect(() => client.call('GetSceneItemList', { sceneName: 'Scene' })).toPass();
       await client.call('CreateScene', { sceneName: 'BRB' });
       await client.call('CreateInput', {
         sceneName: 'Scene',

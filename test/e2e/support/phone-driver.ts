@@ -6,13 +6,13 @@ import type { SessionState } from '../../../src/stream/session-machine';
 import type { Settings } from '../../../src/stream/settings';
 import { createRgbaBitmap } from './bitmap';
 import { captureScreenshot, type ScreenshotOptions } from './screenshot';
+import { EVENT_TIMEOUT_MS } from './timeouts';
 
-const LAUNCH_TIMEOUT_MS = 60_000;
 /** Half the app's default, to shorten tests. It still outlasts the stalls of a busy machine. */
 const TEST_LATENCY_MS = 1000;
 
 /** Resolves once the mounted preview is no longer black. */
-export async function waitForPreview(page: Page, timeoutMs = LAUNCH_TIMEOUT_MS): Promise<void> {
+export async function waitForPreview(page: Page, timeoutMs = EVENT_TIMEOUT_MS): Promise<void> {
   await page.waitForFunction(
     () => {
       const canvas = window.frames[0]?.document.querySelector<HTMLCanvasElement>(
@@ -66,7 +66,7 @@ export function createPhoneDriver(page: Page, url: string) {
     });
   }
 
-  function waitForState(state: SessionState, timeoutMs = 20_000) {
+  function waitForState(state: SessionState, timeoutMs = EVENT_TIMEOUT_MS) {
     return expect
       .poll(() => evaluate(({ session }) => session.status.getState()), {
         timeout: timeoutMs,
@@ -87,7 +87,7 @@ export function createPhoneDriver(page: Page, url: string) {
     restart: async () => {
       await page.goto(url);
       await page.waitForFunction(() => Boolean(window.frames[0]?.phone), undefined, {
-        timeout: LAUNCH_TIMEOUT_MS,
+        timeout: EVENT_TIMEOUT_MS,
       });
     },
     /** Streams to the local receiver, and resolves once the session is live. */

@@ -3,8 +3,8 @@ import { createNanoEvents, type Unsubscribe } from 'nanoevents';
 import type { Receiver } from '../../../dev/server/receiver';
 import { type Bitmap, createYuvBitmap } from './bitmap';
 import { AUDIO_TRACK, type Decoder, startDecoder, VIDEO_TRACK } from './decoder';
+import { EVENT_TIMEOUT_MS } from './timeouts';
 
-const DEFAULT_TIMEOUT_MS = 30_000;
 export const SILENCE_DBFS = -96;
 
 export interface VideoFrame extends Bitmap {
@@ -52,7 +52,7 @@ function getPeakDbfs(pcm: Buffer): number {
 async function waitForMatch<Frame>(
   subscribe: (listener: (frame: Frame) => void) => Unsubscribe,
   isMatch: (frame: Frame) => boolean = () => true,
-  timeoutMs = DEFAULT_TIMEOUT_MS,
+  timeoutMs = EVENT_TIMEOUT_MS,
 ): Promise<Frame> {
   let frameCount = 0;
   let timer: NodeJS.Timeout | undefined;
