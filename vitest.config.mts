@@ -13,12 +13,23 @@ export default defineConfig({
         },
       },
       {
+        // Runs the core's sender and the app's bitrate policy on the simulator's virtual clock.
+        test: {
+          name: 'simulation',
+          include: ['test/simulation/*.test.ts'],
+          globalSetup: 'test/simulation/global-setup.ts',
+          testTimeout: 600_000,
+        },
+      },
+      {
         // Runs the compiled core against libsrt, ffmpeg and MediaMTX.
         test: {
           name: 'integration',
           include: ['test/integration/**/*.test.ts'],
           globalSetup: 'test/integration/global-setup.ts',
-          testTimeout: 90_000,
+          // A worker's tests share one event loop with their emulated links. More would saturate it on a busy machine.
+          maxConcurrency: 2,
+          testTimeout: 240_000,
           hookTimeout: 90_000,
         },
       },

@@ -1,4 +1,4 @@
-// Runs the four suites. The real-time ones leave the CPU partly idle, so the core's tests build and run beside them.
+// Runs every suite. The real-time ones leave the CPU partly idle, so two CPU-bound ones run beside them.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
@@ -32,14 +32,11 @@ async function runSuiteInBackground(script: string): Promise<SuiteResult> {
 
 runMain(async () => {
   const unitResult = await runSuite('test:unit');
-  const coreResult = runSuiteInBackground('test:core');
-  // The integration tests come last, because they use the core's sanitized build.
-  const results = [
-    unitResult,
-    await runSuite('test:e2e'),
-    await runSuite('test:integration'),
-    await coreResult,
-  ];
+  const backgroundResults = Promise.all(['test:core', 'test:simulation'].map(runSuiteInBackground));
+  const e2eResult = await runSuite('test:e2e');
+  // Last, because it needs the sanitized build of `test:core`.
+  const integrationResult = await runSuite('test:integration');
+  const results = [unitResult, ...(await backgroundResults), e2eResult, integrationResult];
 
   console.table(results);
   const failedScripts = results.filter(({ hasPassed }) => !hasPassed).map(({ script }) => script);

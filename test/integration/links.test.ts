@@ -2,18 +2,18 @@ import { getLinkId } from 'stream-engine';
 import { describe, expect } from 'vitest';
 import { CLIP_FRAME_COUNT, decodePixelHashes, encodeClip } from './support/clip';
 import { test } from './support/fixtures';
-import { CELLULAR_ADDRESS, WIFI_ADDRESS } from './support/test-core';
+import { CELLULAR_ADDRESS, REPAIR_LATENCY_MS, WIFI_ADDRESS } from './support/test-core';
 import { waitFor } from './support/wait-for';
 
 const FIRST_MODEM = { id: '1', type: 'ethernet', interfaceName: 'eth0', isDefault: true };
 const SECOND_MODEM = { id: '2', type: 'ethernet', interfaceName: 'eth1', isDefault: false };
 const CELLULAR = { id: '3', type: 'cellular', interfaceName: 'rmnet_data1', isDefault: false };
 
-async function startBondedStream({ core, servers }) {
+async function startBondedStream({ core, servers }, serverOverrides?) {
   const listener = await servers.startListener();
   const receiver = await servers.startReceiver(listener.port);
   const emulator = await servers.startEmulator(receiver.port);
-  core.startStream({ port: emulator.port, bonding: true });
+  core.startStream({ port: emulator.port, bonding: true, ...serverOverrides });
   await core.waitForEvent('connected');
   return { listener, receiver, emulator };
 }
@@ -62,7 +62,10 @@ describe.concurrent('a relay link', () => {
     loopClip,
   }) => {
     const clip = await encodeClip('h264');
-    const { listener, receiver, emulator } = await startBondedStream({ core, servers });
+    const { listener, receiver, emulator } = await startBondedStream(
+      { core, servers },
+      { latencyMs: REPAIR_LATENCY_MS },
+    );
     const relay = await servers.startCapture(receiver.port);
     core.send({ type: 'setRelayLinks', links: [{ id: 'relay:a', host: '127.0.0.1', port: relay.port }] });
     const joinEvent = { type: 'linkChanged', linkId: 'relay:a', linkType: 'relay', up: true };

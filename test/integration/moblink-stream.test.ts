@@ -6,6 +6,7 @@ import { acceptRelays } from '../../dev/moblink/streamer-phone';
 import { selectRelayLinks } from '../../src/features/moblink/streamer/relay-links';
 import { CLIP_FRAME_COUNT, decodePixelHashes, encodeClip } from './support/clip';
 import { test } from './support/fixtures';
+import { REPAIR_LATENCY_MS } from './support/test-core';
 import { waitFor } from './support/wait-for';
 
 const HOTSPOT = { name: 'ap0', address: '127.0.0.1', prefixLength: 24 };
@@ -49,7 +50,7 @@ test('relays join and leave a live stream without a broken frame', async ({ core
   const addRelay = await startHotspotStreamer(core, receiver.port);
   const leavingRelay = await addRelay(firstRelay);
   await addRelay(secondRelay);
-  core.startStream({ port: receiver.port, bonding: true });
+  core.startStream({ port: receiver.port, bonding: true, latencyMs: REPAIR_LATENCY_MS });
   await core.waitForEvent('connected');
 
   loopClip(clip);

@@ -1,7 +1,7 @@
 import { describe, expect } from 'vitest';
 import { CLIP_FRAME_COUNT, decodePixelHashes, encodeClip } from './support/clip';
 import { test } from './support/fixtures';
-import { CELLULAR_ADDRESS, WIFI_ADDRESS } from './support/test-core';
+import { CELLULAR_ADDRESS, REPAIR_LATENCY_MS, WIFI_ADDRESS } from './support/test-core';
 
 describe.concurrent.each([true, false])('with bonding %s', (bonding) => {
   test('every frame decodes when the MTU shrinks to 1280 bytes', async ({ core, servers, loopClip }) => {
@@ -10,7 +10,7 @@ describe.concurrent.each([true, false])('with bonding %s', (bonding) => {
     const server = bonding ? await servers.startReceiver(listener.port) : listener;
     const emulator = await servers.startEmulator(server.port);
     emulator.setConditions(CELLULAR_ADDRESS, { mtuBytes: 1340 });
-    core.startStream({ port: emulator.port, bonding });
+    core.startStream({ port: emulator.port, bonding, latencyMs: REPAIR_LATENCY_MS });
     loopClip(clip);
     await listener.waitForFrames(1);
 

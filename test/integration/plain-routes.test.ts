@@ -24,7 +24,7 @@ describe.concurrent('plain SRT', () => {
     );
     emulator.setConditions(WIFI_ADDRESS, { isUplinkCut: true, isDownlinkCut: true });
     await waitFor(() => expect(listener.connectionChanges).toEqual([true, false, true]));
-    listener.chunks.length = 0;
+    listener.discardStream();
     expect(await decodePixelHashes(await listener.waitForFrames(32))).toHaveLength(32);
   });
 

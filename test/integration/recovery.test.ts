@@ -1,16 +1,16 @@
 import { describe, expect } from 'vitest';
 import { CLIP_FRAME_COUNT, decodePixelHashes, encodeClip } from './support/clip';
 import { test } from './support/fixtures';
-import { CELLULAR_ADDRESS, NETWORKS, WIFI_ADDRESS } from './support/test-core';
+import { CELLULAR_ADDRESS, NETWORKS, REPAIR_LATENCY_MS, WIFI_ADDRESS } from './support/test-core';
 import { waitFor } from './support/wait-for';
 
-async function startBondedStream({ core, servers, loopClip }, receiverOptions?) {
+async function startBondedStream({ core, servers, loopClip }, { latencyMs = 2000, ...receiverOptions } = {}) {
   const clip = await encodeClip('h264');
   const listener = await servers.startListener();
   const receiver = await servers.startReceiver(listener.port, receiverOptions);
   const emulator = await servers.startEmulator(receiver.port);
   emulator.setConditions(CELLULAR_ADDRESS, { delayMs: 30 });
-  core.startStream({ port: emulator.port, bonding: true });
+  core.startStream({ port: emulator.port, bonding: true, latencyMs });
   await core.waitForEvent('connected');
   loopClip(clip);
   await listener.waitForFrames(1);
@@ -24,7 +24,7 @@ async function expectNoLostFrame({ clip, listener }) {
 
 async function expectCleanSecondConnection(listener) {
   await waitFor(() => expect(listener.connectionChanges).toEqual([true, false, true]));
-  listener.chunks.length = 0;
+  listener.discardStream();
   expect(await decodePixelHashes(await listener.waitForFrames(32))).toHaveLength(32);
 }
 
@@ -36,14 +36,14 @@ describe.concurrent('the stream', () => {
   }) => {
     const stream = await startBondedStream(
       { core, servers, loopClip },
-      { padsReplies: true, nakRouting: 'latestLink' },
+      { latencyMs: REPAIR_LATENCY_MS, padsReplies: true, nakRouting: 'latestLink' },
     );
     stream.emulator.setConditions(WIFI_ADDRESS, { isUplinkCut: true, isDownlinkCut: true });
     await expectNoLostFrame(stream);
   });
 
   test('loses no frame when a NAT rebinds Wi-Fi', async ({ core, servers, loopClip }) => {
-    const stream = await startBondedStream({ core, servers, loopClip });
+    const stream = await startBondedStream({ core, servers, loopClip }, { latencyMs: REPAIR_LATENCY_MS });
     stream.emulator.rebind(WIFI_ADDRESS);
     await expectNoLostFrame(stream);
   });

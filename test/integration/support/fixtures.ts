@@ -3,17 +3,15 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test as baseTest, expect } from 'vitest';
 import { startLinkEmulator } from '../../../dev/network/link-emulator';
-import { type SrtListenerOptions, startSrtListener } from '../../../dev/network/srt-listener';
 import { type SrtlaReceiverOptions, startSrtlaReceiver } from '../../../dev/network/srtla-receiver';
 import { startTcpServer } from '../../../dev/network/tcp';
 import { startTcpLinkEmulator } from '../../../dev/network/tcp-link-emulator';
 import { type Clip, type PlayOptions, playClip } from './clip';
 import { startMediaMtx } from './mediamtx';
-import { takeVideoFrames } from './mpeg-ts';
 import { startPacketCapture } from './packet-capture';
 import { startMediaMtxRtmp, startNginxRtmp } from './rtmp-servers';
 import { CELLULAR_ADDRESS, startTestCore, WIFI_ADDRESS } from './test-core';
-import { waitFor } from './wait-for';
+import { startTestListener } from './test-listener';
 
 export const PASSPHRASE = 'madeUpPass12';
 
@@ -59,21 +57,8 @@ function createServerFactory(directory: string) {
     return server;
   };
 
-  async function startListener(options?: Partial<SrtListenerOptions>) {
-    const chunks: Buffer[] = [];
-    const connectionChanges: boolean[] = [];
-    const listener = await startSrtListener({
-      onData: (data) => chunks.push(data),
-      onConnectionChange: (isConnected) => connectionChanges.push(isConnected),
-      ...options,
-    });
-    const waitForFrames = (frameCount: number) =>
-      waitFor(() => takeVideoFrames(Buffer.concat(chunks), frameCount));
-    return register({ ...listener, chunks, connectionChanges, waitForFrames });
-  }
-
   return {
-    startListener,
+    startListener: async (options?) => register(await startTestListener(options)),
     startReceiver: async (srtPort: number, options?: Partial<SrtlaReceiverOptions>) =>
       register(await startSrtlaReceiver({ srtPort, ...options })),
     startEmulator: async (port: number) =>

@@ -23,9 +23,21 @@ export function* readPackets(stream: Buffer, pid: number): Generator<TsPacket> {
   }
 }
 
+export function findFrameStarts(stream: Buffer, pid: number): TsPacket[] {
+  return [...readPackets(stream, pid)].filter((packet) => packet.isFrameStart);
+}
+
+/** The presentation timestamp in the PES header of a frame's first packet. */
+export function readTimestampMs({ payload }: TsPacket): number {
+  const highBits = (payload.readUInt8(9) >> 1) & 7;
+  return (
+    (highBits * 2 ** 30 + (payload.readUInt16BE(10) >> 1) * 2 ** 15 + (payload.readUInt16BE(12) >> 1)) / 90
+  );
+}
+
 /** The stream up to the end of its first `frameCount` video frames. Throws until the next frame has begun. */
 export function takeVideoFrames(stream: Buffer, frameCount: number): Buffer {
-  const frameStarts = [...readPackets(stream, VIDEO_PID)].filter((packet) => packet.isFrameStart);
+  const frameStarts = findFrameStarts(stream, VIDEO_PID);
   const nextFrame = frameStarts[frameCount];
   if (!nextFrame) throw new Error(`Expected over ${frameCount} video frames, found ${frameStarts.length}`);
   return stream.subarray(0, nextFrame.offset);

@@ -32,6 +32,12 @@ export const NETWORKS: DeviceNetwork[] = [
   },
 ];
 
+/**
+ * For a test that expects every frame after a fault. A busy machine can stretch an emulated round trip to a second,
+ * and a repair takes several. The simulator checks the same faults at the default latency.
+ */
+export const REPAIR_LATENCY_MS = 6000;
+
 const MEDIA_KEYS = ['videoCodec', 'audio'] as const;
 const BITRATES = { bitrateKbps: 1000, minBitrateKbps: 500, maxBitrateKbps: 1000 };
 

@@ -1,8 +1,5 @@
-import { beforeAll, expect, test } from 'vitest';
-import { measureRelayScenario, RELAY_SCENARIOS } from '../simulation/relay-scenarios';
-import { buildSimulator } from '../simulation/simulate';
-
-beforeAll(() => buildSimulator(), 600_000);
+import { expect, test } from 'vitest';
+import { measureRelayScenario, RELAY_SCENARIOS } from './relay-scenarios';
 
 test('three relays of 2 Mbps play at least 4200 kbps', async () => {
   const { playedKbps, brokenS } = await measureRelayScenario(RELAY_SCENARIOS.threeRelays);

@@ -1,8 +1,8 @@
 import { range, sumBy } from 'es-toolkit';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { createRandomFaults, scheduleFaults } from '../simulation/faults';
-import { simulate } from '../simulation/simulate';
-import type { IntervalReport } from '../simulation/types';
+import { createRandomFaults, scheduleFaults } from './faults';
+import { simulate } from './simulate';
+import type { IntervalReport } from './types';
 
 const HOUR_S = 3600;
 const DURATION_S = 8 * HOUR_S;

@@ -1,10 +1,8 @@
 import { range } from 'es-toolkit';
-import { beforeAll, expect, test } from 'vitest';
-import { CUT, createFadingRate, createRandomFaults, scheduleFaults } from '../simulation/faults';
-import { buildSimulator, simulate, summarizeIntervals } from '../simulation/simulate';
-import type { Scenario } from '../simulation/types';
-
-beforeAll(() => buildSimulator(), 600_000);
+import { expect, test } from 'vitest';
+import { CUT, createFadingRate, createRandomFaults, scheduleFaults } from './faults';
+import { simulate, summarizeIntervals } from './simulate';
+import type { Scenario } from './types';
 
 async function measureFrom(fromS: number, scenario: Partial<Scenario> & Pick<Scenario, 'links'>) {
   const { intervals } = await simulate({

@@ -1,0 +1,5 @@
+import { buildSimulator } from './simulate';
+
+export async function setup() {
+  await buildSimulator();
+}
