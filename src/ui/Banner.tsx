@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
+import { BlockTouchesContext } from './DoubleTapGuard';
 import { MaxFontScaleContext } from './font-scale';
 import { Notice, type NoticeProps } from './Notice';
 import { getPressedStyle } from './Row';
@@ -18,6 +19,7 @@ interface BannerProps extends Pick<NoticeProps, 'tone' | 'text'> {
 
 /** An outlined notice that stays in view. Only its actions take touches. */
 export function Banner({ tone, text, actions = [] }: BannerProps): ReactElement {
+  const blockTouches = use(BlockTouchesContext);
   return (
     <MaxFontScaleContext value={maxFontScales.compact}>
       <View style={[styles.banner, { borderColor: colors[tone] }]}>
@@ -27,7 +29,11 @@ export function Banner({ tone, text, actions = [] }: BannerProps): ReactElement 
             key={label}
             role="button"
             aria-label={accessibilityLabel}
-            onPress={onPress}
+            onPress={() => {
+              // The next banner may take this one's position, with an action such as Resume.
+              blockTouches();
+              onPress();
+            }}
             style={(state) => [styles.action, getPressedStyle(state)]}
           >
             <AppText variant="smallLabel">{label}</AppText>

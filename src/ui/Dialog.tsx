@@ -2,14 +2,14 @@ import { type PropsWithChildren, type ReactElement, type ReactNode, use, useLayo
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
-import { DialogCloseContext } from './DoubleTapGuard';
+import { BlockTouchesContext } from './DoubleTapGuard';
 import { MaxFontScaleContext } from './font-scale';
 import { HintedScrollView } from './HintedScrollView';
 import { TouchBlocker } from './TouchBlocker';
 import { colors, maxFontScales, radii, spacing } from './theme';
 import { useIsLandscape } from './use-is-landscape';
 
-interface DialogProps extends PropsWithChildren {
+export interface DialogProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
   /** Beside the title. */
@@ -35,8 +35,8 @@ export function Dialog({
   const { top, right, bottom, left } = useSafeAreaInsets();
   const insetStyle = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
   const sheetStyle = useIsLandscape() ? styles.sideSheet : styles.bottomSheet;
-  const recordDialogClose = use(DialogCloseContext);
-  useLayoutEffect(() => () => recordDialogClose(), [recordDialogClose]);
+  const blockTouches = use(BlockTouchesContext);
+  useLayoutEffect(() => () => blockTouches(), [blockTouches]);
   return (
     <Modal
       transparent
@@ -82,7 +82,8 @@ const styles = StyleSheet.create({
   dialogBackdrop: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
   sheetBackdrop: { alignItems: 'flex-end', justifyContent: 'flex-end' },
   frame: { width: '100%', maxWidth: 440, flexShrink: 1, padding: spacing.sm },
-  sideSheet: { maxWidth: 380 },
+  // At full height, it leaves no button in view that a tap would not reach.
+  sideSheet: { maxWidth: 380, height: '100%' },
   bottomSheet: { maxHeight: '54%' },
   panel: {
     flexShrink: 1,
@@ -92,7 +93,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   // A rounder corner would show the corner of the button under it.
-  sheetPanel: { borderRadius: radii.button },
+  sheetPanel: { flexGrow: 1, borderRadius: radii.button },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,14 +10,14 @@ interface RecordedTouch {
   position: { left: number; top: number };
 }
 
-/** A dialog calls its value when it closes. */
-export const DialogCloseContext = createContext<() => void>(noop);
+/** Call its value when a tap puts another control in its own position, as a closing dialog does. */
+export const BlockTouchesContext = createContext<() => void>(noop);
 
 /** When a tap changes the screen or closes a dialog, keeps a second tap from pressing what appears under it. */
 export function DoubleTapGuard({ children }: PropsWithChildren): ReactElement {
   const pathname = usePathname();
   const [lastTouch, setLastTouch] = useState<RecordedTouch>();
-  const [closedDialogCount, recordDialogClose] = useReducer((count: number) => count + 1, 0);
+  const [blockCount, blockTouches] = useReducer((count: number) => count + 1, 0);
 
   /** Returns false, so that the touch goes on to its target. */
   function recordTouch({ nativeEvent }: GestureResponderEvent): boolean {
@@ -26,15 +26,15 @@ export function DoubleTapGuard({ children }: PropsWithChildren): ReactElement {
   }
 
   return (
-    <DialogCloseContext value={recordDialogClose}>
+    <BlockTouchesContext value={blockTouches}>
       <View style={styles.screens} onStartShouldSetResponderCapture={recordTouch}>
         {children}
       </View>
       {lastTouch && lastTouch.pathname !== pathname && (
         <TouchBlocker key={pathname} style={[styles.touchArea, lastTouch.position]} />
       )}
-      {closedDialogCount > 0 && <TouchBlocker key={closedDialogCount} />}
-    </DialogCloseContext>
+      {blockCount > 0 && <TouchBlocker key={blockCount} />}
+    </BlockTouchesContext>
   );
 }
 

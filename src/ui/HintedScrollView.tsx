@@ -37,7 +37,7 @@ export function HintedScrollView(props: HintedScrollViewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { flexShrink: 1 },
+  container: { flexGrow: 1, flexShrink: 1 },
   hint: {
     position: 'absolute',
     bottom: 2,

@@ -40,5 +40,5 @@ export function Notice({ tone, text, isCurrent = true, style }: NoticeProps): Re
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: spacing.sm },
   icon: { minHeight: sizes.icon, justifyContent: 'center' },
-  text: { flexShrink: 1 },
+  text: { minWidth: 0, flexShrink: 1 },
 });

@@ -7,7 +7,7 @@ import { useFontScale, useIsLargeText } from './font-scale';
 import { colors, sizes, spacing } from './theme';
 
 /** At font scale 1. With less room than this, the control moves under the label. */
-const MIN_LABEL_WIDTH = 96;
+const MIN_LABEL_WIDTH = 88;
 
 interface RowProps extends PropsWithChildren {
   icon?: LucideIcon;

@@ -56,6 +56,21 @@ test.describe('on the small phone', () => {
   });
 });
 
+test('Privacy is one tap while a sheet covers its button', async ({ app, phone }) => {
+  await phone.goLive();
+
+  await tapButtons(app, 'Tools', 'Turn Privacy on');
+
+  await expect(app.getByRole('dialog')).toHaveCount(0);
+  await expect(app.getByRole('button', { name: 'End privacy' })).toBeVisible();
+});
+
+test('a double tap on Fold leaves the buttons folded', async ({ app }) => {
+  await doubleTapElement(app.getByRole('button', { name: 'Fold buttons' }));
+
+  await expect(app.getByRole('button', { name: 'More buttons' })).toBeVisible();
+});
+
 test('a double tap on Stop leaves its question open', async ({ app, phone }) => {
   await phone.goLive();
 

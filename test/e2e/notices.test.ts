@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { tapButtons } from './support/gestures';
+import { doubleTapElement, tapButtons } from './support/gestures';
 
 test('Settings and the PiP Designer show a problem of the stream', async ({ app, phone, environment }) => {
   await phone.goLive();
@@ -18,6 +18,17 @@ test('notices that do not fit on a screen open in a sheet', async ({ app, enviro
   await tapButtons(app, 'Mute', 'Settings', 'Show all 2 notices');
 
   await expect(app.getByRole('dialog')).toContainText('Paused for a call.Mute is on.');
+});
+
+test('a double tap on Dismiss leaves the next message', async ({ app, phone }) => {
+  await phone.evaluate(async ({ commands }) => {
+    for (const author of ['Ada', 'Bo'])
+      await commands.runCommand({ type: 'showMessage', author, text: 'hello', source: { type: 'panel' } });
+  });
+
+  await doubleTapElement(app.getByRole('button', { name: 'Dismiss' }));
+
+  await expect(app.getByRole('alert')).toContainText('says: hello');
 });
 
 test('pocket mode shows Mute, heat and battery', async ({ app, environment }) => {

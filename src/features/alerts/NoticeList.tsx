@@ -1,17 +1,15 @@
 import { compact } from 'es-toolkit';
 import { router, useIsFocused, usePathname } from 'expo-router';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { useStore } from '../../lib/state/use-store';
 import { StreamContext } from '../../stream/components/context';
+import { Sheet } from '../../stream/components/Sheet';
 import type { NoticeCode } from '../../stream/notices/catalog';
 import { NOTICE_TONES } from '../../stream/notices/definition';
 import type { Notice } from '../../stream/notices/notice';
 import { Banner, type BannerAction } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
-import { Dialog } from '../../ui/Dialog';
 import { spacing } from '../../ui/theme';
 
 interface NoticeListProps {
@@ -70,17 +68,12 @@ export function NoticeList({ maxCount, omittedCodes = [] }: NoticeListProps): Re
         .slice(0, maxCount)
         .map((notice, index) => renderBanner(notice, index === maxCount - 1 && openSheet))}
       {isSheetOpen && (
-        <Dialog
-          isSheet
-          title="Notices"
-          onClose={closeSheet}
-          action={<Button label="Close" icon={X} layout="icon" onPress={closeSheet} />}
-        >
+        <Sheet title="Notices" onClose={closeSheet}>
           <View style={styles.sheetList}>
             {currentNotices.map((notice) => renderBanner(notice))}
             {currentNotices.length === 0 && <Banner tone="good" text="Nothing needs your attention." />}
           </View>
-        </Dialog>
+        </Sheet>
       )}
     </>
   );

@@ -1,14 +1,14 @@
 import Share from 'lucide-react-native/icons/share';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, use, useEffect, useState } from 'react';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { useStore } from '../../lib/state/use-store';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
+import { BlockTouchesContext } from '../../ui/DoubleTapGuard';
 import { Notice, type NoticeProps } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { ToggleGuard } from '../../ui/ToggleGuard';
 import { showShareError } from '../../ui/toast';
 import type { CheckStep } from './check/check-run';
 import { summarizeCheck } from './check/summary';
@@ -31,10 +31,17 @@ export function PhoneCheckScreen(): ReactElement {
   const logLines = useStore(errorLog);
   const isEncoding = useStore(encoding.isActive);
   const [contactsDestination, setContactsDestination] = useState(false);
+  const blockTouches = use(BlockTouchesContext);
   const isRunning = check.status === 'running';
 
   // The check holds the cameras, so it must not outlast its screen.
   useEffect(() => phoneCheck.cancelCheck, [phoneCheck]);
+
+  function toggleCheck(): void {
+    blockTouches();
+    if (isRunning) phoneCheck.cancelCheck();
+    else void phoneCheck.runCheck({ contactsDestination });
+  }
 
   const shareReport = (): Promise<void> =>
     system.shareText(formatReport(dependencies, check.steps)).catch(showShareError);
@@ -52,18 +59,11 @@ export function PhoneCheckScreen(): ReactElement {
     >
       <Section>
         <Notice {...summarizeCheck(check, isEncoding)} />
-        <ToggleGuard value={isRunning}>
-          {isRunning ? (
-            <Button label="Stop the check" onPress={phoneCheck.cancelCheck} />
-          ) : (
-            <Button
-              label="Start the check"
-              variant="primary"
-              disabled={isEncoding}
-              onPress={() => phoneCheck.runCheck({ contactsDestination })}
-            />
-          )}
-        </ToggleGuard>
+        {isRunning ? (
+          <Button label="Stop the check" onPress={toggleCheck} />
+        ) : (
+          <Button label="Start the check" variant="primary" disabled={isEncoding} onPress={toggleCheck} />
+        )}
         <SwitchRow
           label="Also contact my destination"
           hint="Finds a link or spare phone that is slow or carries nothing. Only this step sends anything: it signs in and uses up to 0.2 MB on each link, with no picture or sound."

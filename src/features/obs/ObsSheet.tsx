@@ -1,10 +1,10 @@
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { useStore } from '../../lib/state/use-store';
 import type { CommandAction } from '../../stream/commands/command';
 import { REFUSAL_MESSAGES } from '../../stream/commands/refusal-messages';
+import { Sheet } from '../../stream/components/Sheet';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { ChoiceField } from '../../ui/ChoiceField';
@@ -70,11 +70,9 @@ export function ObsSheet({ onClose }: { onClose: () => void }): ReactElement {
   );
 
   return (
-    <Dialog
-      isSheet
+    <Sheet
       title="OBS"
       onClose={onClose}
-      action={<Button label="Close" icon={X} layout="icon" onPress={onClose} />}
       footer={isLargeText ? undefined : <View style={styles.footer}>{actions}</View>}
     >
       <Notice {...describeStatus(status)} />
@@ -112,7 +110,7 @@ export function ObsSheet({ onClose }: { onClose: () => void }): ReactElement {
           onClose={() => setPendingChange(undefined)}
         />
       )}
-    </Dialog>
+    </Sheet>
   );
 }
 

@@ -9,11 +9,11 @@ import PictureInPicture from 'lucide-react-native/icons/picture-in-picture-2';
 import Settings from 'lucide-react-native/icons/settings';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { useDerived } from '../../lib/state/use-derived';
 import { useStore } from '../../lib/state/use-store';
 import { Button } from '../../ui/Button';
-import { ToggleGuard } from '../../ui/ToggleGuard';
+import { BlockTouchesContext } from '../../ui/DoubleTapGuard';
 import { useRuntime } from '../runtime/use-runtime';
 import type { LayoutProps } from './layout-props';
 
@@ -52,17 +52,21 @@ export function MuteButton(): ReactElement {
 
 export function FoldButton({ areButtonsFolded, onFoldedChange }: LayoutProps): ReactElement {
   const label = areButtonsFolded ? 'More' : 'Fold';
+  const blockTouches = use(BlockTouchesContext);
+
+  function toggleFolded(): void {
+    blockTouches();
+    onFoldedChange(!areButtonsFolded);
+  }
+
   return (
-    <ToggleGuard value={areButtonsFolded}>
-      {' '}
-      <Button
-        layout="stacked"
-        label={label}
-        accessibilityLabel={`${label} buttons`}
-        icon={areButtonsFolded ? LayoutGrid : Minimize}
-        onPress={() => onFoldedChange(!areButtonsFolded)}
-      />
-    </ToggleGuard>
+    <Button
+      layout="stacked"
+      label={label}
+      accessibilityLabel={`${label} buttons`}
+      icon={areButtonsFolded ? LayoutGrid : Minimize}
+      onPress={toggleFolded}
+    />
   );
 }
 

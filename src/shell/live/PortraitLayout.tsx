@@ -27,7 +27,7 @@ export function PortraitLayout(props: LayoutProps): ReactElement {
         <View style={styles.overPreview}>
           <TopBar />
           <View style={[styles.meter, isChatBelow && styles.floatingMeter]}>
-            <StatusRow />
+            {!(isChatBelow && isChatOpen) && <StatusRow />}
           </View>
         </View>
         <View style={isStreamLandscape ? stackedPreviewStyle : styles.fullPreview}>
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.xs },
   overPreview: { zIndex: 1, pointerEvents: 'box-none' },
   meter: { paddingTop: spacing.xs, pointerEvents: 'box-none' },
-  // Over the preview, so that it takes no height from chat.
+  // Over the preview, so that it takes no height from chat. It would cover the small preview.
   floatingMeter: {
     position: 'absolute',
     top: '100%',

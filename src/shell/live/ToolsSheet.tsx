@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import Move from 'lucide-react-native/icons/move';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { MicrophoneTools } from '../../features/audio/MicrophoneTools';
 import { CameraTools } from '../../features/cameras/CameraTools';
 import { SettingSwitch } from '../../stream/components/SettingFields';
+import { Sheet } from '../../stream/components/Sheet';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
-import { Dialog } from '../../ui/Dialog';
 import { Tabs } from '../../ui/Tabs';
 import { useRuntime } from '../runtime/use-runtime';
 import { RecordButton } from './RecordButton';
@@ -19,18 +18,16 @@ export function ToolsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { microphone } = useRuntime();
   const [tab, setTab] = useState<(typeof TAB_LABELS)[number]>('General');
   return (
-    <Dialog
-      isSheet
+    <Sheet
       title="Tools"
       onClose={onClose}
-      action={<Button label="Close" icon={X} layout="icon" onPress={onClose} />}
       footer={<Tabs labels={TAB_LABELS} selectedLabel={tab} onSelect={setTab} />}
       contentKey={tab}
     >
       {tab === 'General' && <GeneralTools onClose={onClose} />}
       {tab === 'Camera' && <CameraTools />}
       {tab === 'Sound' && <MicrophoneTools microphone={microphone} />}
-    </Dialog>
+    </Sheet>
   );
 }
 

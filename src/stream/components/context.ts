@@ -1,12 +1,14 @@
 import { createContext } from 'react';
 import type { StoredDocument } from '../../lib/storage/stored-document';
 import type { Views } from '../../services/services';
+import type { Commands } from '../commands/commands';
 import type { Compositor } from '../compositor';
 import type { Notices } from '../notices/notices';
 import type { Session } from '../session';
 import type { Settings } from '../settings';
 
 interface Dependencies {
+  commands: Commands;
   compositor: Compositor;
   notices: Notices;
   session: Session;
