@@ -1,4 +1,4 @@
-import { Children, type PropsWithChildren, type ReactElement } from 'react';
+import { Children, memo, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../ui/theme';
 import { GoLiveButton } from './GoLiveButton';
@@ -55,7 +55,7 @@ function Cells({ children }: PropsWithChildren): ReactElement {
 }
 
 /** For landscape. In this order, the second tap of a double tap on Fold or More reveals nothing. */
-export function ButtonColumns(props: LayoutProps): ReactElement {
+export const ButtonColumns = memo(function ButtonColumns(props: LayoutProps): ReactElement {
   return (
     <>
       <View style={styles.column}>
@@ -72,10 +72,13 @@ export function ButtonColumns(props: LayoutProps): ReactElement {
       </View>
     </>
   );
-}
+});
 
 /** For landscape. Privacy is nearest the corner. */
-export function FoldedButtonColumn({ isTop, ...props }: LayoutProps & { isTop: boolean }): ReactElement {
+export const FoldedButtonColumn = memo(function FoldedButtonColumn({
+  isTop,
+  ...props
+}: LayoutProps & { isTop: boolean }): ReactElement {
   return (
     <View style={[styles.column, !isTop && styles.bottomColumn]}>
       <PrivacyButton />
@@ -83,7 +86,7 @@ export function FoldedButtonColumn({ isTop, ...props }: LayoutProps & { isTop: b
       <FoldButton {...props} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   rows: { gap: spacing.sm, marginHorizontal: -spacing.xs },

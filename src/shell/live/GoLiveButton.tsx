@@ -1,14 +1,18 @@
 import { router } from 'expo-router';
 import Radio from 'lucide-react-native/icons/radio';
 import Square from 'lucide-react-native/icons/square';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { REFUSAL_MESSAGES } from '../../stream/commands/refusal-messages';
 import { useIsStreaming } from '../../stream/components/use-is-streaming';
 import { Button } from '../../ui/Button';
 import { createDoubleTapDetector } from '../../ui/double-tap';
 import { useRuntime } from '../runtime/use-runtime';
 
-export function GoLiveButton({ onRequestStop }: { onRequestStop: () => void }): ReactElement {
+export const GoLiveButton = memo(function GoLiveButton({
+  onRequestStop,
+}: {
+  onRequestStop: () => void;
+}): ReactElement {
   const { buttons, destinations, showToast } = useRuntime();
   const isActive = useIsStreaming();
   const [goLiveTaps] = useState(createDoubleTapDetector);
@@ -32,4 +36,4 @@ export function GoLiveButton({ onRequestStop }: { onRequestStop: () => void }): 
   ) : (
     <Button layout="stacked" label="Go Live" icon={Radio} variant="primary" onPress={goLive} />
   );
-}
+});

@@ -28,8 +28,11 @@ function isPaid(post: ChatPost): boolean {
 
 function isMention(post: ChatPost, channelNames: string[]): boolean {
   const parentAuthor = post.type === 'message' ? (post.replyTo?.author ?? '') : '';
-  const words = normalizeUserName(`${parentAuthor} ${post.text}`).split(NAME_SEPARATOR);
-  return channelNames.some((name) => words.includes(normalizeUserName(name)));
+  const text = normalizeUserName(`${parentAuthor} ${post.text}`);
+  // Searching first spares most posts the far slower split.
+  return channelNames
+    .map(normalizeUserName)
+    .some((name) => text.includes(name) && text.split(NAME_SEPARATOR).includes(name));
 }
 
 /** Returns a function that adds `PostFlags` to each post. All channels share it, to detect duplicates. */

@@ -3,10 +3,11 @@ import type { Unsubscribe } from 'nanoevents';
 import type { ReadonlyStore } from '../../../lib/state/store';
 import { type HistoryEntry, MAX_ENTRY_COUNT } from '../history/chat-history';
 
-export const STEP_INTERVAL_MS = 125;
+/** Twelve rows a second are more than anyone reads. */
+export const STEP_INTERVAL_MS = 250;
 export const MAX_ENTRIES_PER_STEP = 3;
-/** More than fill a screen. Older entries of a backlog are added once the rest of it has been. */
-const MAX_BACKLOG_COUNT = 24;
+/** About a screen. Older entries of a backlog are added once the rest of it has been. */
+const MAX_BACKLOG_COUNT = 12;
 
 /** Both lists are oldest first. Returns `entries` itself if that is at most one step ahead. */
 function advanceEntries(shownEntries: HistoryEntry[], entries: HistoryEntry[]): HistoryEntry[] {
