@@ -18,7 +18,10 @@ import { useHasLinkGrid } from './use-shown-links';
 const GO_LIVE_WIDTH = 112;
 const OPEN_CHAT_WIDTH = 320;
 
-/** The preview fills the screen, and the controls lie over its edges. */
+/**
+ * The preview fills the screen, and the controls lie over its edges.
+ * Privacy renders it again to move chat, which is why the bars and the buttons are memoized.
+ */
 export function LandscapeLayout(props: LayoutProps): ReactElement {
   const { areButtonsFolded, isChatOpen, onChatOpenChange, onRequestStop } = props;
   const { chat, privacy, settings } = useRuntime();

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MicrophoneMeter } from '../../features/audio/MicrophoneMeter';
 import { ObsChip } from '../../features/obs/ObsChip';
@@ -11,14 +11,14 @@ export function LiveMicrophoneMeter(): ReactElement {
 }
 
 /** The readings under the top bar. */
-export function StatusRow(): ReactElement {
+export const StatusRow = memo(function StatusRow(): ReactElement {
   return (
     <View style={styles.row}>
       <LiveMicrophoneMeter />
       <ObsChip />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs, pointerEvents: 'box-none' },

@@ -1,5 +1,5 @@
 import { type Href, router } from 'expo-router';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { ObsChip } from '../../features/obs/ObsChip';
 import { useFontScale } from '../../ui/font-scale';
@@ -18,7 +18,7 @@ const STATE_CELL_MIN_WIDTH = 210;
 const GRID_CELL_MIN_WIDTH = 66;
 
 /** Each chip subscribes to its own text, so a stats event renders only the chips that change. */
-export function TopBar(): ReactElement {
+export const TopBar = memo(function TopBar(): ReactElement {
   const isLandscape = useIsLandscape();
   const fontScale = Math.min(useFontScale(), maxFontScales.compact);
   const links = useShownLinks();
@@ -83,7 +83,7 @@ export function TopBar(): ReactElement {
       {linksPanel}
     </View>
   );
-}
+});
 
 interface ChipLinkProps extends PropsWithChildren {
   href: Href;
