@@ -6,6 +6,7 @@ import { CELLULAR_ADDRESS, WIFI_ADDRESS } from './support/test-core';
 
 /** As in the sample configuration of SRS. */
 const UNTIMED_DELIVERY = { tsbpdmode: 'false', tlpktdrop: 'false' };
+const ACKACK_HEADER = 0x80060000;
 const KEY_REQUEST_HEADER = 0xffff0003;
 /** The first request and `SRT_MAX_KMRETRY` repeats. */
 const LIBSRT_KEY_REQUEST_COUNT = 11;
@@ -62,6 +63,23 @@ test.concurrent('a listener with timed delivery off gets packets of two links in
   core.startStream({ port: emulator.port, bonding: true });
   loopClip(clip);
   await expectWholeClips(listener, clip, 1);
+});
+
+test.concurrent('each ACK gets one ACKACK, on the clock of the data', async ({ core, servers, loopClip }) => {
+  const listener = await servers.startListener();
+  const capture = await servers.startCapture(listener.port);
+  core.startStream({ port: capture.port, latencyMs: 1000 });
+  loopClip(await encodeClip('h264'));
+  await listener.waitForFrames(1);
+
+  const packets = await capture.takePackets();
+  const firstDataPacket = packets.find(isSrtDataPacket);
+  const ackAcks = packets.filter((packet) => packet.readUInt32BE(0) === ACKACK_HEADER);
+  expect(ackAcks.map((packet) => packet.readUInt32BE(4))).toEqual(ackAcks.map((_, index) => index + 1));
+  const getTimestampUs = (packet) => packet.readUInt32BE(8);
+  expect(getTimestampUs(ackAcks[0]) - getTimestampUs(firstDataPacket)).toSatisfy(
+    (elapsedUs) => elapsedUs > 0 && elapsedUs < 5_000_000,
+  );
 });
 
 test.concurrent('a key refresh is repeated after libsrt has given up', async ({
