@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { useStore } from '../../lib/state/use-store';
@@ -8,6 +8,7 @@ import { getLevelDbfs, getLevelPct, getLevelTone } from './level';
 import type { Microphone } from './microphone';
 
 export function useLevelDbfs(microphone: Microphone): number {
+  useEffect(() => microphone.addMeter('phone'), [microphone]);
   const gainDb = useStore(useRequiredContext(StreamContext).settings, (state) => state.audioGainDb);
   return getLevelDbfs(useStore(microphone.peakDbfs, Math.round), gainDb);
 }

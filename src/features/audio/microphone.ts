@@ -6,6 +6,7 @@ import { getAudioFormat, SILENCE_THRESHOLD_DBFS } from '../../stream/audio-forma
 import type { Settings } from '../../stream/settings';
 import { createCaptureSupervisor, type SupervisorDependencies } from './capture-supervisor';
 import { nameInput, selectInput } from './input-choice';
+import { type AddMeter, controlLevelInterval } from './level-interval';
 
 const SILENCE_DBFS = -96;
 const SILENCE_WARNING_AFTER_MS = 8000;
@@ -22,6 +23,7 @@ export interface Microphone extends ReadonlyStore<MicrophoneState> {
   activeInput: ReadonlyStore<MicrophoneInput | undefined>;
   /** Before gain and muting. */
   peakDbfs: ReadonlyStore<number>;
+  addMeter: AddMeter;
 }
 
 interface Dependencies extends SupervisorDependencies {
@@ -95,5 +97,5 @@ export function createMicrophone(dependencies: Dependencies): Microphone {
   });
   captureStatus.subscribe(resetSilenceDeadline);
 
-  return { ...store, activeInput, peakDbfs };
+  return { ...store, activeInput, peakDbfs, addMeter: controlLevelInterval(dependencies) };
 }

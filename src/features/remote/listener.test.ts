@@ -34,7 +34,8 @@ test('disabling the panel signs operators out before the server stops', async ()
   const { connectClient, core, runtime } = await launchTestPanel();
   await connectClient();
   await runtime.remote.setEnabled(false);
-  expect(core.commands.slice(-2)).toMatchObject([{ type: 'closePanelClient' }, { type: 'stopPanel' }]);
+  const panelCommands = core.commands.filter(({ type }) => type.includes('Panel'));
+  expect(panelCommands.slice(-2)).toMatchObject([{ type: 'closePanelClient' }, { type: 'stopPanel' }]);
 });
 
 test('it stops when the LAN address changes', async () => {

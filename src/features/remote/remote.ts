@@ -6,7 +6,12 @@ import { createAuthenticator } from './authenticator';
 import { runRemoteCommand } from './commands';
 import { findLanAddress, type ListenerDependencies, type ListenerStatus, startListener } from './listener';
 import { createOperators } from './operators';
-import { createSnapshot, type StatusDependencies, startIdleStats, startStatusFeed } from './status-feed';
+import {
+  createSnapshot,
+  type StatusDependencies,
+  startPeriodicUpdates,
+  startStatusFeed,
+} from './status-feed';
 import { loadStoredPin, type PinDependencies, type StoredPin } from './stored-pin';
 import { createToggleGuard } from './toggle-guard';
 import type { VideoClientDependencies } from './video-clients';
@@ -50,14 +55,14 @@ export async function loadRemote(dependencies: Dependencies): Promise<Remote> {
     createSnapshot: () => createSnapshot(dependencies),
   });
   const getLanAddress = (): string | null => findLanAddress(environment.getState().networks) ?? null;
-  let stopIdleStats: (() => void) | undefined;
+  let stopPeriodicUpdates: (() => void) | undefined;
 
   startStatusFeed(dependencies, operators.publish);
   watchDerived(
     () => operators.count.getState() > 0,
     (hasOperators) => {
-      stopIdleStats?.();
-      if (hasOperators) stopIdleStats = startIdleStats(dependencies, operators.publish);
+      stopPeriodicUpdates?.();
+      if (hasOperators) stopPeriodicUpdates = startPeriodicUpdates(dependencies, operators.publish);
     },
   );
   const activePin = createDerivedStore(() =>

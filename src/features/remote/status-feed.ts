@@ -34,7 +34,7 @@ export interface StatusDependencies {
   environment: ReadonlyStore<Environment>;
   heat: ReadonlyStore<HeatStatus>;
   links: ReadonlyStore<Link[]>;
-  microphone: Pick<Microphone, 'peakDbfs'>;
+  microphone: Pick<Microphone, 'addMeter' | 'peakDbfs'>;
   notices: ReadonlyStore<Notice[]>;
   obs: Pick<Obs, 'status'>;
   offlineSourceIds: ReadonlyStore<string[]>;
@@ -163,13 +163,20 @@ export function startStatusFeed(
   session.stats.subscribe(() => publish(createStatsMessage(dependencies)));
 }
 
-/** Publishes stats between streams too, so that silence always means a stale connection. Returns a stop function. */
-export function startIdleStats(
+/**
+ * Makes the audio levels frequent, and publishes stats between streams too, so that silence always means a stale
+ * connection. Returns a stop function.
+ */
+export function startPeriodicUpdates(
   dependencies: StatusDependencies,
   publish: (message: PanelMessage) => void,
 ): () => void {
+  const removeMeter = dependencies.microphone.addMeter('panel');
   const timer = setInterval(() => {
     if (!dependencies.session.status.getState().isActive) publish(createStatsMessage(dependencies));
   }, STATS_INTERVAL_MS);
-  return () => clearInterval(timer);
+  return () => {
+    clearInterval(timer);
+    removeMeter();
+  };
 }
