@@ -4,9 +4,6 @@ import type { Credentials } from './requests';
 
 const MAX_WRONG_PIN_COUNT = 5;
 export const LOCK_DURATION_MS = 60_000;
-/** Later locks double. With a fixed duration, a guesser would try a quarter of all four-digit PINs in eight hours. */
-const SHORT_LOCK_COUNT = 3;
-const MAX_LOCK_DURATION_MS = 60 * 60_000;
 
 /** One per PIN, shared by all connections. Replacing it invalidates the resume token. */
 export interface Authenticator {
@@ -16,15 +13,9 @@ export interface Authenticator {
   checkCredentials(credentials: Credentials, nowMs: number): Refusal | undefined;
 }
 
-function getLockDurationMs(lockCount: number): number {
-  const doublingCount = Math.max(0, lockCount - SHORT_LOCK_COUNT);
-  return Math.min(MAX_LOCK_DURATION_MS, LOCK_DURATION_MS * 2 ** doublingCount);
-}
-
 export function createAuthenticator(expectedPin: string, resumeToken: string): Authenticator {
   // A correct PIN does not reset this, or a script that signs in often would give a guesser more attempts.
   let wrongPinCount = 0;
-  let lockCount = 0;
   let lockedUntilMs = Number.NEGATIVE_INFINITY;
   const isLocked = (nowMs: number): boolean => nowMs < lockedUntilMs;
 
@@ -36,10 +27,8 @@ export function createAuthenticator(expectedPin: string, resumeToken: string): A
       return { reason: 'wrongPin', attemptsLeft: MAX_WRONG_PIN_COUNT - wrongPinCount };
     }
     wrongPinCount = 0;
-    lockCount++;
-    const retryAfterMs = getLockDurationMs(lockCount);
-    lockedUntilMs = nowMs + retryAfterMs;
-    return { reason: 'locked', retryAfterMs };
+    lockedUntilMs = nowMs + LOCK_DURATION_MS;
+    return { reason: 'locked', retryAfterMs: LOCK_DURATION_MS };
   }
 
   return {

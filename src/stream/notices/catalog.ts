@@ -278,8 +278,7 @@ const DEFINITIONS = {
 
   panelLocked: {
     severity: 'warning',
-    summary: 'Wrong PINs have locked the remote panel.',
-    advice: 'A new PIN unlocks it.',
+    summary: 'Wrong PINs have locked the remote panel for a minute.',
     action: { label: 'Settings', route: '/settings/remote' },
     alert: 'once',
   },

@@ -11,10 +11,6 @@ function formatRefusal(refusal: RefusedMessage | undefined): string {
   return `${refusal.message} ${refusal.attemptsLeft} ${refusal.attemptsLeft === 1 ? 'try' : 'tries'} left.`;
 }
 
-function formatWaitTime(durationS: number): string {
-  return durationS > 60 ? `${Math.ceil(durationS / 60)} minutes` : `${durationS} s`;
-}
-
 export function mountSignInForm(connection: PanelConnection): void {
   const form = getElement('#sign-in');
   const input = getElement<HTMLInputElement>('#pin');
@@ -25,7 +21,7 @@ export function mountSignInForm(connection: PanelConnection): void {
     const remainingS = Math.ceil((unlockAtMs - Date.now()) / 1000);
     const isLocked = remainingS > 0;
     button.disabled = isLocked;
-    setText(getElement('#lock-countdown'), isLocked ? `Try again in ${formatWaitTime(remainingS)}.` : '');
+    setText(getElement('#lock-countdown'), isLocked ? `Try again in ${remainingS} s.` : '');
     if (isLocked) setTimeout(() => renderCountdown(unlockAtMs), COUNTDOWN_INTERVAL_MS);
     else setText(error, '');
   }
