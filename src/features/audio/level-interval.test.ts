@@ -30,6 +30,13 @@ test('levels are frequent while an operator is signed in', async () => {
   expect(getIntervalMs(core)).toBe(500);
 });
 
+test('levels are frequent again for the next operator', async () => {
+  const { core, connectClient } = await launchTestPanel();
+  (await connectClient()).disconnect();
+  await connectClient();
+  expect(getIntervalMs(core)).toBe(100);
+});
+
 test('levels are frequent during an interruption', async () => {
   const { core, deviceState } = await launchTestApp();
   deviceState.listener.onAudioInterruption(true);

@@ -62,7 +62,7 @@ export async function loadRemote(dependencies: Dependencies): Promise<Remote> {
     () => operators.count.getState() > 0,
     (hasOperators) => {
       stopPeriodicUpdates?.();
-      if (hasOperators) stopPeriodicUpdates = startPeriodicUpdates(dependencies, operators.publish);
+      stopPeriodicUpdates = hasOperators ? startPeriodicUpdates(dependencies, operators.publish) : undefined;
     },
   );
   const activePin = createDerivedStore(() =>
