@@ -43,8 +43,9 @@ export function trackObsConfig({
     destinationId,
     savePrivacyScene: async (privacySceneName) => {
       const [current, currentConfig] = [destination.getState(), config.getState()];
-      if (current && currentConfig)
-        await destinations.saveObsConfig(current, { ...currentConfig, privacySceneName });
+      if (!current || !currentConfig) return;
+      const refusal = await destinations.saveObsConfig(current, { ...currentConfig, privacySceneName });
+      if (refusal) throw new Error(`privacySceneName was not saved: ${refusal}`);
     },
   };
 }

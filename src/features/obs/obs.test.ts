@@ -166,6 +166,12 @@ test('saving OBS on a destination without its keys is refused with that cause', 
   expect(await storage.secrets.listKeys()).toEqual([]);
 });
 
+test('saving the privacy scene rejects if the keys cannot be read', async () => {
+  const { obs, runtime, storage } = await launchLiveApp();
+  await storage.secrets.deleteSecret(runtime.destinations.active.getState().credentialsRef);
+  await expect(obs.config.savePrivacyScene('Live')).rejects.toThrow('credentialsUnreadable');
+});
+
 test('a privacy scene that OBS no longer has is reported', async () => {
   const { listCodes } = await launchLiveApp({ privacySceneName: 'Renamed' });
   expect(listCodes()).toContain('obsPrivacySceneMissing');
