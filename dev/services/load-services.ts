@@ -8,6 +8,7 @@ import { updateEnvironment } from '../environment/environment-store';
 import { backupFiles } from './backup-files';
 import { clock } from './clock';
 import { connectCore } from './core';
+import { waitForDatabaseUnlock } from './database-lock';
 import { diagnostics } from './diagnostics';
 import { discovery } from './discovery';
 import { markerFiles } from './marker-files';
@@ -22,6 +23,7 @@ import { system } from './system';
 /** Runs once per launch, although Fast Refresh runs effects again. */
 export const loadServices = once(async (): Promise<Services> => {
   const core = await connectCore();
+  await waitForDatabaseUnlock();
   // Gives the backend the stored environment.
   await updateEnvironment({});
   return {

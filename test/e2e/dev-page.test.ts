@@ -59,3 +59,23 @@ test('dev page: a second tab waits, and gets the app when the first one closes a
   await expect(secondApp.getByLabel('Destination: Local receiver')).toBeVisible();
   await expect.poll(received.isConnected).toBe(false);
 });
+
+test('dev page: a reload waits for the previous SQLite worker to release the database', async ({
+  page,
+  app,
+  phone,
+}) => {
+  await phone.addLocalReceiver();
+  const sqliteWorker = page.workers().find((worker) => worker.url().includes('/worker-'));
+  // Chromium gives a busy worker two seconds before it terminates it.
+  await sqliteWorker.evaluate(
+    () =>
+      void setTimeout(() => {
+        while (true);
+      }),
+  );
+
+  await page.reload();
+
+  await expect(app.getByLabel('Destination: Local receiver')).toBeVisible();
+});
