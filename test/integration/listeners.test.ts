@@ -2,7 +2,7 @@ import { describe, expect } from 'vitest';
 import { isSrtDataPacket } from '../../dev/network/packets';
 import { CLIP_FRAME_COUNT, decodePixelHashes, encodeClip } from './support/clip';
 import { PASSPHRASE, test } from './support/fixtures';
-import { CELLULAR_ADDRESS, WIFI_ADDRESS } from './support/test-core';
+import { CELLULAR_ADDRESS, REPAIR_LATENCY_MS, WIFI_ADDRESS } from './support/test-core';
 
 /** As in the sample configuration of SRS. */
 const UNTIMED_DELIVERY = { tsbpdmode: 'false', tlpktdrop: 'false' };
@@ -60,7 +60,7 @@ test.concurrent('a listener with timed delivery off gets packets of two links in
   const emulator = await servers.startEmulator((await servers.startReceiver(listener.port)).port);
   emulator.setConditions(WIFI_ADDRESS, { delayMs: 15, lossPct: 3 });
   emulator.setConditions(CELLULAR_ADDRESS, { delayMs: 40 });
-  core.startStream({ port: emulator.port, bonding: true });
+  core.startStream({ port: emulator.port, bonding: true, latencyMs: REPAIR_LATENCY_MS });
   loopClip(clip);
   await expectWholeClips(listener, clip, 1);
 });
