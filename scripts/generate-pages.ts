@@ -4,6 +4,8 @@ import { buildSync } from 'esbuild';
 
 const FEATURES_DIRECTORY = join(__dirname, '..', 'src', 'features');
 const STREAM_DIRECTORY = join(__dirname, '..', 'src', 'stream');
+/** One such character makes Hermes store the whole page in UTF-16, at twice the size. */
+const NON_ASCII = /\P{ASCII}/gu;
 
 function bundleFile(path: string): string {
   const { outputFiles } = buildSync({
@@ -17,24 +19,30 @@ function bundleFile(path: string): string {
   return outputFiles.map(({ text }) => text.trim()).join('');
 }
 
+/** esbuild escapes non-ASCII characters everywhere but in regular expressions. */
+function bundleScript(pageDirectory: string): string {
+  const escapeCodeUnit = (unit: string): string => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
+  return bundleFile(join(pageDirectory, 'main.ts')).replace(NON_ASCII, (character) =>
+    character.split('').map(escapeCodeUnit).join(''),
+  );
+}
+
 /** Inlines `style.css` and `main.ts` where `index.html` links them, so the page needs no other request. */
 function buildPage(pageDirectory: string): string {
   return readFileSync(join(pageDirectory, 'index.html'), 'utf8')
+    .replace(NON_ASCII, (character) => `&#${character.codePointAt(0)};`)
     .replace(
       /<link [^>]*href="style\.css"[^>]*>/,
       () => `<style>${bundleFile(join(pageDirectory, 'style.css'))}</style>`,
     )
-    .replace(
-      /<script [^>]*src="main\.ts"[^>]*>/,
-      () => `<script>${bundleFile(join(pageDirectory, 'main.ts'))}`,
-    );
+    .replace(/<script [^>]*src="main\.ts"[^>]*>/, () => `<script>${bundleScript(pageDirectory)}`);
 }
 
 /** A directory without `index.html` holds a script that is injected into other pages. */
 function buildOutput(pageDirectory: string): { html: string } | { script: string } {
   return existsSync(join(pageDirectory, 'index.html'))
     ? { html: buildPage(pageDirectory) }
-    : { script: bundleFile(join(pageDirectory, 'main.ts')) };
+    : { script: bundleScript(pageDirectory) };
 }
 
 const directories = [FEATURES_DIRECTORY, STREAM_DIRECTORY].flatMap((parent) =>

@@ -1,7 +1,13 @@
 import { writeFileSync } from 'node:fs';
 import { collectNotices } from './notices';
 
+/** One item on each line, for readable diffs. */
+function formatList(items: unknown[]): string {
+  return `[\n${items.map((item) => JSON.stringify(item)).join(',\n')}\n]`;
+}
+
+const { libraries, paragraphs } = collectNotices(process.cwd());
 writeFileSync(
   'src/shell/licenses/generated/notices.json',
-  `${JSON.stringify(collectNotices(process.cwd()), null, 2)}\n`,
+  `{"libraries":${formatList(libraries)},"paragraphs":${formatList(paragraphs)}}\n`,
 );

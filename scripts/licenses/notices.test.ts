@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 import notices from '../../src/shell/licenses/generated/notices.json';
+import { getLicenseText } from '../../src/shell/licenses/license-text';
 import { collectNotices } from './notices';
 
-const getText = (name) => notices.texts[notices.libraries.find((library) => library.name === name).textIndex];
+const getText = (name) => getLicenseText(notices.libraries.find((library) => library.name === name));
 
 test('the notices equal the output of `npm run generate:licenses`', () => {
   expect(notices).toEqual(collectNotices(process.cwd()));

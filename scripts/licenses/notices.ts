@@ -4,9 +4,9 @@ import { NATIVE_LIBRARIES } from './native-libraries';
 import { listNpmPackages } from './npm-packages';
 
 interface Notices {
-  libraries: { name: string; license: string; textIndex: number }[];
-  /** Many libraries share one text. */
-  texts: string[];
+  libraries: { name: string; license: string; paragraphIndexes: number[] }[];
+  /** Most texts differ only in their copyright line. */
+  paragraphs: string[];
 }
 
 function createStandardText(license: string, owner: string): string {
@@ -17,32 +17,35 @@ function createStandardText(license: string, owner: string): string {
 }
 
 /** Licence files are wrapped and underlined for a terminal, which reads badly on a phone. */
-function unwrapLines(text: string): string {
+function splitParagraphs(text: string): string[] {
   const paragraphs = text
     .replace(/^[-=]{3,}\s*$/gm, '')
     .trim()
     .split(/\n\s*\n/);
-  return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' ').trim()).join('\n\n');
+  return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' ').trim());
 }
 
 export function collectNotices(projectDirectory: string): Notices {
   const nativeNotices = NATIVE_LIBRARIES.map(({ name, license, owner, repository }) => ({
     name,
     license,
-    text: unwrapLines(
+    paragraphs: splitParagraphs(
       `Source code: https://github.com/${repository}\n\n${createStandardText(license, owner)}`,
     ),
   }));
   const npmNotices = listNpmPackages(projectDirectory).map(({ name, license, owner, licenseText }) => ({
     name,
     license,
-    text: unwrapLines(licenseText || createStandardText(license, owner)),
+    paragraphs: splitParagraphs(licenseText || createStandardText(license, owner)),
   }));
 
   const notices = uniqBy([...nativeNotices, ...sortBy(npmNotices, ['name'])], ({ name }) => name);
-  const texts = uniq(notices.map(({ text }) => text));
+  const allParagraphs = uniq(notices.flatMap(({ paragraphs }) => paragraphs));
   return {
-    libraries: notices.map(({ text, ...library }) => ({ ...library, textIndex: texts.indexOf(text) })),
-    texts,
+    libraries: notices.map(({ paragraphs, ...library }) => ({
+      ...library,
+      paragraphIndexes: paragraphs.map((paragraph) => allParagraphs.indexOf(paragraph)),
+    })),
+    paragraphs: allParagraphs,
   };
 }

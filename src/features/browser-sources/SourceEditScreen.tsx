@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { createFormResolver } from '../../lib/parsing/form-resolver';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { SAVE_FAILED_MESSAGE } from '../../lib/storage/stored-document';
 import { getFrameSize } from '../../stream/frame-size';
@@ -23,7 +23,7 @@ export function SourceEditScreen(): ReactElement {
   const kind = source ? getSourceKind(source.content) : sourceKindSchema.catch('page').parse(parameters.kind);
   const frame = getFrameSize(settings.getState());
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(sourceFormSchema),
+    resolver: createFormResolver(sourceFormSchema),
     defaultValues: createFormFields(kind, source, frame),
   });
 

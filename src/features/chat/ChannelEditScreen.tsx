@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { openURL } from 'expo-linking';
 import { useLocalSearchParams } from 'expo-router';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { type ReactElement, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { createFormResolver } from '../../lib/parsing/form-resolver';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { Button } from '../../ui/Button';
 import { ChoiceField } from '../../ui/ChoiceField';
@@ -23,7 +23,7 @@ export function ChannelEditScreen(): ReactElement {
   const { channels } = chat.channels.getState();
   const channel = channels.find((candidate) => candidate.id === id);
   const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: zodResolver(createChannelFormSchema(channels.filter((other) => other !== channel))),
+    resolver: createFormResolver(createChannelFormSchema(channels.filter((other) => other !== channel))),
     defaultValues: {
       platform: channel?.platform ?? 'twitch',
       name: channel?.name ?? '',

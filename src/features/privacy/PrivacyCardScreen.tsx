@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { pick } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
+import { createFormResolver } from '../../lib/parsing/form-resolver';
 import { useRequiredContext } from '../../lib/state/use-required-context';
 import { ImageField } from '../../stream/components/ImageField';
 import { FormScreen } from '../../ui/FormScreen';
@@ -14,7 +14,7 @@ import { PrivacyContext } from './context';
 export function PrivacyCardScreen(): ReactElement {
   const { privacyCard } = useRequiredContext(PrivacyContext);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(cardDesignSchema),
+    resolver: createFormResolver(cardDesignSchema),
     defaultValues: pick(privacyCard.getState(), ['text', 'image']),
   });
   const { field } = useController({ control, name: 'image' });

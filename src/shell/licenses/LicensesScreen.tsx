@@ -6,16 +6,17 @@ import { contentStyle, Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { spacing } from '../../ui/theme';
 import notices from './generated/notices.json';
+import { getLicenseText, type Library } from './license-text';
 
-function LicenseRow({ name, license, textIndex }: (typeof notices.libraries)[number]): ReactElement {
+function LicenseRow({ library }: { library: Library }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <View style={styles.rows}>
-      <LinkRow label={name} hint={license} onPress={() => setIsExpanded(!isExpanded)} />
+      <LinkRow label={library.name} hint={library.license} onPress={() => setIsExpanded(!isExpanded)} />
       {isExpanded && (
         <Section>
           <AppText variant="caption" selectable>
-            {notices.texts[textIndex]}
+            {getLicenseText(library)}
           </AppText>
         </Section>
       )}
@@ -29,7 +30,7 @@ export function LicensesScreen(): ReactElement {
       <FlatList
         data={notices.libraries}
         keyExtractor={({ name }) => name}
-        renderItem={({ item }) => <LicenseRow {...item} />}
+        renderItem={({ item }) => <LicenseRow library={item} />}
         contentContainerStyle={[contentStyle, styles.rows]}
       />
     </Screen>

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { cloneDeep } from 'es-toolkit';
 import { useState } from 'react';
 import { type UseFormReturn, useForm } from 'react-hook-form';
 import type { StreamServerConfig } from 'stream-engine';
+import { createFormResolver } from '../../../lib/parsing/form-resolver';
 import { formatUrl, type KeyName } from '../address/address';
 import { type ParsedAddress, parseAddress } from '../address/parse-address';
 import type { DestinationKind } from '../address/platforms';
@@ -39,7 +39,7 @@ export function useDestinationEditor(
   takenNames: string[],
 ): DestinationEditor {
   const form = useForm({
-    resolver: zodResolver(createFormSchema(takenNames)),
+    resolver: createFormResolver(createFormSchema(takenNames)),
     defaultValues,
     mode: 'onTouched',
   });

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { createFormResolver } from '../../../lib/parsing/form-resolver';
 import { trimPastedText } from '../../../lib/parsing/trim-pasted-text';
 import { useRequiredContext } from '../../../lib/state/use-required-context';
 import { SAVE_FAILED_MESSAGE } from '../../../lib/storage/stored-document';
@@ -33,7 +33,7 @@ export function PairingFormScreen(): ReactElement {
   const { relay } = useRequiredContext(MoblinkContext).moblink;
   const savedPairing = relay.pairing.getState();
   const { control, handleSubmit, setError, setFocus, setValue, formState } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: {
       url: savedPairing ? formatStreamerUrl(savedPairing) : '',
       password: savedPairing?.password ?? '',
