@@ -19,6 +19,8 @@ export const BACKUP_REFUSAL_MESSAGES = {
   wrongPassword: 'The password is wrong, or the backup is damaged.',
   keychainLocked: 'Your saved keys cannot be read. Unlock the phone and try again.',
   encoding: 'Stop the stream and the recording before you import.',
+  passwordWhileEncoding:
+    'Stop the stream and the recording first. A backup with a password can freeze the buttons for seconds.',
   tooManyItems: 'There is no room for so many destinations, sources or channels. Nothing was changed.',
   writeFailed: 'Could not save. Nothing was changed. Free some storage and try again.',
 } as const;

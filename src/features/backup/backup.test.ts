@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
+import { getRunOptions } from '../../../test/properties/run-options';
 import { TEST_DESTINATION } from '../../../test/stand-ins/app';
 import { launchChatApp } from '../../../test/stand-ins/chat-app';
 import { MAX_FILE_BYTES } from './backup-file';
@@ -205,6 +206,23 @@ test('a kill during an import leaves the stored data unchanged', async () => {
   expect(readState(await launchChatApp({ storage: app.storage }))).toEqual(expected);
 });
 
+test.each([
+  ['', undefined],
+  [PASSWORD, 'passwordWhileEncoding'],
+])('while live, an export with the password "%s" gives %s', async (password, expected) => {
+  const app = await launchChatApp();
+  await app.goLive();
+  expect(await app.runtime.backup.exportBackup(password)).toBe(expected);
+});
+
+test('an encrypted backup is not opened while live', async () => {
+  const app = await launchChatApp();
+  await app.goLive();
+  expect(await app.runtime.backup.planImport(createFile(ENCRYPTED_FIXTURE), PASSWORD)).toBe(
+    'passwordWhileEncoding',
+  );
+});
+
 test('an import is refused while live', async () => {
   const app = await launchChatApp();
   await app.goLive();
@@ -237,5 +255,5 @@ test('arbitrary JSON in a part gives a plan or a refusal as damaged', async () =
       expect(plan).toBeOneOf(['damaged', expect.any(Array)]);
     },
   );
-  await fc.assert(property, { seed: 1, numRuns: 300 });
+  await fc.assert(property, getRunOptions());
 });

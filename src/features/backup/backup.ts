@@ -24,7 +24,11 @@ interface Dependencies extends Pick<AppStorage, 'sql' | 'databaseWrites' | 'keyc
 export function createBackup(dependencies: Dependencies, parts: BackupPart[]): Backup {
   const { backupFiles, databaseWrites, encoding, getRandomBytes, keychainReads, sql } = dependencies;
 
+  /** The cipher blocks the thread for about 0.6 s per megabyte, which would delay a tap on Privacy. */
+  const isCipherRefused = (password: string): boolean => password !== '' && encoding.isActive.getState();
+
   async function exportBackup(password: string): Promise<BackupRefusal | undefined> {
+    if (isCipherRefused(password)) return 'passwordWhileEncoding';
     const [, entries] = await attemptAsync(() =>
       Promise.all(parts.map(async ({ key, readValue }) => [key, await readValue(password !== '')])),
     );
@@ -36,6 +40,7 @@ export function createBackup(dependencies: Dependencies, parts: BackupPart[]): B
   }
 
   async function planImport(file: PickedFile, password: string): Promise<PlannedChange[] | BackupRefusal> {
+    if (isCipherRefused(password)) return 'passwordWhileEncoding';
     const values = await readBackup(file, password);
     if (typeof values === 'string') return values;
     if (keychainReads.isFailing.getState()) return 'keychainLocked';
