@@ -15,8 +15,9 @@ export function formatBytes(byteCount: number): string {
   return byteCount >= 1e9 ? `${(byteCount / 1e9).toFixed(2)} GB` : `${(byteCount / 1e6).toFixed(1)} MB`;
 }
 
-export function formatDateTime(date: Date): string {
-  return date.toLocaleString(undefined, {
+/** Slow to create, so use one for a whole list. It keeps the time zone in which it was created. */
+export function createDateTimeFormat(): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat(undefined, {
     day: 'numeric',
     month: 'short',
     hour: 'numeric',

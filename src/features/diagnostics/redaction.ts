@@ -8,7 +8,7 @@ const URL_PATTERN = /\b(https?|wss?|srt|srtla|rtmps?|moblin|irlstreaming):\/\/\S
 const URL_HOST_PATTERN = /^[a-z]+:\/\/(?:[^/?#@]*@)?([^/?#:[]+)/i;
 /** An IPv6 address may end in `::` or in an IPv4 address, but a single final colon is punctuation. */
 const IP_ADDRESS_PATTERN =
-  /\b([\da-f]{1,4}::?){0,6}\d{1,3}(\.\d{1,3}){3}\b|\b[\da-f]{1,4}(?=:)(::?[\da-f]{1,4}){0,7}(::)?/gi;
+  /\b([\da-f]{1,4}::?){0,6}\d{1,3}(\.\d{1,3}){3}\b|\b[\da-f]{1,4}(?=:[\da-f]{0,4}:)(::?[\da-f]{1,4}){0,7}(::)?/gi;
 
 export interface Redactor {
   /** Each string of a JSON object is a secret too, and so is the host name of a URL. */

@@ -8,7 +8,7 @@ import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useIsLargeText } from '../../ui/font-scale';
-import { formatDateTime, formatDuration } from '../../ui/format';
+import { createDateTimeFormat, formatDuration } from '../../ui/format';
 import { Notice } from '../../ui/Notice';
 import { contentStyle, Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/theme';
@@ -49,7 +49,7 @@ export function HealthScreen(): ReactElement {
           <View style={styles.header}>
             <HealthGraphs />
             <AppText variant="heading" tone="textMuted" role="heading">
-              Timeline · {formatDateTime(new Date(state.startedAtMs))}
+              Timeline · {createDateTimeFormat().format(state.startedAtMs)}
             </AppText>
           </View>
         }

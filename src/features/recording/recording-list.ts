@@ -1,9 +1,12 @@
-import { attemptAsync, orderBy } from 'es-toolkit';
+import { attemptAsync, chunk, orderBy } from 'es-toolkit';
+import { mapInTasks } from '../../lib/state/map-in-tasks';
 import type { RecordingFile, RecordingFiles } from '../../services/recording-files';
-import { formatDateTime } from '../../ui/format';
+import { createDateTimeFormat } from '../../ui/format';
 
 /** The core writes the `mehd` box within this many bytes of the file's start. */
 const HEADER_BYTES = 256;
+/** A phone reads each header synchronously. */
+const FILES_PER_TASK = 30;
 
 export interface Recording extends RecordingFile {
   /** Undefined if the file cannot be read. */
@@ -21,12 +24,13 @@ export function parseRecordingDate(fileName: string): Date {
 
 /** Names each file by its start. The files of one minute are numbered from the oldest, which has no number. */
 export function getDisplayNames(fileNames: string[]): Map<string, string> {
+  const dateTimeFormat = createDateTimeFormat();
   const counts: Record<string, number> = {};
   return new Map(
     [...fileNames].sort().map((fileName) => {
       const date = parseRecordingDate(fileName);
       if (Number.isNaN(date.getTime())) return [fileName, fileName];
-      const minute = formatDateTime(date);
+      const minute = dateTimeFormat.format(date);
       const count = (counts[minute] ?? 0) + 1;
       counts[minute] = count;
       return [fileName, count === 1 ? minute : `${minute} (${count})`];
@@ -56,10 +60,10 @@ async function readDurationMs(
 /** Newest first. Leaves out the empty file that a kill before the first fragment leaves. */
 export async function listRecordings(recordingFiles: RecordingFiles): Promise<Recording[]> {
   const files = (await recordingFiles.listFiles()).filter(({ sizeBytes }) => sizeBytes > 0);
-  return Promise.all(
-    orderBy(files, ['fileName'], ['desc']).map(async (file) => ({
-      ...file,
-      durationMs: await readDurationMs(recordingFiles, file),
-    })),
-  );
+  const readRecording = async (file: RecordingFile): Promise<Recording> => ({
+    ...file,
+    durationMs: await readDurationMs(recordingFiles, file),
+  });
+  const batches = chunk(orderBy(files, ['fileName'], ['desc']), FILES_PER_TASK);
+  return (await mapInTasks(batches, (batch) => Promise.all(batch.map(readRecording)))).flat();
 }
