@@ -101,9 +101,12 @@ export interface Harness extends LaunchedApp {
 }
 
 /** The test fixtures, for a benchmark or a script. Builds what is stale first. */
-export async function launchHarness(options: Partial<LaunchOptions> = {}): Promise<Harness> {
+export async function launchHarness(
+  options: Partial<LaunchOptions> = {},
+  browserArguments: string[] = [],
+): Promise<Harness> {
   await prepareBuilds();
-  const browser = await chromium.launch(getLaunchOptions([LOOPBACK_ONLY_ARGUMENT]));
+  const browser = await chromium.launch(getLaunchOptions([LOOPBACK_ONLY_ARGUMENT, ...browserArguments]));
   const backend = await startTestBackend(browser);
   const received = decodeReceivedStream(backend.receiver);
   const page = await (await browser.newContext({ viewport: VIEWPORT })).newPage();
