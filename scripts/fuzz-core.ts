@@ -1,4 +1,4 @@
-// Usage: npm run fuzz -- [--seconds 60] [packets] [frames] [commands] [rtmp]
+// Usage: npm run fuzz -- [--seconds 60] [TARGET...]
 // The corpus and any crashing input are kept in build/fuzz/.
 import { execFileSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
@@ -7,7 +7,7 @@ import { parseArgs } from 'node:util';
 import { buildTarget, isProgramInstalled } from '../dev/core/build';
 import { runMain } from '../dev/run-main';
 
-const TARGET_NAMES = ['packets', 'frames', 'commands', 'rtmp'];
+const TARGET_NAMES = ['packets', 'feedback', 'frames', 'commands', 'rtmp', 'http', 'framing'];
 
 runMain(async () => {
   const { values, positionals } = parseArgs({
