@@ -66,6 +66,11 @@ describe('with a dead default Wi-Fi, the process', () => {
       (app) => app.setNetworks([{ ...CELLULAR, isDefault: true }]),
       undefined,
     ],
+    [
+      'returns when the phone becomes a relay',
+      (app) => app.runtime.moblink.settings.update({ isRelayEnabled: true }),
+      undefined,
+    ],
     ['leaves a link that is turned off', (app) => app.setModes({ cellular: 'off' }), MODEM.id],
     ['leaves a link that dies', (app) => app.emitStats([WIFI, CELLULAR], 1), MODEM.id],
     ['stays while every link is dead', (app) => app.emitStats(NETWORKS), CELLULAR.id],

@@ -12,6 +12,8 @@ export const MOVE_AFTER_STATS_COUNT = 5;
 interface Dependencies {
   dataBudget: Pick<DataBudget, 'plan'>;
   environment: ReadonlyStore<Pick<Environment, 'networks'>>;
+  /** A bound process cannot connect to the local network. */
+  hasLocalPeer: ReadonlyStore<boolean>;
   session: Pick<Session, 'status' | 'stats'>;
   system: Pick<SystemService, 'bindProcessToNetwork'>;
 }
@@ -21,7 +23,7 @@ interface Dependencies {
  * of the network that they have moved to.
  */
 export function startFallbackRoute(dependencies: Dependencies): ReadonlyStore<string | undefined> {
-  const { dataBudget, environment, session, system } = dependencies;
+  const { dataBudget, environment, hasLocalPeer, session, system } = dependencies;
   const deadNetworkId = createStore<string | undefined>(() => undefined);
   const boundNetworkId = createStore<string | undefined>(() => undefined);
   let changedStatsCount = 0;
@@ -35,6 +37,7 @@ export function startFallbackRoute(dependencies: Dependencies): ReadonlyStore<st
     session.stats.getState().links.find(({ id }) => id === getLinkId(network));
 
   function selectNetworkId(previousId?: string): string | undefined {
+    if (hasLocalPeer.getState()) return undefined;
     const defaultNetwork = findDefaultNetwork();
     if (!defaultNetwork || defaultNetwork.id !== deadNetworkId.getState()) return undefined;
     const candidates = environment

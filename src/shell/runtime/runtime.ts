@@ -8,6 +8,7 @@ import { createPhoneCheck, type PhoneCheck } from '../../features/diagnostics/ch
 import { logNotices, redactDestinations } from '../../features/diagnostics/error-events';
 import { createLoggedServices } from '../../features/diagnostics/logged-services';
 import { startTimelineRecorder } from '../../features/health/timeline-recorder';
+import { trackLocalPeers } from '../../features/links/local-peers';
 import { loadMoblink, type Moblink } from '../../features/moblink/moblink';
 import { loadObs, type Obs } from '../../features/obs/obs';
 import { startShownMarkers } from '../../features/privacy/shown-markers';
@@ -68,6 +69,7 @@ export async function loadRuntime(entryServices: Services & CommonServices): Pro
   const remote = await loadRemote({ ...features, commands, obs });
   const moblink = await loadMoblink(features);
   const speech = await loadSpeech({ ...features, chat });
+  trackLocalPeers({ ...features, isRelayEnabled: moblink.relay.isEnabled, obs });
   startPowerPolicy({ ...features, isRelayEnabled: moblink.relay.isEnabled });
   const backup = createBackup(
     features,

@@ -51,6 +51,8 @@ export interface StreamFeatures extends AppContext {
   destinations: Destinations;
   /** The network that chat and web pages use in place of a dead default route. */
   fallbackNetworkId: ReadonlyStore<string | undefined>;
+  /** While true, chat and web pages stay on a dead default route. */
+  hasLocalPeer: Store<boolean>;
   heat: ReadonlyStore<HeatStatus>;
   heatStep: ReadonlyStore<number>;
   insetPause: InsetPause;
@@ -117,7 +119,8 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
     microphone,
     privacy,
   });
-  const fallbackNetworkId = startFallbackRoute({ ...context, dataBudget });
+  const hasLocalPeer = createStore(() => false);
+  const fallbackNetworkId = startFallbackRoute({ ...context, dataBudget, hasLocalPeer });
   const notices = createNotices(onAir);
 
   startSourceLayers(context.settings, browserSources, webLayers, hasCoveredFrames);
@@ -154,6 +157,7 @@ export async function loadStreamFeatures(context: AppContext): Promise<StreamFea
     dataBudget,
     destinations,
     fallbackNetworkId,
+    hasLocalPeer,
     heat,
     heatStep,
     insetPause,
