@@ -79,6 +79,13 @@ function listFaultsInPage(): string[] {
     if (scroller) scroller.scrollTop = scrollTop;
   }
 
+  /** React Native rejects it, although a browser draws it. */
+  function checkBareText(view) {
+    if ([...view.childNodes].some((node) => node instanceof Text))
+      faults.add(`${getName(view)} has text outside a Text`);
+  }
+
+  listVisible('div:not([dir]), button').forEach(checkBareText);
   const controls = listVisible(CONTROL_SELECTOR);
   // A chat row limits its lines on purpose.
   const texts = listVisible('[dir=auto]:not(input, textarea, [role=listitem] *)');
