@@ -1,8 +1,10 @@
+import { delay } from 'es-toolkit';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/ui/double-tap';
 import { PANEL_PIN } from '../integration/support/panel';
 import { identifyCamera, isCloseColor } from './support/bitmap';
 import { expect, test } from './support/fixtures';
 import { tapButtons } from './support/gestures';
-import { enablePanel } from './support/panel';
+import { enablePanel, openPanel } from './support/panel';
 import { SILENCE_DBFS } from './support/received-stream';
 
 const WHITE = { red: 255, green: 255, blue: 255 };
@@ -63,6 +65,7 @@ test('the second tap on Privacy, Mute and Go Live does nothing', async ({ app, p
   await freezeClock(phone.getFrame());
 
   await tapButtons(app, 'Privacy', 'End privacy', 'Mute', 'Unmute', 'Go Live', 'Stop');
+  await expect(app.locator('[aria-busy=true]')).toHaveCount(0);
 
   expect(await phone.evaluate(({ privacy }) => privacy.getState())).toMatchObject({
     isEnabled: true,
@@ -79,10 +82,38 @@ test('remote panel: the second click on Privacy, Mute and Start does nothing', a
   await freezeClock(panel);
 
   await tapButtons(panel, 'Connect', 'Privacy', 'End privacy', 'Mute', 'Unmute', 'Start', 'Stop');
+  await expect(panel.locator('[aria-busy=true]')).toHaveCount(0);
 
   expect(await phone.evaluate(({ privacy }) => privacy.getState())).toMatchObject({
     isEnabled: true,
     isMuted: true,
   });
   await expect(panel.getByRole('dialog')).toBeHidden();
+});
+
+test('a double tap on a cover’s switch reveals nothing, on the phone or the panel', async ({
+  app,
+  context,
+  phone,
+}) => {
+  await phone.evaluate(({ browserSources }) =>
+    browserSources.saveSource({ name: 'Break', role: 'cover', content: { html: '<p></p>' } }),
+  );
+  const panel = await openPanel(context, await enablePanel(phone), PANEL_PIN);
+  await tapButtons(app, 'Overlays');
+  const states = await phone.getFrame().evaluateHandle(() => {
+    const values = [];
+    window.phone.runtime.browserSources.subscribe(([source]) => values.push(source.enabled));
+    return values;
+  });
+
+  for (const screen of [app, panel]) {
+    await screen.getByRole('switch', { name: 'Break', exact: true }).evaluate((element: HTMLElement) => {
+      element.click();
+      element.click();
+    });
+  }
+  await delay(2 * DOUBLE_TAP_INTERVAL_MS);
+
+  expect(await states.jsonValue()).not.toContain(false);
 });

@@ -15,6 +15,7 @@ import { SliderField } from '../../ui/SliderField';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { colors, radii, spacing } from '../../ui/theme';
 import { BrowserSourcesContext } from './context';
+import { isCover } from './covers';
 import { SourceStatus } from './SourceStatus';
 import { SourceTile } from './SourceTile';
 import type { BrowserSource } from './source';
@@ -40,7 +41,11 @@ export function SourceItem({ source, isTop, isBottom }: SourceItemProps): ReactE
   const isLargeText = useIsLargeText();
   const [coverGuard] = useState(createRevealGuard);
   const setEnabled = (enabled: boolean): void => void buttons.setOverlay(id, enabled);
-  const toggleCover = (): void => coverGuard.handleTap(source.enabled, setEnabled);
+
+  function toggleSource(): void {
+    if (source.enabled && !isCover(source)) setEnabled(false);
+    else coverGuard.handleTap(source.enabled, setEnabled);
+  }
 
   return (
     <View role="group" aria-label={name} style={styles.item}>
@@ -53,7 +58,7 @@ export function SourceItem({ source, isTop, isBottom }: SourceItemProps): ReactE
             label={name}
             hint={describeSource(source)}
             value={source.enabled}
-            onChange={source.role === 'cover' ? toggleCover : setEnabled}
+            onChange={toggleSource}
           />
         </View>
       </View>

@@ -38,6 +38,8 @@ export interface StateMessage extends ControlState {
   networks: (NamedLink & { mode: LinkMode })[];
   obs: ObsStatus;
   sources: ({ id: string } & SourceHealth)[];
+  /** The sources that hide the cameras now. */
+  coverIds: string[];
 }
 
 /** Sent to video clients only. The binary messages that follow are a new stream of fragmented MP4. */

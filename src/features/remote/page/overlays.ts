@@ -1,18 +1,25 @@
 import { RotateCw } from 'lucide';
+import { createRevealGuard } from '../../../stream/commands/reveal-guard';
 import type { StateMessage } from '../protocol';
 import type { PanelConnection } from './connection';
 import { createIcon, getElement, renderList, setText } from './dom';
 
 export function mountOverlays({ events, sendCommand }: PanelConnection): void {
   getElement('.reload', getElement<HTMLTemplateElement>('#overlay-row').content).append(createIcon(RotateCw));
+  const coverGuard = createRevealGuard();
 
-  function renderOverlays({ overlays, sources }: StateMessage): void {
+  function renderOverlays({ coverIds, overlays, sources }: StateMessage): void {
     getElement('#no-overlays').hidden = overlays.length > 0;
     renderList(getElement('#overlays'), '#overlay-row', overlays, (row, { id, name, enabled }) => {
       const source = sources.find((candidate) => candidate.id === id);
       const toggle = getElement('.switch', row);
       toggle.setAttribute('aria-checked', String(enabled));
-      toggle.onclick = () => sendCommand({ cmd: 'overlay', overlay: id, enabled: !enabled });
+      const setEnabled = (isEnabled: boolean): void =>
+        sendCommand({ cmd: 'overlay', overlay: id, enabled: isEnabled });
+      toggle.onclick = () => {
+        if (enabled && !coverIds.includes(id)) setEnabled(false);
+        else coverGuard.handleTap(enabled, setEnabled);
+      };
       setText(toggle, name);
 
       const reloadButton = getElement('.reload', row);
