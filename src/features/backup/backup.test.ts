@@ -215,6 +215,16 @@ test.each([
   expect(await app.runtime.backup.exportBackup(password)).toBe(expected);
 });
 
+test('a source that is imported turned off is never on, also after a restart', async () => {
+  const app = await launchChatApp();
+  const enabledStates = [];
+  app.runtime.browserSources.subscribe(([{ enabled }]) => enabledStates.push(enabled));
+  await importText(app, PLAIN_FIXTURE);
+  const restarted = await launchChatApp({ storage: app.storage });
+  expect(enabledStates).toEqual([false]);
+  expect(restarted.runtime.browserSources.getState()).toMatchObject([{ enabled: false }]);
+});
+
 test('an encrypted backup is not opened while live', async () => {
   const app = await launchChatApp();
   await app.goLive();

@@ -14,8 +14,8 @@ export function listSourceRows(sql: Sql): Promise<SourceRow[]> {
 export async function insertSource(sql: Sql, source: BrowserSource): Promise<void> {
   await sql.executeQuery(
     `INSERT INTO browserSources (name, contentRef, role, optionsJson, contentJson, id, sortOrder, opacity, enabled)
-     VALUES (?, ?, ?, ?, ?, ?, ?, 1, 1)`,
-    [...listEditedValues(source), source.sortOrder],
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [...listEditedValues(source), source.sortOrder, source.opacity, Number(source.enabled)],
   );
 }
 

@@ -37,6 +37,8 @@ export interface SourceInput extends Partial<SourceOptions> {
   name: string;
   content: SourceContent;
   role?: SourceRole;
+  opacity?: number;
+  enabled?: boolean;
 }
 
 export interface SourceRow

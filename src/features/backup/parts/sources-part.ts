@@ -39,15 +39,15 @@ export function createSourcesPart({ browserSources, createUuid }: Dependencies):
       .some((source) => source.name === name && (!content || isEqual(source.content, content)));
   }
 
-  function planAddition({ content, opacity, enabled, ...fields }: Entry): PlannedChange {
+  function planAddition({ content, enabled, ...fields }: Entry): PlannedChange {
     const id = createUuid();
     return {
       description: `Adds the source “${fields.name}”${content ? '' : ', turned off and without its address'}`,
-      applyChange: async () => {
-        await browserSources.saveSource({ ...fields, content: content ?? EMPTY_CONTENT }, id);
-        browserSources.setEnabled(id, enabled && content !== null);
-        browserSources.setOpacity(id, opacity);
-      },
+      applyChange: () =>
+        browserSources.saveSource(
+          { ...fields, content: content ?? EMPTY_CONTENT, enabled: enabled && content !== null },
+          id,
+        ),
       revertChange: () => browserSources.deleteSource(id),
     };
   }
