@@ -72,7 +72,7 @@ async function restartApp(simulation: Simulation, damage: Damage) {
 
 async function runAction(simulation: Simulation, action: Action) {
   const { intent } = simulation;
-  const { buttons, destinations, remote, settings } = simulation.getApp().runtime;
+  const { buttons, commands, destinations, remote, settings } = simulation.getApp().runtime;
   const isPanelServed = settings.getState().remoteEnabled && remote.pin.getState() === TEST_PIN;
   if (action.origin === 'panel' && !isPanelServed) return;
 
@@ -110,7 +110,13 @@ async function runAction(simulation: Simulation, action: Action) {
         simulation,
         action.origin,
         { cmd: 'overlay', overlay: COVER_ID, enabled: action.enabled },
-        () => buttons.setOverlay(COVER_ID, action.enabled),
+        () =>
+          commands.runCommand({
+            type: 'setOverlay',
+            idOrName: COVER_ID,
+            enabled: action.enabled,
+            source: { type: 'phone' },
+          }),
       );
     case 'condition':
       return simulation.setCondition(action.name, action.value);

@@ -3,10 +3,9 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRequiredContext } from '../../lib/state/use-required-context';
-import { createRevealGuard } from '../../stream/commands/reveal-guard';
 import { Button } from '../../ui/Button';
 import { DeleteButton } from '../../ui/DeleteButton';
 import { useIsLargeText } from '../../ui/font-scale';
@@ -37,15 +36,8 @@ function describeSource({ name, content, isPrivate }: BrowserSource): string | u
 
 export function SourceItem({ source, isTop, isBottom }: SourceItemProps): ReactElement {
   const { browserSources, buttons, webLayers } = useRequiredContext(BrowserSourcesContext);
-  const { id, name, content } = source;
+  const { id, name, content, enabled } = source;
   const isLargeText = useIsLargeText();
-  const [coverGuard] = useState(createRevealGuard);
-  const setEnabled = (enabled: boolean): void => void buttons.setOverlay(id, enabled);
-
-  function toggleSource(): void {
-    if (source.enabled && !isCover(source)) setEnabled(false);
-    else coverGuard.handleTap(source.enabled, setEnabled);
-  }
 
   return (
     <View role="group" aria-label={name} style={styles.item}>
@@ -57,8 +49,8 @@ export function SourceItem({ source, isTop, isBottom }: SourceItemProps): ReactE
           <SwitchRow
             label={name}
             hint={describeSource(source)}
-            value={source.enabled}
-            onChange={toggleSource}
+            value={enabled}
+            onChange={() => buttons.toggleOverlay({ id, enabled, isCover: isCover(source) })}
           />
         </View>
       </View>
@@ -102,7 +94,7 @@ export function SourceItem({ source, isTop, isBottom }: SourceItemProps): ReactE
           label={`Reload ${name}`}
           icon={RotateCw}
           layout="icon"
-          disabled={!source.enabled}
+          disabled={!enabled}
           onPress={() => webLayers.reloadLayer(id)}
         />
         <Button

@@ -8,7 +8,7 @@ import type { BrowserSources } from './browser-sources';
 
 interface Dependencies {
   browserSources: BrowserSources;
-  buttons: Pick<Buttons, 'setOverlay'>;
+  buttons: Pick<Buttons, 'toggleOverlay'>;
   offlineSourceIds: ReadonlyStore<string[]>;
   settings: ReadonlyStore<Settings>;
   views: Views;

@@ -1,7 +1,10 @@
 import type { Session } from '../session';
 import type { CommandAction, CommandRefusal, SwitchType } from './command';
 import type { Commands } from './commands';
+import { findOverlays } from './control-state';
+import { createOverlaySwitches, type OverlaySwitch } from './overlay-switches';
 import { REFUSAL_MESSAGES } from './refusal-messages';
+import type { RevealGuard } from './reveal-guard';
 import { createSwitchButtons, resolveSwap } from './toggles';
 
 type CommandResult = Promise<CommandRefusal | undefined>;
@@ -19,7 +22,7 @@ export interface Buttons {
   togglePrivacy(): void;
   /** It reads a store, so a derived value can depend on it. */
   isRevealPending(type: SwitchType): boolean;
-  setOverlay(id: string, enabled: boolean): CommandResult;
+  toggleOverlay(overlay: OverlaySwitch): void;
 }
 
 interface Dependencies {
@@ -31,6 +34,7 @@ interface Dependencies {
 export function createButtons({ commands, session, showToast }: Dependencies): Buttons {
   const { controls, events, runCommand } = commands;
   const switches = createSwitchButtons();
+  const overlaySwitches = createOverlaySwitches();
   const runAction = (action: CommandAction): CommandResult =>
     runCommand({ ...action, source: { type: 'phone' } });
 
@@ -41,11 +45,27 @@ export function createButtons({ commands, session, showToast }: Dependencies): B
     });
   }
 
+  function listGuards(action: CommandAction): RevealGuard[] {
+    switch (action.type) {
+      case 'setPrivacy':
+      case 'setMute':
+      case 'setPip':
+        return [switches.guards[action.type]];
+      case 'setOverlay':
+        return findOverlays(controls.getState().overlays, action.idOrName).map(({ id }) =>
+          overlaySwitches.getGuard(id),
+        );
+      default:
+        return [];
+    }
+  }
+
   controls.subscribe(switches.recordChanges);
+  controls.subscribe(overlaySwitches.recordChanges);
   // Hiding what is already hidden changes no control, but it must cancel a pending reveal too.
-  events.on('finished', ({ type, source }) => {
-    const isSwitch = type === 'setPrivacy' || type === 'setMute' || type === 'setPip';
-    if (isSwitch && source.type !== 'phone') switches.guards[type].recordChange();
+  events.on('finished', (command) => {
+    if (command.source.type === 'phone') return;
+    for (const guard of listGuards(command)) guard.recordChange();
   });
   session.events.on('longOutage', switches.guards.setPrivacy.recordChange);
 
@@ -59,6 +79,9 @@ export function createButtons({ commands, session, showToast }: Dependencies): B
     toggleMute: () => tapSwitch('setMute'),
     togglePrivacy: () => tapSwitch('setPrivacy'),
     isRevealPending: (type) => switches.guards[type].isRevealPending.getState(),
-    setOverlay: (id, enabled) => runAction({ type: 'setOverlay', idOrName: id, enabled }),
+    toggleOverlay: (overlay) =>
+      overlaySwitches.handleTap(overlay, (enabled) =>
+        runAction({ type: 'setOverlay', idOrName: overlay.id, enabled }),
+      ),
   };
 }

@@ -1,12 +1,13 @@
 import { RotateCw } from 'lucide';
-import { createRevealGuard } from '../../../stream/commands/reveal-guard';
+import { createOverlaySwitches } from '../../../stream/commands/overlay-switches';
 import type { StateMessage } from '../protocol';
 import type { PanelConnection } from './connection';
 import { createIcon, getElement, renderList, setText } from './dom';
 
 export function mountOverlays({ events, sendCommand }: PanelConnection): void {
   getElement('.reload', getElement<HTMLTemplateElement>('#overlay-row').content).append(createIcon(RotateCw));
-  const coverGuard = createRevealGuard();
+  const switches = createOverlaySwitches();
+  let previousState: StateMessage | undefined;
 
   function renderOverlays({ coverIds, overlays, sources }: StateMessage): void {
     getElement('#no-overlays').hidden = overlays.length > 0;
@@ -14,12 +15,10 @@ export function mountOverlays({ events, sendCommand }: PanelConnection): void {
       const source = sources.find((candidate) => candidate.id === id);
       const toggle = getElement('.switch', row);
       toggle.setAttribute('aria-checked', String(enabled));
-      const setEnabled = (isEnabled: boolean): void =>
-        sendCommand({ cmd: 'overlay', overlay: id, enabled: isEnabled });
-      toggle.onclick = () => {
-        if (enabled && !coverIds.includes(id)) setEnabled(false);
-        else coverGuard.handleTap(enabled, setEnabled);
-      };
+      toggle.onclick = () =>
+        switches.handleTap({ id, enabled, isCover: coverIds.includes(id) }, (isEnabled) =>
+          sendCommand({ cmd: 'overlay', overlay: id, enabled: isEnabled }),
+        );
       setText(toggle, name);
 
       const reloadButton = getElement('.reload', row);
@@ -34,6 +33,9 @@ export function mountOverlays({ events, sendCommand }: PanelConnection): void {
   }
 
   events.on('message', (message) => {
-    if (message.type === 'state') renderOverlays(message);
+    if (message.type !== 'state') return;
+    if (previousState) switches.recordChanges(message, previousState);
+    previousState = message;
+    renderOverlays(message);
   });
 }
