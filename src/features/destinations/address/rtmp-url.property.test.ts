@@ -32,6 +32,8 @@ test.each([
   ['a template and its key', (url, key) => `URL\n${url}/{stream_key}\nStream key\n${key}`],
 ])('any RTMP server reaches the core unchanged from %s', (_kind, formatText) => {
   const property = fc.property(serverArbitrary, pasteArbitrary, (server, pasteText) => {
+    // A URL that ends in the labelled key is read as holding it.
+    fc.pre(server.app.split('/').at(-1) !== server.streamKey);
     const address = parseAddress(
       pasteText(formatText(formatUrl(server).replace(/\/$/, ''), server.streamKey)),
     );
