@@ -1,9 +1,10 @@
 import { uniqueId } from 'es-toolkit/compat';
 import { getLinkMode } from 'stream-engine';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { launchTestApp } from '../../../test/stand-ins/app';
 import { WIFI } from '../../../test/stand-ins/checked-phone';
 import { listNoticeCodes } from '../../../test/stand-ins/notices';
+import { RECONNECT_TIMEOUT_MS } from './adapter-identities';
 
 /** Each connection has a new network id, as on Android. */
 const createModem = (interfaceName) => ({
@@ -61,6 +62,34 @@ test.each([0, 1])('modem %i keeps its mode if it reconnects while the other stay
   const app = await launchWithTwoModems();
   setModems(app, ...app.modems.with(index, createModem(`eth${index}`)));
   expect(listCoreModes(app)).toEqual(['on', 'off']);
+});
+
+async function launchAndDisconnectLastModem() {
+  const app = await launchWithTwoModems();
+  setModems(app, app.modems[0]);
+  await vi.advanceTimersByTimeAsync(RECONNECT_TIMEOUT_MS);
+  setModems(app);
+  return app;
+}
+
+test('a modem keeps its mode over a brief disconnection while the other is unplugged', async () => {
+  const app = await launchAndDisconnectLastModem();
+  setModems(app, createModem('eth0'));
+  await vi.advanceTimersByTimeAsync(RECONNECT_TIMEOUT_MS);
+  expect(getCoreMode(app, 'eth0')).toBe('on');
+});
+
+test('a modem that connects after a long disconnection may be the other one', async () => {
+  const app = await launchAndDisconnectLastModem();
+  await vi.advanceTimersByTimeAsync(RECONNECT_TIMEOUT_MS);
+  expect(getCoreMode(app, 'eth0')).toBe('off');
+});
+
+test('modems that disconnect one just after the other may return in either order', async () => {
+  const app = await launchWithTwoModems();
+  setModems(app, app.modems[1]);
+  setModems(app);
+  expect(listCoreModes(app)).toEqual(['off', 'off']);
 });
 
 test('a notice says that a modem is held back', async () => {

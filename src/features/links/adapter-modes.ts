@@ -1,12 +1,13 @@
-import { intersection, pickBy } from 'es-toolkit';
-import { type DeviceNetwork, getLinkId, getLinkMode, type LinkMode, type LinkModes } from 'stream-engine';
-import { createStore, type ReadonlyStore, watchDerived } from '../../lib/state/store';
+import { pickBy } from 'es-toolkit';
+import { getLinkMode, type LinkMode, type LinkModes } from 'stream-engine';
+import type { ReadonlyStore } from '../../lib/state/store';
 import type { StoredDocument } from '../../lib/storage/stored-document';
 import type { Environment } from '../../stream/environment';
+import { trackAdapterIdentities } from './adapter-identities';
 import type { Link } from './link';
 
 // Android numbers Ethernet adapters in the order that they connect, and hides their hardware addresses. A mode
-// is therefore tied to a device only from the user's choice until that device disconnects or the app restarts.
+// is therefore tied to a device only from the user's choice until that device is removed or the app restarts.
 // Otherwise an adapter could be any of the unidentified ones, and gets the strictest of their modes.
 
 const MODES_STRICTEST_FIRST: LinkMode[] = ['off', 'backup', 'on'];
@@ -33,16 +34,10 @@ function getStrictestMode(modes: (LinkMode | undefined)[]): LinkMode {
 }
 
 export function createAdapterModes({ environment, links, storedPlan }: Dependencies): AdapterModes {
-  const identifiedNetworkIds = createStore<string[]>(() => []);
-  const listNetworks = (): DeviceNetwork[] => environment.getState().networks;
-  const listNetworkIds = (): string[] => listNetworks().map(({ id }) => id);
+  const identities = trackAdapterIdentities(environment);
   const listAdapters = (): Link[] => links.getState().filter(({ type }) => type === 'ethernet');
   const getStoredMode = (adapter: Link): LinkMode => getLinkMode(storedPlan.getState().modes, adapter);
-
-  function isIdentified(adapter: Link): boolean {
-    const network = listNetworks().find((candidate) => getLinkId(candidate) === adapter.id);
-    return network !== undefined && identifiedNetworkIds.getState().includes(network.id);
-  }
+  const isIdentified = ({ id }: Link): boolean => identities.getState().includes(id);
 
   function getUnidentifiedMode(): LinkMode {
     const adapters = listAdapters().filter((adapter) => !isIdentified(adapter));
@@ -63,11 +58,6 @@ export function createAdapterModes({ environment, links, storedPlan }: Dependenc
 
   const getModes = (): LinkModes => applySafeModes(listRestrictedAdapters());
 
-  // iOS reuses a network's id.
-  watchDerived(listNetworkIds, (ids) =>
-    identifiedNetworkIds.setState((known) => intersection(known, ids), true),
-  );
-
   return {
     listRestrictedAdapters,
     getModes,
@@ -86,7 +76,7 @@ export function createAdapterModes({ environment, links, storedPlan }: Dependenc
         return storedPlan.update({ modes: { ...storedPlan.getState().modes, ...edits } });
       // The modes change first, so that the restrictions never lift over the old ones.
       const result = storedPlan.update({ modes });
-      identifiedNetworkIds.setState(listNetworkIds(), true);
+      identities.identifyConnectedAdapters();
       return result;
     },
   };
