@@ -23,8 +23,8 @@ describe.concurrent.each([true, false])('with bonding %s', (bonding) => {
   test('no frame is lost when the buffer holds half the latency', async ({ core, servers, loopClip }) => {
     const clip = await encodeClip('h264');
     // The clip takes about 130 packets a second.
-    const listener = await servers.startListener({ socketOptions: { rcvbuf: String(260 * 1472) } });
-    core.startStream({ port: (await startServer(servers, listener)).port, bonding, latencyMs: 4000 });
+    const listener = await servers.startListener({ socketOptions: { rcvbuf: String(520 * 1472) } });
+    core.startStream({ port: (await startServer(servers, listener)).port, bonding, latencyMs: 8000 });
     loopClip(clip);
     await expectWholeClips(listener, clip, 2);
   });

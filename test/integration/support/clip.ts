@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { memoize, sortBy } from 'es-toolkit';
 import type { StreamVideoCodec } from 'stream-engine';
 import type { CoreConnection } from '../../../dev/core/core-connection';
-import { decodeVideo, findBeepTimeS, runFfmpeg } from './ffmpeg';
+import { decodeVideo, findBeepTimesS, runFfmpeg } from './ffmpeg';
 
 /** 96 video frames last exactly as long as 150 AAC frames, so the clip loops without a gap. */
 export const CLIP_FRAME_COUNT = 96;
@@ -98,11 +98,14 @@ export async function decodePixelHashes(stream: Buffer, format?: string) {
 
 /** The distance between the decoded beep and the decoded frame that it started with. */
 export async function measureSyncErrorMs(stream: Buffer, clip: Clip, format?: string) {
-  const frame = (await decodeVideo(stream, format)).find(
-    ({ pixelHash }) => pixelHash === clip.pixelHashes[BEEP_FRAME_INDEX],
-  );
+  const frames = await decodeVideo(stream, format);
+  const frame = frames.find(({ pixelHash }) => pixelHash === clip.pixelHashes[BEEP_FRAME_INDEX]);
   if (!frame) throw new Error(`The stream lacks frame ${BEEP_FRAME_INDEX}`);
-  return Math.abs((await findBeepTimeS(stream, format)) - frame.timeS) * 1000;
+  // A reader that joins a live stream gets audio before its first keyframe, perhaps with the previous loop's beep.
+  const videoStartTimeS = frames[0]?.timeS ?? 0;
+  const beepTimeS = (await findBeepTimesS(stream, format)).find((timeS) => timeS >= videoStartTimeS);
+  if (beepTimeS === undefined) throw new Error(`The stream lacks a beep after ${videoStartTimeS} s`);
+  return Math.abs(beepTimeS - frame.timeS) * 1000;
 }
 
 /** The parts that follow each separator. */

@@ -40,11 +40,11 @@ export function parseFrameHashes(output: Buffer): DecodedFrame[] {
   );
 }
 
-/** The stream time at which the first silence ends. */
-export async function findBeepTimeS(stream: Buffer, format = 'mpegts') {
+/** The stream times at which a silence ends. */
+export async function findBeepTimesS(stream: Buffer, format = 'mpegts') {
   const { log } = await runFfmpeg(
     `-copyts -f ${format} -i - -map 0:a -af silencedetect=noise=0.1:duration=0.2 -f null -`,
     stream,
   );
-  return Number(log.match(/silence_end: (\S+)/)?.[1]);
+  return [...log.matchAll(/silence_end: (\S+)/g)].map(([, timeS]) => Number(timeS));
 }
