@@ -20,11 +20,17 @@ describe.concurrent.each([true, false])('with bonding %s', (bonding) => {
   const startServer = async (servers, listener) =>
     bonding ? servers.startReceiver(listener.port) : listener;
 
-  test('no frame is lost when the buffer holds half the latency', async ({ core, servers, loopClip }) => {
+  // The core allows for a handshake that is 200 ms late, and another test's start could block the receiver for longer.
+  test('no frame is lost when the buffer holds half the latency', { concurrent: false }, async ({
+    core,
+    servers,
+    loopClip,
+  }) => {
     const clip = await encodeClip('h264');
     // The clip takes about 130 packets a second.
     const listener = await servers.startListener({ socketOptions: { rcvbuf: String(520 * 1472) } });
     core.startStream({ port: (await startServer(servers, listener)).port, bonding, latencyMs: 8000 });
+    await core.waitForEvent('connected');
     loopClip(clip);
     await expectWholeClips(listener, clip, 2);
   });
