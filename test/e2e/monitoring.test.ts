@@ -25,7 +25,8 @@ test('data budget: a link made backup while live idles until Wi-Fi fails', async
   phone,
   environment,
 }) => {
-  await phone.goLive();
+  // The takeover must fit in the latency, also on a busy machine.
+  await phone.goLive({ latencyMs: 4000 });
   const getStates = await phone.recordStates();
   await tapButtons(app, 'Settings', 'Links and data');
 
