@@ -20,7 +20,7 @@ describe.concurrent.each([true, false])('with bonding %s', (bonding) => {
   const startServer = async (servers, listener) =>
     bonding ? servers.startReceiver(listener.port) : listener;
 
-  // The core allows for a handshake that is 200 ms late, and another test's start could block the receiver for longer.
+  // The core allows for a handshake that is a tenth of the latency late, and another test could block the receiver for longer.
   test('no frame is lost when the buffer holds half the latency', { concurrent: false }, async ({
     core,
     servers,
