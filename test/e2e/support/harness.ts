@@ -100,16 +100,16 @@ export interface Harness extends LaunchedApp {
   close(): Promise<void>;
 }
 
-/** The test fixtures, for a benchmark or a script. Builds what is stale first. */
+/** The test fixtures, for a benchmark or a script. Builds what is stale first. The app runs in `page`, if given. */
 export async function launchHarness(
-  options: Partial<LaunchOptions> = {},
+  options: Partial<LaunchOptions & { page: Page }> = {},
   browserArguments: string[] = [],
 ): Promise<Harness> {
   await prepareBuilds();
   const browser = await chromium.launch(getLaunchOptions([LOOPBACK_ONLY_ARGUMENT, ...browserArguments]));
   const backend = await startTestBackend(browser);
   const received = decodeReceivedStream(backend.receiver);
-  const page = await (await browser.newContext({ viewport: VIEWPORT })).newPage();
+  const page = options.page ?? (await (await browser.newContext({ viewport: VIEWPORT })).newPage());
   return {
     ...(await launchApp(page, backend, { ...DEFAULT_LAUNCH_OPTIONS, ...options })),
     browser,
