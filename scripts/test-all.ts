@@ -1,7 +1,8 @@
-// Runs every suite. The real-time ones leave the CPU partly idle, so two CPU-bound ones run beside them.
+// Runs every suite. The real-time ones leave the CPU partly idle, so the CPU-bound ones run beside them.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
+import { mapAsync } from 'es-toolkit';
 import { runMain } from '../dev/run-main';
 
 /** Yields to the real-time tests. At a lower priority still, a busy machine would starve the suite. */
@@ -31,12 +32,13 @@ async function runSuiteInBackground(script: string): Promise<SuiteResult> {
 }
 
 runMain(async () => {
-  const unitResult = await runSuite('test:unit');
-  const backgroundResults = Promise.all(['test:core', 'test:simulation'].map(runSuiteInBackground));
+  const backgroundResults = mapAsync(['test:unit', 'test:core', 'test:simulation'], runSuiteInBackground, {
+    concurrency: 1,
+  });
   const e2eResult = await runSuite('test:e2e');
   // Last, because it needs the sanitized build of `test:core`.
   const integrationResult = await runSuite('test:integration');
-  const results = [unitResult, ...(await backgroundResults), e2eResult, integrationResult];
+  const results = [...(await backgroundResults), e2eResult, integrationResult];
 
   console.table(results);
   const failedScripts = results.filter(({ hasPassed }) => !hasPassed).map(({ script }) => script);
