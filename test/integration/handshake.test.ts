@@ -3,8 +3,10 @@ import { getPacketType, PACKET_TYPES } from '../../dev/network/packets';
 import { decodePixelHashes, encodeClip } from './support/clip';
 import { parseFrameHashes, runFfmpeg } from './support/ffmpeg';
 import { PASSPHRASE, test } from './support/fixtures';
+import { waitFor } from './support/wait-for';
 
 const EXTENSION_TYPES = { keyMaterial: 3, streamId: 5 };
+const CONCLUSION_TYPE = -1;
 
 /** The extensions follow the 64 fixed bytes of a handshake: a type, a length in 32-bit words, the contents. */
 function findHandshakeExtension(packets, extensionType) {
@@ -16,6 +18,9 @@ function findHandshakeExtension(packets, extensionType) {
     }
   }
 }
+
+const isConclusion = (packet) =>
+  getPacketType(packet) === PACKET_TYPES.srtHandshake && packet.readInt32BE(36) === CONCLUSION_TYPE;
 
 describe.concurrent('the SRT handshake', () => {
   // Reported against another product: https://github.com/eerimoq/moblin/issues/15
@@ -41,6 +46,19 @@ describe.concurrent('the SRT handshake', () => {
     const keyMaterial = findHandshakeExtension(await capture.takePackets(), EXTENSION_TYPES.keyMaterial);
     expect(keyMaterial[15] * 4).toBe(32);
     expect(await decodePixelHashes(await listener.waitForFrames(32))).toEqual(clip.pixelHashes.slice(0, 32));
+  });
+
+  // Like OBS, this listener answers no second request once it has accepted one, and sends only keepalives.
+  test('is repeated if the listener’s last answer is lost', async ({ core, servers }) => {
+    const capture = await servers.startCapture((await servers.startListener()).port);
+    capture.dropFirstReply(isConclusion);
+    core.startStream({ port: capture.port });
+    const outcome = await waitFor(() => {
+      const event = core.events.find(({ type, isRetrying }) => type === 'connected' || isRetrying === false);
+      expect(event).toBeDefined();
+      return event;
+    });
+    expect(outcome).toMatchObject({ type: 'connected' });
   });
 
   test('reports the larger of the two latencies', async ({ core, servers }) => {

@@ -15,6 +15,7 @@ export async function startPacketCapture(upstreamPort?: number) {
   const connections = new Map<string, UdpConnection>();
   let remainingDropCount = 0;
   let isDropped = (_packet: Buffer) => false;
+  let isReplyDropped: typeof isDropped | undefined;
 
   const server = await startUdpServer(0, (packet, source) => {
     packets.push(packet);
@@ -23,6 +24,7 @@ export async function startPacketCapture(upstreamPort?: number) {
       connections.get(formatEndpoint(source)) ??
       connectUdp({ host: LOOPBACK_ADDRESS, port: upstreamPort }, (reply) => {
         if (remainingDropCount > 0) remainingDropCount--;
+        else if (isReplyDropped?.(reply)) isReplyDropped = undefined;
         else server.send(reply, source);
       });
     connections.set(formatEndpoint(source), connection);
@@ -45,6 +47,9 @@ export async function startPacketCapture(upstreamPort?: number) {
     },
     dropReplies: (count = Number.POSITIVE_INFINITY) => {
       remainingDropCount = count;
+    },
+    dropFirstReply: (predicate: typeof isDropped) => {
+      isReplyDropped = predicate;
     },
     close: () => {
       for (const connection of connections.values()) connection.close();
