@@ -134,9 +134,12 @@ export function mapPointToSource({ crop, rotationDegrees, isMirrored }: SceneLay
 }
 
 export function findCameraLayers(scene: Scene): { mainLayer?: SceneLayer; insetLayer?: SceneLayer } {
-  const [[mainLayer], [insetLayer]] = partition(
-    scene.layers.filter(({ sourceId }) => sourceId === 'front' || sourceId === 'back'),
-    ({ frame }) => isEqual(frame, getFullFrame(scene)),
+  const [[mainLayer], [insetLayer]] = partition(scene.layers.filter(isCameraLayer), ({ frame }) =>
+    isEqual(frame, getFullFrame(scene)),
   );
   return { mainLayer, insetLayer };
+}
+
+export function isCameraLayer({ sourceId }: SceneLayer): boolean {
+  return sourceId === 'front' || sourceId === 'back';
 }

@@ -17,6 +17,10 @@ export function isCover(source: BrowserSource): boolean {
   return isOnStream(source) && (role === 'cover' || (role === 'overlay' && coversFrame));
 }
 
+export function listCoverIds(sources: BrowserSource[]): string[] {
+  return sources.filter(isCover).map(({ id }) => id);
+}
+
 /** True from the removal of a cover until no camera holds a frame that it captured behind it. */
 export interface CoveredFrames extends ReadonlyStore<boolean> {
   /** Call it before the layer of a removed cover leaves the scene. */
@@ -40,7 +44,7 @@ export function trackCoveredFrames(capture: CameraCapture): CoveredFrames {
     setSources: (sources) => {
       const shownIds = sources.filter(isOnStream).map(({ id }) => id);
       if (coverIds.some((id) => !shownIds.includes(id))) void recordRemoval();
-      coverIds = sources.filter(isCover).map(({ id }) => id);
+      coverIds = listCoverIds(sources);
     },
   };
 }

@@ -12,7 +12,7 @@ import type { WebLayerState } from '../../stream/web-layers';
 import { isBatteryLow } from '../alerts/device-notices';
 import { getLevelDbfs } from '../audio/level';
 import type { Microphone } from '../audio/microphone';
-import { isCover } from '../browser-sources/covers';
+import { listCoverIds } from '../browser-sources/covers';
 import type { BrowserSource } from '../browser-sources/source';
 import { getSourceHealth } from '../browser-sources/source-health';
 import type { HeatStatus } from '../heat/heat';
@@ -105,10 +105,7 @@ function createStateMessage(dependencies: StatusDependencies): StateMessage {
       'sceneNames',
     ]),
     sources: listSources(dependencies),
-    coverIds: dependencies.browserSources
-      .getState()
-      .filter(isCover)
-      .map(({ id }) => id),
+    coverIds: listCoverIds(dependencies.browserSources.getState()),
     networks: availableLinks.map((link) => ({
       ...pick(link, ['id', 'type', 'name']),
       mode: getLinkMode(modes, link),

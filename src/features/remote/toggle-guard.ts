@@ -3,7 +3,7 @@ import { createDerivedStore, type ReadonlyStore } from '../../lib/state/store';
 import type { Clock } from '../../services/services';
 import type { Commands } from '../../stream/commands/commands';
 import { findOverlays } from '../../stream/commands/control-state';
-import { isCover } from '../browser-sources/covers';
+import { listCoverIds } from '../browser-sources/covers';
 import type { BrowserSource } from '../browser-sources/source';
 import type { RemoteCommand } from './requests';
 
@@ -29,12 +29,11 @@ export function createToggleGuard({ browserSources, clock, commands }: Dependenc
 
   function listHidingIds(): string[] {
     const { isPrivate, isMuted, isPipActive } = commands.controls.getState();
-    const covers = browserSources.getState().filter(isCover);
     return compact([
       isPrivate && 'privacy',
       isMuted && 'mute',
       !isPipActive && 'pip',
-      ...covers.map(({ id }) => id),
+      ...listCoverIds(browserSources.getState()),
     ]);
   }
 

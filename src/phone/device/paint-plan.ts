@@ -1,7 +1,6 @@
 import { xor } from 'es-toolkit';
 import type { PaintPlan, Scene, SceneLayer } from 'stream-engine';
-
-const isCameraLayer = ({ sourceId }: SceneLayer): boolean => sourceId === 'front' || sourceId === 'back';
+import { isCameraLayer } from '../../stream/scene';
 
 export function listStillLayers({ layers }: Scene): SceneLayer[] {
   return layers.filter(({ isHiddenWhenFrozen }) => !isHiddenWhenFrozen);
